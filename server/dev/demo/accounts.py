@@ -1,0 +1,22 @@
+from sqlalchemy import select
+
+from radstand.auth.service import get_or_create_user
+from radstand.resources import Resources
+from radstand.users.models import Plan, User
+
+OWNER_EMAIL = "owner@example.com"
+FLEET_ADMIN_EMAIL = "fleet@example.com"
+DRIVER_EMAIL = "driver@example.com"
+DEMO_EMAILS = [OWNER_EMAIL, FLEET_ADMIN_EMAIL, DRIVER_EMAIL]
+
+
+async def create_demo_accounts(resources: Resources) -> None:
+    """Add the demo accounts and their data, unless one of them exists."""
+    async with resources.session_factory.begin() as session:
+        if await session.scalar(select(User.id).where(User.email.in_(DEMO_EMAILS))):
+            return
+        owner = await get_or_create_user(session, OWNER_EMAIL)
+        owner.plan = Plan.PERSONAL_PRO
+        fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
+        fleet_admin.plan = Plan.BUSINESS_PRO
+        await get_or_create_user(session, DRIVER_EMAIL)

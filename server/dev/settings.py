@@ -1,0 +1,18 @@
+from pathlib import Path
+
+from radstand.settings import Settings
+
+
+def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
+    """Return settings that point every outside service at its stand-in."""
+    return Settings(
+        database_url=database_url,
+        jwt_secret="development-only-secret-of-32-bytes-or-more",
+        smtp_url="smtp://localhost",
+        mail_from="Radstand <hello@example.com>",
+        ai_base_url="https://ai.example.com/v1",
+        ai_api_key="development-only-key",
+        ai_model="stand-in",
+        photo_directory=photo_directory,
+        offer_sources=["autoscout24", "kleinanzeigen"],
+    )

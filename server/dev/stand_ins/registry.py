@@ -1,0 +1,7 @@
+from dev.stand_ins.base import StandIn
+
+
+def create_stand_ins() -> dict[str, StandIn]:
+    """Return a new stand-in for every outside service, by name."""
+    stand_ins: dict[str, StandIn] = {}
+    return stand_ins

@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from radstand.credits.models import LedgerEntry
+from radstand.credits.schemas import CreditEntry, CreditsPage
+from radstand.pagination import Page
+
+
+async def get_balance(session: AsyncSession, user_id: UUID) -> int:
+    query = select(func.sum(LedgerEntry.delta)).where(LedgerEntry.user_id == user_id)
+    return await session.scalar(query) or 0
+
+
+async def get_credits_page(session: AsyncSession, user_id: UUID, page: Page) -> CreditsPage:
+    """Return the balance and one page of the ledger, newest entry first."""
+    belongs_to_user = LedgerEntry.user_id == user_id
+    entries = await session.scalars(
+        select(LedgerEntry)
+        .where(belongs_to_user)
+        .order_by(LedgerEntry.created_at.desc(), LedgerEntry.id)
+        .offset(page.offset)
+        .limit(page.limit)
+    )
+    return CreditsPage(
+        balance=await get_balance(session, user_id),
+        entries=[CreditEntry.model_validate(entry) for entry in entries],
+        total_count=await session.scalar(select(func.count()).where(belongs_to_user)),
+    )

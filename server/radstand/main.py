@@ -1,0 +1,14 @@
+"""The production API: uvicorn radstand.main:app"""
+
+import httpx
+
+from radstand.app import create_app
+from radstand.logging_config import configure_logging
+from radstand.mail.mailer import SmtpMailer
+from radstand.settings import Settings
+
+configure_logging()
+settings = Settings()
+# Slow AI calls must not exhaust a connection limit that recall checks also depend on.
+http_transport = httpx.AsyncHTTPTransport(limits=httpx.Limits(max_connections=None))
+app = create_app(settings, http_transport, SmtpMailer(settings.smtp_url))

@@ -1,0 +1,29 @@
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from radstand.auth.jobs import delete_expired_credentials
+from radstand.database import get_current_time
+from radstand.rate_limits.jobs import delete_expired_counters
+from radstand.resources import Resources
+
+# Every job is idempotent and also runs at start-up, so it catches up after downtime.
+JOB_INTERVALS: dict[Callable[[Resources], Awaitable[None]], timedelta] = {
+    delete_expired_credentials: timedelta(hours=1),
+    delete_expired_counters: timedelta(hours=1),
+}
+
+
+def create_scheduler(resources: Resources) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone="UTC")
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            job,
+            "interval",
+            args=[resources],
+            seconds=interval.total_seconds(),
+            next_run_time=get_current_time(),
+            misfire_grace_time=None,
+        )
+    return scheduler

@@ -1,0 +1,31 @@
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+OfferSource = Literal["autoscout24", "kleinanzeigen"]
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+
+
+class Settings(BaseSettings):
+    """Configuration from environment variables; docs/deployment.md describes each one."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    jwt_secret: SecretStr = Field(min_length=32)
+    smtp_url: SmtpUrl
+    mail_from: str
+    ai_base_url: HttpUrl
+    ai_api_key: SecretStr
+    ai_model: str
+    photo_directory: Path
+    offer_sources: Annotated[list[OfferSource], NoDecode]
+
+    @field_validator("offer_sources", mode="before")
+    @classmethod
+    def split_comma_separated_list(cls, value: str | list[str]) -> list[str]:
+        if isinstance(value, list):
+            return value
+        return [item.strip() for item in value.split(",") if item.strip()]
