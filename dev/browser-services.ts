@@ -1,0 +1,16 @@
+import type { Services } from '@/services/services';
+
+import { API_URL_STORAGE_KEY, buildDevApiUrl } from './api-url';
+import { BrowserDatePicker } from './stand-ins/browser-date-picker';
+import { browserSharing } from './stand-ins/browser-sharing';
+import { createBrowserUploadPart } from './stand-ins/browser-upload-part';
+
+export function createBrowserServices(): Services {
+  return {
+    apiUrl: localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.hostname),
+    secureStorage: localStorage,
+    DatePicker: BrowserDatePicker,
+    sharing: browserSharing,
+    createUploadPart: createBrowserUploadPart,
+  };
+}

@@ -1,0 +1,14 @@
+import { expoSdkServices } from '@/services/expo-sdk-services';
+import type { Services } from '@/services/services';
+import Constants from 'expo-constants';
+
+import { buildDevApiUrl } from './api-url';
+
+/** Keeps every real implementation that Expo Go can run. */
+export function createExpoGoServices(): Services {
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return {
+    ...expoSdkServices,
+    apiUrl: buildDevApiUrl(hostname),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Sharing } from '@/services/sharing';
+import axios from 'axios';
+
+function downloadFile(fileName: string, content: string | Blob): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content]));
+  link.download = fileName;
+  link.click();
+}
+
+/** Offers everything as a download. A PDF arrives as the HTML page that the phone would print. */
+export const browserSharing: Sharing = {
+  shareText: async (message) => downloadFile('message.txt', message),
+  sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, html),
+  shareTextFile: async (fileName, content) => downloadFile(fileName, content),
+  async shareDownload(fileName, url, headers) {
+    const response = await axios.get<Blob>(url, { headers, responseType: 'blob' });
+    downloadFile(fileName, response.data);
+  },
+};

@@ -1,0 +1,55 @@
+import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
+
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './test/support/addresses';
+
+const SCREENSHOT_VARIANTS = [
+  { name: 'phone', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light' },
+  { name: 'phone-dark-de', width: 390, height: 844, locale: 'de-DE', colorScheme: 'dark' },
+  { name: 'small-de', width: 320, height: 640, locale: 'de-DE', colorScheme: 'light' },
+  { name: 'tablet', width: 1024, height: 768, locale: 'en-GB', colorScheme: 'light' },
+] as const;
+
+function findChromiumPath(): string {
+  const command = 'command -v chromium || command -v chromium-browser';
+  return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
+}
+
+export default defineConfig({
+  // All tests share the server's stand-ins.
+  workers: 1,
+  forbidOnly: true,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 10_000,
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    ...SCREENSHOT_VARIANTS.map(({ name, width, height, locale, colorScheme }) => ({
+      name: `screenshots-${name}`,
+      testDir: 'test/screenshots',
+      use: { viewport: { width, height }, locale, colorScheme },
+    })),
+  ],
+  webServer: [
+    {
+      command: `.venv/bin/python -m dev --temporary --host 127.0.0.1 --port ${API_PORT}`,
+      cwd: 'server',
+      url: `${API_URL}/health`,
+      gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+    },
+    {
+      command: `vite preview --outDir dev/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --strictPort`,
+      url: PREVIEW_URL,
+    },
+  ],
+});

@@ -1,0 +1,29 @@
+import { Tabs } from 'expo-router/js-tabs';
+import User from 'lucide-react-native/icons/user';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+
+import { FloatingTabBar } from '@/components/ui/tab-bar';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+const TABS = [
+  { route: 'index', name: 'garage', TabIcon: Warehouse },
+  { route: 'account', name: 'account', TabIcon: User },
+] as const;
+
+export default function TabsLayout() {
+  const { t } = useLocale();
+  return (
+    <Tabs tabBar={(props) => <FloatingTabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ route, name, TabIcon }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,26 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { Stack } from 'expo-router';
+
+import { BackgroundTasks } from '@/components/background-tasks';
+import { QueryProvider } from '@/components/query-provider';
+import { useSessionStore } from '@/lib/auth/session-store';
+import { AccountContext } from '@/lib/auth/use-account';
+
+// A screen opened by a deep link or a notification has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout() {
+  const account = useSessionStore((state) => state.credentials?.account);
+  if (!account) return null;
+
+  return (
+    // Each account has its own query cache.
+    <QueryProvider key={account.id}>
+      <AccountContext value={account}>
+        <BackgroundTasks />
+        <Stack screenOptions={{ headerShown: false }} />
+        <PortalHost />
+      </AccountContext>
+    </QueryProvider>
+  );
+}

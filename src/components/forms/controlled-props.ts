@@ -1,0 +1,7 @@
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+/** Connects a design-system input to one field of a react-hook-form form. */
+export interface ControlledProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}

@@ -1,0 +1,22 @@
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { DateField } from '@/components/ui/date-field';
+import type { FieldProps } from '@/components/ui/field';
+
+import type { ControlledProps } from './controlled-props';
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: ControlledProps<Values, Output> & Omit<FieldProps, 'error'>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateField
+      {...props}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}

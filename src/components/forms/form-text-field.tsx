@@ -1,0 +1,24 @@
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+
+import type { ControlledProps } from './controlled-props';
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: ControlledProps<Values, Output> & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import * as DialogPrimitive from '@rn-primitives/dialog';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocale } from '@/lib/i18n/use-locale';
+import { radius } from '@/theme/radius';
+import { sizes } from '@/theme/sizes';
+import { spacing } from '@/theme/spacing';
+import { createThemedStyles, useIsTablet } from '@/theme/use-theme';
+
+import { IconButton } from './icon-button';
+import { Row } from './row';
+import { Text } from './text';
+
+interface DialogProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * Open while it is rendered: at the bottom of a phone, centered on a tablet. Its content mounts
+ * under the signed-in layout's PortalHost, so a screen's own contexts do not reach it.
+ */
+export function Dialog({ title, onClose, children }: DialogProps) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.md;
+  const maxHeight = useWindowDimensions().height - paddingBottom - insets.top - spacing.xl;
+  const justifyContent = useIsTablet() ? 'center' : 'flex-end';
+
+  return (
+    <DialogPrimitive.Root open onOpenChange={() => onClose()} style={styles.anchor}>
+      <DialogPrimitive.Portal>
+        <View style={StyleSheet.flatten([styles.container, { paddingBottom, justifyContent }])}>
+          <DialogPrimitive.Overlay style={styles.scrim} />
+          <DialogPrimitive.Content
+            // The default claims every touch, which keeps the ScrollView from scrolling.
+            onStartShouldSetResponder={() => false}
+            style={[styles.sheet, { maxHeight }]}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <DialogPrimitive.Title style={styles.title}>
+                <Text variant="heading">{title}</Text>
+              </DialogPrimitive.Title>
+              <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </DialogPrimitive.Content>
+        </View>
+      </DialogPrimitive.Portal>
+    </DialogPrimitive.Root>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  anchor: { position: 'absolute' },
+  container: { ...StyleSheet.absoluteFill, paddingHorizontal: spacing.md },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    marginHorizontal: 'auto',
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.raised,
+  },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
+  title: { flexShrink: 1 },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,45 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+
+import { useLocale } from '@/lib/i18n/use-locale';
+
+import { Dialog } from './dialog';
+import { Field, type FieldProps } from './field';
+import type { OptionValue, SelectionProps } from './option';
+import { OptionList } from './option-list';
+import { PickerButton } from './picker-button';
+
+/** Selects one of many options, or of options with long labels, in a dialog. */
+export function SelectField<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: FieldProps & SelectionProps<Value>) {
+  const { t } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectOption(selectedValue: Value) {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <PickerButton
+        label={fieldProps.label}
+        valueText={options.find((option) => option.value === value)?.label}
+        placeholder={t('forms.select')}
+        icon={ChevronDown}
+        isOpen={isOpen}
+        hasError={!!fieldProps.error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title={fieldProps.label} onClose={() => setIsOpen(false)}>
+          <OptionList options={options} value={value} onChange={selectOption} />
+        </Dialog>
+      )}
+    </Field>
+  );
+}

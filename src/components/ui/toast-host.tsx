@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hideToast, useToastStore } from '@/lib/feedback/toast-store';
+import { motion } from '@/theme/motion';
+import { radius } from '@/theme/radius';
+import { sizes } from '@/theme/sizes';
+import { spacing } from '@/theme/spacing';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { Icon } from './icon';
+import { STATUS_ICONS } from './notice';
+import { Text } from './text';
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, motion.toastMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View style={[styles.container, { top: insets.top + spacing.md }]}>
+      {toast && (
+        <Animated.View role="status" entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
+          <Icon icon={STATUS_ICONS[toast.status]} tone="onPrimary" />
+          <Text variant="label" tone="onPrimary">
+            {toast.message}
+          </Text>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: sizes.dialogWidth,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,23 @@
+import { HttpStatusCode, isAxiosError } from 'axios';
+
+import type { Translate } from '@/lib/i18n/locale';
+import { errors } from '@/locales/en/errors';
+
+import type { ErrorCode, ErrorResponse } from './generated';
+
+export type AppErrorCode = ErrorCode | 'network' | 'payload_too_large' | 'unexpected';
+
+export function getErrorCode(error: unknown): AppErrorCode {
+  if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return 'unexpected';
+  if (!error.response) return 'network';
+  // A proxy sends no code, and a newer server can send one that this version lacks.
+  const code = error.response.data?.code;
+  if (code && code in errors) return code;
+  return error.response.status === HttpStatusCode.PayloadTooLarge
+    ? 'payload_too_large'
+    : 'unexpected';
+}
+
+export function getErrorMessage(error: unknown, t: Translate): string {
+  return t(`errors.${getErrorCode(error)}`);
+}

@@ -1,0 +1,34 @@
+import { getErrorCode } from '@/lib/api/errors';
+import { revokeSession } from '@/lib/api/generated';
+
+import { getToken, useSessionStore } from './session-store';
+
+/** Returns whether the server no longer accepts the token. */
+async function tryRevokeToken(token: string): Promise<boolean> {
+  try {
+    await revokeSession({ auth: token });
+    return true;
+  } catch (error) {
+    return getErrorCode(error) === 'invalid_token';
+  }
+}
+
+export async function revokePendingTokens(): Promise<void> {
+  for (const token of useSessionStore.getState().unrevokedTokens) {
+    if (!(await tryRevokeToken(token))) continue;
+    useSessionStore.setState(({ unrevokedTokens }) => ({
+      unrevokedTokens: unrevokedTokens.filter((otherToken) => otherToken !== token),
+    }));
+  }
+}
+
+/** Signs out at once, also offline; the session is revoked when the server can be reached. */
+export function signOut(): void {
+  const token = getToken();
+  if (!token) return;
+  useSessionStore.setState(({ unrevokedTokens }) => ({
+    credentials: null,
+    unrevokedTokens: [...unrevokedTokens, token],
+  }));
+  void revokePendingTokens();
+}

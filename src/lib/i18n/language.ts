@@ -1,0 +1,3 @@
+export type Language = 'de' | 'en';
+
+export const LANGUAGE_TAGS: Record<Language, string> = { de: 'de-DE', en: 'en-GB' };

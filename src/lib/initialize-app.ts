@@ -1,0 +1,18 @@
+import { configureApiClient } from '@/lib/api/client';
+import { clearCredentials, getToken, useSessionStore } from '@/lib/auth/session-store';
+import { getCurrentLocale } from '@/lib/i18n/use-locale';
+import { usePreferencesStore } from '@/lib/preferences/preferences-store';
+import { setStoreStorage } from '@/lib/store-persistence';
+import type { Services } from '@/services/services';
+
+export async function initializeApp(services: Services): Promise<void> {
+  configureApiClient({
+    baseUrl: services.apiUrl,
+    getToken,
+    getLanguage: () => getCurrentLocale().language,
+    onInvalidToken: clearCredentials,
+  });
+  setStoreStorage(services.secureStorage);
+  await useSessionStore.persist.rehydrate();
+  await usePreferencesStore.persist.rehydrate();
+}

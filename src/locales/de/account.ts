@@ -1,0 +1,7 @@
+import type { account as english } from '../en/account';
+
+export const account: typeof english = {
+  signOut: 'Abmelden',
+  signOutTitle: 'Abmelden?',
+  signOutDescription: 'Du kannst dich jederzeit mit einem neuen Code wieder anmelden.',
+};

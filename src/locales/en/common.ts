@@ -1,0 +1,31 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  edit: 'Edit',
+  save: 'Save',
+  share: 'Share',
+  retry: 'Try again',
+  loading: 'Loading',
+  loadFailed: 'That didn’t load',
+  moreActions: 'More actions',
+  showMore: 'Show more',
+  tabs: {
+    garage: 'Garage',
+    research: 'Research',
+    parking: 'Parking',
+    tools: 'Tools',
+    account: 'Account',
+  },
+  notFound: {
+    title: 'Page not found',
+    description: 'This page doesn’t exist, or it has been deleted.',
+    action: 'Go to the garage',
+  },
+  crash: {
+    title: 'Something went wrong',
+    description: 'Everything you saved is still there.',
+  },
+  documentFooter: 'Created with Radstand on {{date}}',
+};

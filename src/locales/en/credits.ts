@@ -1,0 +1,15 @@
+export const credits = {
+  title: 'Credits & plans',
+  balance: 'Your balance',
+  explanation: '1 credit pays for 1 AI analysis. Recall checks and tools are free.',
+  count_one: '{{count}} credit',
+  count_other: '{{count}} credits',
+  history: 'History',
+  reasons: {
+    signup: 'Signup',
+    pack: 'Credit pack',
+    plan_monthly: 'Monthly plan credits',
+    analysis: 'Analysis',
+    refund: 'Refund',
+  },
+};

@@ -1,0 +1,13 @@
+import { DeviceDatePicker } from './date-picker';
+import { deviceSecureStorage } from './secure-storage';
+import type { Services } from './services';
+import { deviceSharing } from './sharing';
+import { createDeviceUploadPart } from './upload-part';
+
+/** The services that need neither build configuration nor native code beyond the Expo SDK. */
+export const expoSdkServices = {
+  secureStorage: deviceSecureStorage,
+  DatePicker: DeviceDatePicker,
+  sharing: deviceSharing,
+  createUploadPart: createDeviceUploadPart,
+} satisfies Partial<Services>;

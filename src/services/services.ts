@@ -1,0 +1,23 @@
+import { type ComponentType, createContext, use } from 'react';
+
+import type { DatePickerProps } from './date-picker';
+import type { SecureStorage } from './secure-storage';
+import type { Sharing } from './sharing';
+import type { LocalFile } from './upload-part';
+
+/** Everything that differs by device or needs an account. The entry point passes it to Root. */
+export interface Services {
+  apiUrl: string;
+  secureStorage: SecureStorage;
+  DatePicker: ComponentType<DatePickerProps>;
+  sharing: Sharing;
+  createUploadPart(file: LocalFile): Promise<Blob>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

@@ -1,0 +1,9 @@
+export const motion = {
+  pressedScale: 0.97,
+  pressedOpacity: 0.75,
+  disabledOpacity: 0.4,
+  pressInMs: 90,
+  pressOutMs: 160,
+  pulseMs: 800,
+  toastMs: 4000,
+} as const;

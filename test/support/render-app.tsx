@@ -1,0 +1,30 @@
+import { act, configure } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/components/app-providers';
+import type { Credentials } from '@/lib/api/generated';
+import type { Services } from '@/services/services';
+
+import { serializeSession, SESSION_STORAGE_KEY } from './stored-session';
+import { createTestServices } from './test-services';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+/** Renders the real routes against the test server; null credentials start signed out. */
+export async function renderApp(
+  initialUrl: string,
+  credentials: Credentials | null,
+  serviceOverrides: Partial<Services> = {},
+) {
+  const services = { ...createTestServices(), ...serviceOverrides };
+  services.secureStorage.setItem(SESSION_STORAGE_KEY, serializeSession(credentials));
+  renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  // renderRouter enables fake timers, under which findBy* expires before a response arrives.
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  await act(async () => {});
+  return services;
+}

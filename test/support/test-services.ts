@@ -1,0 +1,28 @@
+import { expoSdkServices } from '@/services/expo-sdk-services';
+import type { SecureStorage } from '@/services/secure-storage';
+import type { Services } from '@/services/services';
+
+import { API_URL } from './addresses';
+
+function createMemoryStorage(): SecureStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
+    removeItem: (key) => items.delete(key),
+  };
+}
+
+export function createTestServices(): Services {
+  return {
+    ...expoSdkServices,
+    apiUrl: API_URL,
+    secureStorage: createMemoryStorage(),
+    sharing: {
+      shareText: jest.fn(),
+      sharePdf: jest.fn(),
+      shareTextFile: jest.fn(),
+      shareDownload: jest.fn(),
+    },
+  };
+}
