@@ -79,8 +79,18 @@ export const artworkColors = {
   brand: '#1b2a45',
   blueBackdrop: '#3a5a94',
   greenBackdrop: '#3f6457',
+  plateBlue: '#0b3ea8',
   silverPaint: '#e4e6ea',
   white: '#ffffff',
   black: '#000000',
   ink: gray.gray12,
+};
+
+export const stickerColors = {
+  blue: '#4a9be0',
+  yellow: '#f5d90a',
+  brown: '#b9835a',
+  pink: '#e9a9bb',
+  green: '#62b84a',
+  orange: '#f08a24',
 };
