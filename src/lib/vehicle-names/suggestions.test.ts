@@ -1,0 +1,17 @@
+import { suggestMakes, suggestModels } from './suggestions';
+
+it.each([
+  ['sko', ['Škoda']],
+  ['volks', ['VW']],
+  ['xyz', []],
+])('suggests makes for "%s"', (makeText, expectedMakes) => {
+  expect(suggestMakes(makeText)).toEqual(expectedMakes);
+});
+
+it.each([
+  ['Volkswagen', 'gol', ['Golf', 'Golf Plus', 'Golf Sportsvan']],
+  ['land rover', 'evo', ['Range Rover Evoque']],
+  ['Unknown', '', []],
+])('suggests models of "%s" for "%s"', (makeText, modelText, expectedModels) => {
+  expect(suggestModels(makeText, modelText)).toEqual(expectedModels);
+});

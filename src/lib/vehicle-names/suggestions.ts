@@ -1,0 +1,36 @@
+import catalog from '../../../server/radstand/vehicle_names/catalog.json';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+type Make = (typeof catalog)[number];
+
+function normalizeName(text: string): string {
+  return text
+    .normalize('NFD')
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '');
+}
+
+function listMakeKeys(make: Make): string[] {
+  return [make.name, make.fullName, ...make.aliases].map(normalizeName);
+}
+
+/** Returns the makes that start with makeText, the most common first. */
+export function suggestMakes(makeText: string): string[] {
+  const typedKey = normalizeName(makeText);
+  return catalog
+    .filter((make) => listMakeKeys(make).some((key) => key.startsWith(typedKey)))
+    .map((make) => make.name)
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the make's models that start with modelText, then those that contain it. */
+export function suggestModels(makeText: string, modelText: string): string[] {
+  const makeKey = normalizeName(makeText);
+  const typedKey = normalizeName(modelText);
+  const models = catalog.find((make) => listMakeKeys(make).includes(makeKey))?.models ?? [];
+  return [
+    ...models.filter((model) => normalizeName(model).startsWith(typedKey)),
+    ...models.filter((model) => normalizeName(model).indexOf(typedKey) > 0),
+  ].slice(0, MAX_SUGGESTION_COUNT);
+}
