@@ -4,3 +4,4 @@ export { common } from './common';
 export { credits } from './credits';
 export { errors } from './errors';
 export { forms } from './forms';
+export { vehicleNames } from './vehicle-names';

@@ -1,4 +1,6 @@
-export const vehicleNames = {
+import type { vehicleNames as english } from '../en/vehicle-names';
+
+export const vehicleNames: typeof english = {
   make: 'Marke',
   model: 'Modell',
   year: 'Baujahr',
