@@ -1,9 +1,13 @@
 from radstand.auth.router import router as auth_router
 from radstand.credits.router import router as credits_router
 from radstand.health.router import router as health_router
+from radstand.research.router import router as research_router
+from radstand.warning_lights.router import router as warning_lights_router
 
 ROUTERS = [
     health_router,
     auth_router,
     credits_router,
+    research_router,
+    warning_lights_router,
 ]

@@ -8,6 +8,20 @@ export const errors: typeof english = {
   not_found: 'Diesen Eintrag gibt es nicht mehr.',
   rate_limited: 'Zu viele Versuche. Bitte versuche es später erneut.',
   database_unavailable: 'Radstand ist kurz nicht verfügbar. Bitte versuche es gleich noch einmal.',
+  insufficient_credits: 'Du hast keine Credits mehr.',
+  image_unreadable:
+    'Dieses Bild ist beschädigt oder hat ein unbekanntes Format. Wähle ein anderes Foto.',
+  image_too_large: 'Dieses Bild ist zu groß. Wähle ein kleineres.',
+  ai_unavailable:
+    'Der KI-Dienst ist gerade nicht erreichbar. Bitte versuche es gleich noch einmal.',
+  ai_refused:
+    'Die KI hat die Analyse abgelehnt. Lass Personen und persönliche Angaben weg und versuche es erneut.',
+  ai_reply_invalid: 'Die Antwort der KI war nicht verwertbar. Bitte versuche es erneut.',
+  ai_reply_truncated: 'Die Antwort der KI brach mittendrin ab. Bitte versuche es erneut.',
+  analysis_timeout: 'Nach 30 Sekunden kam noch keine Antwort. Bitte versuche es erneut.',
+  analysis_interrupted: 'Die Analyse wurde bei uns unterbrochen. Bitte versuche es erneut.',
+  warning_light_not_recognized:
+    'Wir haben keine leuchtende Warnleuchte erkannt. Fotografiere sie aus der Nähe.',
   invalid_token: 'Deine Sitzung ist abgelaufen. Bitte melde dich erneut an.',
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   mail_not_sent: 'Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuche es erneut.',

@@ -1,0 +1,35 @@
+"""The base of the structured replies, and the parts of the chat protocol that are read."""
+
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+
+from radstand.schemas import NO_NUL_PATTERN, ApiModel
+
+MAX_ESTIMATE_EUROS = 1_000_000
+
+AiText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=1000, pattern=NO_NUL_PATTERN)
+]
+AiTextList = Annotated[list[AiText], Field(max_length=20)]
+EstimatedEuros = Annotated[int, Field(ge=0, le=MAX_ESTIMATE_EUROS)]
+
+
+class AiReply(ApiModel):
+    """Strict mode requires every field, so a subclass has no defaults: use `X | None`."""
+
+    model_config = ConfigDict(extra="forbid")
+
+
+class ChatMessage(BaseModel):
+    content: str | None = None
+    refusal: str | None = None
+
+
+class ChatChoice(BaseModel):
+    message: ChatMessage
+    finish_reason: str | None = None
+
+
+class ChatCompletion(BaseModel):
+    choices: list[ChatChoice] = Field(min_length=1)

@@ -1,0 +1,13 @@
+from typing import Annotated
+
+from pydantic import Field, RootModel
+
+from radstand.common_issues.schemas import CommonIssuesResearch
+from radstand.warning_lights.schemas import WarningLightResearch
+
+
+class ResearchRecord(RootModel[object]):
+    root: Annotated[
+        WarningLightResearch | CommonIssuesResearch,
+        Field(discriminator="kind"),
+    ]
