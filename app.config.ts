@@ -36,6 +36,7 @@ const config: ExpoConfig = {
   locales: { de: './assets/permissions/de.json', en: './assets/permissions/en.json' },
   plugins: [
     'expo-router',
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

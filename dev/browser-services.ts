@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { API_URL_STORAGE_KEY, buildDevApiUrl } from './api-url';
+import { browserCamera } from './stand-ins/browser-camera';
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { createBrowserUploadPart } from './stand-ins/browser-upload-part';
@@ -10,6 +11,7 @@ export function createBrowserServices(): Services {
     apiUrl: localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.hostname),
     secureStorage: localStorage,
     DatePicker: BrowserDatePicker,
+    camera: browserCamera,
     sharing: browserSharing,
     createUploadPart: createBrowserUploadPart,
   };

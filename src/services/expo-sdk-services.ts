@@ -1,3 +1,4 @@
+import { deviceCamera } from './camera';
 import { DeviceDatePicker } from './date-picker';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
@@ -8,6 +9,7 @@ import { createDeviceUploadPart } from './upload-part';
 export const expoSdkServices = {
   secureStorage: deviceSecureStorage,
   DatePicker: DeviceDatePicker,
+  camera: deviceCamera,
   sharing: deviceSharing,
   createUploadPart: createDeviceUploadPart,
 } satisfies Partial<Services>;

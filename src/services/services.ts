@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { Camera } from './camera';
 import type { DatePickerProps } from './date-picker';
 import type { SecureStorage } from './secure-storage';
 import type { Sharing } from './sharing';
@@ -10,6 +11,7 @@ export interface Services {
   apiUrl: string;
   secureStorage: SecureStorage;
   DatePicker: ComponentType<DatePickerProps>;
+  camera: Camera;
   sharing: Sharing;
   createUploadPart(file: LocalFile): Promise<Blob>;
 }

@@ -1,7 +1,11 @@
 export { account } from './account';
 export { auth } from './auth';
 export { common } from './common';
+export { commonIssues } from './common-issues';
 export { credits } from './credits';
 export { errors } from './errors';
 export { forms } from './forms';
+export { photoInput } from './photo-input';
+export { research } from './research';
 export { vehicleNames } from './vehicle-names';
+export { warningLight } from './warning-light';

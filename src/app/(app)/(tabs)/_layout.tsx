@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import User from 'lucide-react-native/icons/user';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 
@@ -7,6 +8,7 @@ import { useLocale } from '@/lib/i18n/use-locale';
 
 const TABS = [
   { route: 'index', name: 'garage', TabIcon: Warehouse },
+  { route: 'research', name: 'research', TabIcon: ScanSearch },
   { route: 'account', name: 'account', TabIcon: User },
 ] as const;
 

@@ -1,0 +1,13 @@
+import { CreditBadge } from '@/components/credits/credit-badge';
+import { ResearchTiles } from '@/components/research/research-tiles';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+export default function ResearchHubScreen() {
+  const { t } = useLocale();
+  return (
+    <TabScreen title={t('common.tabs.research')} actions={<CreditBadge />}>
+      <ResearchTiles />
+    </TabScreen>
+  );
+}

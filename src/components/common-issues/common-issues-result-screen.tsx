@@ -1,0 +1,77 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+
+import { AdviceList } from '@/components/research/advice-list';
+import { AiBadge } from '@/components/research/ai-badge';
+import { AiNotice } from '@/components/research/ai-notice';
+import { KIND_ICONS } from '@/components/research/kind-icons';
+import { ResultHeadline } from '@/components/research/result-headline';
+import { ResultScreen } from '@/components/research/result-screen';
+import { List } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
+import { SplitLayout } from '@/components/ui/split-layout';
+import { Text } from '@/components/ui/text';
+import type { CommonIssuesResult, ResearchRecord } from '@/lib/api/generated';
+import {
+  buildCommonIssuesDocument,
+  formatModelFacts,
+  RELIABILITY_STATUSES,
+} from '@/lib/common-issues/presentation';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+import { IssueDetails } from './issue-details';
+import { IssueMileageChart } from './issue-mileage-chart';
+
+interface CommonIssuesResultScreenProps {
+  research: ResearchRecord;
+  result: CommonIssuesResult;
+}
+
+export function CommonIssuesResultScreen({ research, result }: CommonIssuesResultScreenProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const overview = (
+    <>
+      <ResultHeadline
+        icon={KIND_ICONS.common_issues}
+        status={RELIABILITY_STATUSES[result.reliability]}
+        title={t('commonIssues.count', { count: result.issues.length })}
+        subtitle={formatModelFacts(result.vehicle)}
+      />
+      <Text>{result.summary}</Text>
+      <IssueMileageChart issues={result.issues} />
+    </>
+  );
+  const details = (
+    <>
+      {result.issues.length > 0 && (
+        <Section
+          title={t('commonIssues.details')}
+          accessory={<AiBadge content="estimate" />}
+          gap="none"
+        >
+          <List>
+            {result.issues.map((issue, index) => (
+              <IssueDetails key={index} issue={issue} />
+            ))}
+          </List>
+        </Section>
+      )}
+      <Section
+        title={t('commonIssues.buyerAdvice')}
+        accessory={<AiBadge content="text" />}
+        gap="none"
+      >
+        <AdviceList items={result.buyerAdvice} icon={Lightbulb} />
+      </Section>
+    </>
+  );
+  return (
+    <ResultScreen
+      research={research}
+      buildDocument={() => buildCommonIssuesDocument(result, locale)}
+    >
+      <SplitLayout primary={overview} secondary={details} />
+      <AiNotice message={t('commonIssues.disclaimer')} />
+    </ResultScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+interface CameraDeniedNoticeProps {
+  onOpenGallery(): void;
+  /** A further compact button that needs no camera. */
+  alternative?: ReactNode;
+}
+
+export function CameraDeniedNotice({ onOpenGallery, alternative }: CameraDeniedNoticeProps) {
+  const { t } = useLocale();
+  return (
+    <Notice
+      status="warning"
+      icon={CameraOff}
+      title={t('photoInput.denied.title')}
+      message={t('photoInput.denied.message')}
+    >
+      <Row wrap>
+        <Button
+          label={t('photoInput.denied.openGallery')}
+          variant="secondary"
+          compact
+          onPress={onOpenGallery}
+        />
+        {alternative}
+        <Button
+          label={t('photoInput.denied.openSettings')}
+          variant="secondary"
+          compact
+          onPress={() => Linking.openSettings()}
+        />
+      </Row>
+    </Notice>
+  );
+}

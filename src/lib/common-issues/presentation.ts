@@ -1,0 +1,82 @@
+import type {
+  CommonIssue,
+  CommonIssuesResult,
+  IssueSeverity,
+  MileageRange,
+  ModelFacts,
+  Reliability,
+} from '@/lib/api/generated';
+import type { DocumentBlock, ShareableDocument } from '@/lib/documents/document';
+import type { Locale } from '@/lib/i18n/locale';
+import { formatCostRange } from '@/lib/research/format-cost-range';
+import type { ResearchSummary } from '@/lib/research/types';
+import type { Status } from '@/theme/colors';
+
+export const SEVERITY_STATUSES: Record<IssueSeverity, Status> = {
+  high: 'danger',
+  medium: 'warning',
+  low: 'neutral',
+};
+
+export const RELIABILITY_STATUSES: Record<Reliability, Status> = {
+  good: 'success',
+  average: 'warning',
+  poor: 'danger',
+};
+
+export function formatModelFacts({ make, model, engine, year }: ModelFacts): string {
+  return [`${make} ${model}`, engine, year].filter(Boolean).join(' · ');
+}
+
+export function formatMileageRange({ minKm, maxKm }: MileageRange, locale: Locale): string {
+  return `${locale.formatNumber(minKm)}–${locale.formatMileage(maxKm)}`;
+}
+
+export function summarizeCommonIssues(result: CommonIssuesResult, { t }: Locale): ResearchSummary {
+  return {
+    title: `${result.vehicle.make} ${result.vehicle.model}`,
+    badge: {
+      label: t(`commonIssues.reliability.${result.reliability}`),
+      status: RELIABILITY_STATUSES[result.reliability],
+    },
+  };
+}
+
+function buildIssueBlocks(issue: CommonIssue, locale: Locale): DocumentBlock[] {
+  const { t } = locale;
+  const { typicalMileage, repairCost } = issue;
+  const facts = [
+    { label: t('commonIssues.symptoms'), value: issue.symptoms },
+    { label: t('commonIssues.inspectionTip'), value: issue.inspectionTip },
+    typicalMileage && {
+      label: t('commonIssues.typicalMileage'),
+      value: formatMileageRange(typicalMileage, locale),
+    },
+    repairCost && {
+      label: t('commonIssues.repairCost'),
+      value: formatCostRange(repairCost, locale),
+    },
+  ];
+  return [
+    { type: 'heading', text: `${issue.title} (${t(`commonIssues.severity.${issue.severity}`)})` },
+    { type: 'facts', items: facts.filter((fact) => fact !== null) },
+  ];
+}
+
+export function buildCommonIssuesDocument(
+  result: CommonIssuesResult,
+  locale: Locale,
+): ShareableDocument {
+  const { t } = locale;
+  return {
+    title: t('research.kinds.common_issues'),
+    subtitle: formatModelFacts(result.vehicle),
+    blocks: [
+      { type: 'paragraph', text: result.summary },
+      ...result.issues.flatMap((issue) => buildIssueBlocks(issue, locale)),
+      { type: 'heading', text: t('commonIssues.buyerAdvice') },
+      { type: 'list', items: result.buyerAdvice },
+      { type: 'notice', text: t('commonIssues.disclaimer') },
+    ],
+  };
+}

@@ -1,0 +1,49 @@
+import { type AppErrorCode, getErrorCode } from '@/lib/api/errors';
+import { getResearch, type ResearchRecord } from '@/lib/api/generated';
+
+const POLL_INTERVAL_MS = 2000;
+
+/** The server charged for the analysis, could not finish it, and refunded the credit. */
+export class RefundedAnalysisError extends Error {
+  readonly code: AppErrorCode;
+
+  constructor(research: ResearchRecord) {
+    super(`researchId=${research.id} failed with errorCode=${research.errorCode}`);
+    this.code = research.errorCode ?? 'unexpected';
+  }
+}
+
+export interface AnalysisFailure {
+  code: AppErrorCode;
+  wasRefunded: boolean;
+}
+
+export function toAnalysisFailure(error: Error): AnalysisFailure {
+  return error instanceof RefundedAnalysisError
+    ? { code: error.code, wasRefunded: true }
+    : { code: getErrorCode(error), wasRefunded: false };
+}
+
+export async function fetchResearch(researchId: string): Promise<ResearchRecord> {
+  return (await getResearch({ path: { research_id: researchId } })).data;
+}
+
+/** Resolves to the succeeded record, also if the response to request is lost. */
+export async function waitForResult(
+  researchId: string,
+  request: Promise<{ data: ResearchRecord }>,
+): Promise<ResearchRecord> {
+  let research: ResearchRecord;
+  try {
+    research = (await request).data;
+  } catch (requestError) {
+    // Only the record tells whether the request was charged, refunded or completed.
+    research = await fetchResearch(researchId).catch(() => Promise.reject(requestError));
+  }
+  while (research.status === 'pending') {
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    research = await fetchResearch(researchId);
+  }
+  if (research.status === 'failed') throw new RefundedAnalysisError(research);
+  return research;
+}

@@ -1,0 +1,21 @@
+import type { ResearchRecord } from '@/lib/api/generated';
+import { summarizeCommonIssues } from '@/lib/common-issues/presentation';
+import type { Locale } from '@/lib/i18n/locale';
+import { summarizeWarningLights } from '@/lib/warning-light/presentation';
+
+import type { ResearchSummary } from './types';
+
+/** Returns the title and badge of a record's row in a list. */
+export function summarizeResearch(research: ResearchRecord, locale: Locale): ResearchSummary {
+  const { t } = locale;
+  if (!research.result) {
+    const label = t(research.status === 'failed' ? 'research.refunded' : 'research.running');
+    return { title: t(`research.kinds.${research.kind}`), badge: { label, status: 'neutral' } };
+  }
+  switch (research.kind) {
+    case 'warning_light':
+      return summarizeWarningLights(research.result, locale);
+    case 'common_issues':
+      return summarizeCommonIssues(research.result, locale);
+  }
+}

@@ -1,0 +1,112 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { ResearchRecord } from '@/lib/api/generated';
+import { CREDITS_QUERY_KEY } from '@/lib/credits/use-credits';
+import { playSuccessHaptic } from '@/lib/feedback/haptics';
+import { showToast } from '@/lib/feedback/toast-store';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useServices } from '@/services/services';
+import type { LocalFile } from '@/services/upload-part';
+
+import { type AnalysisFailure, toAnalysisFailure, waitForResult } from './settle-analysis';
+import type { ResearchKind } from './types';
+import { usePaidAction } from './use-paid-action';
+import { useStoreResearch } from './use-research';
+
+interface AnalysisOptions<Fields> {
+  kind: ResearchKind;
+  send(body: Fields & { researchId: string; photos: Blob[] }): Promise<{ data: ResearchRecord }>;
+  /** Runs only if the screen is still open. By default the result replaces the screen. */
+  onSuccess?(research: ResearchRecord): void;
+}
+
+interface AnalysisInput<Fields> {
+  fields: Fields;
+  photos: LocalFile[];
+}
+
+export interface AnalysisState {
+  kind: ResearchKind;
+  isConfirming: boolean;
+  isRunning: boolean;
+  failure: AnalysisFailure | null;
+  confirm(): void;
+  cancel(): void;
+}
+
+export interface Analysis<Fields> extends AnalysisState {
+  /** Asks for confirmation, or opens Credits if the balance is used up. */
+  start(fields: Fields, photos?: LocalFile[]): void;
+  clearFailure(): void;
+}
+
+function openResult(research: ResearchRecord): void {
+  router.replace(`/research/${research.id}`);
+}
+
+export function useAnalysis<Fields extends object>({
+  kind,
+  send,
+  onSuccess = openResult,
+}: AnalysisOptions<Fields>): Analysis<Fields> {
+  const { t } = useLocale();
+  const { camera, createUploadPart } = useServices();
+  const queryClient = useQueryClient();
+  const runPaidAction = usePaidAction();
+  const storeResearch = useStoreResearch();
+  const [unconfirmedInput, setUnconfirmedInput] = useState<AnalysisInput<Fields> | null>(null);
+  // An input keeps its researchId until it has settled, so sending it again cannot charge twice.
+  const [researchIdByInput] = useState(() => new Map<string, string>());
+  const isScreenOpen = useRef(true);
+  useEffect(() => {
+    isScreenOpen.current = true;
+    return () => {
+      isScreenOpen.current = false;
+    };
+  }, []);
+
+  const mutation = useMutation({
+    mutationKey: ['analysis', kind],
+    mutationFn: async (input: AnalysisInput<Fields>) => {
+      const researchId = researchIdByInput.get(JSON.stringify(input)) ?? randomUUID();
+      researchIdByInput.set(JSON.stringify(input), researchId);
+      const photos = await Promise.all(input.photos.map(createUploadPart));
+      return waitForResult(researchId, send({ ...input.fields, researchId, photos }));
+    },
+    onSuccess: (research, input) => {
+      researchIdByInput.delete(JSON.stringify(input));
+      storeResearch(research);
+      for (const photo of input.photos) camera.discardPhoto(photo.uri);
+      playSuccessHaptic();
+      if (!isScreenOpen.current) showToast(t('research.finished'));
+    },
+    onError: (error, input) => {
+      const { code, wasRefunded } = toAnalysisFailure(error);
+      if (wasRefunded) researchIdByInput.delete(JSON.stringify(input));
+      if (!isScreenOpen.current) showToast(t(`errors.${code}`), 'danger');
+      else if (code === 'insufficient_credits') router.push('/credits');
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: CREDITS_QUERY_KEY }),
+  });
+
+  return {
+    kind,
+    isConfirming: unconfirmedInput !== null,
+    isRunning: mutation.isPending,
+    failure: mutation.error && toAnalysisFailure(mutation.error),
+    start: (fields, photos = []) => {
+      Keyboard.dismiss();
+      runPaidAction(() => setUnconfirmedInput({ fields, photos }));
+    },
+    confirm: () => {
+      if (unconfirmedInput) mutation.mutate(unconfirmedInput, { onSuccess });
+      setUnconfirmedInput(null);
+    },
+    cancel: () => setUnconfirmedInput(null),
+    clearFailure: mutation.reset,
+  };
+}

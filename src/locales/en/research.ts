@@ -1,0 +1,40 @@
+export const research = {
+  kinds: {
+    scan: 'Vehicle scan',
+    price: 'Price check',
+    invoice: 'Invoice check',
+    warning_light: 'Warning light',
+    common_issues: 'Common issues',
+    holiday: 'Holiday check',
+  },
+  paidAction: '{{action}} · 1 credit',
+  confirmation: {
+    description: 'This AI analysis costs 1 credit. If it fails, you get the credit back.',
+    balance_one: 'You have {{count}} credit left.',
+    balance_other: 'You have {{count}} credits.',
+    confirm: 'Use 1 credit',
+  },
+  progress: {
+    scan: 'Identifying the vehicle',
+    price: 'Comparing with the market',
+    invoice: 'Checking each line',
+    warning_light: 'Identifying the light',
+    common_issues: 'Collecting known issues',
+    holiday: 'Checking your car',
+  },
+  progressHint:
+    'This takes up to 30 seconds. You can leave: the result will appear in Research under Recent.',
+  leave: 'Continue in the background',
+  running: 'In progress',
+  refunded: 'Refunded',
+  finished: 'Your result is ready under Recent.',
+  creditRefunded: 'Your credit was refunded',
+  offline: 'You’re offline. An analysis needs a connection.',
+  photosDiscarded: 'Your photos are discarded after the analysis. Only the result is saved.',
+  ai: {
+    text: 'AI text',
+    estimate: 'AI estimate',
+  },
+  costRange: '€{{min}}–{{max}}',
+  pdf: 'PDF',
+};
