@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 
 import { API_URL_STORAGE_KEY, buildDevApiUrl } from './api-url';
 import { browserCamera } from './stand-ins/browser-camera';
+import { createBrowserDatabaseFiles } from './stand-ins/browser-database-files';
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { createBrowserUploadPart } from './stand-ins/browser-upload-part';
@@ -10,6 +11,7 @@ export function createBrowserServices(): Services {
   return {
     apiUrl: localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.hostname),
     secureStorage: localStorage,
+    databaseFiles: createBrowserDatabaseFiles(),
     DatePicker: BrowserDatePicker,
     camera: browserCamera,
     sharing: browserSharing,

@@ -1,7 +1,9 @@
 import { useSessionRenewal } from '@/lib/auth/use-account';
+import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
 
 /** Work that runs for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
   useSessionRenewal();
+  useAutomaticSync();
   return null;
 }

@@ -1,4 +1,5 @@
 import { deviceCamera } from './camera';
+import { deviceDatabaseFiles } from './database-files';
 import { DeviceDatePicker } from './date-picker';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
@@ -8,6 +9,7 @@ import { createDeviceUploadPart } from './upload-part';
 /** The services that need neither build configuration nor native code beyond the Expo SDK. */
 export const expoSdkServices = {
   secureStorage: deviceSecureStorage,
+  databaseFiles: deviceDatabaseFiles,
   DatePicker: DeviceDatePicker,
   camera: deviceCamera,
   sharing: deviceSharing,

@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Camera } from './camera';
+import type { DatabaseFiles } from './database-files';
 import type { DatePickerProps } from './date-picker';
 import type { SecureStorage } from './secure-storage';
 import type { Sharing } from './sharing';
@@ -10,6 +11,7 @@ import type { LocalFile } from './upload-part';
 export interface Services {
   apiUrl: string;
   secureStorage: SecureStorage;
+  databaseFiles: DatabaseFiles;
   DatePicker: ComponentType<DatePickerProps>;
   camera: Camera;
   sharing: Sharing;

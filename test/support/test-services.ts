@@ -3,6 +3,7 @@ import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 
 import { API_URL } from './addresses';
+import { createMemoryDatabaseFiles } from './memory-database-files';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -18,6 +19,7 @@ export function createTestServices(): Services {
     ...expoSdkServices,
     apiUrl: API_URL,
     secureStorage: createMemoryStorage(),
+    databaseFiles: createMemoryDatabaseFiles(),
     sharing: {
       shareText: jest.fn(),
       sharePdf: jest.fn(),

@@ -166,9 +166,200 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "vehicles",
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("nickname", sa.Text(), nullable=True),
+        sa.Column("make", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("engine", sa.Text(), nullable=True),
+        sa.Column("hsn", sa.Text(), nullable=True),
+        sa.Column("tsn", sa.Text(), nullable=True),
+        sa.Column("vin", sa.Text(), nullable=True),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("mileage_km", sa.Integer(), nullable=True),
+        sa.Column("inspection_due", sa.Date(), nullable=True),
+        sa.Column("insurance_due", sa.Date(), nullable=True),
+        sa.Column(
+            "fuel_type",
+            sa.Enum(
+                "petrol",
+                "diesel",
+                "electric",
+                "hybrid",
+                "plug_in_hybrid",
+                "lpg",
+                "cng",
+                "hydrogen",
+                name="fueltype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("power_kw", sa.Integer(), nullable=True),
+        sa.Column(
+            "body_type",
+            sa.Enum(
+                "coupe",
+                "estate",
+                "hatchback",
+                "sedan",
+                "suv",
+                "van",
+                name="bodytype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "paint_color",
+            sa.Enum(
+                "black",
+                "gray",
+                "silver",
+                "white",
+                "blue",
+                "red",
+                "green",
+                "yellow",
+                "orange",
+                "brown",
+                "beige",
+                "purple",
+                name="paintcolor",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cover_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("is_sold", sa.Boolean(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_vehicles_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_vehicles_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
+    )
+    op.create_index(op.f("ix_vehicles_created_by"), "vehicles", ["created_by"], unique=False)
+    op.create_index(op.f("ix_vehicles_owner_id"), "vehicles", ["owner_id"], unique=False)
+    op.create_table(
+        "custom_fields",
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("text", "number", "date", name="customfieldtype", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_custom_fields_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_custom_fields_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_custom_fields")),
+    )
+    op.create_index(
+        op.f("ix_custom_fields_created_by"), "custom_fields", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_custom_fields_vehicle_id_version"),
+        "custom_fields",
+        ["vehicle_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "version_counters",
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_version_counters_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_version_counters_vehicle_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("space_id", name=op.f("pk_version_counters")),
+    )
+    op.create_index(
+        op.f("ix_version_counters_user_id"), "version_counters", ["user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_version_counters_vehicle_id"), "version_counters", ["vehicle_id"], unique=False
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["space_id"],
+            ["version_counters.space_id"],
+            name=op.f("fk_tombstones_space_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("table_name", "record_id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_tombstones_space_id_version"), "tombstones", ["space_id", "version"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_tombstones_space_id_version"), table_name="tombstones")
+    op.drop_table("tombstones")
+    op.drop_index(op.f("ix_version_counters_vehicle_id"), table_name="version_counters")
+    op.drop_index(op.f("ix_version_counters_user_id"), table_name="version_counters")
+    op.drop_table("version_counters")
+    op.drop_index(op.f("ix_custom_fields_vehicle_id_version"), table_name="custom_fields")
+    op.drop_index(op.f("ix_custom_fields_created_by"), table_name="custom_fields")
+    op.drop_table("custom_fields")
+    op.drop_index(op.f("ix_vehicles_owner_id"), table_name="vehicles")
+    op.drop_index(op.f("ix_vehicles_created_by"), table_name="vehicles")
+    op.drop_table("vehicles")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_research_user_id"), table_name="research")

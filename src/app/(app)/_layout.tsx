@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 
 import { BackgroundTasks } from '@/components/background-tasks';
 import { QueryProvider } from '@/components/query-provider';
+import { DatabaseProvider } from '@/components/sync/database-provider';
 import { useSessionStore } from '@/lib/auth/session-store';
 import { AccountContext } from '@/lib/auth/use-account';
 
@@ -17,9 +18,11 @@ export default function SignedInLayout() {
     // Each account has its own query cache.
     <QueryProvider key={account.id}>
       <AccountContext value={account}>
-        <BackgroundTasks />
-        <Stack screenOptions={{ headerShown: false }} />
-        <PortalHost />
+        <DatabaseProvider>
+          <BackgroundTasks />
+          <Stack screenOptions={{ headerShown: false }} />
+          <PortalHost />
+        </DatabaseProvider>
       </AccountContext>
     </QueryProvider>
   );

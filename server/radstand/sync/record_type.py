@@ -1,0 +1,22 @@
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass, field
+from typing import Any
+
+from radstand.access.service import AccessRole, DriverAccess
+from radstand.resources import Resources
+from radstand.versions.models import SyncedRow
+from radstand.versions.schemas import RecordValues
+
+
+@dataclass(frozen=True, eq=False)
+class RecordType:
+    # The JSON key of the type's field in RecordsByType.
+    name: str
+    model: type[SyncedRow]
+    # None for a type that devices only pull and delete.
+    values_schema: type[RecordValues] | None
+    driver_access: DriverAccess = field(default_factory=DriverAccess)
+    # Takes the role, the stored row (None if new) and the values (None for a deletion).
+    is_change_allowed: Callable[[AccessRole, Any, Any], bool] = lambda *_: True
+    # Runs after the commit, with each row that a device has deleted.
+    on_deleted: Callable[[Resources, Any], Awaitable[None]] | None = None

@@ -1,0 +1,45 @@
+from radstand.database import get_current_time
+from radstand.resources import Resources
+from radstand.sync.pull import pull_page
+from radstand.sync.push import PushOutcome, push_changes
+from radstand.sync.registry import RECORD_TYPES, RecordsByType
+from radstand.sync.schemas import SyncRequest, SyncResponse
+from radstand.users.models import User
+from radstand.versions.models import SyncedRow
+
+
+def group_records(rows: list[SyncedRow]) -> RecordsByType:
+    """Of several rows with the same type and id, the last one is kept."""
+    unique_rows = {(type(row), row.id): row for row in rows}.values()
+    return RecordsByType.model_validate(
+        {
+            record_type.name: [row for row in unique_rows if type(row) is record_type.model]
+            for record_type in RECORD_TYPES
+        }
+    )
+
+
+async def commit_push(resources: Resources, user: User, request: SyncRequest) -> PushOutcome:
+    if not request.changes:
+        return PushOutcome()
+    async with resources.session_factory.begin() as session:
+        outcome = await push_changes(session, user, request)
+    for record_type, row in outcome.deleted_rows:
+        if record_type.on_deleted:
+            await record_type.on_deleted(resources, row)
+    return outcome
+
+
+async def exchange_changes(resources: Resources, user: User, request: SyncRequest) -> SyncResponse:
+    outcome = await commit_push(resources, user, request)
+    async with resources.session_factory() as session:
+        page = await pull_page(session, user.id, request.cursors)
+    return SyncResponse(
+        results=outcome.results,
+        records=group_records(outcome.unwritten_rows + page.rows),
+        deletions=page.deletions,
+        cursors=page.cursors,
+        mileages=page.mileages,
+        has_more=page.has_more,
+        server_time=get_current_time(),
+    )

@@ -1,0 +1,10 @@
+from sqlalchemy import ColumnElement, func
+
+from radstand.vehicles.models import Vehicle
+
+
+def build_highest_mileage_column() -> ColumnElement[int | None]:
+    """Return the highest reading of the Vehicle row in the enclosing query, or NULL."""
+    return func.greatest(
+        Vehicle.mileage_km,
+    )

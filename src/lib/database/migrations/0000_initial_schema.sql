@@ -1,0 +1,76 @@
+CREATE TABLE `conflicts` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`type` text NOT NULL,
+	`recordId` text NOT NULL,
+	`vehicleId` text,
+	`losingRecord` text NOT NULL,
+	`losingSide` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `conflicts_record` ON `conflicts` (`type`,`recordId`);--> statement-breakpoint
+CREATE TABLE `cursors` (
+	`spaceId` text PRIMARY KEY NOT NULL,
+	`role` text NOT NULL,
+	`version` integer NOT NULL,
+	`serverMileageKm` integer
+);
+--> statement-breakpoint
+CREATE TABLE `installation` (
+	`id` text PRIMARY KEY NOT NULL,
+	`lastChangeNumber` integer NOT NULL,
+	`lastSyncedAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `pending_changes` (
+	`type` text NOT NULL,
+	`recordId` text NOT NULL,
+	`vehicleId` text,
+	`changeNumber` integer NOT NULL,
+	`localRecord` text,
+	`serverRecord` text,
+	`rejectionReason` text,
+	PRIMARY KEY(`type`, `recordId`)
+);
+--> statement-breakpoint
+CREATE INDEX `pending_changes_queue` ON `pending_changes` (`rejectionReason`,`changeNumber`);--> statement-breakpoint
+CREATE TABLE `custom_fields` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`label` text NOT NULL,
+	`type` text NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `custom_fields_vehicle` ON `custom_fields` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `vehicles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`ownerId` text,
+	`nickname` text,
+	`make` text NOT NULL,
+	`model` text NOT NULL,
+	`year` integer NOT NULL,
+	`engine` text,
+	`hsn` text,
+	`tsn` text,
+	`vin` text,
+	`plate` text,
+	`mileageKm` integer,
+	`inspectionDue` text,
+	`insuranceDue` text,
+	`fuelType` text,
+	`powerKw` integer,
+	`bodyType` text,
+	`paintColor` text,
+	`coverPhotoId` text,
+	`isSold` integer NOT NULL
+);

@@ -1,0 +1,77 @@
+/** Reads and writes the typed tables without queueing a change. */
+import { and, eq, exists, not, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '@/lib/database/database';
+import type { RecordMetadata } from '@/lib/database/record-columns';
+import { conflicts, pendingChanges } from '@/lib/database/schema/sync';
+import { deleteRows, isAnyOf, replaceRows, updateRows } from '@/lib/database/statements';
+
+import { getRecordTable, getVehicleIdColumn, RECORD_TYPES, type RecordType } from './record-types';
+import { RECORD_TABLES } from './registry';
+
+type TrackingTable = typeof pendingChanges | typeof conflicts;
+
+export function matchRecords(table: TrackingTable, type: RecordType, ids: string[]) {
+  return and(eq(table.type, type), isAnyOf(table.recordId, ids));
+}
+
+function hasRowIn(table: TrackingTable, type: RecordType): SQL {
+  const isSameRecord = and(eq(table.type, type), eq(table.recordId, getRecordTable(type).id));
+  return exists(sql`(select 1 from ${table} where ${isSameRecord})`);
+}
+
+export function readRecords(database: Database, type: RecordType, ids: string[]): RecordMetadata[] {
+  const table = RECORD_TABLES[type];
+  return database.select().from(table).where(isAnyOf(table.id, ids)).all();
+}
+
+export function refreshSyncStates(database: Database, type: RecordType, ids: string[]): void {
+  if (ids.length === 0) return;
+  const table = getRecordTable(type);
+  const syncState = sql`case
+    when ${hasRowIn(conflicts, type)} then 'conflict'
+    when ${hasRowIn(pendingChanges, type)} then 'local'
+    else 'synced' end`;
+  updateRows(database, table, { syncState }, isAnyOf(table.id, ids));
+}
+
+export function storeRecords(
+  database: Database,
+  type: RecordType,
+  records: RecordMetadata[],
+): void {
+  const rows = records.map((record) => ({ ...record, syncState: 'synced' }));
+  replaceRows(database, getRecordTable(type), rows);
+  refreshSyncStates(database, type, getIds(records));
+}
+
+export function removeRecords(database: Database, type: RecordType, ids: string[]): void {
+  if (ids.length === 0) return;
+  const table = getRecordTable(type);
+  deleteRows(database, table, isAnyOf(table.id, ids));
+  deleteRows(database, conflicts, matchRecords(conflicts, type, ids));
+}
+
+/** Removes the vehicles and their records, except those with a pending change. */
+export function removeSyncedVehicleRecords(database: Database, vehicleIds: string[]): void {
+  if (vehicleIds.length === 0) return;
+  for (const type of RECORD_TYPES) {
+    const vehicleIdColumn = getVehicleIdColumn(type);
+    if (!vehicleIdColumn) continue;
+    const table = RECORD_TABLES[type];
+    const records = database
+      .select({ id: table.id })
+      .from(table)
+      .where(and(isAnyOf(vehicleIdColumn, vehicleIds), not(hasRowIn(pendingChanges, type))))
+      .all();
+    removeRecords(database, type, getIds(records));
+  }
+}
+
+export function getIds(records: { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

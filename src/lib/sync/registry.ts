@@ -1,0 +1,13 @@
+import type { RecordsByType } from '@/lib/api/generated';
+import { customFields, vehicles } from '@/lib/database/schema/vehicles';
+
+/** Records that belong to a vehicle, and are deleted with it. */
+export const VEHICLE_SCOPED_TABLES = {
+  customField: customFields,
+};
+
+/** The compiler checks each table against the server's schema. */
+export const RECORD_TABLES = {
+  vehicle: vehicles,
+  ...VEHICLE_SCOPED_TABLES,
+} satisfies { [Type in keyof RecordsByType]: { $inferSelect: RecordsByType[Type][number] } };

@@ -1,0 +1,20 @@
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { cursors } from '@/lib/database/schema/sync';
+import { vehicles } from '@/lib/database/schema/vehicles';
+
+// A driver does not receive every record, so their device also uses the server's figure.
+const isDriverCursor = and(eq(cursors.spaceId, vehicles.id), eq(cursors.role, 'driver'));
+
+const READING_QUERIES: SQLWrapper[] = [
+  sql`select ${vehicles.mileageKm} as reading`,
+  sql`select ${cursors.serverMileageKm} from ${cursors} where ${isDriverCursor}`,
+];
+
+/** The tables that READING_QUERIES read. */
+export const MILEAGE_TABLES = [vehicles, cursors];
+
+const readings = sql.join(READING_QUERIES, sql` union all `);
+
+/** The highest reading of the vehicles row in the enclosing query. */
+export const highestMileageKm = sql<number | null>`(select max(reading) from (${readings}))`;
