@@ -21,3 +21,4 @@ class ErrorCode(StrEnum):
     INVALID_TOKEN = auto()
     INVALID_CODE = auto()
     MAIL_NOT_SENT = auto()
+    RECALL_SOURCES_UNAVAILABLE = auto()

@@ -1,6 +1,7 @@
 from radstand.auth.router import router as auth_router
 from radstand.credits.router import router as credits_router
 from radstand.health.router import router as health_router
+from radstand.recalls.router import router as recalls_router
 from radstand.research.router import router as research_router
 from radstand.sync.router import router as sync_router
 from radstand.warning_lights.router import router as warning_lights_router
@@ -9,6 +10,7 @@ ROUTERS = [
     health_router,
     auth_router,
     credits_router,
+    recalls_router,
     research_router,
     warning_lights_router,
     sync_router,

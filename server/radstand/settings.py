@@ -23,6 +23,13 @@ class Settings(BaseSettings):
     photo_directory: Path
     offer_sources: Annotated[list[OfferSource], NoDecode]
 
+    # The recall sources, and the time after which one counts as unavailable.
+    kba_export_url: HttpUrl = HttpUrl(
+        "https://www.kba-online.de/rrdb/buerger/api/rueckruf/export?format=csv&type=cars"
+    )
+    nhtsa_base_url: HttpUrl = HttpUrl("https://api.nhtsa.gov")
+    recall_timeout_seconds: float = Field(default=15, gt=0)
+
     @field_validator("offer_sources", mode="before")
     @classmethod
     def split_comma_separated_list(cls, value: str | list[str]) -> list[str]:

@@ -1,9 +1,13 @@
 from dev.stand_ins.ai.stand_in import AiStandIn
 from dev.stand_ins.base import StandIn
+from dev.stand_ins.kba import KbaStandIn
+from dev.stand_ins.nhtsa import NhtsaStandIn
 
 
 def create_stand_ins() -> dict[str, StandIn]:
     """Return a new stand-in for every outside service, by name."""
     stand_ins: dict[str, StandIn] = {}
     stand_ins["ai"] = AiStandIn()
+    stand_ins["kba"] = KbaStandIn()
+    stand_ins["nhtsa"] = NhtsaStandIn()
     return stand_ins

@@ -133,6 +133,7 @@ def upgrade() -> None:
                 "invalid_token",
                 "invalid_code",
                 "mail_not_sent",
+                "recall_sources_unavailable",
                 name="errorcode",
                 native_enum=False,
                 length=64,

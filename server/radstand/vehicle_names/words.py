@@ -18,10 +18,13 @@ UNSPACED_NAME_PATTERNS = [
 ]
 
 
+def remove_diacritics(text: str) -> str:
+    return re.sub("[\u0300-\u036f]", "", unicodedata.normalize("NFKD", text))
+
+
 def split_words(text: str) -> list[str]:
     """Return upper-case ASCII words: "Škoda cee'd 1.6" gives SKODA, CEED, 1, 6."""
-    decomposed_text = unicodedata.normalize("NFKD", re.sub("['’`´]", "", text))
-    return re.findall("[A-Z0-9]+", re.sub("[\u0300-\u036f]", "", decomposed_text).upper())
+    return re.findall("[A-Z0-9]+", remove_diacritics(re.sub("['’`´]", "", text)).upper())
 
 
 def normalize_name(text: str) -> str:

@@ -23,6 +23,7 @@ export const errors: typeof english = {
   warning_light_not_recognized:
     'Wir haben keine leuchtende Warnleuchte erkannt. Fotografiere sie aus der Nähe.',
   invalid_token: 'Deine Sitzung ist abgelaufen. Bitte melde dich erneut an.',
+  recall_sources_unavailable: 'Rückrufdaten brauchen eine Verbindung.',
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   mail_not_sent: 'Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuche es erneut.',
 };

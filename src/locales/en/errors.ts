@@ -20,6 +20,7 @@ export const errors: Record<AppErrorCode, string> = {
   analysis_interrupted: 'The analysis was interrupted on our side. Please try again.',
   warning_light_not_recognized: 'We couldn’t find a lit warning light. Take a closer photo of it.',
   invalid_token: 'Your session has ended. Please sign in again.',
+  recall_sources_unavailable: 'Recall data needs a connection.',
   invalid_code: 'This code is wrong or has expired.',
   mail_not_sent: 'We couldn’t send the e-mail. Check the address and try again.',
 };

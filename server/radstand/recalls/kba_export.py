@@ -1,0 +1,113 @@
+"""Downloads and validates the KBA export, a CSV file of all German vehicle recalls."""
+
+import asyncio
+import csv
+import io
+import logging
+import re
+from collections import Counter, defaultdict
+from functools import cached_property
+
+import httpx
+
+from radstand.recalls.kba_rows import KbaColumn, KbaRow, parse_url
+from radstand.recalls.sources import (
+    SOURCE_ERRORS,
+    InvalidResponseError,
+    SingleFlight,
+    download_body,
+)
+from radstand.resources import Resources
+from radstand.vehicle_names.makes import find_make
+from radstand.vehicle_names.words import format_name, normalize_name
+
+MONITORING_VALUES = ["überwacht", "nicht überwacht", "in Untersuchung", "N/A"]
+
+logger = logging.getLogger(__name__)
+
+
+class KbaMake:
+    """One make's records, which become rows only when a check asks for this make."""
+
+    def __init__(self, name: str, header: list[str]) -> None:
+        self.name = name
+        self.header = header
+        self.records: list[list[str]] = []
+
+    @cached_property
+    def rows_by_model(self) -> dict[str, list[KbaRow]]:
+        """Rows that name no model have the empty string as their key."""
+        rows_by_model = defaultdict(list)
+        for record in self.records:
+            row = KbaRow(dict(zip(self.header, record, strict=True)))
+            for model in row.models or [""]:
+                rows_by_model[model].append(row)
+        return dict(rows_by_model)
+
+    @cached_property
+    def most_common_url(self) -> str | None:
+        url_index = self.header.index(KbaColumn.URL)
+        cell_counts = Counter(record[url_index].strip() for record in self.records)
+        return next(filter(None, (parse_url(cell) for cell, _ in cell_counts.most_common())), None)
+
+
+# The key is the make's normalized name.
+KbaExport = dict[str, KbaMake]
+
+export_downloads = SingleFlight[KbaExport | None]()
+
+
+async def fetch_kba_export(resources: Resources) -> KbaExport | None:
+    """Return the current export, or None if the source failed."""
+    return await export_downloads.run_operation(
+        resources.http_client, lambda: download_kba_export(resources)
+    )
+
+
+async def download_kba_export(resources: Resources) -> KbaExport | None:
+    url = httpx.URL(str(resources.settings.kba_export_url))
+    try:
+        async with asyncio.timeout(resources.settings.recall_timeout_seconds):
+            status_code, body = await download_body(resources.http_client, url)
+        if status_code != httpx.codes.OK:
+            raise InvalidResponseError(f"The response has {status_code=}")
+        return await asyncio.to_thread(parse_kba_export, body.decode("utf-8-sig"))
+    except (*SOURCE_ERRORS, csv.Error) as error:
+        logger.warning("The KBA export is unavailable: %s: %s", type(error).__name__, error)
+        return None
+
+
+def parse_kba_export(text: str) -> KbaExport:
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=";")
+    header = [name.strip() for name in next(reader, [])]
+    records = [record for record in reader if record]
+    validate_export(header, records)
+    return group_by_make(header, records)
+
+
+def validate_export(header: list[str], records: list[list[str]]) -> None:
+    if missing_columns := [column.value for column in KbaColumn if column not in header]:
+        raise InvalidResponseError(f"The header has {missing_columns=}")
+    if not records:
+        raise InvalidResponseError("The export has row_count=0")
+    for row_index, record in enumerate(records):
+        if len(record) != len(header):
+            raise InvalidResponseError(f"{row_index=} has cell_count={len(record)}")
+    last_cell = records[-1][-1]
+    if last_cell and any(value[:-1].startswith(last_cell) for value in MONITORING_VALUES):
+        raise InvalidResponseError(f"The export ends within {last_cell=}")
+
+
+def group_by_make(header: list[str], records: list[list[str]]) -> KbaExport:
+    make_index = header.index(KbaColumn.MAKE)
+    records_by_cell = defaultdict(list)
+    for record in records:
+        records_by_cell[record[make_index]].append(record)
+    export: KbaExport = {}
+    for cell, make_records in records_by_cell.items():
+        for spelling in re.split("[,/]", cell):
+            make = find_make(spelling)
+            name = make.name if make else format_name(spelling)
+            if make_key := normalize_name(name):
+                export.setdefault(make_key, KbaMake(name, header)).records.extend(make_records)
+    return export
