@@ -22,3 +22,4 @@ class ErrorCode(StrEnum):
     INVALID_CODE = auto()
     MAIL_NOT_SENT = auto()
     RECALL_SOURCES_UNAVAILABLE = auto()
+    TYPE_CODES_UNAVAILABLE = auto()

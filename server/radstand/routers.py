@@ -5,6 +5,7 @@ from radstand.recalls.router import router as recalls_router
 from radstand.research.router import router as research_router
 from radstand.sync.router import router as sync_router
 from radstand.warning_lights.router import router as warning_lights_router
+from radstand.type_codes.router import router as type_codes_router
 
 ROUTERS = [
     health_router,
@@ -14,4 +15,5 @@ ROUTERS = [
     research_router,
     warning_lights_router,
     sync_router,
+    type_codes_router,
 ]

@@ -8,12 +8,14 @@ from radstand.database import get_current_time
 from radstand.rate_limits.jobs import delete_expired_counters
 from radstand.research.jobs import refund_interrupted_analyses
 from radstand.resources import Resources
+from radstand.type_codes.jobs import import_type_codes
 
 # Every job is idempotent and also runs at start-up, so it catches up after downtime.
 JOB_INTERVALS: dict[Callable[[Resources], Awaitable[None]], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     refund_interrupted_analyses: timedelta(minutes=1),
     delete_expired_counters: timedelta(hours=1),
+    import_type_codes: timedelta(hours=6),
 }
 
 

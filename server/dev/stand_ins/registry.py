@@ -2,6 +2,7 @@ from dev.stand_ins.ai.stand_in import AiStandIn
 from dev.stand_ins.base import StandIn
 from dev.stand_ins.kba import KbaStandIn
 from dev.stand_ins.nhtsa import NhtsaStandIn
+from dev.stand_ins.type_codes import TypeCodesStandIn
 
 
 def create_stand_ins() -> dict[str, StandIn]:
@@ -10,4 +11,5 @@ def create_stand_ins() -> dict[str, StandIn]:
     stand_ins["ai"] = AiStandIn()
     stand_ins["kba"] = KbaStandIn()
     stand_ins["nhtsa"] = NhtsaStandIn()
+    stand_ins["type-codes"] = TypeCodesStandIn()
     return stand_ins

@@ -26,4 +26,5 @@ export const errors: typeof english = {
   recall_sources_unavailable: 'Rückrufdaten brauchen eine Verbindung.',
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   mail_not_sent: 'Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuche es erneut.',
+  type_codes_unavailable: 'Die HSN/TSN-Liste ist gerade nicht verfügbar.',
 };

@@ -23,4 +23,5 @@ export const errors: Record<AppErrorCode, string> = {
   recall_sources_unavailable: 'Recall data needs a connection.',
   invalid_code: 'This code is wrong or has expired.',
   mail_not_sent: 'We couldn’t send the e-mail. Check the address and try again.',
+  type_codes_unavailable: 'The HSN/TSN list is unavailable right now.',
 };
