@@ -4,8 +4,8 @@ from radstand.health.router import router as health_router
 from radstand.recalls.router import router as recalls_router
 from radstand.research.router import router as research_router
 from radstand.sync.router import router as sync_router
-from radstand.warning_lights.router import router as warning_lights_router
 from radstand.type_codes.router import router as type_codes_router
+from radstand.warning_lights.router import router as warning_lights_router
 
 ROUTERS = [
     health_router,

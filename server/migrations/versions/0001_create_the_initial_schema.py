@@ -17,6 +17,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "type_codes",
+        sa.Column("hsn", sa.Text(), nullable=False),
+        sa.Column("tsn", sa.Text(), nullable=False),
+        sa.Column("manufacturer", sa.Text(), nullable=False),
+        sa.Column("trade_name", sa.Text(), nullable=True),
+        sa.Column("edition_year", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("hsn", "tsn", name=op.f("pk_type_codes")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -134,6 +143,7 @@ def upgrade() -> None:
                 "invalid_code",
                 "mail_not_sent",
                 "recall_sources_unavailable",
+                "type_codes_unavailable",
                 name="errorcode",
                 native_enum=False,
                 length=64,
@@ -372,4 +382,5 @@ def downgrade() -> None:
     op.drop_table("credit_ledger")
     op.drop_table("verification_codes")
     op.drop_table("users")
+    op.drop_table("type_codes")
     op.drop_table("rate_limit_counters")

@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SelectField } from '@/components/ui/select-field';
 
 import type { ControlledProps } from './controlled-props';
+import { useFieldWarning } from './field-warnings';
 
 interface ChoiceProps extends Omit<FieldProps, 'error'> {
   options: readonly Option<OptionValue>[];
@@ -21,7 +22,8 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   ...props
 }: ControlledProps<Values, Output> & ChoiceProps) {
   const { field, fieldState } = useController({ control, name });
-  const fieldProps = { ...props, error: fieldState.error?.message };
+  const warning = useFieldWarning(name, fieldState.isDirty);
+  const fieldProps = { warning, ...props, error: fieldState.error?.message };
   const selectionProps = { options, value: field.value, onChange: field.onChange };
   if (variant === 'select') return <SelectField {...fieldProps} {...selectionProps} />;
 

@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
 import type { ControlledProps } from './controlled-props';
+import { useFieldWarning } from './field-warnings';
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
@@ -10,6 +11,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...props
 }: ControlledProps<Values, Output> & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>) {
   const { field, fieldState } = useController({ control, name });
+  const warning = useFieldWarning(name, fieldState.isDirty);
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
@@ -19,6 +21,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      warning={warning ?? props.warning}
     />
   );
 }

@@ -1,7 +1,9 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { Badge } from './badge';
 import { Column } from './column';
 import { Row } from './row';
 import { Text } from './text';
@@ -10,6 +12,8 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Two or three words, shown beside the label. */
+  warning?: string;
   optional?: boolean;
 }
 
@@ -18,6 +22,7 @@ export function Field({
   label,
   hint,
   error,
+  warning,
   optional,
   children,
 }: FieldProps & { children: ReactNode }) {
@@ -28,7 +33,8 @@ export function Field({
         <Text variant="label" tone="muted">
           {label}
         </Text>
-        {optional && (
+        {!!warning && <Badge label={warning} status="warning" icon={TriangleAlert} />}
+        {optional && !warning && (
           <Column>
             <Text variant="caption" tone="muted">
               {t('forms.optional')}

@@ -23,6 +23,7 @@ export function TextField({
   label,
   hint,
   error,
+  warning,
   optional,
   unit,
   trailing,
@@ -35,7 +36,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error} optional={optional}>
+    <Field label={label} hint={hint} error={error} warning={warning} optional={optional}>
       <InputFrame isFocused={isFocused} hasError={!!error}>
         <MaskInput
           aria-label={label}
