@@ -1,36 +1,31 @@
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ErrorState } from '@/components/ui/error-state';
 import { List } from '@/components/ui/list';
-import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { useCreditLedger } from '@/lib/credits/use-credits';
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { LedgerRow } from './ledger-row';
+
 export function CreditLedger() {
-  const { t, formatDate } = useLocale();
+  const { t } = useLocale();
   const ledger = useCreditLedger();
   if (ledger.isPending) return <Skeleton heights={[56, 56, 56]} />;
-  if (ledger.isError) return <ErrorState error={ledger.error} onRetry={ledger.refetch} />;
+  if (!ledger.data) return <ErrorState error={ledger.error} onRetry={ledger.refetch} />;
 
+  // An entry posted between two requests shifts the offsets, so pages can overlap.
   const entries = ledger.data.pages.flatMap((page) => page.entries);
+  const uniqueEntries = [...new Map(entries.map((entry) => [entry.id, entry])).values()];
   return (
     <Section title={t('credits.history')} gap="xs">
       <List>
-        {entries.map(({ id, reason, delta, createdAt }) => (
-          <ListRow
-            key={id}
-            title={t(`credits.reasons.${reason}`)}
-            subtitle={formatDate(createdAt, 'dateTime')}
-            trailing={
-              <Text variant="bodyStrong" tone={delta > 0 ? 'success' : 'default'}>
-                {delta > 0 ? `+${delta}` : `−${-delta}`}
-              </Text>
-            }
-          />
+        {uniqueEntries.map((entry) => (
+          <LedgerRow key={entry.id} entry={entry} />
         ))}
       </List>
+      {ledger.isFetchNextPageError && <ErrorNotice error={ledger.error} />}
       {ledger.hasNextPage && (
         <Button
           label={t('common.showMore')}

@@ -1,24 +1,36 @@
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
-import User from 'lucide-react-native/icons/user';
 
+import { AccountIdentity } from '@/components/account/account-identity';
 import { SignOutButton } from '@/components/account/sign-out-button';
+import { CurrentPlanCard } from '@/components/billing/current-plan-card';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
+import { SplitLayout } from '@/components/ui/split-layout';
 import { TabScreen } from '@/components/ui/tab-screen';
-import { useAccount } from '@/lib/auth/use-account';
+import { useCreditBalance } from '@/lib/credits/use-credits';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export default function AccountScreen() {
   const { t } = useLocale();
-  const account = useAccount();
-  return (
-    <TabScreen title={t('common.tabs.account')} width="form">
+  const balance = useCreditBalance();
+  const menu = (
+    <>
       <List bordered>
-        <ListRow icon={User} title={account.email} />
-        <ListRow icon={Coins} title={t('credits.title')} onPress={() => router.push('/credits')} />
+        <ListRow
+          icon={Coins}
+          title={t('credits.title')}
+          subtitle={balance === undefined ? null : t('credits.available', { count: balance })}
+          onPress={() => router.push('/credits')}
+        />
       </List>
       <SignOutButton />
+    </>
+  );
+  return (
+    <TabScreen title={t('common.tabs.account')}>
+      <AccountIdentity />
+      <SplitLayout primary={<CurrentPlanCard />} secondary={menu} />
     </TabScreen>
   );
 }
