@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { API_URL_STORAGE_KEY, buildDevApiUrl } from './api-url';
+import { createBrowserBilling } from './stand-ins/browser-billing';
 import { browserCamera } from './stand-ins/browser-camera';
 import { createBrowserDatabaseFiles } from './stand-ins/browser-database-files';
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
@@ -8,8 +9,10 @@ import { browserSharing } from './stand-ins/browser-sharing';
 import { createBrowserUploadPart } from './stand-ins/browser-upload-part';
 
 export function createBrowserServices(): Services {
+  const apiUrl = localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.hostname);
   return {
-    apiUrl: localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.hostname),
+    apiUrl,
+    billing: createBrowserBilling(apiUrl),
     secureStorage: localStorage,
     databaseFiles: createBrowserDatabaseFiles(),
     DatePicker: BrowserDatePicker,

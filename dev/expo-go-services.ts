@@ -3,12 +3,15 @@ import type { Services } from '@/services/services';
 import Constants from 'expo-constants';
 
 import { buildDevApiUrl } from './api-url';
+import { createExpoGoBilling } from './stand-ins/expo-go-billing';
 
 /** Keeps every real implementation that Expo Go can run. */
 export function createExpoGoServices(): Services {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const apiUrl = buildDevApiUrl(hostname);
   return {
     ...expoSdkServices,
-    apiUrl: buildDevApiUrl(hostname),
+    apiUrl,
+    billing: createExpoGoBilling(apiUrl),
   };
 }

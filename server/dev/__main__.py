@@ -16,6 +16,7 @@ from dev.databases import (
     prepare_database,
 )
 from dev.demo.accounts import DEMO_EMAILS, create_demo_accounts
+from dev.fake_store.router import create_fake_store_router
 from dev.live import apply_live_settings, create_live_transport
 from dev.mailer import ConsoleMailer
 from dev.router import create_dev_router
@@ -56,6 +57,7 @@ async def run_server(settings: Settings, arguments: argparse.Namespace) -> None:
         transport = create_live_transport(stand_ins)
 
     app = create_app(settings, transport, mailer)
+    app.include_router(create_fake_store_router(stand_ins))
     app.include_router(create_dev_router(stand_ins, mailer))
     app.add_middleware(
         CORSMiddleware,

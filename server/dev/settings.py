@@ -1,5 +1,7 @@
 from pathlib import Path
 
+from dev.stand_ins.app_store_signer import DEV_SIGNER
+from dev.stand_ins.google_play import build_service_account
 from radstand.settings import Settings
 
 
@@ -13,6 +15,8 @@ def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
         ai_base_url="https://ai.example.com/v1",
         ai_api_key="development-only-key",
         ai_model="stand-in",
+        app_store_root_certificate=DEV_SIGNER.root_certificate,
+        google_play_service_account=build_service_account(),
         photo_directory=photo_directory,
         offer_sources=["autoscout24", "kleinanzeigen"],
     )

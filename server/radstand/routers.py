@@ -1,4 +1,5 @@
 from radstand.auth.router import router as auth_router
+from radstand.billing.router import router as billing_router
 from radstand.credits.router import router as credits_router
 from radstand.health.router import router as health_router
 from radstand.recalls.router import router as recalls_router
@@ -10,6 +11,7 @@ from radstand.warning_lights.router import router as warning_lights_router
 ROUTERS = [
     health_router,
     auth_router,
+    billing_router,
     credits_router,
     recalls_router,
     research_router,

@@ -4,6 +4,8 @@ from datetime import timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from radstand.auth.jobs import delete_expired_credentials
+from radstand.billing.google_play.jobs import poll_google_play
+from radstand.billing.jobs import expire_plans
 from radstand.database import get_current_time
 from radstand.rate_limits.jobs import delete_expired_counters
 from radstand.research.jobs import refund_interrupted_analyses
@@ -12,6 +14,8 @@ from radstand.type_codes.jobs import import_type_codes
 
 # Every job is idempotent and also runs at start-up, so it catches up after downtime.
 JOB_INTERVALS: dict[Callable[[Resources], Awaitable[None]], timedelta] = {
+    poll_google_play: timedelta(minutes=15),
+    expire_plans: timedelta(minutes=15),
     delete_expired_credentials: timedelta(hours=1),
     refund_interrupted_analyses: timedelta(minutes=1),
     delete_expired_counters: timedelta(hours=1),

@@ -4,6 +4,8 @@ from typing import Annotated, Literal
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from radstand.billing.configuration import APPLE_ROOT_CERTIFICATE, ServiceAccount
+
 OfferSource = Literal["autoscout24", "kleinanzeigen"]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
@@ -29,6 +31,17 @@ class Settings(BaseSettings):
     )
     nhtsa_base_url: HttpUrl = HttpUrl("https://api.nhtsa.gov")
     recall_timeout_seconds: float = Field(default=15, gt=0)
+
+    # The app's bundle identifier at Apple and its package name at Google.
+    store_application_id: str = "de.radstand.app"
+    # The numeric Apple ID from App Store Connect. If set, production notifications must carry it.
+    app_store_app_id: int | None = None
+    # App Review and TestFlight buy in Apple's sandbox, without paying.
+    app_store_accept_sandbox: bool = True
+    # The root of Apple's signing chain, as base64 of DER.
+    app_store_root_certificate: str = APPLE_ROOT_CERTIFICATE
+    # The content of the service account's JSON key file. Google Play purchases require it.
+    google_play_service_account: ServiceAccount | None = None
 
     @field_validator("offer_sources", mode="before")
     @classmethod

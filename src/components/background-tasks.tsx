@@ -1,8 +1,10 @@
 import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
+import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
 
 /** Work that runs for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
+  useUnfinishedPurchaseDelivery();
   useSessionRenewal();
   useAutomaticSync();
   return null;

@@ -23,8 +23,7 @@ export interface PurchaseRequest {
 }
 
 export type PurchaseResult =
-  | { status: 'purchased'; purchase: StorePurchase }
-  | { status: 'cancelled' | 'pending' };
+  { status: 'purchased'; purchase: StorePurchase } | { status: 'cancelled' | 'pending' };
 
 export interface Billing {
   store: 'app_store' | 'google_play';

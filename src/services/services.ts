@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { DatabaseFiles } from './database-files';
 import type { DatePickerProps } from './date-picker';
@@ -10,6 +11,7 @@ import type { LocalFile } from './upload-part';
 /** Everything that differs by device or needs an account. The entry point passes it to Root. */
 export interface Services {
   apiUrl: string;
+  billing: Billing;
   secureStorage: SecureStorage;
   databaseFiles: DatabaseFiles;
   DatePicker: ComponentType<DatePickerProps>;

@@ -81,6 +81,7 @@ export const artworkColors = {
   greenBackdrop: '#3f6457',
   plateBlue: '#0b3ea8',
   silverPaint: '#e4e6ea',
+  gold: '#e2b04a',
   white: '#ffffff',
   black: '#000000',
   ink: gray.gray12,

@@ -30,7 +30,10 @@ test('subscribing', async ({ page, t }) => {
 test('purchase problems', async ({ page, t }) => {
   await openApp(page, '/credits', await createAccount({ balance: 0 }));
   await page.route('**/billing/receipt', (route) => route.abort());
-  for (const [buttonName, outcome] of [['Fail', 'failed'], ['Succeed', 'unconfirmed']] as const) {
+  for (const [buttonName, outcome] of [
+    ['Fail', 'failed'],
+    ['Succeed', 'unconfirmed'],
+  ] as const) {
     await page.getByText(t('credits.count', { count: 15 })).click();
     await pressButton(page, buttonName);
     await expect(page.getByText(t(`billing.outcomes.${outcome}.title`))).toBeVisible();

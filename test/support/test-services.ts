@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { API_URL } from './addresses';
 import { createMemoryDatabaseFiles } from './memory-database-files';
+import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -18,6 +19,12 @@ export function createTestServices(): Services {
   return {
     ...expoSdkServices,
     apiUrl: API_URL,
+    billing: createFakeBilling({
+      store: 'app_store',
+      apiUrl: API_URL,
+      storage: createMemoryStorage(),
+      showPaymentSheet: async () => 'Succeed',
+    }),
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     sharing: {

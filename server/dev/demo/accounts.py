@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from dev.demo.billing import create_demo_subscription
 from radstand.auth.service import get_or_create_user
 from radstand.resources import Resources
 from radstand.users.models import Plan, User
@@ -17,6 +18,8 @@ async def create_demo_accounts(resources: Resources) -> None:
             return
         owner = await get_or_create_user(session, OWNER_EMAIL)
         owner.plan = Plan.PERSONAL_PRO
+        await create_demo_subscription(session, owner)
         fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
         fleet_admin.plan = Plan.BUSINESS_PRO
+        await create_demo_subscription(session, fleet_admin)
         await get_or_create_user(session, DRIVER_EMAIL)

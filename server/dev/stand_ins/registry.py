@@ -3,11 +3,13 @@ from dev.stand_ins.base import StandIn
 from dev.stand_ins.kba import KbaStandIn
 from dev.stand_ins.nhtsa import NhtsaStandIn
 from dev.stand_ins.type_codes import TypeCodesStandIn
+from dev.stand_ins.google_play import GooglePlayStandIn
 
 
 def create_stand_ins() -> dict[str, StandIn]:
     """Return a new stand-in for every outside service, by name."""
     stand_ins: dict[str, StandIn] = {}
+    stand_ins["google-play"] = GooglePlayStandIn()
     stand_ins["ai"] = AiStandIn()
     stand_ins["kba"] = KbaStandIn()
     stand_ins["nhtsa"] = NhtsaStandIn()

@@ -14,7 +14,7 @@ from radstand.users.models import User
 async def list_related_transactions(
     session: AsyncSession, transaction: StoreTransaction
 ) -> Sequence[StoreTransaction]:
-    """Return the pack itself, or the periods of a subscription and its predecessor, newest first."""
+    """Return the pack, or the periods of a subscription and its predecessor, newest first."""
     if transaction.subscription_id is None:
         return [transaction]
     subscription_ids = [transaction.subscription_id, transaction.replaced_subscription_id]
@@ -34,8 +34,9 @@ async def find_owner_id(
     sender_id: UUID | None,
 ) -> UUID | None:
     """Return the buyer, else the subscription's owner, else the sender of the receipt."""
-    if purchase.buyer_id and await session.get(User, purchase.buyer_id):
-        return purchase.buyer_id
+    buyer = await session.get(User, purchase.buyer_id) if purchase.buyer_id else None
+    if buyer:
+        return buyer.id
     # Only a subscription can move from a deleted account to a new one.
     if purchase.buyer_id and purchase.subscription is None:
         return None

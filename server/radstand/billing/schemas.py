@@ -25,6 +25,7 @@ class Subscription(ApiModel):
     """renewal_plan is the plan of the next period, and null after a cancellation."""
 
     store: Store
+    product_id: str
     plan: Plan
     renewal_plan: Plan | None
     expires_at: datetime

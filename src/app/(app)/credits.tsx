@@ -12,7 +12,11 @@ export default function CreditsScreen() {
   const queryClient = useQueryClient();
   const overview = useBillingOverview();
   return (
-    <Screen title={t('credits.title')} width="wide" onRefresh={() => refreshBillingQueries(queryClient)}>
+    <Screen
+      title={t('credits.title')}
+      width="wide"
+      onRefresh={() => refreshBillingQueries(queryClient)}
+    >
       {overview.isPending && <Skeleton heights={[160, 56, 56, 56, 220]} />}
       {overview.isLoadingError && <ErrorState error={overview.error} onRetry={overview.refetch} />}
       {overview.data && <Storefront {...overview.data} />}

@@ -15,7 +15,10 @@ export function CurrentPlanCard() {
   const summary = locale.t(plan === 'free' ? 'billing.freeSummary' : 'billing.features.vehicles');
   return (
     <Touchable onPress={() => router.push('/credits')}>
-      <PlanCard plan={plan} description={subscription ? describeRenewal(subscription, locale) : summary} />
+      <PlanCard
+        plan={plan}
+        description={subscription ? describeRenewal(subscription, locale) : summary}
+      />
     </Touchable>
   );
 }

@@ -33,7 +33,11 @@ export function PlanFeatures({ offer }: { offer: PlanOffer }) {
             role="group"
             aria-label={isIncluded ? feature : t('billing.lockedFeature', { feature, plan })}
           >
-            <Icon icon={isIncluded ? Check : Lock} tone={isIncluded ? 'success' : 'muted'} size="small" />
+            <Icon
+              icon={isIncluded ? Check : Lock}
+              tone={isIncluded ? 'success' : 'muted'}
+              size="small"
+            />
             <Text tone={isIncluded ? 'default' : 'muted'} grow>
               {feature}
             </Text>

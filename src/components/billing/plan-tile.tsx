@@ -53,7 +53,11 @@ export function PlanTile({ offer, isSelected, onPress }: PlanTileProps) {
           </Text>
         </Column>
       </Column>
-      <Text variant="captionMedium" tone={isSelected ? 'onPrimary' : 'default'} style={[styles.credits, isSelected && styles.selectedCredits]}>
+      <Text
+        variant="captionMedium"
+        tone={isSelected ? 'onPrimary' : 'default'}
+        style={[styles.credits, isSelected && styles.selectedCredits]}
+      >
         {t('credits.count', { count: offer.creditCount })}
       </Text>
       <View style={[styles.outline, isSelected && styles.selectedOutline]} />

@@ -35,7 +35,11 @@ export function Storefront({ products, subscription }: BillingOverview) {
     <>
       {offers.isPending && <Skeleton heights={[220, 220]} />}
       {offers.isLoadingError && (
-        <Notice status="warning" title={t('billing.noPrices.title')} message={t('billing.noPrices.message')}>
+        <Notice
+          status="warning"
+          title={t('billing.noPrices.title')}
+          message={t('billing.noPrices.message')}
+        >
           <Button label={t('common.retry')} compact onPress={offers.refetch} />
         </Notice>
       )}

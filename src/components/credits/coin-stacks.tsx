@@ -29,7 +29,10 @@ const LAYOUTS = {
 
 export function CoinStacks({ size, width }: { size: keyof typeof LAYOUTS; width: number }) {
   const transforms = LAYOUTS[size].flatMap(({ x, y, coinCount }) =>
-    Array.from({ length: coinCount }, (_, index) => `translate(${x} ${y - index * COIN_THICKNESS})`),
+    Array.from(
+      { length: coinCount },
+      (_, index) => `translate(${x} ${y - index * COIN_THICKNESS})`,
+    ),
   );
   return (
     <View aria-hidden>

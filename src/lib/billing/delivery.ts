@@ -6,7 +6,9 @@ import type { Billing, StorePurchase } from '@/services/billing';
 export async function deliverPurchase(billing: Billing, purchase: StorePurchase): Promise<number> {
   const { id, productId, receipt } = purchase;
   try {
-    const response = await redeemStoreReceipt({ body: { store: billing.store, productId, receipt } });
+    const response = await redeemStoreReceipt({
+      body: { store: billing.store, productId, receipt },
+    });
     await billing.finishPurchase(id);
     return response.data.addedCreditCount;
   } catch (error) {

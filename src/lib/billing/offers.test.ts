@@ -1,6 +1,12 @@
 import type { Subscription } from '@/lib/api/generated';
 
-import { buildOffers, calculateSavingPercent, getPlanAction, getReplacement, type Offer } from './offers';
+import {
+  buildOffers,
+  calculateSavingPercent,
+  getPlanAction,
+  getReplacement,
+  type Offer,
+} from './offers';
 
 const subscription: Subscription = {
   store: 'app_store',

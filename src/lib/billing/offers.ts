@@ -10,7 +10,8 @@ export interface Offers {
   plans: PlanOffer[];
 }
 
-export type PlanAction = 'subscribe' | 'upgrade' | 'downgrade' | 'current' | 'scheduled' | 'otherStore';
+export type PlanAction =
+  'subscribe' | 'upgrade' | 'downgrade' | 'current' | 'scheduled' | 'otherStore';
 
 const PLAN_RANKS: Record<Plan, number> = { free: 0, personal_pro: 1, business: 2, business_pro: 3 };
 
@@ -40,7 +41,11 @@ export function calculateSavingPercent(pack: Offer, packs: Offer[]): number {
 }
 
 /** Returns what choosing plan means on a device that buys from store. */
-export function getPlanAction(plan: Plan, subscription: Subscription | null, store: Store): PlanAction {
+export function getPlanAction(
+  plan: Plan,
+  subscription: Subscription | null,
+  store: Store,
+): PlanAction {
   if (!subscription) return 'subscribe';
   if (subscription.store !== store) return 'otherStore';
   if (subscription.plan === plan) return 'current';

@@ -2,6 +2,8 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { getCredits } from '@/lib/api/generated';
 
+const LEDGER_PAGE_SIZE = 10;
+
 /** Invalidate this key after anything that changes the balance. */
 export const CREDITS_QUERY_KEY = ['credits'];
 
@@ -17,7 +19,8 @@ export function useCreditBalance(): number | undefined {
 export function useCreditLedger() {
   return useInfiniteQuery({
     queryKey: [...CREDITS_QUERY_KEY, 'ledger'],
-    queryFn: async ({ pageParam }) => (await getCredits({ query: { offset: pageParam } })).data,
+    queryFn: async ({ pageParam }) =>
+      (await getCredits({ query: { offset: pageParam, limit: LEDGER_PAGE_SIZE } })).data,
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => {
       const nextOffset = offset + page.entries.length;

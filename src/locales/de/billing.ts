@@ -23,13 +23,20 @@ export const billing: typeof english = {
   lockedFeature: '{{feature}}: ab {{plan}}',
   planActions: {
     subscribe: { label: '{{plan}} abonnieren', hint: '{{price}} pro Monat · Monatlich kündbar' },
-    upgrade: { label: 'Auf {{plan}} upgraden', hint: '{{price}} pro Monat · Ersetzt dein Abo sofort' },
-    downgrade: { label: 'Zu {{plan}} wechseln', hint: '{{price}} pro Monat ab der nächsten Verlängerung' },
+    upgrade: {
+      label: 'Auf {{plan}} upgraden',
+      hint: '{{price}} pro Monat · Ersetzt dein Abo sofort',
+    },
+    downgrade: {
+      label: 'Zu {{plan}} wechseln',
+      hint: '{{price}} pro Monat ab der nächsten Verlängerung',
+    },
   },
   planNotices: {
     current: '{{plan}} ist dein aktueller Tarif.',
     scheduled: '{{plan}} beginnt mit der nächsten Verlängerung.',
-    otherStore: 'Dein Abo läuft über {{provider}}. Ändere es dort oder schließe hier ein neues ab, sobald es beendet ist.',
+    otherStore:
+      'Dein Abo läuft über {{provider}}. Ändere es dort oder schließe hier ein neues ab, sobald es beendet ist.',
   },
   renewalTerms:
     'Das Abo wird über dein {{provider}}-Konto abgerechnet und verlängert sich jeden Monat automatisch für {{price}}, wenn du nicht spätestens 24 Stunden vor Ende der Laufzeit kündigst. Verwalten und kündigen kannst du es in deinem Store-Konto.',
@@ -71,11 +78,13 @@ export const billing: typeof english = {
     },
     unconfirmed: {
       title: 'Dein Kauf ist sicher',
-      message: 'Wir konnten ihn noch nicht bestätigen und versuchen es beim nächsten Öffnen erneut. Du musst nicht noch einmal kaufen.',
+      message:
+        'Wir konnten ihn noch nicht bestätigen und versuchen es beim nächsten Öffnen erneut. Du musst nicht noch einmal kaufen.',
     },
     failed: {
       title: 'Kauf nicht abgeschlossen',
-      message: 'Der Store konnte die Zahlung nicht abschließen. Prüfe dein Store-Konto und versuche es erneut.',
+      message:
+        'Der Store konnte die Zahlung nicht abschließen. Prüfe dein Store-Konto und versuche es erneut.',
     },
     otherStore: {
       title: 'Du hast schon ein Abo',

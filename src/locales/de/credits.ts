@@ -4,6 +4,11 @@ export const credits: typeof english = {
   title: 'Credits & Tarife',
   balance: 'Dein Guthaben',
   explanation: '1 Credit reicht für 1 KI-Analyse. Rückruf-Check und Tools sind kostenlos.',
+  emptyExplanation:
+    'Lade für die nächste KI-Analyse auf. Rückruf-Check und Tools bleiben kostenlos.',
+  available_one: '{{count}} Credit verfügbar',
+  available_other: '{{count}} Credits verfügbar',
+  storeRefund: 'Kauf erstattet',
   count_one: '{{count}} Credit',
   count_other: '{{count}} Credits',
   history: 'Verlauf',

@@ -9,6 +9,14 @@ export const errors: typeof english = {
   rate_limited: 'Zu viele Versuche. Bitte versuche es später erneut.',
   database_unavailable: 'Radstand ist kurz nicht verfügbar. Bitte versuche es gleich noch einmal.',
   insufficient_credits: 'Du hast keine Credits mehr.',
+  invalid_receipt:
+    'Der Store hat diesen Kauf nicht bestätigt. Falls du bezahlt hast, fordere dort eine Erstattung an.',
+  purchase_of_other_account:
+    'Dieser Kauf gehört zu einem anderen Radstand-Konto. Melde dich damit an, um ihn zu nutzen.',
+  purchase_pending: 'Die Zahlung ist noch nicht bestätigt.',
+  purchase_refunded: 'Dieser Kauf wurde erstattet.',
+  already_subscribed: 'Du hast schon ein Abo. Google Play erstattet das zweite nach drei Tagen.',
+  store_unavailable: 'Der Store ist gerade nicht erreichbar. Bitte versuche es später erneut.',
   image_unreadable:
     'Dieses Bild ist beschädigt oder hat ein unbekanntes Format. Wähle ein anderes Foto.',
   image_too_large: 'Dieses Bild ist zu groß. Wähle ein kleineres.',

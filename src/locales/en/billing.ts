@@ -27,7 +27,8 @@ export const billing = {
   planNotices: {
     current: '{{plan}} is your current plan.',
     scheduled: '{{plan}} starts at your next renewal.',
-    otherStore: '{{provider}} bills your subscription. Change it there, or subscribe here once it has ended.',
+    otherStore:
+      '{{provider}} bills your subscription. Change it there, or subscribe here once it has ended.',
   },
   renewalTerms:
     'The subscription is charged to your {{provider}} account and renews automatically every month at {{price}}, unless you cancel at least 24 hours before the period ends. You can manage and cancel it in your store account.',
@@ -69,7 +70,8 @@ export const billing = {
     },
     unconfirmed: {
       title: 'Your purchase is safe',
-      message: 'We couldn’t confirm it yet, and will try again when you next open Radstand. You don’t need to buy it again.',
+      message:
+        'We couldn’t confirm it yet, and will try again when you next open Radstand. You don’t need to buy it again.',
     },
     failed: {
       title: 'Purchase not completed',

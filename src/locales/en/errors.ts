@@ -9,6 +9,15 @@ export const errors: Record<AppErrorCode, string> = {
   rate_limited: 'Too many attempts. Please try again later.',
   database_unavailable: 'Radstand is briefly unavailable. Please try again in a moment.',
   insufficient_credits: 'You have no credits left.',
+  invalid_receipt:
+    'The store didn’t confirm this purchase. If you were charged, request a refund there.',
+  purchase_of_other_account:
+    'This purchase belongs to another Radstand account. Sign in with that account to use it.',
+  purchase_pending: 'The payment hasn’t been approved yet.',
+  purchase_refunded: 'This purchase was refunded.',
+  already_subscribed:
+    'You already have a subscription. Google Play refunds the second one after three days.',
+  store_unavailable: 'The store can’t be reached right now. Please try again later.',
   image_unreadable: 'This image is damaged or in a format we can’t read. Choose another photo.',
   image_too_large: 'This image is too large. Choose a smaller one.',
   ai_unavailable: 'The AI service isn’t available right now. Please try again in a moment.',

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { auth } from './auth';
+export { billing } from './billing';
 export { common } from './common';
 export { commonIssues } from './common-issues';
 export { credits } from './credits';

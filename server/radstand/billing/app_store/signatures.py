@@ -15,6 +15,7 @@ from radstand.settings import Settings
 RECEIPT_SIGNING_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")
 APPLE_INTERMEDIATE_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
 VERIFICATION_ERRORS = (
+    OverflowError,
     ValueError,
     VerificationError,
     jwt.PyJWTError,
