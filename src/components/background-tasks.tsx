@@ -1,6 +1,6 @@
 import { useSessionRenewal } from '@/lib/auth/use-account';
-import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
+import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
 
 /** Work that runs for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {

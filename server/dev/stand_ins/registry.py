@@ -1,9 +1,9 @@
 from dev.stand_ins.ai.stand_in import AiStandIn
 from dev.stand_ins.base import StandIn
+from dev.stand_ins.google_play import GooglePlayStandIn
 from dev.stand_ins.kba import KbaStandIn
 from dev.stand_ins.nhtsa import NhtsaStandIn
 from dev.stand_ins.type_codes import TypeCodesStandIn
-from dev.stand_ins.google_play import GooglePlayStandIn
 
 
 def create_stand_ins() -> dict[str, StandIn]:

@@ -17,6 +17,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "store_refunds",
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("store", "transaction_id", name=op.f("pk_store_refunds")),
+    )
+    op.create_table(
         "type_codes",
         sa.Column("hsn", sa.Text(), nullable=False),
         sa.Column("tsn", sa.Text(), nullable=False),
@@ -130,6 +142,12 @@ def upgrade() -> None:
                 "rate_limited",
                 "database_unavailable",
                 "insufficient_credits",
+                "invalid_receipt",
+                "purchase_of_other_account",
+                "purchase_pending",
+                "purchase_refunded",
+                "already_subscribed",
+                "store_unavailable",
                 "image_unreadable",
                 "image_too_large",
                 "ai_unavailable",
@@ -177,6 +195,78 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "store_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("credit_count", sa.Integer(), nullable=False),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("was_credited", sa.Boolean(), nullable=False),
+        sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
+        sa.Column("subscription_id", sa.Text(), nullable=True),
+        sa.Column("replaced_subscription_id", sa.Text(), nullable=True),
+        sa.Column(
+            "plan",
+            sa.Enum(
+                "free",
+                "personal_pro",
+                "business",
+                "business_pro",
+                name="plan",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "renewal_plan",
+            sa.Enum(
+                "free",
+                "personal_pro",
+                "business",
+                "business_pro",
+                name="plan",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("access_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("state_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_store_transactions_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_transactions")),
+        sa.UniqueConstraint(
+            "store", "transaction_id", name=op.f("uq_store_transactions_store_transaction_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_store_transactions_replaced_subscription_id"),
+        "store_transactions",
+        ["replaced_subscription_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_store_transactions_subscription_id"),
+        "store_transactions",
+        ["subscription_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_store_transactions_user_id"), "store_transactions", ["user_id"], unique=False
+    )
     op.create_table(
         "vehicles",
         sa.Column("owner_id", sa.Uuid(), nullable=True),
@@ -371,6 +461,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_vehicles_owner_id"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_created_by"), table_name="vehicles")
     op.drop_table("vehicles")
+    op.drop_index(op.f("ix_store_transactions_user_id"), table_name="store_transactions")
+    op.drop_index(op.f("ix_store_transactions_subscription_id"), table_name="store_transactions")
+    op.drop_index(
+        op.f("ix_store_transactions_replaced_subscription_id"), table_name="store_transactions"
+    )
+    op.drop_table("store_transactions")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_research_user_id"), table_name="research")
@@ -383,4 +479,5 @@ def downgrade() -> None:
     op.drop_table("verification_codes")
     op.drop_table("users")
     op.drop_table("type_codes")
+    op.drop_table("store_refunds")
     op.drop_table("rate_limit_counters")
