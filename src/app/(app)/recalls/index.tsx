@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { ShieldAlert } from 'lucide-react-native';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
+import { IconPlate } from '@/components/ui/icon-plate';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
+import { useSchemaForm } from '@/lib/forms/use-schema-form';
+import { useLocale } from '@/lib/i18n/use-locale';
+import {
+  createMakeModelYearSchema,
+  EMPTY_MAKE_MODEL_YEAR,
+  type MakeModelYearInput,
+} from '@/lib/vehicle-names/make-model-year';
+
+export default function RecallFormScreen() {
+  const locale = useLocale();
+  const { t } = locale;
+  const params = useLocalSearchParams<Partial<MakeModelYearInput>>();
+  const form = useSchemaForm(createMakeModelYearSchema(locale), {
+    ...EMPTY_MAKE_MODEL_YEAR,
+    ...params,
+  });
+  const submitForm = form.handleSubmit((car) => {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/recalls/result', params: car });
+  });
+  return (
+    <Screen
+      title={t('recalls.title')}
+      footer={<Button label={t('recalls.form.submit')} onPress={submitForm} />}
+    >
+      <Row gap="lg">
+        <IconPlate icon={ShieldAlert} size="large" />
+        <Column gap="xs" grow>
+          <Text role="heading" variant="heading">
+            {t('recalls.form.heading')}
+          </Text>
+          <Text variant="small" tone="muted">
+            {t('recalls.form.description')}
+          </Text>
+        </Column>
+      </Row>
+      <MakeModelYearFields form={form} onSubmitEditing={submitForm} />
+    </Screen>
+  );
+}

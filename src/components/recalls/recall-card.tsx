@@ -1,0 +1,43 @@
+import { ChevronRight, Wrench } from 'lucide-react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Panel } from '@/components/ui/panel';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import type { Recall } from '@/lib/api/generated';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { formatRecallScope } from '@/lib/recalls/campaign';
+
+import { RecallBadges } from './recall-badges';
+
+interface RecallCardProps {
+  recall: Recall;
+  onPress(): void;
+}
+
+export function RecallCard({ recall, onPress }: RecallCardProps) {
+  const locale = useLocale();
+  return (
+    <Panel onPress={onPress}>
+      <RecallBadges recall={recall} />
+      <Text variant="heading">{locale.t(`recalls.categories.${recall.category}`)}</Text>
+      <Text variant="small" numberOfLines={3}>
+        {recall.consequence ?? recall.summary}
+      </Text>
+      {recall.remedy !== '' && (
+        <Row>
+          <Icon icon={Wrench} tone="muted" size="small" />
+          <Text variant="small" tone="muted" numberOfLines={2} grow>
+            {recall.remedy}
+          </Text>
+        </Row>
+      )}
+      <Row>
+        <Text variant="caption" tone="muted" grow>
+          {formatRecallScope(recall, locale)}
+        </Text>
+        <Icon icon={ChevronRight} tone="muted" size="small" />
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,32 @@
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useRecallCheck } from '@/lib/recalls/use-recall-check';
+import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
+
+import { RecallErrorState } from './recall-error-state';
+import { RecallReport } from './recall-report';
+import { ShareRecallsButton } from './share-recalls-button';
+import { VinCheckButton } from './vin-check-button';
+
+interface RecallCheckScreenProps {
+  car: MakeModelYear;
+}
+
+export function RecallCheckScreen({ car }: RecallCheckScreenProps) {
+  const { t } = useLocale();
+  const { check, error, isFetching, refetch } = useRecallCheck(car);
+  return (
+    <Screen
+      title={t('recalls.title')}
+      width={check?.recalls.length ? 'wide' : 'form'}
+      actions={check && <ShareRecallsButton car={car} check={check} />}
+      footer={check && <VinCheckButton make={car.make} check={check} />}
+      onRefresh={refetch}
+    >
+      {error && <RecallErrorState error={error} onRetry={refetch} />}
+      {!error && !check && <Skeleton heights={[56, 60, 180, 180]} />}
+      {check && <RecallReport car={car} check={check} isFetching={isFetching} onRetry={refetch} />}
+    </Screen>
+  );
+}

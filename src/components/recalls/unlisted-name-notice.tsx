@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { Pencil, Search } from 'lucide-react-native';
+
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import type { RecallCheck } from '@/lib/api/generated';
+import { useLocale } from '@/lib/i18n/use-locale';
+import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
+
+interface UnlistedNameNoticeProps {
+  car: MakeModelYear;
+  check: RecallCheck;
+}
+
+/** Explains a make or model that the KBA does not list, and offers similar names. */
+export function UnlistedNameNotice({ car, check }: UnlistedNameNoticeProps) {
+  const { t } = useLocale();
+  const kbaStatus = check.sources.find(({ source }) => source === 'de')?.status;
+  if (kbaStatus !== 'make_not_listed' && kbaStatus !== 'model_not_listed') return null;
+
+  const field = kbaStatus === 'make_not_listed' ? 'make' : 'model';
+  const recognizedName = field === 'make' ? check.recognizedMake : check.recognizedModel;
+  const suggestions = check.sources
+    .filter(({ status }) => status === kbaStatus)
+    .flatMap((report) => report.suggestions);
+  return (
+    <>
+      <Notice
+        status="info"
+        message={t(`recalls.unlisted.${recognizedName ? 'knownName' : 'unknownName'}`, {
+          name: car[field],
+        })}
+      />
+      <List bordered>
+        {[...new Set(suggestions)].map((name) => (
+          <ListRow
+            key={name}
+            icon={Search}
+            title={t(`recalls.unlisted.${recognizedName ? 'similarName' : 'correction'}`, { name })}
+            onPress={() => router.setParams({ [field]: name })}
+          />
+        ))}
+        <ListRow
+          icon={Pencil}
+          title={t('recalls.unlisted.change')}
+          onPress={() => router.dismissTo({ pathname: '/recalls', params: { ...car } })}
+        />
+      </List>
+    </>
+  );
+}

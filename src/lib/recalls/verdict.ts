@@ -1,0 +1,38 @@
+import type { RecallCheck, RecallSource, RecallSourceReport } from '@/lib/api/generated';
+import type { Locale } from '@/lib/i18n/locale';
+
+export type RecallVerdict =
+  | 'found'
+  | 'clear'
+  | 'incomplete'
+  | 'make_not_listed'
+  | 'model_not_listed';
+
+/** "clear" requires that both sources responded and that the KBA lists the model. */
+export function getRecallVerdict({ recalls, sources }: RecallCheck): RecallVerdict {
+  if (recalls.length > 0) return 'found';
+  const kbaStatus = sources.find(({ source }) => source === 'de')?.status;
+  if (kbaStatus === 'make_not_listed' || kbaStatus === 'model_not_listed') return kbaStatus;
+  return sources.some(({ status }) => status === 'unavailable') ? 'incomplete' : 'clear';
+}
+
+export function formatRecallVerdict(check: RecallCheck, { t }: Locale): string {
+  return t(`recalls.verdict.${getRecallVerdict(check)}`, { count: check.recalls.length });
+}
+
+export function listUnavailableSources({ sources }: RecallCheck): RecallSource[] {
+  return sources.filter(({ status }) => status === 'unavailable').map(({ source }) => source);
+}
+
+export function formatSourceStatus(
+  check: RecallCheck,
+  { source, status }: RecallSourceReport,
+  { t }: Locale,
+): string {
+  if (source === 'us' && status === 'make_not_listed' && check.recognizedMake) {
+    return t('recalls.status.notSoldInUs');
+  }
+  if (status !== 'ok') return t(`recalls.status.${status}`);
+  const count = check.recalls.filter((recall) => recall.source === source).length;
+  return count === 0 ? t('recalls.status.noCampaigns') : t('recalls.status.campaigns', { count });
+}
