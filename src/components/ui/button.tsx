@@ -22,6 +22,7 @@ export interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof TONES;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   compact?: boolean;
   /** Takes the remaining width of a Row. */
   grow?: boolean;
@@ -34,6 +35,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  trailingIcon,
   compact,
   grow,
   disabled,
@@ -60,6 +62,7 @@ export function Button({
       <Text variant={compact ? 'label' : 'bodyStrong'} tone={tone} align="center">
         {label}
       </Text>
+      {trailingIcon && <Icon icon={trailingIcon} tone={tone} />}
     </Touchable>
   );
 }

@@ -19,13 +19,15 @@ interface DialogProps {
   title: string;
   onClose(): void;
   children: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
 }
 
 /**
  * Open while it is rendered: at the bottom of a phone, centered on a tablet. Its content mounts
  * under the signed-in layout's PortalHost, so a screen's own contexts do not reach it.
  */
-export function Dialog({ title, onClose, children }: DialogProps) {
+export function Dialog({ title, onClose, children, footer }: DialogProps) {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -57,6 +59,7 @@ export function Dialog({ title, onClose, children }: DialogProps) {
             >
               {children}
             </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </DialogPrimitive.Content>
         </View>
       </DialogPrimitive.Portal>
@@ -80,4 +83,10 @@ const useStyles = createThemedStyles((colors) => ({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
   title: { flexShrink: 1 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.separator,
+  },
 }));
