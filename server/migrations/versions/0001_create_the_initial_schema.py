@@ -406,6 +406,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "recall_repairs",
+        sa.Column("campaign_id", sa.Text(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_recall_repairs_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_recall_repairs_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recall_repairs")),
+    )
+    op.create_index(
+        op.f("ix_recall_repairs_created_by"), "recall_repairs", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_recall_repairs_vehicle_id_version"),
+        "recall_repairs",
+        ["vehicle_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "version_counters",
         sa.Column("space_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -455,6 +494,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_version_counters_vehicle_id"), table_name="version_counters")
     op.drop_index(op.f("ix_version_counters_user_id"), table_name="version_counters")
     op.drop_table("version_counters")
+    op.drop_index(op.f("ix_recall_repairs_vehicle_id_version"), table_name="recall_repairs")
+    op.drop_index(op.f("ix_recall_repairs_created_by"), table_name="recall_repairs")
+    op.drop_table("recall_repairs")
     op.drop_index(op.f("ix_custom_fields_vehicle_id_version"), table_name="custom_fields")
     op.drop_index(op.f("ix_custom_fields_created_by"), table_name="custom_fields")
     op.drop_table("custom_fields")

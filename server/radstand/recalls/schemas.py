@@ -5,6 +5,7 @@ from pydantic import Field
 
 from radstand.recalls.categories import RecallCategory
 from radstand.schemas import ApiModel, ShortText
+from radstand.versions.schemas import SyncedRecord, VehicleScopedValues
 
 
 class RecallSource(StrEnum):
@@ -70,3 +71,11 @@ class RecallCheck(ApiModel):
     recognized_model: str | None
     manufacturer_url: str | None
     checked_at: datetime.datetime
+
+
+class RecallRepairValues(VehicleScopedValues):
+    campaign_id: ShortText
+
+
+class RecallRepairRecord(RecallRepairValues, SyncedRecord):
+    pass

@@ -1,4 +1,6 @@
-import { Flame, OctagonAlert } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Flame from 'lucide-react-native/icons/flame';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
@@ -11,20 +13,23 @@ import { getPublicationDate, isNewRecall } from '@/lib/recalls/campaign';
 import { spacing } from '@/theme/spacing';
 
 /** A campaign's market, warnings and publication date. */
-export function RecallBadges({ recall }: { recall: Recall }) {
+export function RecallBadges({ recall, isRepaired }: { recall: Recall; isRepaired: boolean }) {
   const { t, formatDate } = useLocale();
   const publicationDate = getPublicationDate(recall);
   return (
     <Row align="flex-start">
       <Row wrap style={styles.badges}>
         <Badge label={t(`recalls.markets.${recall.source}`)} />
-        {recall.doNotDrive && (
+        {isRepaired && <Badge label={t('recalls.repair.badge')} status="success" icon={Check} />}
+        {!isRepaired && recall.doNotDrive && (
           <Badge label={t('recalls.doNotDrive.title')} status="danger" icon={OctagonAlert} />
         )}
-        {recall.parkOutside && (
+        {!isRepaired && recall.parkOutside && (
           <Badge label={t('recalls.parkOutside.title')} status="warning" icon={Flame} />
         )}
-        {isNewRecall(recall, getToday()) && <Badge label={t('recalls.new')} status="info" />}
+        {!isRepaired && isNewRecall(recall, getToday()) && (
+          <Badge label={t('recalls.new')} status="info" />
+        )}
         {recall.match !== 'exact' && <Badge label={t(`recalls.matches.${recall.match}`)} />}
       </Row>
       {publicationDate !== null && (

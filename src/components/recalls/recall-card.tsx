@@ -1,4 +1,5 @@
-import { ChevronRight, Wrench } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Wrench from 'lucide-react-native/icons/wrench';
 
 import { Icon } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
@@ -12,19 +13,20 @@ import { RecallBadges } from './recall-badges';
 
 interface RecallCardProps {
   recall: Recall;
+  isRepaired: boolean;
   onPress(): void;
 }
 
-export function RecallCard({ recall, onPress }: RecallCardProps) {
+export function RecallCard({ recall, isRepaired, onPress }: RecallCardProps) {
   const locale = useLocale();
   return (
     <Panel onPress={onPress}>
-      <RecallBadges recall={recall} />
+      <RecallBadges recall={recall} isRepaired={isRepaired} />
       <Text variant="heading">{locale.t(`recalls.categories.${recall.category}`)}</Text>
       <Text variant="small" numberOfLines={3}>
         {recall.consequence ?? recall.summary}
       </Text>
-      {recall.remedy !== '' && (
+      {!isRepaired && recall.remedy !== '' && (
         <Row>
           <Icon icon={Wrench} tone="muted" size="small" />
           <Text variant="small" tone="muted" numberOfLines={2} grow>

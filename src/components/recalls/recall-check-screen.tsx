@@ -11,9 +11,10 @@ import { VinCheckButton } from './vin-check-button';
 
 interface RecallCheckScreenProps {
   car: MakeModelYear;
+  vehicleId: string | undefined;
 }
 
-export function RecallCheckScreen({ car }: RecallCheckScreenProps) {
+export function RecallCheckScreen({ car, vehicleId }: RecallCheckScreenProps) {
   const { t } = useLocale();
   const { check, error, isFetching, refetch } = useRecallCheck(car);
   return (
@@ -26,7 +27,15 @@ export function RecallCheckScreen({ car }: RecallCheckScreenProps) {
     >
       {error && <RecallErrorState error={error} onRetry={refetch} />}
       {!error && !check && <Skeleton heights={[56, 60, 180, 180]} />}
-      {check && <RecallReport car={car} check={check} isFetching={isFetching} onRetry={refetch} />}
+      {check && (
+        <RecallReport
+          car={car}
+          vehicleId={vehicleId}
+          check={check}
+          isFetching={isFetching}
+          onRetry={refetch}
+        />
+      )}
     </Screen>
   );
 }

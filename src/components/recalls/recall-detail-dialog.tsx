@@ -1,4 +1,6 @@
-import { ExternalLink, Phone } from 'lucide-react-native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
@@ -16,10 +18,17 @@ import { RecallWarnings } from './recall-warnings';
 
 interface RecallDetailDialogProps {
   recall: Recall;
+  isRepaired: boolean;
+  footer: ReactNode;
   onClose(): void;
 }
 
-export function RecallDetailDialog({ recall, onClose }: RecallDetailDialogProps) {
+export function RecallDetailDialog({
+  recall,
+  isRepaired,
+  footer,
+  onClose,
+}: RecallDetailDialogProps) {
   const { t } = useLocale();
   const { url, match, source } = recall;
   const phoneNumber = parsePhoneNumber(recall.hotline ?? '');
@@ -29,9 +38,9 @@ export function RecallDetailDialog({ recall, onClose }: RecallDetailDialogProps)
     { title: t('recalls.detail.remedy'), text: recall.remedy },
   ].filter(({ text }) => text);
   return (
-    <Dialog title={t(`recalls.categories.${recall.category}`)} onClose={onClose}>
-      <RecallBadges recall={recall} />
-      <RecallWarnings recalls={[recall]} />
+    <Dialog title={t(`recalls.categories.${recall.category}`)} footer={footer} onClose={onClose}>
+      <RecallBadges recall={recall} isRepaired={isRepaired} />
+      {!isRepaired && <RecallWarnings recalls={[recall]} />}
       {paragraphs.map(({ title, text }) => (
         <Column key={title} gap="xs">
           <Text role="heading" variant="label" tone="muted">

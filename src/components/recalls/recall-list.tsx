@@ -3,24 +3,54 @@ import { useState } from 'react';
 import { Column } from '@/components/ui/column';
 import type { Recall } from '@/lib/api/generated';
 import { sortByUrgency } from '@/lib/recalls/campaign';
+import { useOpenRecalls } from '@/lib/recalls/repairs';
+import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 import { RecallCard } from './recall-card';
 import { RecallDetailDialog } from './recall-detail-dialog';
+import { RepairMarkButton } from './repair-mark-button';
 
-/** Campaign cards that open their details. */
-export function RecallList({ recalls }: { recalls: Recall[] }) {
-  const [selectedRecall, setSelectedRecall] = useState<Recall | null>(null);
+interface RecallListProps {
+  recalls: Recall[];
+  /** Enables the vehicle's repair marks. */
+  vehicleId?: string;
+}
+
+/** Campaign cards that open their details; urgent campaigns come first and repaired ones last. */
+export function RecallList({ recalls, vehicleId }: RecallListProps) {
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const vehicle = useVehicle(vehicleId);
+  const openRecalls = useOpenRecalls(recalls, vehicleId);
+  const repairedRecalls = recalls.filter((recall) => !openRecalls.includes(recall));
+  const selectedRecall = recalls.find((recall) => recall.campaignId === selectedId);
+  const closeDetail = () => setSelectedId(null);
   return (
     <Column gap="md">
-      {sortByUrgency(recalls).map((recall) => (
+      {[...sortByUrgency(openRecalls), ...repairedRecalls].map((recall) => (
         <RecallCard
           key={recall.campaignId}
           recall={recall}
-          onPress={() => setSelectedRecall(recall)}
+          isRepaired={repairedRecalls.includes(recall)}
+          onPress={() => setSelectedId(recall.campaignId)}
         />
       ))}
       {selectedRecall && (
-        <RecallDetailDialog recall={selectedRecall} onClose={() => setSelectedRecall(null)} />
+        <RecallDetailDialog
+          recall={selectedRecall}
+          isRepaired={repairedRecalls.includes(selectedRecall)}
+          onClose={closeDetail}
+          footer={
+            vehicle &&
+            vehicle.role !== 'driver' && (
+              <RepairMarkButton
+                vehicleId={vehicle.id}
+                campaignId={selectedRecall.campaignId}
+                isRepaired={repairedRecalls.includes(selectedRecall)}
+                onSaved={closeDetail}
+              />
+            )
+          }
+        />
       )}
     </Column>
   );

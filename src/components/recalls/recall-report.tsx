@@ -3,6 +3,7 @@ import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import type { RecallCheck } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useOpenRecalls } from '@/lib/recalls/repairs';
 import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
 import { useIsTablet } from '@/theme/use-theme';
 
@@ -15,15 +16,16 @@ import { UnlistedNameNotice } from './unlisted-name-notice';
 
 interface RecallReportProps {
   car: MakeModelYear;
+  vehicleId: string | undefined;
   check: RecallCheck;
   isFetching: boolean;
   onRetry(): void;
 }
 
-export function RecallReport({ car, check, isFetching, onRetry }: RecallReportProps) {
+export function RecallReport({ car, vehicleId, check, isFetching, onRetry }: RecallReportProps) {
   const { t, formatDate } = useLocale();
   const isTablet = useIsTablet();
-  const openRecalls = check.recalls;
+  const openRecalls = useOpenRecalls(check.recalls, vehicleId);
   const overview = (
     <>
       <RecallVerdict car={car} check={check} openRecalls={openRecalls} isFetching={isFetching} />
@@ -33,7 +35,9 @@ export function RecallReport({ car, check, isFetching, onRetry }: RecallReportPr
       <UnlistedNameNotice car={car} check={check} />
     </>
   );
-  const campaigns = check.recalls.length > 0 && <RecallList recalls={check.recalls} />;
+  const campaigns = check.recalls.length > 0 && (
+    <RecallList recalls={check.recalls} vehicleId={vehicleId} />
+  );
   const legalNotes = (
     <>
       <Notice message={t('recalls.vinNotice')} />
@@ -43,7 +47,23 @@ export function RecallReport({ car, check, isFetching, onRetry }: RecallReportPr
     </>
   );
   if (isTablet && campaigns) {
-    return <SplitLayout primary={<>{overview}{legalNotes}</>} secondary={campaigns} />;
+    return (
+      <SplitLayout
+        primary={
+          <>
+            {overview}
+            {legalNotes}
+          </>
+        }
+        secondary={campaigns}
+      />
+    );
   }
-  return <>{overview}{campaigns}{legalNotes}</>;
+  return (
+    <>
+      {overview}
+      {campaigns}
+      {legalNotes}
+    </>
+  );
 }

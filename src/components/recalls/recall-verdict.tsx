@@ -1,11 +1,16 @@
-import { ShieldAlert, ShieldCheck, ShieldQuestionMark } from 'lucide-react-native';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
+import { useEffect } from 'react';
 
+import { Badge } from '@/components/ui/badge';
 import { Column } from '@/components/ui/column';
 import { IconPlate } from '@/components/ui/icon-plate';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { Recall, RecallCheck } from '@/lib/api/generated';
 import { useCurrentTime } from '@/lib/dates/use-current-time';
+import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatRecallVerdict, getRecallVerdict } from '@/lib/recalls/verdict';
 import { formatMakeModelYear, type MakeModelYear } from '@/lib/vehicle-names/make-model-year';
@@ -35,16 +40,22 @@ export function RecallVerdict({ car, check, openRecalls, isFetching }: RecallVer
     ageMs < JUST_NOW_MS
       ? t('recalls.checkedJustNow')
       : t('recalls.checkedAt', { time: formatDate(check.checkedAt, 'dateTime') });
+  const count = check.recalls.length;
+  const repairedCount = count - openRecalls.length;
+  useEffect(() => playSuccessHaptic(), []);
   return (
     <Row gap="lg">
       <IconPlate size="large" {...selectAppearance({ ...check, recalls: openRecalls })} />
-      <Column grow>
+      <Column gap="xs" grow>
         <Text role="heading" aria-live="polite" variant="title">
           {formatRecallVerdict(check, locale)}
         </Text>
         <Text variant="small" tone="muted">
           {formatMakeModelYear(car)} · {isFetching ? t('recalls.checking') : checkTime}
         </Text>
+        {repairedCount > 0 && (
+          <Badge status="success" label={t('recalls.repair.progress', { repairedCount, count })} />
+        )}
       </Column>
     </Row>
   );

@@ -1,4 +1,5 @@
-import { Flame, OctagonAlert } from 'lucide-react-native';
+import Flame from 'lucide-react-native/icons/flame';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 
 import { Notice } from '@/components/ui/notice';
 import type { Recall } from '@/lib/api/generated';

@@ -1,4 +1,4 @@
-import { Share } from 'lucide-react-native';
+import Share from 'lucide-react-native/icons/share';
 
 import { IconButton } from '@/components/ui/icon-button';
 import type { RecallCheck } from '@/lib/api/generated';
@@ -11,6 +11,10 @@ export function ShareRecallsButton({ car, check }: { car: MakeModelYear; check: 
   const locale = useLocale();
   const share = useShareDocument(() => buildRecallDocument(car, check, locale));
   return (
-    <IconButton icon={Share} label={locale.t('common.share')} onPress={() => share.mutate('text')} />
+    <IconButton
+      icon={Share}
+      label={locale.t('common.share')}
+      onPress={() => share.mutate('text')}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { RotateCw } from 'lucide-react-native';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';

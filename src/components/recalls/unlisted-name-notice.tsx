@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { Pencil, Search } from 'lucide-react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
 
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';

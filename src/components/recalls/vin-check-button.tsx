@@ -1,4 +1,4 @@
-import { ArrowUpRight } from 'lucide-react-native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 
 import { Button } from '@/components/ui/button';
 import type { RecallCheck } from '@/lib/api/generated';

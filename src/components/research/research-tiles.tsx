@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
 import { ActionTile } from '@/components/ui/action-tile';
 import { Badge } from '@/components/ui/badge';
@@ -15,6 +16,12 @@ export function ResearchTiles() {
   const runPaidAction = usePaidAction();
   return (
     <TileGrid>
+      <ActionTile
+        icon={ShieldAlert}
+        title={t('recalls.title')}
+        badge={<Badge label={t('recalls.free')} status="success" />}
+        onPress={() => router.push('/recalls')}
+      />
       {PAID_TILES.map(({ kind, href }) => (
         <ActionTile
           key={kind}

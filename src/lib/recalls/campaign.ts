@@ -7,6 +7,14 @@ import type { Locale } from '@/lib/i18n/locale';
 
 const MAX_NEW_RECALL_AGE_DAYS = 90;
 
+/** Moves do-not-drive campaigns to the top and otherwise keeps the order. */
+export function sortByUrgency(recalls: Recall[]): Recall[] {
+  return [
+    ...recalls.filter((recall) => recall.doNotDrive),
+    ...recalls.filter((recall) => !recall.doNotDrive),
+  ];
+}
+
 export function getPublicationDate(recall: Recall): CalendarDate | null {
   return recall.hasPlaceholderDate ? null : recall.date;
 }
@@ -49,6 +57,7 @@ export function formatRecallScope(recall: Recall, locale: Locale): string {
 
 /** Returns the digits to dial, or null if hotline is a sentence without a number. */
 export function parsePhoneNumber(hotline: string): string | null {
-  const match = /[+0][\d ()/-]{5,}\d/.exec(hotline.replace(/(\+\d+) ?\(0\)/, '$1'));
-  return match ? match[0].replace(/[^+\d]/g, '') : null;
+  const compactText = hotline.replace(/(\+\d+) ?\(0\)/, '$1').replace(/[ )-]/g, '');
+  // A slash after the area code is part of the number; a later one starts a second number.
+  return /[+0]\d{2,5}\/?\d{4,}/.exec(compactText)?.[0].replace('/', '') ?? null;
 }

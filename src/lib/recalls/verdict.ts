@@ -2,11 +2,7 @@ import type { RecallCheck, RecallSource, RecallSourceReport } from '@/lib/api/ge
 import type { Locale } from '@/lib/i18n/locale';
 
 export type RecallVerdict =
-  | 'found'
-  | 'clear'
-  | 'incomplete'
-  | 'make_not_listed'
-  | 'model_not_listed';
+  'found' | 'clear' | 'incomplete' | 'make_not_listed' | 'model_not_listed';
 
 /** "clear" requires that both sources responded and that the KBA lists the model. */
 export function getRecallVerdict({ recalls, sources }: RecallCheck): RecallVerdict {

@@ -1,8 +1,10 @@
 import type { RecordsByType } from '@/lib/api/generated';
+import { recallRepairs } from '@/lib/database/schema/recalls';
 import { customFields, vehicles } from '@/lib/database/schema/vehicles';
 
 /** Records that belong to a vehicle, and are deleted with it. */
 export const VEHICLE_SCOPED_TABLES = {
+  recallRepair: recallRepairs,
   customField: customFields,
 };
 

@@ -27,3 +27,7 @@ export function createMakeModelYearSchema(locale: Locale) {
       .pipe(z.number().min(MIN_YEAR, yearError).max(maxYear, yearError)),
   });
 }
+
+export function formatMakeModelYear({ make, model, year }: MakeModelYear): string {
+  return `${make} ${model} · ${year}`;
+}

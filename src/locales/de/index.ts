@@ -7,6 +7,7 @@ export { credits } from './credits';
 export { errors } from './errors';
 export { forms } from './forms';
 export { photoInput } from './photo-input';
+export { recalls } from './recalls';
 export { research } from './research';
 export { vehicleNames } from './vehicle-names';
 export { warningLight } from './warning-light';

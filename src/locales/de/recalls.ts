@@ -2,9 +2,11 @@ import type { recalls as english } from '../en/recalls';
 
 export const recalls: typeof english = {
   title: 'Rückruf-Check',
+  free: 'Gratis',
   form: {
     heading: 'Gibt es Rückrufe für dieses Auto?',
     description: 'Aktuelle Behördendaten aus Deutschland und den USA, kostenlos.',
+    garage: 'Aus deiner Garage',
     submit: 'Rückrufe prüfen',
   },
   verdict: {
@@ -20,7 +22,6 @@ export const recalls: typeof english = {
   checkedAt: 'geprüft am {{time}}',
   sources: { de: 'Deutschland · KBA', us: 'USA · NHTSA' },
   status: {
-    checking: 'Wird geprüft …',
     campaigns_one: '{{count}} Rückruf',
     campaigns_other: '{{count}} Rückrufe',
     noCampaigns: 'Kein Rückruf',
@@ -36,12 +37,15 @@ export const recalls: typeof english = {
   unlisted: {
     knownName:
       'In den Rückrufdaten des KBA kommt „{{name}}“ nicht vor. Entweder gab es nie einen Rückruf, oder er steht unter einem anderen Namen.',
-    unknownName: 'Das KBA führt „{{name}}“ nicht. Das ist keine Entwarnung: Prüfe die Schreibweise.',
-    suggestions: 'Meintest du',
+    unknownName:
+      'Das KBA führt „{{name}}“ nicht. Das ist keine Entwarnung: Prüfe die Schreibweise.',
+    correction: 'Meintest du {{name}}?',
+    similarName: 'Stattdessen {{name}} prüfen',
     change: 'Angaben ändern',
   },
   connection: {
-    offline: 'Rückrufe werden jedes Mal neu geladen, damit du nie eine veraltete Entwarnung siehst.',
+    offline:
+      'Rückrufe werden jedes Mal neu geladen, damit du nie eine veraltete Entwarnung siehst.',
     sourcesDown: 'Weder das KBA noch die NHTSA antwortet gerade. Versuch es gleich noch einmal.',
   },
   doNotDrive: {
@@ -84,6 +88,12 @@ export const recalls: typeof english = {
     hotline: 'Hotline',
     call: 'Hotline anrufen',
     openPage: { de: 'Rückrufseite des Herstellers', us: 'Bei der NHTSA öffnen' },
+  },
+  repair: {
+    mark: 'Als erledigt markieren',
+    unmark: 'Wieder als offen markieren',
+    badge: 'Erledigt',
+    progress: '{{repairedCount}} von {{count}} erledigt',
   },
   vinNotice: 'Verbindlich ist nur die Abfrage der Fahrgestellnummer (FIN) beim Hersteller.',
   checkVin: 'FIN bei {{make}} prüfen',

@@ -1,8 +1,10 @@
 export const recalls = {
   title: 'Recall check',
+  free: 'Free',
   form: {
     heading: 'Has this car been recalled?',
     description: 'Current data from the German and US authorities, free of charge.',
+    garage: 'From your garage',
     submit: 'Check recalls',
   },
   verdict: {
@@ -18,7 +20,6 @@ export const recalls = {
   checkedAt: 'checked {{time}}',
   sources: { de: 'Germany · KBA', us: 'USA · NHTSA' },
   status: {
-    checking: 'Checking…',
     campaigns_one: '{{count}} campaign',
     campaigns_other: '{{count}} campaigns',
     noCampaigns: 'No campaigns',
@@ -35,7 +36,8 @@ export const recalls = {
     knownName:
       'The KBA’s recall data doesn’t mention “{{name}}”. It may never have been recalled, or be filed under another name.',
     unknownName: 'The KBA doesn’t list “{{name}}”. This is not an all-clear: check the spelling.',
-    suggestions: 'Did you mean',
+    correction: 'Did you mean {{name}}?',
+    similarName: 'Check {{name}} instead',
     change: 'Change details',
   },
   connection: {
@@ -81,6 +83,12 @@ export const recalls = {
     hotline: 'Hotline',
     call: 'Call hotline',
     openPage: { de: 'Manufacturer’s recall page', us: 'Open at NHTSA' },
+  },
+  repair: {
+    mark: 'Mark as repaired',
+    unmark: 'Mark as open again',
+    badge: 'Repaired',
+    progress: '{{repairedCount}} of {{count}} repaired',
   },
   vinNotice: 'Only a VIN check with the manufacturer is binding.',
   checkVin: 'Check VIN with {{make}}',

@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { ShieldAlert } from 'lucide-react-native';
+import { useLocalSearchParams } from 'expo-router';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { Keyboard } from 'react-native';
 
+import { GarageRecallLinks } from '@/components/recalls/garage-recall-links';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { IconPlate } from '@/components/ui/icon-plate';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { openRecallCheck } from '@/lib/recalls/navigation';
 import {
   createMakeModelYearSchema,
   EMPTY_MAKE_MODEL_YEAR,
@@ -27,7 +29,7 @@ export default function RecallFormScreen() {
   });
   const submitForm = form.handleSubmit((car) => {
     Keyboard.dismiss();
-    router.navigate({ pathname: '/recalls/result', params: car });
+    openRecallCheck(car);
   });
   return (
     <Screen
@@ -46,6 +48,7 @@ export default function RecallFormScreen() {
         </Column>
       </Row>
       <MakeModelYearFields form={form} onSubmitEditing={submitForm} />
+      <GarageRecallLinks />
     </Screen>
   );
 }

@@ -8,8 +8,10 @@ import {
 } from '@/lib/vehicle-names/make-model-year';
 
 export default function RecallResultScreen() {
-  const carParams = useLocalSearchParams<Partial<MakeModelYearInput>>();
+  const { vehicleId, ...carParams } = useLocalSearchParams<
+    Partial<MakeModelYearInput> & { vehicleId?: string }
+  >();
   const car = createMakeModelYearSchema(useLocale()).safeParse(carParams).data;
   if (!car) return <Redirect href={{ pathname: '/recalls', params: carParams }} />;
-  return <RecallCheckScreen car={car} />;
+  return <RecallCheckScreen car={car} vehicleId={vehicleId} />;
 }

@@ -1,3 +1,15 @@
+CREATE TABLE `recall_repairs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`campaignId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `recall_repairs_vehicle` ON `recall_repairs` (`vehicleId`);--> statement-breakpoint
 CREATE TABLE `conflicts` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,

@@ -1,0 +1,129 @@
+import { getCredits } from '@/lib/api/generated';
+
+import {
+  buildRequestOptions,
+  configureStandIn,
+  createAccount,
+  getStandInRequestUrls,
+} from '../support/dev-api';
+import {
+  captureSharedFile,
+  expect,
+  fillField,
+  openApp,
+  pressButton,
+  test,
+} from '../support/playwright';
+import { GOLF_RESULT_PATH } from '../support/recalls';
+import { pullRecords, seedRecords, seedVehicle } from '../support/seed-records';
+
+const GOLF_FORM_PATH = '/recalls?make=VW&model=Golf&year=2017';
+
+test('opening the recall check twice fetches twice and costs nothing', async ({ page }) => {
+  const credentials = await createAccount();
+  await seedVehicle(credentials);
+  await openApp(page, '/recalls', credentials);
+
+  await pressButton(page, /Volkswagen Golf/);
+  await expect(page.getByText('2 recalls found')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, /Volkswagen Golf/);
+
+  await expect(page.getByRole('button', { name: /Ref\./ })).toHaveCount(2);
+  expect(await getStandInRequestUrls('kba')).toHaveLength(2);
+  expect((await getCredits(buildRequestOptions(credentials))).data.balance).toBe(10);
+});
+
+test('Research checks a car as its owner names it', async ({ page }) => {
+  await openApp(page, '/research', await createAccount());
+
+  await pressButton(page, /Recall check/);
+  await fillField(page, 'Make', 'skoda');
+  await fillField(page, 'Model', 'Octavia Combi 2.0 TDI');
+  await fillField(page, 'Year', '2015');
+  await pressButton(page, 'Check recalls');
+
+  await expect(page.getByText('2 recalls found')).toBeVisible();
+  await expect(page.getByText('Not sold in the US')).toBeVisible();
+});
+
+test('a car without campaigns gets the all-clear and the VIN notice', async ({ page }) => {
+  await openApp(page, '/recalls/result?make=VW&model=Golf&year=1985', await createAccount());
+
+  await expect(page.getByText('No recalls found')).toBeVisible();
+  await expect(page.getByText('Only a VIN check with the manufacturer is binding.')).toBeVisible();
+});
+
+test('a failed US source prevents the all-clear', async ({ page }) => {
+  await configureStandIn('nhtsa', { failureStatusCode: 504 });
+
+  await openApp(page, '/recalls/result?make=VW&model=Golf&year=1985', await createAccount());
+
+  await expect(page.getByText(/The US source .* was not checked/)).toBeVisible();
+  await expect(page.getByText('No recalls found')).toBeHidden();
+});
+
+test('two failed sources show the connection message', async ({ page }) => {
+  await configureStandIn('kba', { failureStatusCode: 503 });
+  await configureStandIn('nhtsa', { failureStatusCode: 504 });
+
+  await openApp(page, GOLF_RESULT_PATH, await createAccount());
+
+  await expect(page.getByText('Recall data needs a connection.')).toBeVisible();
+});
+
+test('offline, the connection message replaces the previous result', async ({ page, context }) => {
+  await openApp(page, GOLF_FORM_PATH, await createAccount());
+  await pressButton(page, 'Check recalls');
+  await expect(page.getByText('2 recalls found')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await context.setOffline(true);
+  await pressButton(page, 'Check recalls');
+
+  await expect(page.getByText('Recall data needs a connection.')).toBeVisible();
+  await expect(page.getByText('2 recalls found')).toBeHidden();
+});
+
+test('a misspelled model is corrected with one tap', async ({ page }) => {
+  await openApp(page, '/recalls/result?make=VW&model=Glof&year=2017', await createAccount());
+
+  await pressButton(page, 'Did you mean Golf?');
+
+  await expect(page.getByText('2 recalls found')).toBeVisible();
+});
+
+test('the shared text names a source that was not checked', async ({ page }) => {
+  await configureStandIn('nhtsa', { failureStatusCode: 504 });
+  await openApp(page, GOLF_RESULT_PATH, await createAccount());
+
+  const { content } = await captureSharedFile(page, () => pressButton(page, 'Share'));
+
+  expect(content.toString()).toContain('USA · NHTSA: Not checked');
+});
+
+test('a repair mark is shown and synced', async ({ page }) => {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials);
+  await openApp(page, `${GOLF_RESULT_PATH}&vehicleId=${vehicleId}`, credentials);
+
+  await pressButton(page, /Airbags/);
+  await pressButton(page, 'Mark as repaired');
+
+  await expect(page.getByText('1 of 2 repaired')).toBeVisible();
+  await expect
+    .poll(() => pullRecords(credentials, 'recallRepair'))
+    .toMatchObject([{ vehicleId, campaignId: '000001' }]);
+});
+
+test('reopening a campaign removes the marks of all devices', async ({ page }) => {
+  const credentials = await createAccount();
+  const repair = { vehicleId: await seedVehicle(credentials), campaignId: '000001' };
+  await seedRecords(credentials, 'recallRepair', [repair, repair]);
+  await openApp(page, `${GOLF_RESULT_PATH}&vehicleId=${repair.vehicleId}`, credentials);
+
+  await pressButton(page, /Repaired.*Airbags/);
+  await pressButton(page, 'Mark as open again');
+
+  await expect.poll(() => pullRecords(credentials, 'recallRepair')).toEqual([]);
+});

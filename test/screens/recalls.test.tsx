@@ -1,0 +1,30 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { createAccount } from '../support/dev-api';
+import { GOLF_RESULT_PATH } from '../support/recalls';
+import { renderApp } from '../support/render-app';
+
+it('checks a car that is chosen from the suggestions', async () => {
+  await renderApp('/recalls', await createAccount());
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Škoda' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Octavia' }));
+  fireEvent.changeText(screen.getByLabelText('Year'), '2015');
+  await userEvent.press(screen.getByRole('button', { name: 'Check recalls' }));
+
+  expect(await screen.findByText('2 recalls found')).toBeOnTheScreen();
+});
+
+it('shows the hotline in the detail view', async () => {
+  await renderApp(GOLF_RESULT_PATH, await createAccount());
+
+  await userEvent.press(await screen.findByText('Airbags'));
+
+  expect(await screen.findByText('030 23125000')).toBeOnTheScreen();
+});
+
+it('opens the form for a link without a year', async () => {
+  await renderApp('/recalls/result?make=VW&model=Golf', await createAccount());
+
+  expect(await screen.findByLabelText('Model')).toHaveDisplayValue('Golf');
+});
