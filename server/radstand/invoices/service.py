@@ -1,0 +1,68 @@
+from radstand.ai.client import request_reply
+from radstand.error_codes import ErrorCode
+from radstand.errors import InvalidInputError
+from radstand.invoices.hourly_rate import compute_hourly_rate
+from radstand.invoices.prompt import INVOICE_PROMPT, InvoiceReply, LineReply
+from radstand.invoices.rating import compare_line_sum, compare_with_market, rate_invoice
+from radstand.invoices.schemas import FuelPurchase, InvoiceLine, InvoiceResult
+from radstand.invoices.sum_checks import check_sums
+from radstand.invoices.vat import convert_to_gross_cents
+from radstand.language import Language
+from radstand.research.schemas import CostRange
+from radstand.resources import Resources
+
+
+def build_line(invoice: InvoiceReply, line: LineReply) -> InvoiceLine:
+    gross_cents = convert_to_gross_cents(invoice, line.total_cents)
+    market_range = CostRange.from_euros(line.market_min_euros, line.market_max_euros)
+    comparison = None
+    if market_range and gross_cents > 0 and invoice.currency in {"EUR", None}:
+        comparison = compare_with_market(gross_cents, market_range)
+    return InvoiceLine(
+        description=line.description, type=line.type, gross_cents=gross_cents, comparison=comparison
+    )
+
+
+def find_fuel_purchase(invoice: InvoiceReply) -> FuelPurchase | None:
+    """Return the first fuel line, so that shop items do not count as fuel."""
+    for line in invoice.lines:
+        if line.is_fuel and line.unit in {"liter", "kwh"} and line.quantity and line.quantity > 0:
+            amount_cents = convert_to_gross_cents(invoice, line.total_cents)
+            return FuelPurchase(quantity=line.quantity, unit=line.unit, amount_cents=amount_cents)
+    return None
+
+
+def evaluate_invoice(invoice: InvoiceReply) -> InvoiceResult:
+    title = invoice.title or invoice.issuer
+    if not invoice.is_receipt or not title:
+        raise InvalidInputError(
+            ErrorCode.INVOICE_NOT_RECOGNIZED, "The photos show no legible invoice or receipt"
+        )
+    if invoice.total_cents is None:
+        raise InvalidInputError(ErrorCode.INVOICE_INCOMPLETE, "No photo shows the invoice total")
+    lines = [build_line(invoice, line) for line in invoice.lines]
+    hourly_rate = compute_hourly_rate(invoice)
+    sum_checks = check_sums(invoice)
+    return InvoiceResult(
+        title=title,
+        issuer=invoice.issuer,
+        date=invoice.date,
+        mileage_km=invoice.mileage_km or None,
+        category=invoice.category,
+        currency=invoice.currency or "EUR",
+        total_cents=invoice.total_cents,
+        fuel=find_fuel_purchase(invoice) if invoice.category == "fuel" else None,
+        lines=lines,
+        comparison=compare_line_sum(lines),
+        hourly_rate=hourly_rate,
+        sum_checks=sum_checks,
+        rating=rate_invoice(lines, hourly_rate, sum_checks),
+        questions=invoice.questions,
+    )
+
+
+async def analyze_invoice(
+    resources: Resources, language: Language, photos: list[bytes], vehicle_description: str
+) -> InvoiceResult:
+    reply = await request_reply(resources, INVOICE_PROMPT, language, vehicle_description, photos)
+    return evaluate_invoice(reply)
