@@ -6,6 +6,9 @@ from radstand.recalls.router import router as recalls_router
 from radstand.research.router import router as research_router
 from radstand.sync.router import router as sync_router
 from radstand.type_codes.router import router as type_codes_router
+from radstand.common_issues.router import router as common_issues_router
+from radstand.invoices.router import router as invoices_router
+from radstand.vehicle_scans.router import router as vehicle_scans_router
 from radstand.warning_lights.router import router as warning_lights_router
 
 ROUTERS = [
@@ -15,7 +18,10 @@ ROUTERS = [
     credits_router,
     recalls_router,
     research_router,
+    vehicle_scans_router,
+    invoices_router,
     warning_lights_router,
+    common_issues_router,
     sync_router,
     type_codes_router,
 ]

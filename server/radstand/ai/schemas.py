@@ -1,13 +1,25 @@
 """The base of the structured replies, and the parts of the chat protocol that are read."""
 
-from typing import Annotated
+from typing import Annotated, Any
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import BaseModel, ConfigDict, Field, StringConstraints, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
-from radstand.schemas import NO_NUL_PATTERN, ApiModel
+from radstand.schemas import NO_NUL_PATTERN, ApiModel, ShortText
+from radstand.versions.schemas import CalendarDate
 
 MAX_ESTIMATE_EUROS = 1_000_000
 
+
+def discard_invalid_value(value: Any, validate: ValidatorFunctionWrapHandler) -> Any:
+    """Read an unusable optional value, such as "" or "unknown" for a date, as null."""
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
+AiName = Annotated[ShortText | None, WrapValidator(discard_invalid_value)]
+AiDate = Annotated[CalendarDate | None, WrapValidator(discard_invalid_value)]
 AiText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=1000, pattern=NO_NUL_PATTERN)
 ]

@@ -1,29 +1,26 @@
 from enum import StrEnum, auto
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from radstand.research.models import ResearchKind
-from radstand.research.schemas import AnalysisForm, CostRange, ResearchState
+from radstand.research.schemas import AnalysisForm, CostRange, ModelFacts, ResearchState
 from radstand.schemas import ApiModel, ShortText
 
 ModelYear = Annotated[int, Field(ge=1886, le=2100)]
 
 
 class CommonIssuesForm(AnalysisForm):
-    """Names a car by make, model and year, or by vehicle_id."""
-
     make: ShortText | None = None
     model: ShortText | None = None
     year: ModelYear | None = None
     engine: ShortText | None = None
 
-
-class ModelFacts(ApiModel):
-    make: str
-    model: str
-    year: int
-    engine: str | None
+    @model_validator(mode="after")
+    def check_car_is_named(self) -> Self:
+        if self.vehicle_id is None and None in {self.make, self.model, self.year}:
+            raise ValueError("either vehicleId or all of make, model and year are required")
+        return self
 
 
 class IssueSeverity(StrEnum):

@@ -2,13 +2,12 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from radstand.database import Base, CreationTime, UuidPrimaryKey
 from radstand.error_codes import ErrorCode
-from radstand.users.models import UserForeignKey
+from radstand.versions.models import UserScopedRow
 
 
 class ResearchKind(StrEnum):
@@ -26,16 +25,11 @@ class ResearchStatus(StrEnum):
     FAILED = auto()
 
 
-class Research(Base):
+class Research(UserScopedRow):
     """One analysis. input holds a link or text, never a photo."""
 
     __tablename__ = "research"
-    __table_args__ = (
-        Index("ix_research_pending", "created_at", postgresql_where=text("status = 'pending'")),
-    )
 
-    id: Mapped[UuidPrimaryKey]
-    user_id: Mapped[UserForeignKey]
     vehicle_id: Mapped[UUID | None]
     kind: Mapped[ResearchKind]
     status: Mapped[ResearchStatus]
@@ -43,4 +37,6 @@ class Research(Base):
     result: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     error_code: Mapped[ErrorCode | None]
     credits_spent: Mapped[int]
-    created_at: Mapped[CreationTime]
+
+
+Index(None, Research.status, Research.created_at)

@@ -1,5 +1,4 @@
-from datetime import datetime
-from typing import Self
+from typing import Any, Self
 from uuid import UUID
 
 from fastapi import UploadFile
@@ -8,6 +7,8 @@ from pydantic import Field
 from radstand.error_codes import ErrorCode
 from radstand.research.models import ResearchKind, ResearchStatus
 from radstand.schemas import ApiModel
+from radstand.vehicles.models import FuelType
+from radstand.versions.schemas import SyncedRecord
 
 MAX_PHOTO_COUNT = 4
 
@@ -23,17 +24,33 @@ class PhotoAnalysisForm(AnalysisForm):
     photos: list[UploadFile] = Field(min_length=1, max_length=MAX_PHOTO_COUNT)
 
 
-class ResearchState(ApiModel):
+class ResearchState(SyncedRecord):
     """A record without its result. Each analysis subclasses it with a typed kind and result."""
 
-    id: UUID
     vehicle_id: UUID | None
     kind: ResearchKind
     status: ResearchStatus
     input: str
     error_code: ErrorCode | None
     credits_spent: int
-    created_at: datetime
+
+
+class SyncedResearch(ResearchState):
+    """The stored result is sent as it is, so that one outdated result cannot fail a sync."""
+
+    result: dict[str, Any] | None
+
+
+class ModelFacts(ApiModel):
+    make: str
+    model: str
+    year: int
+    engine: str | None
+    fuel_type: FuelType | None = None
+    power_kw: int | None = None
+
+    def to_prompt_text(self) -> str:
+        return self.model_dump_json(exclude_none=True)
 
 
 class CostRange(ApiModel):

@@ -4,6 +4,9 @@ from typing import Any, Literal
 
 import httpx
 
+from dev.stand_ins.ai.common_issues import build_common_issues_reply
+from dev.stand_ins.ai.invoice import build_invoice_reply
+from dev.stand_ins.ai.vehicle_scan import build_vehicle_scan_reply
 from dev.stand_ins.ai.request import AiRequest, parse_ai_request
 from dev.stand_ins.ai.warning_light import build_warning_light_reply
 from dev.stand_ins.base import StandIn
@@ -13,6 +16,9 @@ ReplyFailure = Literal["refusal", "invalid_json", "truncated"]
 
 # The key is the name of the prompt.
 REPLY_BUILDERS: dict[str, Callable[[AiRequest], AiReply]] = {
+    "common_issues": build_common_issues_reply,
+    "invoice": build_invoice_reply,
+    "vehicle_scan": build_vehicle_scan_reply,
     "warning_light": build_warning_light_reply,
 }
 
