@@ -4,6 +4,7 @@ from fastapi import APIRouter, status
 
 from dev.accounts import sign_in_test_account
 from dev.mailer import FakeMailer, find_code
+from dev.stand_ins.ai.router import create_ai_router
 from dev.stand_ins.base import StandIn
 from radstand.auth.schemas import Credentials
 from radstand.resources import AppResources
@@ -29,6 +30,7 @@ class SentMail(ApiModel):
 
 def create_dev_router(stand_ins: dict[str, StandIn], mailer: FakeMailer) -> APIRouter:
     router = APIRouter(prefix="/dev")
+    router.include_router(create_ai_router(stand_ins["ai"]))
 
     @router.post("/accounts")
     async def create_account(options: AccountOptions, resources: AppResources) -> Credentials:
@@ -52,8 +54,7 @@ def create_dev_router(stand_ins: dict[str, StandIn], mailer: FakeMailer) -> APIR
 
     @router.post("/stand-ins/reset", status_code=status.HTTP_204_NO_CONTENT)
     async def reset_stand_ins() -> None:
-        for name, stand_in in stand_ins.items():
-            stand_in.requests.clear()
-            await configure_stand_in(name, StandInOptions())
+        for stand_in in stand_ins.values():
+            stand_in.reset_state()
 
     return router

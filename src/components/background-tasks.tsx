@@ -1,11 +1,13 @@
 import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
+import { usePendingResearchSync } from '@/lib/research/use-pending-research-sync';
 import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
 
 /** Work that runs for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
   useUnfinishedPurchaseDelivery();
   useSessionRenewal();
+  usePendingResearchSync();
   useAutomaticSync();
   return null;
 }

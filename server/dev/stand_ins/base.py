@@ -15,6 +15,9 @@ class StandIn(ABC):
     hosts: Collection[str]
 
     def __init__(self) -> None:
+        self.reset_state()
+
+    def reset_state(self) -> None:
         self.requests: deque[httpx.Request] = deque(maxlen=MAX_LOGGED_REQUESTS)
         self.delay_seconds = 0.0
         self.failure_status_code: int | None = None

@@ -100,8 +100,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_credit_ledger_user_id"), "credit_ledger", ["user_id"], unique=False)
     op.create_table(
         "research",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=True),
         sa.Column(
             "kind",
@@ -156,6 +154,11 @@ def upgrade() -> None:
                 "ai_reply_truncated",
                 "analysis_timeout",
                 "analysis_interrupted",
+                "vehicle_not_recognized",
+                "vehicle_limit_reached",
+                "invoice_not_recognized",
+                "invoice_incomplete",
+                "model_not_recognized",
                 "warning_light_not_recognized",
                 "invalid_token",
                 "invalid_code",
@@ -169,20 +172,34 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("credits_spent", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_research_created_by"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_research_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_research")),
     )
+    op.create_index(op.f("ix_research_created_by"), "research", ["created_by"], unique=False)
     op.create_index(
-        "ix_research_pending",
-        "research",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
+        op.f("ix_research_status_created_at"), "research", ["status", "created_at"], unique=False
     )
-    op.create_index(op.f("ix_research_user_id"), "research", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_research_user_id_version"), "research", ["user_id", "version"], unique=False
+    )
     op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -511,10 +528,9 @@ def downgrade() -> None:
     op.drop_table("store_transactions")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
-    op.drop_index(op.f("ix_research_user_id"), table_name="research")
-    op.drop_index(
-        "ix_research_pending", table_name="research", postgresql_where=sa.text("status = 'pending'")
-    )
+    op.drop_index(op.f("ix_research_user_id_version"), table_name="research")
+    op.drop_index(op.f("ix_research_status_created_at"), table_name="research")
+    op.drop_index(op.f("ix_research_created_by"), table_name="research")
     op.drop_table("research")
     op.drop_index(op.f("ix_credit_ledger_user_id"), table_name="credit_ledger")
     op.drop_table("credit_ledger")

@@ -4,12 +4,11 @@ from pydantic import Field, RootModel
 
 from radstand.common_issues.schemas import CommonIssuesResearch
 from radstand.invoices.schemas import InvoiceResearch
-from radstand.vehicle_scans.schemas import ScanResearch
 from radstand.warning_lights.schemas import WarningLightResearch
 
 
 class ResearchRecord(RootModel[object]):
     root: Annotated[
-        ScanResearch | InvoiceResearch | WarningLightResearch | CommonIssuesResearch,
+        InvoiceResearch | WarningLightResearch | CommonIssuesResearch,
         Field(discriminator="kind"),
     ]

@@ -31,7 +31,7 @@ name without the make. year is the middle of that generation's or facelift's pro
 Give engine, fuelType and powerKw only if a badge or the model itself tells them. Leave hsn, \
 typeCode, vin, plate and inspectionMonth null.
 
-uncertainFields lists each field that was blurred, partly hidden or guessed; use tsn for typeCode."""
+uncertainFields lists each field that was blurred, hidden or guessed; use tsn for typeCode."""
 
 
 class ScanReply(AiReply):

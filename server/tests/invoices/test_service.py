@@ -6,7 +6,9 @@ from tests.research.support import build_photo, get_ledger_deltas, post_analysis
 
 def evaluate_gross_amounts(amounts_cents, **fields):
     """Evaluate lines that each have a market range of 100 to 200 euros."""
-    lines = [build_line(cents, market_min_euros=100, market_max_euros=200) for cents in amounts_cents]
+    lines = [
+        build_line(cents, market_min_euros=100, market_max_euros=200) for cents in amounts_cents
+    ]
     defaults = {"net_cents": None, "total_cents": sum(amounts_cents)}
     return evaluate_reply(lines=lines, line_prices_include_vat=True, **defaults | fields)
 
@@ -56,7 +58,10 @@ def test_impossible_date_is_dropped():
 
 @pytest.mark.parametrize(
     ("overrides", "expected_code"),
-    [({"isReceipt": False}, "invoice_not_recognized"), ({"totalCents": None}, "invoice_incomplete")],
+    [
+        ({"isReceipt": False}, "invoice_not_recognized"),
+        ({"totalCents": None}, "invoice_incomplete"),
+    ],
 )
 async def test_unusable_photo_refunds(client, stand_ins, overrides, expected_code):
     stand_ins["ai"].reply_overrides["invoice"] = overrides

@@ -1,3 +1,4 @@
+import asyncio
 from io import BytesIO
 from uuid import uuid4
 
@@ -26,3 +27,15 @@ async def get_ledger_deltas(client):
     """Return the deltas, oldest first."""
     response = await client.get("/credits")
     return [entry["delta"] for entry in reversed(response.json()["entries"])]
+
+
+async def interrupt_analysis(client, ai_stand_in):
+    """Cancel a request during its AI call, as a crash does, and return its research id."""
+    research_id = uuid4()
+    ai_stand_in.delay_seconds = 60
+    request_task = asyncio.create_task(post_warning_photo(client, researchId=research_id))
+    while not ai_stand_in.requests:
+        await asyncio.wait([request_task], timeout=0.01)
+    request_task.cancel()
+    await asyncio.wait([request_task])
+    return research_id

@@ -1,23 +1,10 @@
 import asyncio
 from datetime import timedelta
-from uuid import uuid4
 
 import time_machine
 
 from radstand.research.jobs import refund_interrupted_analyses
-from tests.research.support import get_ledger_deltas, post_warning_photo
-
-
-async def interrupt_analysis(client, ai_stand_in):
-    """Cancel a request during its AI call, as a crash does, and return its research id."""
-    research_id = uuid4()
-    ai_stand_in.delay_seconds = 60
-    request_task = asyncio.create_task(post_warning_photo(client, researchId=research_id))
-    while not ai_stand_in.requests:
-        await asyncio.wait([request_task], timeout=0.01)
-    request_task.cancel()
-    await asyncio.wait([request_task])
-    return research_id
+from tests.research.support import get_ledger_deltas, interrupt_analysis
 
 
 async def test_reservation_left_by_a_crash_is_refunded_once(client, resources, stand_ins):

@@ -1,6 +1,6 @@
 import pytest
 
-from radstand.type_codes.models import TypeCode
+from radstand.type_codes.jobs import import_type_codes
 from tests.research.support import build_photo, get_ledger_deltas, post_analysis
 from tests.sync.support import seed_vehicle
 
@@ -16,7 +16,7 @@ async def get_scan_result(client, stand_ins, **reply_fields):
 
 @pytest.fixture
 async def type_code_table(resources):
-    await IMPORT(resources)
+    await import_type_codes(resources)
 
 
 @pytest.mark.usefixtures("type_code_table")
@@ -35,7 +35,10 @@ async def test_type_codes_are_compared_with_the_kba_table(
 ):
     result = await get_scan_result(client, stand_ins, **reply_fields)
 
-    assert (result["typeCodeStatus"], result["doubtfulFields"]) == (expected_status, expected_fields)
+    assert (result["typeCodeStatus"], result["doubtfulFields"]) == (
+        expected_status,
+        expected_fields,
+    )
 
 
 @pytest.mark.usefixtures("type_code_table")

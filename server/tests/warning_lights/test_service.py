@@ -35,7 +35,9 @@ async def test_understated_advice_is_replaced(client, stand_ins):
 
 
 async def test_blue_coolant_light_keeps_its_urgency(client, stand_ins):
-    (light,) = await analyze_lights(client, stand_ins, build_light("coolant", "blue", "information"))
+    (light,) = await analyze_lights(
+        client, stand_ins, build_light("coolant", "blue", "information")
+    )
 
     assert light["urgency"] == "information"
 

@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { navigateBack } from '@/lib/navigation';
-import type { ResearchKind } from '@/lib/research/types';
 
 import { AnalysisProgress } from './analysis-progress';
 

@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
-import type { ResearchKind } from '@/lib/research/types';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 import { createThemedStyles } from '@/theme/use-theme';

@@ -6,7 +6,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import TentTree from 'lucide-react-native/icons/tent-tree';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { ResearchKind } from '@/lib/research/types';
+import type { ResearchKind } from '@/lib/api/generated';
 
 export const KIND_ICONS: Record<ResearchKind, LucideIcon> = {
   scan: ScanLine,

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { CommonIssuesResultScreen } from '@/components/common-issues/common-issues-result-screen';
+import { InvoiceResultScreen } from '@/components/invoice/invoice-result-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { WarningLightResultScreen } from '@/components/warning-light/warning-light-result-screen';
@@ -8,6 +9,7 @@ import type { ResearchRecord } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 import { AnalysisProgressScreen } from './analysis-progress-screen';
+import { DeleteResearchButton } from './delete-research-button';
 
 export function ResearchResult({ research }: { research: ResearchRecord }) {
   const { t } = useLocale();
@@ -18,12 +20,16 @@ export function ResearchResult({ research }: { research: ResearchRecord }) {
           icon={CircleAlert}
           title={t('research.creditRefunded')}
           description={t(`errors.${research.errorCode}`)}
-        />
+        >
+          <DeleteResearchButton researchId={research.id} />
+        </EmptyState>
       </Screen>
     );
   }
   if (!research.result) return <AnalysisProgressScreen kind={research.kind} />;
   switch (research.kind) {
+    case 'invoice':
+      return <InvoiceResultScreen research={research} result={research.result} />;
     case 'warning_light':
       return <WarningLightResultScreen research={research} result={research.result} />;
     case 'common_issues':

@@ -11,6 +11,8 @@ import type { ShareableDocument } from '@/lib/documents/document';
 import { useShareDocument } from '@/lib/documents/use-share-document';
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { DeleteResearchButton } from './delete-research-button';
+
 interface ResultScreenProps {
   research: ResearchRecord;
   buildDocument(): ShareableDocument;
@@ -50,6 +52,7 @@ export function ResultScreen({
       }
     >
       {children}
+      <DeleteResearchButton researchId={research.id} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ResearchRecord } from '@/lib/api/generated';
 import { summarizeCommonIssues } from '@/lib/common-issues/presentation';
 import type { Locale } from '@/lib/i18n/locale';
+import { summarizeInvoice } from '@/lib/invoice/presentation';
 import { summarizeWarningLights } from '@/lib/warning-light/presentation';
 
 import type { ResearchSummary } from './types';
@@ -13,6 +14,8 @@ export function summarizeResearch(research: ResearchRecord, locale: Locale): Res
     return { title: t(`research.kinds.${research.kind}`), badge: { label, status: 'neutral' } };
   }
   switch (research.kind) {
+    case 'invoice':
+      return summarizeInvoice(research.result, locale);
     case 'warning_light':
       return summarizeWarningLights(research.result, locale);
     case 'common_issues':

@@ -4,18 +4,20 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ResearchRecord } from '@/lib/api/generated';
+import type { ResearchKind, ResearchRecord } from '@/lib/api/generated';
 import { CREDITS_QUERY_KEY } from '@/lib/credits/use-credits';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast-store';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { requestSync } from '@/lib/sync/sync-store';
 import { useServices } from '@/services/services';
 import type { LocalFile } from '@/services/upload-part';
 
 import { type AnalysisFailure, toAnalysisFailure, waitForResult } from './settle-analysis';
-import type { ResearchKind } from './types';
 import { usePaidAction } from './use-paid-action';
 import { useStoreResearch } from './use-research';
+
+export const ANALYSIS_MUTATION_KEY = ['analysis'];
 
 interface AnalysisOptions<Fields> {
   kind: ResearchKind;
@@ -70,7 +72,7 @@ export function useAnalysis<Fields extends object>({
   }, []);
 
   const mutation = useMutation({
-    mutationKey: ['analysis', kind],
+    mutationKey: ANALYSIS_MUTATION_KEY,
     mutationFn: async (input: AnalysisInput<Fields>) => {
       const researchId = researchIdByInput.get(JSON.stringify(input)) ?? randomUUID();
       researchIdByInput.set(JSON.stringify(input), researchId);
@@ -90,7 +92,10 @@ export function useAnalysis<Fields extends object>({
       if (!isScreenOpen.current) showToast(t(`errors.${code}`), 'danger');
       else if (code === 'insufficient_credits') router.push('/credits');
     },
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: CREDITS_QUERY_KEY }),
+    onSettled: () => {
+      requestSync();
+      void queryClient.invalidateQueries({ queryKey: CREDITS_QUERY_KEY });
+    },
   });
 
   return {

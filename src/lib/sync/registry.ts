@@ -1,5 +1,6 @@
 import type { RecordsByType } from '@/lib/api/generated';
 import { recallRepairs } from '@/lib/database/schema/recalls';
+import { researchRecords } from '@/lib/database/schema/research';
 import { customFields, vehicles } from '@/lib/database/schema/vehicles';
 
 /** Records that belong to a vehicle, and are deleted with it. */
@@ -12,4 +13,5 @@ export const VEHICLE_SCOPED_TABLES = {
 export const RECORD_TABLES = {
   vehicle: vehicles,
   ...VEHICLE_SCOPED_TABLES,
+  research: researchRecords,
 } satisfies { [Type in keyof RecordsByType]: { $inferSelect: RecordsByType[Type][number] } };

@@ -28,10 +28,14 @@ export const errors: typeof english = {
   ai_reply_truncated: 'Die Antwort der KI brach mittendrin ab. Bitte versuche es erneut.',
   analysis_timeout: 'Nach 30 Sekunden kam noch keine Antwort. Bitte versuche es erneut.',
   analysis_interrupted: 'Die Analyse wurde bei uns unterbrochen. Bitte versuche es erneut.',
-  vehicle_not_recognized: 'Wir haben weder ein Auto noch einen Fahrzeugschein erkannt. Nimm alles vollständig und bei gutem Licht auf.',
-  vehicle_limit_reached: 'Der kostenlose Tarif umfasst 3 Fahrzeuge. Wechsle den Tarif, um ein weiteres hinzuzufügen.',
-  invoice_not_recognized: 'Wir konnten keine Rechnung und keinen Beleg lesen. Fotografiere jede Seite flach und scharf.',
-  invoice_incomplete: 'Die Seite mit der Gesamtsumme fehlt. Füge ein Foto davon hinzu und versuche es erneut.',
+  vehicle_not_recognized:
+    'Wir haben weder ein Auto noch einen Fahrzeugschein erkannt. Nimm alles vollständig und bei gutem Licht auf.',
+  vehicle_limit_reached:
+    'Der kostenlose Tarif umfasst 3 Fahrzeuge. Wechsle den Tarif, um ein weiteres hinzuzufügen.',
+  invoice_not_recognized:
+    'Wir konnten keine Rechnung und keinen Beleg lesen. Fotografiere jede Seite flach und scharf.',
+  invoice_incomplete:
+    'Die Seite mit der Gesamtsumme fehlt. Füge ein Foto davon hinzu und versuche es erneut.',
   model_not_recognized: 'Die KI kennt dieses Modell nicht. Prüfe Marke, Modell und Baujahr.',
   warning_light_not_recognized:
     'Wir haben keine leuchtende Warnleuchte erkannt. Fotografiere sie aus der Nähe.',

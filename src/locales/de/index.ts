@@ -6,6 +6,7 @@ export { commonIssues } from './common-issues';
 export { credits } from './credits';
 export { errors } from './errors';
 export { forms } from './forms';
+export { invoice } from './invoice';
 export { photoInput } from './photo-input';
 export { recalls } from './recalls';
 export { research } from './research';

@@ -40,4 +40,12 @@ export const research: typeof english = {
   },
   costRange: '{{min}}–{{max}}\u00a0€',
   pdf: 'PDF',
+  recent: 'Zuletzt',
+  today: 'heute',
+  noResults: 'Hier landen deine Ergebnisse. Du kannst sie auch offline öffnen.',
+  deletion: {
+    action: 'Ergebnis löschen',
+    title: 'Dieses Ergebnis löschen?',
+    description: 'Es wird von all deinen Geräten entfernt. Das lässt sich nicht rückgängig machen.',
+  },
 };

@@ -27,9 +27,11 @@ export const errors: Record<AppErrorCode, string> = {
   ai_reply_truncated: 'The AI’s answer was cut off. Please try again.',
   analysis_timeout: 'There was no answer within 30 seconds. Please try again.',
   analysis_interrupted: 'The analysis was interrupted on our side. Please try again.',
-  vehicle_not_recognized: 'We couldn’t identify a car or a registration document. Show all of it, in good light.',
+  vehicle_not_recognized:
+    'We couldn’t identify a car or a registration document. Show all of it, in good light.',
   vehicle_limit_reached: 'The free plan includes 3 vehicles. Upgrade your plan to add another.',
-  invoice_not_recognized: 'We couldn’t read an invoice or a receipt. Photograph each page flat and in focus.',
+  invoice_not_recognized:
+    'We couldn’t read an invoice or a receipt. Photograph each page flat and in focus.',
   invoice_incomplete: 'The page with the total is missing. Add a photo of it and try again.',
   model_not_recognized: 'The AI doesn’t know this model. Check the make, model and year.',
   warning_light_not_recognized: 'We couldn’t find a lit warning light. Take a closer photo of it.',

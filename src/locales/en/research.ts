@@ -37,4 +37,12 @@ export const research = {
   },
   costRange: '€{{min}}–{{max}}',
   pdf: 'PDF',
+  recent: 'Recent',
+  today: 'today',
+  noResults: 'Your results are saved here, and also open offline.',
+  deletion: {
+    action: 'Delete result',
+    title: 'Delete this result?',
+    description: 'It will be removed from all your devices. This can’t be undone.',
+  },
 };

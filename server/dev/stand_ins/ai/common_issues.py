@@ -39,7 +39,10 @@ ISSUES = [
     ),
 ]
 BUYER_ADVICE = [
-    ("Ask for the invoices of every service.", "Lass dir die Rechnungen aller Inspektionen zeigen."),
+    (
+        "Ask for the invoices of every service.",
+        "Lass dir die Rechnungen aller Inspektionen zeigen.",
+    ),
     ("Start the test drive with a cold engine.", "Beginne die Probefahrt mit kaltem Motor."),
     ("For city driving, prefer the manual gearbox.", "Wähle für die Stadt lieber die Schaltung."),
 ]

@@ -6,8 +6,8 @@ import httpx
 
 from dev.stand_ins.ai.common_issues import build_common_issues_reply
 from dev.stand_ins.ai.invoice import build_invoice_reply
-from dev.stand_ins.ai.vehicle_scan import build_vehicle_scan_reply
 from dev.stand_ins.ai.request import AiRequest, parse_ai_request
+from dev.stand_ins.ai.vehicle_scan import build_vehicle_scan_reply
 from dev.stand_ins.ai.warning_light import build_warning_light_reply
 from dev.stand_ins.base import StandIn
 from radstand.ai.schemas import AiReply
@@ -38,8 +38,8 @@ class AiStandIn(StandIn):
 
     hosts = ("ai.example.com",)
 
-    def __init__(self) -> None:
-        super().__init__()
+    def reset_state(self) -> None:
+        super().reset_state()
         self.reply_failure: ReplyFailure | None = None
         # By prompt name: top-level JSON fields that replace those of the sample reply.
         self.reply_overrides: dict[str, dict[str, Any]] = {}

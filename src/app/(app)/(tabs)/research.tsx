@@ -1,4 +1,5 @@
 import { CreditBadge } from '@/components/credits/credit-badge';
+import { RecentResearch } from '@/components/research/recent-research';
 import { ResearchTiles } from '@/components/research/research-tiles';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -8,6 +9,7 @@ export default function ResearchHubScreen() {
   return (
     <TabScreen title={t('common.tabs.research')} actions={<CreditBadge />}>
       <ResearchTiles />
+      <RecentResearch />
     </TabScreen>
   );
 }

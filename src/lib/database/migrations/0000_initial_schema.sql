@@ -10,6 +10,23 @@ CREATE TABLE `recall_repairs` (
 );
 --> statement-breakpoint
 CREATE INDEX `recall_repairs_vehicle` ON `recall_repairs` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `research` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text,
+	`kind` text NOT NULL,
+	`status` text NOT NULL,
+	`input` text NOT NULL,
+	`result` text,
+	`errorCode` text,
+	`creditsSpent` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `research_created` ON `research` (`createdAt`);--> statement-breakpoint
 CREATE TABLE `conflicts` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,
