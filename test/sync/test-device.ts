@@ -12,12 +12,22 @@ import { seedVehicle } from '../support/seed-records';
 
 export type TestDevice = Awaited<ReturnType<typeof createDevice>>;
 
+/** Runs a synchronous operation with the device's clock at timeMs. */
+export function runAtTime(timeMs: number, operation: () => void) {
+  jest.useFakeTimers({ now: timeMs });
+  try {
+    operation();
+  } finally {
+    jest.useRealTimers();
+  }
+}
+
 /** The app's sync engine on its own database, connected to the test server. */
 export async function createDevice(credentials: Credentials, files = createMemoryDatabaseFiles()) {
   const database = await openAccountDatabase(files, credentials.account.id);
   const sendRequest: SendSyncRequest = async (body) =>
     (await syncRecords({ ...buildRequestOptions(credentials), body })).data;
-  const getVehicles = () => database.select().from(vehicles).orderBy(vehicles.id).all();
+  const getVehicles = () => database.select().from(vehicles).orderBy(vehicles.nickname).all();
 
   return {
     database,
@@ -31,7 +41,7 @@ export async function createDevice(credentials: Credentials, files = createMemor
         }),
       ).rejects.toThrow('The response was lost'),
     getVehicles,
-    getCustomFields: () => database.select().from(customFields).orderBy(customFields.id).all(),
+    getCustomFields: () => database.select().from(customFields).orderBy(customFields.value).all(),
     getPendingChanges: () => database.select().from(pendingChanges).all(),
     getConflicts: () => database.select().from(conflicts).all(),
     editVehicle: (values: Partial<RecordValues<'vehicle'>>) =>

@@ -17,22 +17,15 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.access.service import build_read_condition
+from radstand.sync.paging import VersionRange, plan_page
 from radstand.sync.registry import RECORD_TYPES
-from radstand.sync.schemas import PAGE_SIZE, RecordKey, SyncCursor, VehicleMileage
-from radstand.sync.spaces import list_latest_cursors
+from radstand.sync.schemas import RecordKey, SyncCursor, VehicleMileage
+from radstand.sync.spaces import list_spaces
 from radstand.vehicles.mileage import build_highest_mileage_column
 from radstand.vehicles.models import Vehicle
 from radstand.versions.models import SyncedRow, Tombstone
 
 TYPE_NAMES = {record_type.model.__tablename__: record_type.name for record_type in RECORD_TYPES}
-
-
-@dataclass(frozen=True)
-class VersionRange:
-    """The versions above start_version, up to and including that of the end cursor."""
-
-    start_version: int
-    end: SyncCursor
 
 
 @dataclass
@@ -42,28 +35,6 @@ class PulledPage:
     rows: list[SyncedRow] = field(default_factory=list)
     deletions: list[RecordKey] = field(default_factory=list)
     mileages: list[VehicleMileage] = field(default_factory=list)
-
-
-def get_start_version(cursor: SyncCursor | None, latest_cursor: SyncCursor) -> int:
-    """Another role receives other rows, so a change of role restarts the space."""
-    if cursor is None or cursor.role != latest_cursor.role:
-        return 0
-    # A cursor can exceed the counter after the database was restored from a backup.
-    return cursor.version if cursor.version <= latest_cursor.version else 0
-
-
-def plan_page(cursors: list[SyncCursor], latest_cursors: list[SyncCursor]) -> list[VersionRange]:
-    """Each version belongs to at most one row, so PAGE_SIZE versions limit the page's rows."""
-    cursors_by_space = {cursor.space_id: cursor for cursor in cursors}
-    remaining_count = PAGE_SIZE
-    ranges = []
-    for latest in latest_cursors:
-        start_version = get_start_version(cursors_by_space.get(latest.space_id), latest)
-        end_version = min(latest.version, start_version + remaining_count)
-        remaining_count -= end_version - start_version
-        end = SyncCursor(space_id=latest.space_id, role=latest.role, version=end_version)
-        ranges.append(VersionRange(start_version, end))
-    return ranges
 
 
 def build_range_table(ranges: list[VersionRange]) -> TableValuedAlias:
@@ -121,12 +92,10 @@ async def list_mileages(session: AsyncSession, ranges: TableValuedAlias) -> list
 async def pull_page(session: AsyncSession, user_id: UUID, cursors: list[SyncCursor]) -> PulledPage:
     # Roles, counters and rows must come from one snapshot.
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    latest_cursors = await list_latest_cursors(session, user_id)
-    ranges = plan_page(cursors, latest_cursors)
-    next_cursors = [item.end for item in ranges]
-    page = PulledPage(next_cursors, has_more=next_cursors != latest_cursors)
-    if changed_ranges := [item for item in ranges if item.start_version < item.end.version]:
-        range_table = build_range_table(changed_ranges)
+    plan = plan_page(cursors, await list_spaces(session, user_id))
+    page = PulledPage(plan.cursors, plan.has_more)
+    if plan.ranges:
+        range_table = build_range_table(plan.ranges)
         page.rows = await list_rows(session, user_id, range_table)
         page.deletions = await list_deletions(session, range_table)
         page.mileages = await list_mileages(session, range_table)

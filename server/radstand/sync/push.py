@@ -14,10 +14,11 @@ from radstand.sync.changes import (
 from radstand.sync.record_type import RecordType
 from radstand.sync.registry import RECORD_TYPES
 from radstand.sync.schemas import ChangeResult, ChangeStatus, RejectionReason, SyncRequest
-from radstand.sync.spaces import list_latest_cursors
+from radstand.sync.spaces import list_spaces
+from radstand.sync.statements import find_deleted_ids, load_rows
 from radstand.sync.writer import ChangeWriter, LockedSpace
 from radstand.users.models import User
-from radstand.versions.models import SyncedRow, Tombstone
+from radstand.versions.models import SyncedRow
 from radstand.versions.service import ensure_user_counter, lock_counters
 
 ChangesByType = dict[RecordType, list[ValidChange]]
@@ -46,7 +47,7 @@ async def lock_affected_spaces(
             query = select(model.get_space_column()).where(model.id.in_(deleted_ids))
             space_ids.update(await session.scalars(query))
     await ensure_user_counter(session, user_id)
-    roles = {cursor.space_id: cursor.role for cursor in await list_latest_cursors(session, user_id)}
+    roles = {space.id: space.role for space in await list_spaces(session, user_id)}
     counters = await lock_counters(session, space_ids & roles.keys())
     return {
         space_id: LockedSpace(roles[space_id], counter) for space_id, counter in counters.items()
@@ -57,15 +58,8 @@ async def apply_changes(
     writer: ChangeWriter, model: type[SyncedRow], changes: list[ValidChange]
 ) -> dict[int, ChangeResult]:
     record_ids = [change.request.id for change in changes]
-    rows = await writer.session.scalars(select(model).where(model.id.in_(record_ids)))
-    stored_rows = {row.id: row for row in rows}
-    deleted_ids = set(
-        await writer.session.scalars(
-            select(Tombstone.record_id).where(
-                Tombstone.table_name == model.__tablename__, Tombstone.record_id.in_(record_ids)
-            )
-        )
-    )
+    stored_rows = await load_rows(writer.session, model, record_ids)
+    deleted_ids = await find_deleted_ids(writer.session, model, record_ids)
     # Vehicles are sold and deleted first, so that they no longer count toward the limit.
     changes.sort(key=lambda change: adds_unsold_vehicle(change, stored_rows.get(change.request.id)))
     results = {}
@@ -78,7 +72,7 @@ async def apply_changes(
             results[change.index] = ChangeResult(status=status, rejection_reason=None)
         except ChangeRejectedError as error:
             results[change.index] = build_rejection(error.reason)
-    await writer.session.flush()
+    await writer.flush_rows(model)
     return results
 
 

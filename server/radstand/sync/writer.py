@@ -1,4 +1,5 @@
 from dataclasses import dataclass, field
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,12 +17,13 @@ from radstand.sync.changes import (
 )
 from radstand.sync.record_type import RecordType
 from radstand.sync.schemas import ChangeStatus, RejectionReason
+from radstand.sync.statements import insert_rows
 from radstand.users.models import User
 from radstand.vehicles.models import Vehicle
 from radstand.vehicles.service import is_vehicle_limit_reached
-from radstand.versions.models import SyncedRow, UserScopedRow, VersionCounter
+from radstand.versions.models import SyncedRow, VersionCounter
 from radstand.versions.schemas import RecordValues
-from radstand.versions.service import add_vehicle_counter, replace_with_tombstone
+from radstand.versions.service import add_tombstone, add_vehicle_counter
 
 
 @dataclass(frozen=True)
@@ -38,6 +40,7 @@ class ChangeWriter:
     user: User
     installation_id: UUID
     spaces: dict[UUID, LockedSpace]
+    new_rows: list[dict[str, Any]] = field(default_factory=list)
     # Stored rows that a change left as they are. The device's cursor may already be past them.
     unwritten_rows: list[SyncedRow] = field(default_factory=list)
     deleted_rows: list[tuple[RecordType, SyncedRow]] = field(default_factory=list)
@@ -48,6 +51,10 @@ class ChangeWriter:
         if change.values is None:
             if stored_row is not None:
                 await self.delete_row(change, stored_row)
+            elif not has_tombstone:
+                # The request that creates the record can still be in flight.
+                counter = self.spaces[self.user.id].counter
+                add_tombstone(self.session, change.record_type.model, change.request.id, counter)
             return ChangeStatus.ACCEPTED
         if stored_row is not None:
             return await self.update_row(change, change.values, stored_row)
@@ -56,35 +63,44 @@ class ChangeWriter:
         await self.create_row(change, change.values)
         return ChangeStatus.ACCEPTED
 
+    async def flush_rows(self, model: type[SyncedRow]) -> None:
+        """Must follow the last change of each record type."""
+        await self.session.flush()
+        await insert_rows(self.session, model, self.new_rows)
+        self.new_rows.clear()
+
     async def create_row(self, change: ValidChange, values: RecordValues) -> None:
         space_id = get_target_space_id(change, self.user.id)
         model = change.record_type.model
-        row = model(id=change.request.id, created_by=self.user.id, change_numbers={})
-        if isinstance(row, Vehicle):
+        columns = {
+            "id": change.request.id,
+            "created_at": values.created_at,
+            "created_by": self.user.id,
+        }
+        if model is Vehicle:
             await self.check_vehicle_limit(change, None)
-            row.owner_id = self.user.id
-            counter = add_vehicle_counter(self.session, row.id)
-            self.spaces[space_id] = LockedSpace(AccessRole.OWNER, counter)
+            space = LockedSpace(AccessRole.OWNER, add_vehicle_counter(self.session, space_id))
+            self.spaces[space_id] = space
+            columns |= self.build_next_version(change, values, space, {})
+            # Added to the session at once, so that the next check of the limit counts it.
+            self.session.add(Vehicle(owner_id=self.user.id, **columns))
         else:
             space = self.get_writable_space(change, space_id, None)
             self.check_type_rule(change, space, None)
-        if isinstance(row, UserScopedRow):
-            row.user_id = self.user.id
-        row.created_at = values.created_at
-        self.write_values(change, values, row, self.spaces[space_id])
-        self.session.add(row)
+            columns |= self.build_next_version(change, values, space, {})
+            self.new_rows.append(columns | {model.space_attribute: space_id})
 
     async def update_row(
         self, change: ValidChange, values: RecordValues, row: SyncedRow
     ) -> ChangeStatus:
         space = self.get_writable_space(change, row.space_id, row)
         if get_target_space_id(change, self.user.id) != row.space_id:
-            raise ChangeRejectedError(RejectionReason.NOT_PERMITTED)
+            raise ChangeRejectedError(RejectionReason.NOT_ACCESSIBLE)
         if is_already_applied(change, row, self.installation_id):
             self.unwritten_rows.append(row)
             return ChangeStatus.ACCEPTED
         if has_equal_values(values, row):
-            self.store_change_number(change, row)
+            row.change_numbers = self.add_change_number(change, row.change_numbers)
             self.unwritten_rows.append(row)
             return ChangeStatus.ACCEPTED
         self.check_type_rule(change, space, row)
@@ -95,7 +111,9 @@ class ChangeWriter:
             return ChangeStatus.CONFLICT
         if space.role is AccessRole.OWNER:
             await self.check_vehicle_limit(change, row)
-        self.write_values(change, values, row, space)
+        columns = self.build_next_version(change, values, space, row.change_numbers)
+        for name, value in columns.items():
+            setattr(row, name, value)
         return ChangeStatus.ACCEPTED
 
     async def delete_row(self, change: ValidChange, row: SyncedRow) -> None:
@@ -105,7 +123,8 @@ class ChangeWriter:
             # The vehicle's space is deleted with it, so the user's space holds the tombstone.
             del self.spaces[row.id]
             space = self.spaces[self.user.id]
-        await replace_with_tombstone(self.session, row, space.counter)
+        await self.session.delete(row)
+        add_tombstone(self.session, type(row), row.id, space.counter)
         self.deleted_rows.append((change.record_type, row))
 
     def get_writable_space(
@@ -130,16 +149,21 @@ class ChangeWriter:
         if await is_vehicle_limit_reached(self.session, self.user):
             raise ChangeRejectedError(RejectionReason.VEHICLE_LIMIT_REACHED)
 
-    def write_values(
-        self, change: ValidChange, values: RecordValues, row: SyncedRow, space: LockedSpace
-    ) -> None:
-        for name, value in values.model_dump(by_alias=False, exclude={"created_at"}).items():
-            setattr(row, name, value)
-        row.version = space.counter.increment_version()
-        row.updated_at = min(change.request.updated_at, get_current_time())
-        row.installation_id = self.installation_id
-        self.store_change_number(change, row)
+    def build_next_version(
+        self,
+        change: ValidChange,
+        values: RecordValues,
+        space: LockedSpace,
+        change_numbers: dict[str, int],
+    ) -> dict[str, Any]:
+        return values.model_dump(by_alias=False, exclude={"created_at"}) | {
+            "version": space.counter.increment_version(),
+            "updated_at": min(change.request.updated_at, get_current_time()),
+            "installation_id": self.installation_id,
+            "change_numbers": self.add_change_number(change, change_numbers),
+        }
 
-    def store_change_number(self, change: ValidChange, row: SyncedRow) -> None:
-        change_number = change.request.change_number
-        row.change_numbers = {**row.change_numbers, str(self.installation_id): change_number}
+    def add_change_number(
+        self, change: ValidChange, change_numbers: dict[str, int]
+    ) -> dict[str, int]:
+        return change_numbers | {str(self.installation_id): change.request.change_number}

@@ -63,14 +63,13 @@ async def save_rows(session: AsyncSession, rows: Sequence[SyncedRow]) -> None:
     await session.flush()
 
 
-async def replace_with_tombstone(
-    session: AsyncSession, row: SyncedRow, counter: VersionCounter
+def add_tombstone(
+    session: AsyncSession, model: type[SyncedRow], record_id: UUID, counter: VersionCounter
 ) -> None:
-    await session.delete(row)
     session.add(
         Tombstone(
-            table_name=row.__tablename__,
-            record_id=row.id,
+            table_name=model.__tablename__,
+            record_id=record_id,
             space_id=counter.space_id,
             version=counter.increment_version(),
         )

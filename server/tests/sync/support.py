@@ -17,6 +17,10 @@ def build_change(record_type, values, **fields):
     }
 
 
+def build_field_values(vehicle_id):
+    return {"vehicleId": vehicle_id, "label": "Oil", "type": "text", "value": "5W-30"}
+
+
 class Installation:
     """One device of the client's account, with its own id and cursors."""
 

@@ -25,11 +25,14 @@ import { RECORD_TYPES, type RecordType } from './record-types';
 
 type Cursor = typeof cursors.$inferSelect;
 
-/** Forgets the vehicles that are no longer accessible, or that another role pulls from the start. */
+/** Forgets the vehicles that are no longer accessible, or that the account now only drives. */
 function removeOutdatedSpaces(database: Database, stored: Cursor[], response: SyncResponse): void {
   const roles = new Map(response.cursors.map(({ spaceId, role }) => [spaceId, role]));
   const spaceIds = stored
-    .filter(({ spaceId, role }) => roles.get(spaceId) !== role)
+    .filter(({ spaceId, role }) => {
+      const newRole = roles.get(spaceId);
+      return newRole === undefined || (newRole === 'driver' && role !== 'driver');
+    })
     .map(({ spaceId }) => spaceId);
   if (spaceIds.length === 0) return;
   deleteRows(database, cursors, isAnyOf(cursors.spaceId, spaceIds));

@@ -6,7 +6,7 @@ import type { RecordMetadata } from '@/lib/database/record-columns';
 import { conflicts, cursors, pendingChanges } from '@/lib/database/schema/sync';
 import { deleteRows, replaceRows, updateRows } from '@/lib/database/statements';
 
-import { type PendingChange, readPendingChanges } from './queue';
+import { getRecordIds, type PendingChange, readPendingChanges } from './queue';
 import { indexById, matchRecords, refreshSyncStates, storeRecords } from './record-storage';
 import type { RecordType } from './record-types';
 
@@ -54,7 +54,7 @@ export function applyResults(
   sentChanges: PendingChange[],
   response: SyncResponse,
 ): void {
-  const sentIds = sentChanges.filter((sent) => sent.type === type).map((sent) => sent.recordId);
+  const sentIds = getRecordIds(sentChanges, type);
   if (sentIds.length === 0) return;
   const queuedChanges = readPendingChanges(database, type, sentIds);
   const serverRecords = indexById<RecordMetadata>(response.records[type]);

@@ -13,6 +13,10 @@ const PAGE_SIZE = 500;
 
 export type PendingChange = typeof pendingChanges.$inferSelect;
 
+export function getRecordIds(changes: PendingChange[], type: RecordType): string[] {
+  return changes.filter((change) => change.type === type).map(({ recordId }) => recordId);
+}
+
 export function readInstallation(database: Database) {
   const row = database.select().from(installation).get();
   if (!row) throw new Error('The installation table is empty');

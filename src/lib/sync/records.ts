@@ -67,7 +67,7 @@ export function updateRecord<Type extends RecordType>(
 }
 
 /** Removes everything that belongs to the vehicles, including the unsynced changes. */
-export function removeVehicleContents(database: Database, vehicleIds: string[]): void {
+function removeVehicleContents(database: Database, vehicleIds: string[]): void {
   const { type, vehicleId } = pendingChanges;
   deleteRows(database, pendingChanges, and(ne(type, 'vehicle'), isAnyOf(vehicleId, vehicleIds)));
   removeSyncedVehicleRecords(database, vehicleIds);

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '@/lib/database/database';
+import type { RecordMetadata } from '@/lib/database/record-columns';
+import { conflicts } from '@/lib/database/schema/sync';
+import { deleteRows, runTransaction } from '@/lib/database/statements';
+import { useLocalQuery } from '@/lib/database/use-local-query';
+
+import { readRecords, refreshSyncStates } from './record-storage';
+import { saveRecords } from './records';
+import { RECORD_TABLES } from './registry';
+
+export type Conflict = typeof conflicts.$inferSelect & { currentRecord: RecordMetadata };
+
+export function readConflicts(database: Database): Conflict[] {
+  const rows = database.select().from(conflicts).orderBy(conflicts.id).all();
+  return rows.flatMap((row) =>
+    readRecords(database, row.type, [row.recordId]).map((currentRecord) => ({
+      ...row,
+      currentRecord,
+    })),
+  );
+}
+
+export function useConflicts(): Conflict[] {
+  const tables = [conflicts, ...Object.values(RECORD_TABLES)];
+  return useLocalQuery({ key: ['conflicts'], tables, read: readConflicts });
+}
+
+/** Choosing the losing values saves them as a new edit. */
+export function resolveConflict(
+  database: Database,
+  conflict: Conflict,
+  choice: 'current' | 'losing',
+): void {
+  const { id, type, recordId, losingRecord, currentRecord } = conflict;
+  runTransaction(database, () => {
+    deleteRows(database, conflicts, eq(conflicts.id, id));
+    refreshSyncStates(database, type, [recordId]);
+    if (choice === 'current') return;
+    const updatedAt = new Date().toISOString();
+    saveRecords(database, type, [{ ...losingRecord, version: currentRecord.version, updatedAt }]);
+  });
+}
