@@ -1,0 +1,20 @@
+import type { Locale } from '@/lib/i18n/locale';
+
+export function formatQuantity(locale: Locale, value: number, unit: string, fractionDigits = 0) {
+  return `${locale.formatNumber(value, fractionDigits)}\u00a0${unit}`;
+}
+
+/** Shows a difference with its sign, unless it rounds to zero. */
+export function formatDifference(locale: Locale, value: number, unit: string, fractionDigits = 0) {
+  const roundedValue = Number(value.toFixed(fractionDigits));
+  const magnitude = formatQuantity(locale, Math.abs(roundedValue), unit, fractionDigits);
+  if (roundedValue === 0) return magnitude;
+  return `${roundedValue > 0 ? '+' : '−'}${magnitude}`;
+}
+
+export function buildMonthOptions({ formatDate }: Locale) {
+  return Array.from({ length: 12 }, (_, index) => ({
+    value: index + 1,
+    label: formatDate(`2000-${String(index + 1).padStart(2, '0')}-01`, 'month'),
+  }));
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { createNumberSchema } from '@/lib/forms/field-schemas';
+import type { Locale } from '@/lib/i18n/locale';
+
+const LATEST_DATE = '2050-12-31';
+const MAX_VEHICLE_PRICE_EUROS = 2_000_000;
+const MAX_ANNUAL_COST_EUROS = 100_000;
+
+export function createDateSchema({ t, formatDate }: Locale, earliestDate: CalendarDate) {
+  const limits = { min: formatDate(earliestDate), max: formatDate(LATEST_DATE) };
+  return z
+    .string(t('forms.required'))
+    .refine(
+      (date) => date.length === LATEST_DATE.length && date >= earliestDate && date <= LATEST_DATE,
+      t('tools.dateOutOfRange', limits),
+    );
+}
+
+function createCentsSchema(locale: Locale, min: number, max: number) {
+  return createNumberSchema(locale, { min, max, fractionDigits: 2 }).transform((euros) =>
+    Math.round(euros * 100),
+  );
+}
+
+export function createPriceCentsSchema(locale: Locale, minEuros = 1) {
+  return createCentsSchema(locale, minEuros, MAX_VEHICLE_PRICE_EUROS);
+}
+
+export function createAnnualCentsSchema(locale: Locale) {
+  return createCentsSchema(locale, 0, MAX_ANNUAL_COST_EUROS);
+}
+
+export function createSpeedSchema(locale: Locale) {
+  return createNumberSchema(locale, { min: 1, max: 400 });
+}

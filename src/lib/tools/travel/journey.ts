@@ -1,0 +1,27 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+
+import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
+
+export interface Journey {
+  outboundDate: CalendarDate;
+  /** Null for a one-way journey. */
+  returnDate: CalendarDate | null;
+}
+
+export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Counts both the first and the last day. */
+export function countJourneyDays({ outboundDate, returnDate }: Journey): number {
+  return differenceInCalendarDays(parseISO(returnDate ?? outboundDate), parseISO(outboundDate)) + 1;
+}
+
+/** The newest annual vignette that is valid on date; Austria and Switzerland share the rule. */
+export function getAnnualVignette(date: CalendarDate) {
+  const calendarYear = parseISO(date).getFullYear();
+  const year = date >= `${calendarYear}-12-01` ? calendarYear + 1 : calendarYear;
+  return { year, firstDay: `${year - 1}-12-01`, lastDay: `${year + 1}-01-31` };
+}
