@@ -1,9 +1,14 @@
+import type { Locale } from '@/lib/i18n/locale';
+
 import { calculateEnergyCents, type EnergyUse } from './energy';
 import type { RateSource } from '../rate-source';
 
 export const COMPARISON_SOURCE: RateSource = { basisKey: 'tools.comparison.basis' };
 
 export const COMPARED_DRIVES = ['electric', 'combustion'] as const;
+
+/** A later break-even lies beyond the life of a car. */
+const MAX_BREAK_EVEN_YEARS = 50;
 
 interface ComparedCar extends EnergyUse {
   priceCents: number;
@@ -39,4 +44,11 @@ export function compareDrives(comparison: Comparison) {
     savingCents: Math.abs(combustion.totalCents - electric.totalCents),
     breakEvenYears: hasBreakEven ? extraPriceCents / annualSavingCents : null,
   };
+}
+
+export function formatBreakEven({ breakEvenYears }: ComparisonResult, { t, formatNumber }: Locale) {
+  if (breakEvenYears === null || breakEvenYears > MAX_BREAK_EVEN_YEARS) {
+    return t('tools.comparison.never');
+  }
+  return t('tools.comparison.breakEvenYears', { years: formatNumber(breakEvenYears, 1) });
 }

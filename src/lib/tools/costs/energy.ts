@@ -74,3 +74,5 @@ export function calculateConsumption(measurement: Measurement) {
     deviationPercent: ratedConsumption === null ? null : (consumption / ratedConsumption - 1) * 100,
   };
 }
+
+export type ConsumptionResult = ReturnType<typeof calculateConsumption>;

@@ -47,7 +47,7 @@ export function buildOffenceDefaults({ formatNumber }: Locale, today: CalendarDa
 
 export type OffenceValues = ReturnType<typeof buildOffenceDefaults>;
 
-export function createOffenceSchema(locale: Locale) {
+export function createOffenceSchema(locale: Locale): z.ZodType<Offence> {
   const consequence = z.enum(CONSEQUENCES);
   return z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('redLight'), isLongRed: z.boolean(), consequence }),

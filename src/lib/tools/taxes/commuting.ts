@@ -59,3 +59,5 @@ export function calculateCommutingAllowance(commute: Commute) {
     source: getTaxYearSource(commute.taxYear),
   };
 }
+
+export type CommutingAllowance = ReturnType<typeof calculateCommutingAllowance>;

@@ -68,3 +68,5 @@ export function calculateCompanyCarBenefit(car: CompanyCar) {
       car.drive !== 'combustion' && divisor === 1 && car.acquiredOn <= BATTERY_DEDUCTION_END,
   };
 }
+
+export type CompanyCarBenefit = ReturnType<typeof calculateCompanyCarBenefit>;

@@ -2,8 +2,6 @@ import type { RateSource } from '../rate-source';
 
 export const STOPPING_SOURCE: RateSource = { basisKey: 'tools.stopping.basis' };
 
-export type StoppingDistance = ReturnType<typeof calculateStoppingDistance>;
-
 export function calculateStoppingDistance(speedKmh: number) {
   const reactionMeters = (3 * speedKmh) / 10;
   const brakingMeters = speedKmh ** 2 / 100;

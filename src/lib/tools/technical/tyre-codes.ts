@@ -2,6 +2,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
+import type { Locale } from '@/lib/i18n/locale';
 
 import { findBand } from '../bands';
 import { type RateSource, STATUTES_CHECKED_ON } from '../rate-source';
@@ -36,7 +37,7 @@ const MAX_LOADS_KG = [
 ];
 
 /** By age in full years. This is advice; the law sets no age limit for car tyres. */
-export const TYRE_AGE_BANDS = [
+const TYRE_AGE_BANDS = [
   { upTo: 5, verdict: 'fine' },
   { upTo: 7, verdict: 'check' },
   { upTo: Infinity, verdict: 'replace' },
@@ -78,5 +79,10 @@ export function parseServiceDescription(text: string) {
 export function assessTyreAge({ producedOn }: DotCode, today: CalendarDate) {
   const monthCount = differenceInMonths(parseISO(today), parseISO(producedOn));
   const yearCount = Math.floor(monthCount / 12);
-  return { monthCount, yearCount, verdict: findBand(TYRE_AGE_BANDS, yearCount).verdict };
+  return { monthCount, verdict: findBand(TYRE_AGE_BANDS, yearCount).verdict };
+}
+
+export function formatTyreAge(monthCount: number, { t }: Locale): string {
+  if (monthCount < 24) return t('tools.months', { count: monthCount });
+  return t('tools.years', { count: Math.floor(monthCount / 12) });
 }

@@ -131,3 +131,5 @@ export function calculateAustrianTolls(journey: AustrianJourney) {
   const totalCents = sumCents([...vignettes, ...sections]);
   return { vignettes, sections, totalCents, sources: [...sources] };
 }
+
+export type AustrianTolls = ReturnType<typeof calculateAustrianTolls>;

@@ -2,7 +2,7 @@ import type { RateSource } from '../rate-source';
 
 export const TRAVEL_RULE_SOURCES: RateSource[] = [
   { basisKey: 'tools.travelCheck.speedBasis', checkedOn: '2026-02-04' },
-  { basisKey: 'tools.travelCheck.ruleBasis', period: { from: '2026-01-01', until: '2026-12-31' } },
+  { basisKey: 'tools.travelCheck.tollBasis', period: { from: '2026-01-01', until: '2026-12-31' } },
 ];
 
 export const ROAD_TYPES = ['town', 'rural', 'expressway', 'motorway'] as const;

@@ -63,3 +63,5 @@ export function calculateItalianToll(journey: ItalianJourney) {
       : { parts: [], oneWayCents: ITALIAN_ROUTES[journey.routeIndex]!.cents, source: ROUTE_SOURCE };
   return { ...toll, totalCents: toll.oneWayCents * (journey.isRoundTrip ? 2 : 1) };
 }
+
+export type ItalianToll = ReturnType<typeof calculateItalianToll>;

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '@/components/ui/column';
+import { Screen } from '@/components/ui/screen';
+import { SplitLayout } from '@/components/ui/split-layout';
+import { type CalendarDate, getToday } from '@/lib/dates/calendar-date';
+import { useLocale } from '@/lib/i18n/use-locale';
+import type { ToolId } from '@/lib/tools/catalog';
+import { listRateCaveats, type RateSource } from '@/lib/tools/rate-source';
+import { motion } from '@/theme/motion';
+import { spacing } from '@/theme/spacing';
+import { useIsTablet } from '@/theme/use-theme';
+
+import { RateSourceList } from './rate-source-list';
+import { ResultSummary, type ResultSummaryProps } from './result-summary';
+
+interface ToolScreenProps extends Omit<ResultSummaryProps, 'caveats'> {
+  toolId: ToolId;
+  /** Stands above the fields on a phone, so its height must not depend on typed input. */
+  drawing?: ReactNode;
+  /** The breakdown and the notes. */
+  details: ReactNode;
+  sources: RateSource[];
+  /** A future day on which the rates must still be valid to count as current. */
+  usageDate?: CalendarDate;
+  /** The fields. */
+  children: ReactNode;
+}
+
+/** The frame of every calculator. Its result stays in view while the fields scroll. */
+export function ToolScreen({
+  toolId,
+  drawing,
+  details,
+  sources,
+  usageDate,
+  children,
+  ...summaryProps
+}: ToolScreenProps) {
+  const locale = useLocale();
+  const isTablet = useIsTablet();
+  const today = getToday();
+  const rateDate = usageDate && usageDate > today ? usageDate : today;
+  const isStale = !summaryProps.isValid;
+
+  return (
+    <Screen
+      title={locale.t(`tools.catalog.${toolId}.title`)}
+      width="wide"
+      subheader={
+        <ResultSummary {...summaryProps} caveats={listRateCaveats(sources, rateDate, locale)} />
+      }
+    >
+      <SplitLayout
+        primary={
+          <Column gap="lg" style={styles.column}>
+            {!isTablet && !!drawing && (
+              <Column gap="lg" aria-hidden={isStale} style={isStale && styles.stale}>
+                {drawing}
+              </Column>
+            )}
+            {children}
+          </Column>
+        }
+        secondary={
+          <Column gap="lg" aria-hidden={isStale} style={[styles.column, isStale && styles.stale]}>
+            {isTablet && drawing}
+            {details}
+            <RateSourceList sources={sources} />
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { paddingTop: spacing.md },
+  stale: { opacity: motion.disabledOpacity },
+});

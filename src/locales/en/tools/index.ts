@@ -1,0 +1,10 @@
+import { catalog } from './catalog';
+import { costs } from './costs';
+import { countries } from './countries';
+import { fines } from './fines';
+import { shared } from './shared';
+import { taxes } from './taxes';
+import { technical } from './technical';
+import { travel } from './travel';
+
+export const tools = { ...shared, ...taxes, ...costs, ...fines, ...travel, ...technical, catalog, countries };
