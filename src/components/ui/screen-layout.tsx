@@ -10,6 +10,8 @@ import { type ContentWidth, useContentStyle } from './use-content-style';
 
 export interface ScreenContentProps {
   children: ReactNode;
+  /** Stays below the header while the content scrolls. */
+  subheader?: ReactNode;
   /** The screen's main action. It stays at the bottom, and above the keyboard. */
   footer?: ReactNode;
   width?: ContentWidth;
@@ -29,6 +31,7 @@ export function ScreenLayout({
   header,
   bottomInset,
   children,
+  subheader,
   footer,
   width = 'form',
   scrollable = true,
@@ -50,6 +53,7 @@ export function ScreenLayout({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.header, headerStyle]}>{header}</View>
+      <View style={contentStyle}>{subheader}</View>
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
