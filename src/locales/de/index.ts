@@ -10,5 +10,6 @@ export { invoice } from './invoice';
 export { photoInput } from './photo-input';
 export { recalls } from './recalls';
 export { research } from './research';
+export { tools } from './tools';
 export { vehicleNames } from './vehicle-names';
 export { warningLight } from './warning-light';

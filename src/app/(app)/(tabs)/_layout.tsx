@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import Calculator from 'lucide-react-native/icons/calculator';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import User from 'lucide-react-native/icons/user';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -9,6 +10,7 @@ import { useLocale } from '@/lib/i18n/use-locale';
 const TABS = [
   { route: 'index', name: 'garage', TabIcon: Warehouse },
   { route: 'research', name: 'research', TabIcon: ScanSearch },
+  { route: 'tools', name: 'tools', TabIcon: Calculator },
   { route: 'account', name: 'account', TabIcon: User },
 ] as const;
 
