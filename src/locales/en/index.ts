@@ -1,6 +1,7 @@
 export { account } from './account';
 export { auth } from './auth';
 export { billing } from './billing';
+export { checklist } from './checklist';
 export { common } from './common';
 export { commonIssues } from './common-issues';
 export { credits } from './credits';

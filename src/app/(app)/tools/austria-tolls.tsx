@@ -7,19 +7,26 @@ import { TollSectionPicker } from '@/components/tools/travel/toll-section-picker
 import { VignetteList } from '@/components/tools/travel/vignette-list';
 import { getToday } from '@/lib/dates/calendar-date';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { AUSTRIAN_VEHICLES, type AustrianSection, calculateAustrianTolls } from '@/lib/tools/travel/austria';
+import {
+  AUSTRIAN_VEHICLES,
+  type AustrianSection,
+  calculateAustrianTolls,
+} from '@/lib/tools/travel/austria';
 import { buildJourneyDefaults, createAustriaSchema } from '@/lib/tools/travel/forms';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 export default function AustriaTollsScreen() {
   const locale = useLocale();
   const { t, formatMoney } = locale;
-  const { control, values, input, isValid, updateValues } = useToolForm(createAustriaSchema(locale), {
-    ...buildJourneyDefaults(getToday()),
-    vehicle: 'car',
-    drivesDaily: false,
-    sections: [] as AustrianSection[],
-  });
+  const { control, values, input, isValid, updateValues } = useToolForm(
+    createAustriaSchema(locale),
+    {
+      ...buildJourneyDefaults(getToday()),
+      vehicle: 'car',
+      drivesDaily: false,
+      sections: [] as AustrianSection[],
+    },
+  );
   const tolls = calculateAustrianTolls(input);
 
   return (
@@ -45,7 +52,10 @@ export default function AustriaTollsScreen() {
         name="vehicle"
         label={t('tools.vehicleTax.kind')}
         variant="segments"
-        options={AUSTRIAN_VEHICLES.map((value) => ({ value, label: t(`tools.austria.vehicles.${value}`) }))}
+        options={AUSTRIAN_VEHICLES.map((value) => ({
+          value,
+          label: t(`tools.austria.vehicles.${value}`),
+        }))}
       />
       <JourneyFields control={control} />
       {values.returnDate !== null && (
@@ -56,7 +66,10 @@ export default function AustriaTollsScreen() {
           description={t('tools.austria.dailyDescription')}
         />
       )}
-      <TollSectionPicker sections={values.sections} onChange={(sections) => updateValues({ sections })} />
+      <TollSectionPicker
+        sections={values.sections}
+        onChange={(sections) => updateValues({ sections })}
+      />
     </ToolScreen>
   );
 }

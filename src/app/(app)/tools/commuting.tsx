@@ -37,7 +37,12 @@ export default function CommutingScreen() {
       sources={[allowance.source]}
     >
       <FieldPair>
-        <NumberField control={control} name="distanceKm" label={t('tools.commuting.distance')} unit="km" />
+        <NumberField
+          control={control}
+          name="distanceKm"
+          label={t('tools.commuting.distance')}
+          unit="km"
+        />
         <NumberField control={control} name="dayCount" label={t('tools.commuting.dayCount')} />
       </FieldPair>
       <FormChoiceField
@@ -45,10 +50,19 @@ export default function CommutingScreen() {
         name="mode"
         label={t('tools.commuting.mode')}
         variant="select"
-        options={COMMUTE_MODES.map((value) => ({ value, label: t(`tools.commuting.modes.${value}`) }))}
+        options={COMMUTE_MODES.map((value) => ({
+          value,
+          label: t(`tools.commuting.modes.${value}`),
+        }))}
       />
       {values.mode === 'publicTransport' && (
-        <NumberField control={control} name="ticketCents" label={t('tools.commuting.tickets')} unit="€" optional />
+        <NumberField
+          control={control}
+          name="ticketCents"
+          label={t('tools.commuting.tickets')}
+          unit="€"
+          optional
+        />
       )}
       <FormChoiceField
         control={control}

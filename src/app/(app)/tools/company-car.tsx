@@ -61,16 +61,35 @@ export default function CompanyCarScreen() {
           hint={t('tools.companyCar.listPriceHint')}
           unit="€"
         />
-        <NumberField control={control} name="commuteKm" label={t('tools.commuting.distance')} unit="km" />
+        <NumberField
+          control={control}
+          name="commuteKm"
+          label={t('tools.commuting.distance')}
+          unit="km"
+        />
       </FieldPair>
       {values.drive === 'plugInHybrid' && (
         <FieldPair>
-          <NumberField control={control} name="co2GramsPerKm" label={t('tools.vehicleTax.fields.co2GramsPerKm')} unit="g/km" />
-          <NumberField control={control} name="rangeKm" label={t('tools.companyCar.range')} unit="km" />
+          <NumberField
+            control={control}
+            name="co2GramsPerKm"
+            label={t('tools.vehicleTax.fields.co2GramsPerKm')}
+            unit="g/km"
+          />
+          <NumberField
+            control={control}
+            name="rangeKm"
+            label={t('tools.companyCar.range')}
+            unit="km"
+          />
         </FieldPair>
       )}
       {values.drive !== 'combustion' && (
-        <FormDateField control={control} name="acquiredOn" label={t('tools.companyCar.acquiredOn')} />
+        <FormDateField
+          control={control}
+          name="acquiredOn"
+          label={t('tools.companyCar.acquiredOn')}
+        />
       )}
       <NumberField
         control={control}

@@ -5,7 +5,12 @@ import { FieldPair } from '@/components/tools/field-pair';
 import { NumberField } from '@/components/tools/number-field';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { calculateConsumption, CO2_SOURCE, ENERGY_UNITS, type EnergyType } from '@/lib/tools/costs/energy';
+import {
+  calculateConsumption,
+  CO2_SOURCE,
+  ENERGY_UNITS,
+  type EnergyType,
+} from '@/lib/tools/costs/energy';
 import { createConsumptionSchema } from '@/lib/tools/costs/forms';
 import { formatQuantity } from '@/lib/tools/format';
 import { useToolForm } from '@/lib/tools/use-tool-form';
@@ -45,7 +50,12 @@ export default function ConsumptionScreen() {
     >
       <EnergyTypeField control={control} name="energyType" />
       <FieldPair>
-        <NumberField control={control} name="distanceKm" label={t('tools.consumption.distance')} unit="km" />
+        <NumberField
+          control={control}
+          name="distanceKm"
+          label={t('tools.consumption.distance')}
+          unit="km"
+        />
         <NumberField
           control={control}
           name="quantity"

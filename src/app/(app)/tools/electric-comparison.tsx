@@ -7,7 +7,12 @@ import { NumberField } from '@/components/tools/number-field';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { Section } from '@/components/ui/section';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { COMPARED_DRIVES, compareDrives, COMPARISON_SOURCE, formatBreakEven } from '@/lib/tools/costs/electric-comparison';
+import {
+  COMPARED_DRIVES,
+  compareDrives,
+  COMPARISON_SOURCE,
+  formatBreakEven,
+} from '@/lib/tools/costs/electric-comparison';
 import { buildEnergyDefaults, createComparisonSchema } from '@/lib/tools/costs/forms';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
@@ -18,7 +23,11 @@ export default function ElectricComparisonScreen() {
   const { control, input, isValid } = useToolForm(createComparisonSchema(locale), {
     annualKm: formatNumber(15_000),
     yearCount: '8',
-    electric: { ...electricity, priceCents: formatNumber(35_000), annualFixedCents: formatNumber(1200) },
+    electric: {
+      ...electricity,
+      priceCents: formatNumber(35_000),
+      annualFixedCents: formatNumber(1200),
+    },
     combustion: { ...fuel, priceCents: formatNumber(30_000), annualFixedCents: formatNumber(1500) },
   });
   const comparison = compareDrives(input);
@@ -32,7 +41,9 @@ export default function ElectricComparisonScreen() {
       toolId="electric-comparison"
       isValid={isValid}
       result={saving}
-      figures={[{ label: t('tools.comparison.breakEven'), value: formatBreakEven(comparison, locale) }]}
+      figures={[
+        { label: t('tools.comparison.breakEven'), value: formatBreakEven(comparison, locale) },
+      ]}
       drawing={<BreakEvenChart comparison={comparison} yearCount={input.yearCount} />}
       details={
         <Breakdown notes={[t('tools.comparison.resaleNote')]}>
@@ -60,7 +71,12 @@ export default function ElectricComparisonScreen() {
       {COMPARED_DRIVES.map((drive) => (
         <Section key={drive} title={t(`tools.comparison.${drive}.car`)}>
           <FieldPair>
-            <NumberField control={control} name={`${drive}.priceCents`} label={t('tools.price')} unit="€" />
+            <NumberField
+              control={control}
+              name={`${drive}.priceCents`}
+              label={t('tools.price')}
+              unit="€"
+            />
             <NumberField
               control={control}
               name={`${drive}.annualFixedCents`}

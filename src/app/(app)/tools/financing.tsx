@@ -65,7 +65,12 @@ export default function FinancingScreen() {
       </FieldPair>
       <FieldPair>
         <NumberField control={control} name="monthCount" label={t('tools.financing.monthCount')} />
-        <NumberField control={control} name="effectiveRatePercent" label={t('tools.financing.rate')} unit="%" />
+        <NumberField
+          control={control}
+          name="effectiveRatePercent"
+          label={t('tools.financing.rate')}
+          unit="%"
+        />
       </FieldPair>
       <NumberField control={control} name="balloonCents" label={balloonLabel} unit="€" optional />
     </ToolScreen>

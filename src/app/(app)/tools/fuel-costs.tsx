@@ -34,7 +34,10 @@ export default function FuelCostsScreen() {
             label={t('tools.trip.quantity', { distance: formatMileage(trip.totalKm) })}
             value={formatQuantity(locale, trip.quantity, ENERGY_UNITS[input.energy.type], 1)}
           />
-          <BreakdownRow label={t('tools.energy.co2')} value={formatQuantity(locale, trip.co2Kg, 'kg', 1)} />
+          <BreakdownRow
+            label={t('tools.energy.co2')}
+            value={formatQuantity(locale, trip.co2Kg, 'kg', 1)}
+          />
           <BreakdownRow label={t('tools.trip.per100Km')} value={formatMoney(trip.centsPer100Km)} />
           <BreakdownRow label={t('tools.total')} value={formatMoney(trip.totalCents)} isTotal />
         </Breakdown>
@@ -42,7 +45,12 @@ export default function FuelCostsScreen() {
       sources={[CO2_SOURCE]}
     >
       <FieldPair>
-        <NumberField control={control} name="distanceKm" label={t('tools.trip.distance')} unit="km" />
+        <NumberField
+          control={control}
+          name="distanceKm"
+          label={t('tools.trip.distance')}
+          unit="km"
+        />
         <NumberField control={control} name="personCount" label={t('tools.trip.personCount')} />
       </FieldPair>
       <EnergyFields control={control} name="energy" type={values.energy.type} />

@@ -6,7 +6,12 @@ import { ToolScreen } from '@/components/tools/tool-screen';
 import { ItalyBreakdown } from '@/components/tools/travel/italy-breakdown';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { createItalySchema } from '@/lib/tools/travel/forms';
-import { calculateItalianToll, ITALIAN_CLASSES, ITALIAN_OPERATORS, ITALIAN_ROUTES } from '@/lib/tools/travel/italy';
+import {
+  calculateItalianToll,
+  ITALIAN_CLASSES,
+  ITALIAN_OPERATORS,
+  ITALIAN_ROUTES,
+} from '@/lib/tools/travel/italy';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 const MODES = ['distance', 'route'] as const;
@@ -56,17 +61,27 @@ export default function ItalyTollsScreen() {
             name="operator"
             label={t('tools.italy.operator')}
             hint={values.operator === 'a22' ? t('tools.italy.a22Hint') : undefined}
-            options={ITALIAN_OPERATORS.map((value) => ({ value, label: t(`tools.italy.operators.${value}`) }))}
+            options={ITALIAN_OPERATORS.map((value) => ({
+              value,
+              label: t(`tools.italy.operators.${value}`),
+            }))}
           />
           <FieldPair>
-            <NumberField {...kmProps} name="distanceKm.mountain" label={t('tools.italy.mountain')} />
+            <NumberField
+              {...kmProps}
+              name="distanceKm.mountain"
+              label={t('tools.italy.mountain')}
+            />
             <NumberField {...kmProps} name="distanceKm.plain" label={t('tools.italy.plain')} />
           </FieldPair>
           <FormChoiceField
             {...selectProps}
             name="vehicleClass"
             label={t('tools.italy.vehicleClass')}
-            options={ITALIAN_CLASSES.map((value) => ({ value, label: t(`tools.italy.classes.${value}`) }))}
+            options={ITALIAN_CLASSES.map((value) => ({
+              value,
+              label: t(`tools.italy.classes.${value}`),
+            }))}
           />
         </>
       )}

@@ -11,7 +11,12 @@ import { Notice } from '@/components/ui/notice';
 import { getToday } from '@/lib/dates/calendar-date';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildOffenceDefaults, createOffenceSchema } from '@/lib/tools/fines/forms';
-import { assessOffence, getProbationClass, isCrime, OFFENCE_KINDS } from '@/lib/tools/fines/offences';
+import {
+  assessOffence,
+  getProbationClass,
+  isCrime,
+  OFFENCE_KINDS,
+} from '@/lib/tools/fines/offences';
 import { FINES_SOURCE } from '@/lib/tools/fines/penalty';
 import { describeOffenceExtent, summarizeOffence } from '@/lib/tools/fines/summary';
 import { useToolForm } from '@/lib/tools/use-tool-form';
@@ -45,7 +50,11 @@ export default function OffencesScreen() {
       drawing={<PenaltyMeter penalty={penalty} />}
       details={
         isCrime(input) ? (
-          <Notice status="danger" title={t('tools.offences.crimeTitle')} message={t('tools.offences.crimeNote')} />
+          <Notice
+            status="danger"
+            title={t('tools.offences.crimeTitle')}
+            message={t('tools.offences.crimeNote')}
+          />
         ) : (
           <PenaltyBreakdown
             penalty={penalty}
@@ -63,7 +72,10 @@ export default function OffencesScreen() {
         name="kind"
         label={t('tools.offences.kind')}
         variant="chips"
-        options={OFFENCE_KINDS.map((value) => ({ value, label: t(`tools.offences.kinds.${value}`) }))}
+        options={OFFENCE_KINDS.map((value) => ({
+          value,
+          label: t(`tools.offences.kinds.${value}`),
+        }))}
       />
       <OffenceFields control={control} values={values} />
     </ToolScreen>

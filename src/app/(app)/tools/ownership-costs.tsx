@@ -56,7 +56,12 @@ export default function OwnershipCostsScreen() {
     >
       <FieldPair>
         <NumberField control={control} name="priceCents" label={t('tools.price')} unit="€" />
-        <NumberField control={control} name="resaleCents" label={t('tools.ownership.resale')} unit="€" />
+        <NumberField
+          control={control}
+          name="resaleCents"
+          label={t('tools.ownership.resale')}
+          unit="€"
+        />
       </FieldPair>
       <FieldPair>
         <NumberField control={control} name="annualKm" label={t('tools.annualKm')} unit="km" />
@@ -64,7 +69,11 @@ export default function OwnershipCostsScreen() {
       </FieldPair>
       <EnergyFields control={control} name="energy" type={values.energy.type} />
       <FieldPair>
-        <NumberField {...annualProps} name="insuranceCents" label={t('tools.ownership.insurance')} />
+        <NumberField
+          {...annualProps}
+          name="insuranceCents"
+          label={t('tools.ownership.insurance')}
+        />
         <NumberField {...annualProps} name="taxCents" label={t('tools.ownership.tax')} />
       </FieldPair>
       <NumberField

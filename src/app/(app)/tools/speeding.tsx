@@ -43,26 +43,44 @@ export default function SpeedingScreen() {
           <PenaltyMeter penalty={penalty} />
         </>
       }
-      details={<PenaltyBreakdown penalty={penalty} probationClass="A" note={t('tools.speeding.note')} />}
+      details={
+        <PenaltyBreakdown penalty={penalty} probationClass="A" note={t('tools.speeding.note')} />
+      }
       sources={[FINES_SOURCE]}
     >
       <FieldPair>
-        <NumberField control={control} name="limitKmh" label={t('tools.speeding.limit')} unit="km/h" />
-        <NumberField control={control} name="measuredKmh" label={t('tools.speeding.measured')} unit="km/h" />
+        <NumberField
+          control={control}
+          name="limitKmh"
+          label={t('tools.speeding.limit')}
+          unit="km/h"
+        />
+        <NumberField
+          control={control}
+          name="measuredKmh"
+          label={t('tools.speeding.measured')}
+          unit="km/h"
+        />
       </FieldPair>
       <FormChoiceField
         control={control}
         name="area"
         label={t('tools.speeding.area')}
         variant="segments"
-        options={SPEEDING_AREAS.map((value) => ({ value, label: t(`tools.speeding.areas.${value}`) }))}
+        options={SPEEDING_AREAS.map((value) => ({
+          value,
+          label: t(`tools.speeding.areas.${value}`),
+        }))}
       />
       <FormChoiceField
         control={control}
         name="method"
         label={t('tools.speeding.method')}
         variant="select"
-        options={MEASUREMENT_METHODS.map((value) => ({ value, label: t(`tools.speeding.methods.${value}`) }))}
+        options={MEASUREMENT_METHODS.map((value) => ({
+          value,
+          label: t(`tools.speeding.methods.${value}`),
+        }))}
       />
       <List>
         {circumstances.map((name) => (

@@ -8,7 +8,10 @@ import { Column } from '@/components/ui/column';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatQuantity } from '@/lib/tools/format';
 import { createStoppingSchema } from '@/lib/tools/technical/forms';
-import { calculateStoppingDistance, STOPPING_SOURCE } from '@/lib/tools/technical/stopping-distance';
+import {
+  calculateStoppingDistance,
+  STOPPING_SOURCE,
+} from '@/lib/tools/technical/stopping-distance';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 const BRAKING_MODES = ['normal', 'emergency'] as const;
@@ -29,7 +32,9 @@ export default function StoppingDistanceScreen() {
       toolId="stopping-distance"
       isValid={isValid}
       result={{ label: t('tools.stopping.result'), value: formatMeters(normal.totalMeters) }}
-      figures={[{ label: t('tools.stopping.emergency'), value: formatMeters(emergency.totalMeters) }]}
+      figures={[
+        { label: t('tools.stopping.emergency'), value: formatMeters(emergency.totalMeters) },
+      ]}
       drawing={
         <Column gap="sm">
           {BRAKING_MODES.map((mode) => (
@@ -46,14 +51,27 @@ export default function StoppingDistanceScreen() {
       }
       details={
         <Breakdown notes={[t('tools.stopping.note')]}>
-          <BreakdownRow label={t('tools.stopping.reaction')} detail={`${input.speedKmh} ÷ 10 × 3`} value={formatMeters(reactionMeters)} />
-          <BreakdownRow label={t('tools.stopping.braking')} detail={`(${input.speedKmh} ÷ 10)²`} value={formatMeters(normal.brakingMeters)} />
+          <BreakdownRow
+            label={t('tools.stopping.reaction')}
+            detail={`${input.speedKmh} ÷ 10 × 3`}
+            value={formatMeters(reactionMeters)}
+          />
+          <BreakdownRow
+            label={t('tools.stopping.braking')}
+            detail={`(${input.speedKmh} ÷ 10)²`}
+            value={formatMeters(normal.brakingMeters)}
+          />
           <BreakdownRow label={t('tools.total')} value={formatMeters(normal.totalMeters)} isTotal />
         </Breakdown>
       }
       sources={[STOPPING_SOURCE]}
     >
-      <NumberField control={control} name="speedKmh" label={t('tools.stopping.speed')} unit="km/h" />
+      <NumberField
+        control={control}
+        name="speedKmh"
+        label={t('tools.stopping.speed')}
+        unit="km/h"
+      />
     </ToolScreen>
   );
 }

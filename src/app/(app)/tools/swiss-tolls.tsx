@@ -9,7 +9,11 @@ import { getToday } from '@/lib/dates/calendar-date';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { listRateCaveats } from '@/lib/tools/rate-source';
 import { buildJourneyDefaults, createSwitzerlandSchema } from '@/lib/tools/travel/forms';
-import { calculateSwissTolls, SWISS_VIGNETTE_CENTS, TUNNEL_SOURCE } from '@/lib/tools/travel/switzerland';
+import {
+  calculateSwissTolls,
+  SWISS_VIGNETTE_CENTS,
+  TUNNEL_SOURCE,
+} from '@/lib/tools/travel/switzerland';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 export default function SwissTollsScreen() {

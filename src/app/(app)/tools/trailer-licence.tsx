@@ -8,7 +8,11 @@ import { ToolScreen } from '@/components/tools/tool-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatQuantity } from '@/lib/tools/format';
 import { createTrailerLicenceSchema } from '@/lib/tools/technical/forms';
-import { findLicenceClass, LICENCE_CLASSES, TRAILER_LICENCE_SOURCE } from '@/lib/tools/technical/trailer-licence';
+import {
+  findLicenceClass,
+  LICENCE_CLASSES,
+  TRAILER_LICENCE_SOURCE,
+} from '@/lib/tools/technical/trailer-licence';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 export default function TrailerLicenceScreen() {
@@ -35,12 +39,19 @@ export default function TrailerLicenceScreen() {
       drawing={
         <>
           <CombinationDrawing />
-          <StepScale labels={LICENCE_CLASSES} reachedCount={LICENCE_CLASSES.indexOf(licenceClass) + 1} status="info" />
+          <StepScale
+            labels={LICENCE_CLASSES}
+            reachedCount={LICENCE_CLASSES.indexOf(licenceClass) + 1}
+            status="info"
+          />
         </>
       }
       details={
         <Breakdown notes={[t('tools.trailerLicence.capacityNote')]}>
-          <BreakdownRow {...combination} detail={`${formatWeight(input.carKg)} + ${formatWeight(input.trailerKg)}`} />
+          <BreakdownRow
+            {...combination}
+            detail={`${formatWeight(input.carKg)} + ${formatWeight(input.trailerKg)}`}
+          />
           <BreakdownRow
             label={t('tools.trailerLicence.licenceClass')}
             detail={t(`tools.trailerLicence.rules.${licenceClass}`)}

@@ -23,7 +23,12 @@ export default function TravelCheckScreen() {
       <SplitLayout
         primary={
           <>
-            <SelectField label={t('tools.travelCheck.country')} options={options} value={country} onChange={setCountry} />
+            <SelectField<CountryCode>
+              label={t('tools.travelCheck.country')}
+              options={options}
+              value={country}
+              onChange={setCountry}
+            />
             <SpeedLimits country={country} />
           </>
         }

@@ -35,11 +35,16 @@ export default function TyreCodesScreen() {
         value: formatTyreAge(monthCount, locale),
         tone: VERDICT_STATUS[verdict],
       }}
-      figures={[{ label: t('tools.tyreCodes.advice'), value: t(`tools.tyreCodes.${verdict}.label`) }]}
+      figures={[
+        { label: t('tools.tyreCodes.advice'), value: t(`tools.tyreCodes.${verdict}.label`) },
+      ]}
       drawing={<SidewallDrawing dotDigits={dot.digits} indices={`${loadIndex}${speedIndex}`} />}
       details={
         <>
-          <Notice status={VERDICT_STATUS[verdict]} message={t(`tools.tyreCodes.${verdict}.message`)} />
+          <Notice
+            status={VERDICT_STATUS[verdict]}
+            message={t(`tools.tyreCodes.${verdict}.message`)}
+          />
           <Breakdown notes={[t('tools.tyreCodes.legalNote')]}>
             <BreakdownRow
               label={t('tools.tyreCodes.produced')}

@@ -24,7 +24,12 @@ export default function TyreSizeScreen() {
   const originalLabel = t('tools.tyreSize.original');
   const replacementLabel = t('tools.tyreSize.replacement');
   const formatLength = (millimeters: number) => formatQuantity(locale, millimeters, 'mm', 1);
-  const sizeProps = { control, mask: SIZE_MASK, inputMode: 'numeric', selectTextOnFocus: true } as const;
+  const sizeProps = {
+    control,
+    mask: SIZE_MASK,
+    inputMode: 'numeric',
+    selectTextOnFocus: true,
+  } as const;
 
   return (
     <ToolScreen
@@ -34,7 +39,12 @@ export default function TyreSizeScreen() {
         label: t('tools.tyreSize.result'),
         value: formatDifference(locale, change.deviationPercent, '%', 2),
       }}
-      figures={[{ label: t('tools.tyreSize.speed'), value: formatQuantity(locale, change.speedAt100Kmh, 'km/h', 1) }]}
+      figures={[
+        {
+          label: t('tools.tyreSize.speed'),
+          value: formatQuantity(locale, change.speedAt100Kmh, 'km/h', 1),
+        },
+      ]}
       drawing={
         <TyreSizeDrawing
           tyres={[

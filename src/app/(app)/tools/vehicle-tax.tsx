@@ -58,11 +58,23 @@ export default function VehicleTaxScreen() {
         }))}
       />
       <TaxedVehicleFields control={control} vehicle={values.vehicle} />
-      <FormSwitchRow control={control} name="season.isEnabled" label={t('tools.vehicleTax.season')} />
+      <FormSwitchRow
+        control={control}
+        name="season.isEnabled"
+        label={t('tools.vehicleTax.season')}
+      />
       {values.season.isEnabled && (
         <FieldPair>
-          <FormChoiceField {...monthProps} name="season.firstMonth" label={t('tools.vehicleTax.firstMonth')} />
-          <FormChoiceField {...monthProps} name="season.lastMonth" label={t('tools.vehicleTax.lastMonth')} />
+          <FormChoiceField
+            {...monthProps}
+            name="season.firstMonth"
+            label={t('tools.vehicleTax.firstMonth')}
+          />
+          <FormChoiceField
+            {...monthProps}
+            name="season.lastMonth"
+            label={t('tools.vehicleTax.lastMonth')}
+          />
         </FieldPair>
       )}
     </ToolScreen>

@@ -58,8 +58,22 @@ export function BreakEvenChart({ comparison, yearCount }: BreakEvenChartProps) {
         ))}
         {breakEven && (
           <>
-            <Line x1={breakEven.x} y1={breakEven.y} x2={breakEven.x} y2={HEIGHT} stroke={colors.borderStrong} strokeDasharray="3 3" />
-            <Circle cx={breakEven.x} cy={breakEven.y} r={5} fill={colors.page} stroke={colors.text} strokeWidth={2} />
+            <Line
+              x1={breakEven.x}
+              y1={breakEven.y}
+              x2={breakEven.x}
+              y2={HEIGHT}
+              stroke={colors.borderStrong}
+              strokeDasharray="3 3"
+            />
+            <Circle
+              cx={breakEven.x}
+              cy={breakEven.y}
+              r={5}
+              fill={colors.page}
+              stroke={colors.text}
+              strokeWidth={2}
+            />
           </>
         )}
       </Svg>

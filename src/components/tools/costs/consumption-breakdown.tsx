@@ -21,7 +21,10 @@ export function ConsumptionBreakdown({ result, energyType }: ConsumptionBreakdow
           value={formatDifference(locale, result.deviationPercent, '%')}
         />
       )}
-      <BreakdownRow label={t('tools.energy.co2')} value={formatQuantity(locale, result.co2Kg, 'kg', 1)} />
+      <BreakdownRow
+        label={t('tools.energy.co2')}
+        value={formatQuantity(locale, result.co2Kg, 'kg', 1)}
+      />
       <BreakdownRow
         label={t('tools.consumption.annualQuantity')}
         value={formatQuantity(locale, result.annualQuantity, ENERGY_UNITS[energyType])}

@@ -11,13 +11,21 @@ export function AlcoholFields({ control }: OffenceFieldsProps) {
   const { t } = useLocale();
   return (
     <>
-      <NumberField control={control} name="perMille" label={t('tools.offences.perMille')} unit="‰" />
+      <NumberField
+        control={control}
+        name="perMille"
+        label={t('tools.offences.perMille')}
+        unit="‰"
+      />
       <FormChoiceField
         control={control}
         name="priorEntries"
         label={t('tools.offences.priorEntries')}
         variant="segments"
-        options={PRIOR_ENTRIES.map((value) => ({ value, label: t(`tools.offences.entryCounts.${value}`) }))}
+        options={PRIOR_ENTRIES.map((value) => ({
+          value,
+          label: t(`tools.offences.entryCounts.${value}`),
+        }))}
       />
       <List>
         <FormSwitchRow control={control} name="isNovice" label={t('tools.offences.novice')} />

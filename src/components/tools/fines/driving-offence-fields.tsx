@@ -17,8 +17,18 @@ export function DrivingOffenceFields({ control, values }: OffenceFieldsProps) {
     <>
       {values.kind === 'distance' && (
         <FieldPair>
-          <NumberField control={control} name="speedKmh" label={t('tools.offences.speed')} unit="km/h" />
-          <NumberField control={control} name="distanceMeters" label={t('tools.offences.gap')} unit="m" />
+          <NumberField
+            control={control}
+            name="speedKmh"
+            label={t('tools.offences.speed')}
+            unit="km/h"
+          />
+          <NumberField
+            control={control}
+            name="distanceMeters"
+            label={t('tools.offences.gap')}
+            unit="m"
+          />
         </FieldPair>
       )}
       {!isGradedByDistance && (
@@ -27,7 +37,10 @@ export function DrivingOffenceFields({ control, values }: OffenceFieldsProps) {
           name="consequence"
           label={t('tools.offences.consequence')}
           variant="segments"
-          options={CONSEQUENCES.map((value) => ({ value, label: t(`tools.offences.consequences.${value}`) }))}
+          options={CONSEQUENCES.map((value) => ({
+            value,
+            label: t(`tools.offences.consequences.${value}`),
+          }))}
         />
       )}
       {values.kind === 'redLight' && (

@@ -17,7 +17,10 @@ export function ParkingFields({ control, values: { violation } }: OffenceFieldsP
         name="violation"
         label={t('tools.parkingFine.violation')}
         variant="select"
-        options={PARKING_VIOLATIONS.map((value) => ({ value, label: t(`tools.parkingFine.violations.${value}`) }))}
+        options={PARKING_VIOLATIONS.map((value) => ({
+          value,
+          label: t(`tools.parkingFine.violations.${value}`),
+        }))}
       />
       {rule === null && (
         <FormChoiceField
@@ -25,14 +28,25 @@ export function ParkingFields({ control, values: { violation } }: OffenceFieldsP
           name="overstay"
           label={t('tools.parkingFine.overstay')}
           variant="select"
-          options={OVERSTAY_DURATIONS.map((value) => ({ value, label: t(`tools.parkingFine.overstays.${value}`) }))}
+          options={OVERSTAY_DURATIONS.map((value) => ({
+            value,
+            label: t(`tools.parkingFine.overstays.${value}`),
+          }))}
         />
       )}
       {rule?.obstructing && (
         <List>
-          <FormSwitchRow control={control} name="isObstructing" label={t(`tools.parkingFine.${obstruction}`)} />
+          <FormSwitchRow
+            control={control}
+            name="isObstructing"
+            label={t(`tools.parkingFine.${obstruction}`)}
+          />
           {rule.long && (
-            <FormSwitchRow control={control} name="isLong" label={t(`tools.parkingFine.over${rule.long.afterMinutes}Minutes`)} />
+            <FormSwitchRow
+              control={control}
+              name="isLong"
+              label={t(`tools.parkingFine.over${rule.long.afterMinutes}Minutes`)}
+            />
           )}
         </List>
       )}

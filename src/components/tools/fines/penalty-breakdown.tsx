@@ -14,7 +14,12 @@ interface PenaltyBreakdownProps {
   children?: ReactNode;
 }
 
-export function PenaltyBreakdown({ penalty, probationClass, note, children }: PenaltyBreakdownProps) {
+export function PenaltyBreakdown({
+  penalty,
+  probationClass,
+  note,
+  children,
+}: PenaltyBreakdownProps) {
   const { t, formatMoney } = useLocale();
   const hasFees = penalty.feeCents > 0;
   return (
@@ -26,8 +31,12 @@ export function PenaltyBreakdown({ penalty, probationClass, note, children }: Pe
       ]}
     >
       {children}
-      {hasFees && <BreakdownRow label={t('tools.penalty.fine')} value={formatMoney(penalty.fineCents)} />}
-      {hasFees && <BreakdownRow label={t('tools.penalty.fees')} value={formatMoney(penalty.feeCents)} />}
+      {hasFees && (
+        <BreakdownRow label={t('tools.penalty.fine')} value={formatMoney(penalty.fineCents)} />
+      )}
+      {hasFees && (
+        <BreakdownRow label={t('tools.penalty.fees')} value={formatMoney(penalty.feeCents)} />
+      )}
       <BreakdownRow label={t('tools.total')} value={formatMoney(penalty.totalCents)} isTotal />
     </Breakdown>
   );

@@ -27,8 +27,15 @@ export function CommutingBreakdown({ allowance, dayCount }: CommutingBreakdownPr
           value={formatMoney(cents)}
         />
       ))}
-      <BreakdownRow label={t('tools.commuting.deductible')} value={formatMoney(allowance.allowanceCents)} isTotal />
-      <BreakdownRow label={t('tools.commuting.aboveLumpSum')} value={formatMoney(allowance.aboveLumpSumCents)} />
+      <BreakdownRow
+        label={t('tools.commuting.deductible')}
+        value={formatMoney(allowance.allowanceCents)}
+        isTotal
+      />
+      <BreakdownRow
+        label={t('tools.commuting.aboveLumpSum')}
+        value={formatMoney(allowance.aboveLumpSumCents)}
+      />
     </Breakdown>
   );
 }

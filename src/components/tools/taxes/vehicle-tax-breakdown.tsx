@@ -1,6 +1,10 @@
 import { Notice } from '@/components/ui/notice';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { getLastExemptDay, type TaxedVehicle, type VehicleTax } from '@/lib/tools/taxes/vehicle-tax';
+import {
+  getLastExemptDay,
+  type TaxedVehicle,
+  type VehicleTax,
+} from '@/lib/tools/taxes/vehicle-tax';
 
 import { Breakdown } from '../breakdown';
 import { BreakdownRow } from '../breakdown-row';

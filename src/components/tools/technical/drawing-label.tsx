@@ -8,7 +8,14 @@ export function DrawingLabel({ x, y, text }: { x: number; y: number; text: strin
   const colors = useColors();
   const { fontFamily, fontSize } = typography.caption;
   return (
-    <SvgText x={x} y={y} fill={colors.textMuted} fontFamily={fontFamily} fontSize={fontSize} textAnchor="middle">
+    <SvgText
+      x={x}
+      y={y}
+      fill={colors.textMuted}
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      textAnchor="middle"
+    >
       {text}
     </SvgText>
   );

@@ -27,13 +27,33 @@ export function SidewallDrawing({ dotDigits, indices }: { dotDigits: string; ind
   return (
     <Column aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`${-WIDTH / 2} -400 ${WIDTH} ${HEIGHT}`}>
-        <Circle r={382} fill={TYRE_COLOR} stroke={TYRE_COLOR} strokeWidth={12} strokeDasharray="16 4" />
-        <Circle r={311} fill={artworkColors.ink} stroke={artworkColors.silverPaint} strokeWidth={10} />
+        <Circle
+          r={382}
+          fill={TYRE_COLOR}
+          stroke={TYRE_COLOR}
+          strokeWidth={12}
+          strokeDasharray="16 4"
+        />
+        <Circle
+          r={311}
+          fill={artworkColors.ink}
+          stroke={artworkColors.silverPaint}
+          strokeWidth={10}
+        />
         <SvgText {...LETTERING} opacity={0.6} transform="rotate(-15)">
           DOT XXXX
         </SvgText>
         <G transform="rotate(1)">
-          <Rect x={-36} y={-363} width={72} height={33} rx={16} fill="none" stroke={colors.info.solid} strokeWidth={2} />
+          <Rect
+            x={-36}
+            y={-363}
+            width={72}
+            height={33}
+            rx={16}
+            fill="none"
+            stroke={colors.info.solid}
+            strokeWidth={2}
+          />
           <SvgText {...LETTERING}>{dotDigits}</SvgText>
         </G>
         <SvgText {...LETTERING} transform="rotate(18)">

@@ -21,7 +21,12 @@ interface StoppingLaneProps {
   laneMeters: number;
 }
 
-export function StoppingLane({ label, reactionMeters, brakingMeters, laneMeters }: StoppingLaneProps) {
+export function StoppingLane({
+  label,
+  reactionMeters,
+  brakingMeters,
+  laneMeters,
+}: StoppingLaneProps) {
   const styles = useStyles();
   const [reactionColor, brakingColor] = useSeriesColors();
   return (
@@ -32,7 +37,11 @@ export function StoppingLane({ label, reactionMeters, brakingMeters, laneMeters 
       <Row gap="none" style={styles.lane}>
         <View style={[styles.track, { flex: reactionMeters, backgroundColor: reactionColor }]} />
         <View style={[styles.track, { flex: brakingMeters, backgroundColor: brakingColor }]} />
-        <VehicleDrawing name="hatchback" paintColor={artworkColors.blueBackdrop} style={styles.car} />
+        <VehicleDrawing
+          name="hatchback"
+          paintColor={artworkColors.blueBackdrop}
+          style={styles.car}
+        />
         <View style={{ flex: Math.max(0, laneMeters - reactionMeters - brakingMeters) }} />
       </Row>
     </Column>

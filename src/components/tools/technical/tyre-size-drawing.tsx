@@ -36,7 +36,13 @@ export function TyreSizeDrawing({ tyres }: TyreSizeDrawingProps) {
             rimRadius={(rimMm * scale) / 2}
           />
         ))}
-        <Line x2={WIDTH} y1={referenceY} y2={referenceY} stroke={colors.info.solid} strokeDasharray="4 4" />
+        <Line
+          x2={WIDTH}
+          y1={referenceY}
+          y2={referenceY}
+          stroke={colors.info.solid}
+          strokeDasharray="4 4"
+        />
         {tyres.map(({ label }, index) => (
           <DrawingLabel key={label} x={getCenterX(index)} y={HEIGHT - 4} text={label} />
         ))}

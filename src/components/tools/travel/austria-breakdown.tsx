@@ -11,7 +11,9 @@ export function AustriaBreakdown({ tolls }: { tolls: AustrianTolls }) {
   const { t, formatMoney } = locale;
   const today = getToday();
   const sectionCaveats = listRateCaveats([SECTION_SOURCE], today, locale);
-  const hasWaitingPeriod = tolls.vignettes.some(({ type }) => type === 'months2' || type === 'year');
+  const hasWaitingPeriod = tolls.vignettes.some(
+    ({ type }) => type === 'months2' || type === 'year',
+  );
 
   return (
     <Breakdown notes={[hasWaitingPeriod && t('tools.austria.onlineNote'), t('tools.austria.note')]}>

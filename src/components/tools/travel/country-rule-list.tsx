@@ -40,9 +40,21 @@ export function CountryRuleList({ country }: { country: CountryCode }) {
         onPress={tollCalculator ? () => router.push(tollCalculator) : undefined}
       />
       <ListRow icon={Wine} title={t('tools.travelCheck.alcohol')} subtitle={alcoholLimits} />
-      <ListRow icon={Leaf} title={t('tools.travelCheck.zones')} subtitle={t(`tools.countries.${country}.zones`)} />
-      <ListRow icon={Snowflake} title={t('tools.travelCheck.winterTyres')} subtitle={t(`tools.countries.${country}.winterTyres`)} />
-      <ListRow icon={BriefcaseMedical} title={t('tools.travelCheck.equipment')} subtitle={t('tools.travelCheck.equipmentAdvice')} />
+      <ListRow
+        icon={Leaf}
+        title={t('tools.travelCheck.zones')}
+        subtitle={t(`tools.countries.${country}.zones`)}
+      />
+      <ListRow
+        icon={Snowflake}
+        title={t('tools.travelCheck.winterTyres')}
+        subtitle={t(`tools.countries.${country}.winterTyres`)}
+      />
+      <ListRow
+        icon={BriefcaseMedical}
+        title={t('tools.travelCheck.equipment')}
+        subtitle={t('tools.travelCheck.equipmentAdvice')}
+      />
     </List>
   );
 }

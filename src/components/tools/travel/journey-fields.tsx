@@ -14,8 +14,17 @@ export function JourneyFields<Values extends Journey, Output>({
   const { t } = useLocale();
   return (
     <>
-      <FormDateField control={control} name={'outboundDate' as FieldPath<Values>} label={t('tools.journey.outbound')} />
-      <FormDateField control={control} name={'returnDate' as FieldPath<Values>} label={t('tools.journey.return')} optional />
+      <FormDateField
+        control={control}
+        name={'outboundDate' as FieldPath<Values>}
+        label={t('tools.journey.outbound')}
+      />
+      <FormDateField
+        control={control}
+        name={'returnDate' as FieldPath<Values>}
+        label={t('tools.journey.return')}
+        optional
+      />
     </>
   );
 }

@@ -20,7 +20,9 @@ export function TollSectionPicker({ sections, onChange }: TollSectionPickerProps
             label={t(`tools.austria.sections.${section}`)}
             checked={sections.includes(section)}
             onChange={(isChecked) =>
-              onChange(isChecked ? [...sections, section] : sections.filter((other) => other !== section))
+              onChange(
+                isChecked ? [...sections, section] : sections.filter((other) => other !== section),
+              )
             }
           />
         ))}

@@ -89,7 +89,9 @@ export function createFinancingSchema(locale: Locale) {
     .object({
       priceCents: createPriceCentsSchema(locale),
       downPaymentCents: createPriceCentsSchema(locale, 0),
-      balloonCents: makeOptional(createPriceCentsSchema(locale, 0)).transform((cents) => cents ?? 0),
+      balloonCents: makeOptional(createPriceCentsSchema(locale, 0)).transform(
+        (cents) => cents ?? 0,
+      ),
       effectiveRatePercent: createNumberSchema(locale, { min: 0, max: 30, fractionDigits: 2 }),
       monthCount: createNumberSchema(locale, { min: 1, max: 120 }),
     })

@@ -7,7 +7,17 @@ import { countSeasonMonths, type TaxedVehicle, usesCo2Tariff } from './vehicle-t
 import { EMISSION_CLASSES, MAX_VAN_WEIGHT_KG, MOTORHOME_CLASSES } from './vehicle-tax-rates';
 import { createDateSchema } from '../input-schemas';
 
-export const VEHICLE_KINDS = ['petrol','diesel','electric','motorcycle','motorhome','van','trailer','historicCar','historicMotorcycle'] as const;
+export const VEHICLE_KINDS = [
+  'petrol',
+  'diesel',
+  'electric',
+  'motorcycle',
+  'motorhome',
+  'van',
+  'trailer',
+  'historicCar',
+  'historicMotorcycle',
+] as const;
 
 export const VEHICLE_TAX_DEFAULTS = {
   vehicle: {

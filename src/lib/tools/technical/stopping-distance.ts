@@ -8,6 +8,9 @@ export function calculateStoppingDistance(speedKmh: number) {
   return {
     reactionMeters,
     normal: { brakingMeters, totalMeters: reactionMeters + brakingMeters },
-    emergency: { brakingMeters: brakingMeters / 2, totalMeters: reactionMeters + brakingMeters / 2 },
+    emergency: {
+      brakingMeters: brakingMeters / 2,
+      totalMeters: reactionMeters + brakingMeters / 2,
+    },
   };
 }

@@ -67,7 +67,9 @@ export function parseDotCode(text: string): DotCode | null {
 
 /** Reads "91V". Of a van tyre's "109/107T", the first load index is that of a single wheel. */
 export function parseServiceDescription(text: string) {
-  const match = /^(\d{2,3})(?:\/\d{2,3})?([A-Z])(?:XL)?$/.exec(text.replace(/\s/g, '').toUpperCase());
+  const match = /^(\d{2,3})(?:\/\d{2,3})?([A-Z])(?:XL)?$/.exec(
+    text.replace(/\s/g, '').toUpperCase(),
+  );
   if (!match) return null;
   const [, loadIndex = '', speedIndex = ''] = match;
   const maxLoadKg = MAX_LOADS_KG[Number(loadIndex) - FIRST_LOAD_INDEX];

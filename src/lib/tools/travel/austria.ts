@@ -112,7 +112,9 @@ function findCheapestVignettes(days: CalendarDate[], vehicle: Vehicle): Vignette
       const nextIndex = days.findIndex((day) => day > vignette.lastDay);
       return nextIndex === -1 ? [vignette] : [vignette, ...bestPlans[nextIndex]!];
     });
-    bestPlans[index] = plans.reduce((best, plan) => (sumCents(plan) < sumCents(best) ? plan : best));
+    bestPlans[index] = plans.reduce((best, plan) =>
+      sumCents(plan) < sumCents(best) ? plan : best,
+    );
   }
   return bestPlans[0]!;
 }

@@ -1,3 +1,120 @@
 import type { fines as english } from '../../en/tools/fines';
 
-export const fines: typeof english = { 'penalty': { 'basis': 'Regelsätze des Bußgeldkatalogs (BKatV), FeV Anlage\u00a013 und OWiG §\u00a0107. Die Behörde kann abweichen.', 'none': 'Kein Bußgeld', 'warning': 'Verwarnungsgeld', 'fineWithFees': 'Mit Gebühren', 'fine': 'Bußgeld', 'fees': 'Gebühr und Zustellung', 'points': 'Punkte', 'ban': 'Fahrverbot', 'noBan': 'Nein', 'banMonths': '{{banMonths}} Mon.', 'pointScale': 'Punkte in Flensburg', 'banScale': 'Monate Fahrverbot', 'probationA': 'In der Probezeit ist das ein A-Verstoß: Beim ersten folgen ein Aufbauseminar und zwei weitere Jahre Probezeit.', 'probationB': 'In der Probezeit ist das ein B-Verstoß: Nach zweien folgen ein Aufbauseminar und zwei weitere Jahre Probezeit.', 'banNote': 'Ohne Fahrverbot in den zwei Jahren davor kannst du es bis zu vier Monate nach Rechtskraft antreten.' }, 'speeding': { 'limit': 'Erlaubt', 'measured': 'Gemessen', 'area': 'Wo', 'areas': { 'inside': 'Innerorts', 'outside': 'Außerorts' }, 'method': 'Messung', 'methods': { 'stationary': 'Blitzer oder Laser', 'pursuit': 'Nachfahrendes Videofahrzeug', 'deducted': 'Toleranz schon abgezogen' }, 'hasTrailer': { 'label': 'Mit Anhänger', 'description': 'Oder im Fahrzeug über 3,5 t' }, 'isSustained': { 'label': 'Länger als 5 Minuten', 'description': 'Zählt bis 15 km/h zu viel' }, 'isRepeated': { 'label': 'Wiederholungsfall', 'description': 'In den letzten 12 Monaten wurde ein Bußgeld ab 26 km/h rechtskräftig' }, 'isIntentional': { 'label': 'Mit Vorsatz', 'description': 'Verdoppelt Bußgelder über 55\u00a0€' }, 'tooFast': '{{excessKmh}} km/h zu schnell', 'withinLimit': 'Nicht zu schnell', 'tolerance': 'Nach {{toleranceKmh}} km/h Toleranz', 'note': 'Üblich sind 3\u00a0km/h Toleranz, über 100\u00a0km/h 3\u00a0%. Beim Nachfahren sind es 5\u00a0km/h oder 5\u00a0%.' }, 'offences': { 'kind': 'Verstoß', 'kinds': { 'redLight': 'Ampel', 'distance': 'Abstand', 'phone': 'Handy', 'alcohol': 'Alkohol', 'parking': 'Parken', 'inspection': 'HU' }, 'consequence': 'Folge', 'consequences': { 'none': 'Keine', 'endangerment': 'Gefährdung', 'damage': 'Schaden' }, 'longRed': 'Länger als 1 Sekunde rot', 'speed': 'Tempo nach Toleranz', 'gap': 'Abstand nach vorn', 'safeGap': 'Halber Tachowert', 'ifTooClose': 'Falls zu dicht', 'perMille': 'Blutalkohol', 'priorEntries': 'Frühere Einträge wegen Alkohol oder Drogen', 'entryCounts': { 'none': 'Keiner', 'one': 'Einer', 'several': 'Mehrere' }, 'novice': 'In der Probezeit oder unter 21', 'impaired': 'Ausfallerscheinungen', 'courtDecides': 'Ein Gericht entscheidet', 'crime': 'Straftat', 'crimeTitle': 'Der Führerschein wird entzogen', 'crimeNote': 'Ab 1,1\u00a0‰, mit Ausfallerscheinungen schon ab 0,3\u00a0‰, ist die Fahrt eine Straftat (StGB §§\u00a0315c und 316). Es folgen 3 Punkte und eine Strafe, die vom Einkommen abhängt.', 'dueMonth': 'Fällig im Monat', 'dueYear': 'Fällig im Jahr', 'invalidYear': 'Gib ein vierstelliges Jahr ein, etwa 2026.', 'overdue': 'Überzogen um', 'notes': { 'redLight': 'Bei Vorsatz verdoppelt sich das Bußgeld.', 'distance': 'Als Faustregel genügt der halbe Tachowert in Metern. Feste Stufen gelten über 80\u00a0km/h, unterhalb der Hälfte davon. Sonst beurteilt die Polizei, was zu dicht ist.', 'phone': 'Für andere elektronische Geräte gelten dieselben Sätze.', 'alcohol': 'Ein Bußgeld gibt es ab 0,5\u00a0‰, in der Probezeit und unter 21 bei jedem Alkohol. Mit Ausfallerscheinungen ist die Fahrt ab 0,3\u00a0‰ eine Straftat.', 'parking': 'Du parkst, wenn du das Auto verlässt oder länger als 3 Minuten hältst.', 'inspection': 'Die Sätze gelten für Pkw und Motorräder. Nach mehr als zwei Monaten wird außerdem eine vertiefte HU fällig.' } }, 'parkingFine': { 'violation': 'Was ist passiert', 'violations': { 'noTicket': 'Ohne gültigen Parkschein oder Parkscheibe', 'prohibitedStopping': 'Im Halteverbot gehalten', 'noStoppingZone': 'Im Halteverbot geparkt', 'narrowSpot': 'An enger Stelle oder in scharfer Kurve', 'footway': 'Auf dem Geh- oder Radweg', 'junction': 'An Kreuzung, Einfahrt oder Bordsteinabsenkung', 'busLane': 'Auf der Busspur oder an der Haltestelle', 'secondRowStopping': 'In zweiter Reihe gehalten', 'secondRowParking': 'In zweiter Reihe geparkt', 'reservedBay': 'Auf Behinderten-, E-Auto- oder Carsharing-Platz', 'fireAccess': 'In der Feuerwehrzufahrt' }, 'overstay': 'Wie lange', 'overstays': { 'minutes30': 'Bis 30 Minuten', 'hours1': 'Bis 1 Stunde', 'hours2': 'Bis 2 Stunden', 'hours3': 'Bis 3 Stunden', 'longer': 'Länger als 3 Stunden' }, 'obstruction': 'Mit Behinderung', 'emergencyObstruction': 'Ein Einsatzfahrzeug wurde behindert', 'over15Minutes': 'Länger als 15 Minuten', 'over60Minutes': 'Länger als 1 Stunde', 'over180Minutes': 'Länger als 3 Stunden' } };
+export const fines: typeof english = {
+  penalty: {
+    basis:
+      'Regelsätze des Bußgeldkatalogs (BKatV), FeV Anlage\u00a013 und OWiG §\u00a0107. Die Behörde kann abweichen.',
+    none: 'Kein Bußgeld',
+    warning: 'Verwarnungsgeld',
+    fineWithFees: 'Mit Gebühren',
+    fine: 'Bußgeld',
+    fees: 'Gebühr und Zustellung',
+    points: 'Punkte',
+    ban: 'Fahrverbot',
+    noBan: 'Nein',
+    banMonths: '{{banMonths}} Mon.',
+    pointScale: 'Punkte in Flensburg',
+    banScale: 'Monate Fahrverbot',
+    probationA:
+      'In der Probezeit ist das ein A-Verstoß: Beim ersten folgen ein Aufbauseminar und zwei weitere Jahre Probezeit.',
+    probationB:
+      'In der Probezeit ist das ein B-Verstoß: Nach zweien folgen ein Aufbauseminar und zwei weitere Jahre Probezeit.',
+    banNote:
+      'Ohne Fahrverbot in den zwei Jahren davor kannst du es bis zu vier Monate nach Rechtskraft antreten.',
+  },
+  speeding: {
+    limit: 'Erlaubt',
+    measured: 'Gemessen',
+    area: 'Wo',
+    areas: { inside: 'Innerorts', outside: 'Außerorts' },
+    method: 'Messung',
+    methods: {
+      stationary: 'Blitzer oder Laser',
+      pursuit: 'Nachfahrendes Videofahrzeug',
+      deducted: 'Toleranz schon abgezogen',
+    },
+    hasTrailer: { label: 'Mit Anhänger', description: 'Oder im Fahrzeug über 3,5 t' },
+    isSustained: { label: 'Länger als 5 Minuten', description: 'Zählt bis 15 km/h zu viel' },
+    isRepeated: {
+      label: 'Wiederholungsfall',
+      description: 'In den letzten 12 Monaten wurde ein Bußgeld ab 26 km/h rechtskräftig',
+    },
+    isIntentional: { label: 'Mit Vorsatz', description: 'Verdoppelt Bußgelder über 55\u00a0€' },
+    tooFast: '{{excessKmh}} km/h zu schnell',
+    withinLimit: 'Nicht zu schnell',
+    tolerance: 'Nach {{toleranceKmh}} km/h Toleranz',
+    note: 'Üblich sind 3\u00a0km/h Toleranz, über 100\u00a0km/h 3\u00a0%. Beim Nachfahren sind es 5\u00a0km/h oder 5\u00a0%.',
+  },
+  offences: {
+    kind: 'Verstoß',
+    kinds: {
+      redLight: 'Ampel',
+      distance: 'Abstand',
+      phone: 'Handy',
+      alcohol: 'Alkohol',
+      parking: 'Parken',
+      inspection: 'HU',
+    },
+    consequence: 'Folge',
+    consequences: { none: 'Keine', endangerment: 'Gefährdung', damage: 'Schaden' },
+    longRed: 'Länger als 1 Sekunde rot',
+    speed: 'Tempo nach Toleranz',
+    gap: 'Abstand nach vorn',
+    safeGap: 'Halber Tachowert',
+    ifTooClose: 'Falls zu dicht',
+    perMille: 'Blutalkohol',
+    priorEntries: 'Frühere Einträge wegen Alkohol oder Drogen',
+    entryCounts: { none: 'Keiner', one: 'Einer', several: 'Mehrere' },
+    novice: 'In der Probezeit oder unter 21',
+    impaired: 'Ausfallerscheinungen',
+    courtDecides: 'Ein Gericht entscheidet',
+    crime: 'Straftat',
+    crimeTitle: 'Der Führerschein wird entzogen',
+    crimeNote:
+      'Ab 1,1\u00a0‰, mit Ausfallerscheinungen schon ab 0,3\u00a0‰, ist die Fahrt eine Straftat (StGB §§\u00a0315c und 316). Es folgen 3 Punkte und eine Strafe, die vom Einkommen abhängt.',
+    dueMonth: 'Fällig im Monat',
+    dueYear: 'Fällig im Jahr',
+    invalidYear: 'Gib ein vierstelliges Jahr ein, etwa 2026.',
+    overdue: 'Überzogen um',
+    notes: {
+      redLight: 'Bei Vorsatz verdoppelt sich das Bußgeld.',
+      distance:
+        'Als Faustregel genügt der halbe Tachowert in Metern. Feste Stufen gelten über 80\u00a0km/h, unterhalb der Hälfte davon. Sonst beurteilt die Polizei, was zu dicht ist.',
+      phone: 'Für andere elektronische Geräte gelten dieselben Sätze.',
+      alcohol:
+        'Ein Bußgeld gibt es ab 0,5\u00a0‰, in der Probezeit und unter 21 bei jedem Alkohol. Mit Ausfallerscheinungen ist die Fahrt ab 0,3\u00a0‰ eine Straftat.',
+      parking: 'Du parkst, wenn du das Auto verlässt oder länger als 3 Minuten hältst.',
+      inspection:
+        'Die Sätze gelten für Pkw und Motorräder. Nach mehr als zwei Monaten wird außerdem eine vertiefte HU fällig.',
+    },
+  },
+  parkingFine: {
+    violation: 'Was ist passiert',
+    violations: {
+      noTicket: 'Ohne gültigen Parkschein oder Parkscheibe',
+      prohibitedStopping: 'Im Halteverbot gehalten',
+      noStoppingZone: 'Im Halteverbot geparkt',
+      narrowSpot: 'An enger Stelle oder in scharfer Kurve',
+      footway: 'Auf dem Geh- oder Radweg',
+      junction: 'An Kreuzung, Einfahrt oder Bordsteinabsenkung',
+      busLane: 'Auf der Busspur oder an der Haltestelle',
+      secondRowStopping: 'In zweiter Reihe gehalten',
+      secondRowParking: 'In zweiter Reihe geparkt',
+      reservedBay: 'Auf Behinderten-, E-Auto- oder Carsharing-Platz',
+      fireAccess: 'In der Feuerwehrzufahrt',
+    },
+    overstay: 'Wie lange',
+    overstays: {
+      minutes30: 'Bis 30 Minuten',
+      hours1: 'Bis 1 Stunde',
+      hours2: 'Bis 2 Stunden',
+      hours3: 'Bis 3 Stunden',
+      longer: 'Länger als 3 Stunden',
+    },
+    obstruction: 'Mit Behinderung',
+    emergencyObstruction: 'Ein Einsatzfahrzeug wurde behindert',
+    over15Minutes: 'Länger als 15 Minuten',
+    over60Minutes: 'Länger als 1 Stunde',
+    over180Minutes: 'Länger als 3 Stunden',
+  },
+};

@@ -1,3 +1,50 @@
 import type { shared as english } from '../../en/tools/shared';
 
-export const shared: typeof english = { 'groups': { 'costs': 'Kosten', 'fines': 'Bußgeld', 'travel': 'Unterwegs', 'checklists': 'Checklisten', 'technical': 'Technik' }, 'search': { 'label': 'Tools durchsuchen', 'placeholder': 'Steuer, Vignette, Reifen …', 'close': 'Suche schließen', 'emptyTitle': 'Kein Tool gefunden', 'emptyDescription': 'Versuch es mit einem anderen Wort, etwa „Steuer“, „Blitzer“ oder „Maut“.', 'showAll': 'Alle Tools anzeigen' }, 'validity': { 'period': 'Gültig vom {{from}} bis {{until}}', 'checkedOn': 'Gültig bis auf Weiteres, Stand {{date}}', 'unlimited': 'Zeitlich unbegrenzt gültig', 'expected': 'Voraussichtlich', 'expired': 'Stand {{year}}' }, 'drives': { 'petrol': 'Benzin', 'diesel': 'Diesel', 'electric': 'Elektro', 'combustion': 'Verbrenner', 'plugInHybrid': 'Plug-in-Hybrid' }, 'invalidInput': 'Prüfe das markierte Feld', 'dateOutOfRange': 'Wähle ein Datum vom {{min}} bis {{max}}.', 'documentField': 'Feld {{field}} im Fahrzeugschein', 'breakdown': 'Im Einzelnen', 'basis': 'Grundlage', 'total': 'Gesamt', 'perMonth': 'Pro Monat', 'perYear': 'Pro Jahr', 'eurosPerYear': '€/Jahr', 'price': 'Kaufpreis', 'annualKm': 'Strecke pro Jahr', 'yearCount': 'Haltedauer in Jahren', 'roundTrip': 'Hin und zurück', 'months_one': '{{count}} Monat', 'months_other': '{{count}} Monate', 'years_one': '{{count}} Jahr', 'years_other': '{{count}} Jahre' };
+export const shared: typeof english = {
+  groups: {
+    costs: 'Kosten',
+    fines: 'Bußgeld',
+    travel: 'Unterwegs',
+    checklists: 'Checklisten',
+    technical: 'Technik',
+  },
+  search: {
+    label: 'Tools durchsuchen',
+    placeholder: 'Steuer, Vignette, Reifen …',
+    close: 'Suche schließen',
+    emptyTitle: 'Kein Tool gefunden',
+    emptyDescription: 'Versuch es mit einem anderen Wort, etwa „Steuer“, „Blitzer“ oder „Maut“.',
+    showAll: 'Alle Tools anzeigen',
+  },
+  validity: {
+    period: 'Gültig vom {{from}} bis {{until}}',
+    checkedOn: 'Gültig bis auf Weiteres, Stand {{date}}',
+    unlimited: 'Zeitlich unbegrenzt gültig',
+    expected: 'Voraussichtlich',
+    expired: 'Stand {{year}}',
+  },
+  drives: {
+    petrol: 'Benzin',
+    diesel: 'Diesel',
+    electric: 'Elektro',
+    combustion: 'Verbrenner',
+    plugInHybrid: 'Plug-in-Hybrid',
+  },
+  invalidInput: 'Prüfe das markierte Feld',
+  dateOutOfRange: 'Wähle ein Datum vom {{min}} bis {{max}}.',
+  documentField: 'Feld {{field}} im Fahrzeugschein',
+  breakdown: 'Im Einzelnen',
+  basis: 'Grundlage',
+  total: 'Gesamt',
+  perMonth: 'Pro Monat',
+  perYear: 'Pro Jahr',
+  eurosPerYear: '€/Jahr',
+  price: 'Kaufpreis',
+  annualKm: 'Strecke pro Jahr',
+  yearCount: 'Haltedauer in Jahren',
+  roundTrip: 'Hin und zurück',
+  months_one: '{{count}} Monat',
+  months_other: '{{count}} Monate',
+  years_one: '{{count}} Jahr',
+  years_other: '{{count}} Jahre',
+};

@@ -1,1 +1,102 @@
-export const countries = { 'at': { 'name': 'Austria', 'speed': 'Signs take precedence.', 'toll': 'A vignette, plus tolls on some Alpine sections', 'zones': 'Only goods vehicles (class N) need a sticker', 'winterTyres': 'On wintry roads from 1 November to 15 April, with 4\u00a0mm of tread' }, 'be': { 'name': 'Belgium', 'speed': '30 in town in Brussels, and 90 on rural roads in Wallonia.', 'toll': 'Liefkenshoek tunnel. A vignette is planned from May 2027.', 'zones': 'Register beforehand for Antwerp, Brussels and Ghent', 'winterTyres': 'Not required' }, 'ch': { 'name': 'Switzerland', 'speed': 'Signs take precedence.', 'toll': 'An annual vignette, and a second one for a trailer', 'zones': 'Check for Geneva, which accepts the Crit’Air sticker', 'winterTyres': 'No general duty, but you may be liable after an accident' }, 'cz': { 'name': 'Czechia', 'speed': '80 on motorways within towns.', 'toll': 'E-vignette, 2026 prices: CZK\u00a0300 for 10 days, CZK\u00a0480 for 30 days, CZK\u00a02,570 for a year', 'zones': 'Check for your destination', 'winterTyres': 'On wintry roads from 1 November to 31 March, with 4\u00a0mm of tread' }, 'dk': { 'name': 'Denmark', 'speed': 'Signs take precedence.', 'toll': 'Bridges, 2026 prices: Storebælt DKK\u00a0235, Øresund DKK\u00a0470', 'zones': 'No diesels up to Euro 4 in Copenhagen, Aarhus, Aalborg and Odense', 'winterTyres': 'Not required' }, 'es': { 'name': 'Spain', 'speed': 'In town, 50 with two or more lanes each way, and 20 without a separate pavement.', 'toll': 'On some motorways', 'zones': 'Madrid, Barcelona and others. You may have to register.', 'winterTyres': 'Check for your route' }, 'fr': { 'name': 'France', 'speed': 'In the wet, 100 on expressways and 110 on motorways.', 'toll': 'By distance', 'zones': 'You need the Crit’Air sticker', 'winterTyres': 'In mountain areas from 1 November to 31 March: Alpine symbol or chains' }, 'hr': { 'name': 'Croatia', 'speed': 'Signs take precedence.', 'toll': 'By distance', 'zones': 'Check for your destination', 'winterTyres': 'Required on designated roads' }, 'hu': { 'name': 'Hungary', 'speed': 'Signs take precedence.', 'toll': 'E-vignette, 2026 prices: HUF\u00a06,900 for 10 days, HUF\u00a011,170 for a month, HUF\u00a061,760 for a year', 'zones': 'Check for your destination', 'winterTyres': 'Check for your route' }, 'it': { 'name': 'Italy', 'speed': 'In the wet, 90 on expressways and 110 on motorways.', 'toll': 'By distance', 'zones': 'Town centres marked ZTL are closed without a permit', 'winterTyres': 'By region: on the A22 from 15 November to 15 April, in the Aosta Valley from 15 October' }, 'lu': { 'name': 'Luxembourg', 'speed': 'In the wet, 110 on motorways.', 'toll': 'None', 'zones': 'Check for your destination', 'winterTyres': 'Check for your route' }, 'nl': { 'name': 'Netherlands', 'speed': 'Most motorways have a limit of 100 from 06:00 to 19:00, and of up to 130 at night.', 'toll': 'Check for your route', 'zones': 'No older diesels in Amsterdam, Utrecht and other cities', 'winterTyres': 'Not required' }, 'pl': { 'name': 'Poland', 'speed': '120 on expressways with two carriageways.', 'toll': 'Check for your route', 'zones': 'Check for your destination', 'winterTyres': 'Not required' }, 'si': { 'name': 'Slovenia', 'speed': 'Signs take precedence.', 'toll': 'E-vignette, 2026 prices: €16 for 7 days, €32 for a month, €117.50 for a year', 'zones': 'Check for your destination', 'winterTyres': 'From 15 November to 15 March and on wintry roads, with 3\u00a0mm of tread, or chains' } };
+export const countries = {
+  at: {
+    name: 'Austria',
+    speed: 'Signs take precedence.',
+    toll: 'A vignette, plus tolls on some Alpine sections',
+    zones: 'Only goods vehicles (class N) need a sticker',
+    winterTyres: 'On wintry roads from 1 November to 15 April, with 4\u00a0mm of tread',
+  },
+  be: {
+    name: 'Belgium',
+    speed: '30 in town in Brussels, and 90 on rural roads in Wallonia.',
+    toll: 'Liefkenshoek tunnel. A vignette is planned from May 2027.',
+    zones: 'Register beforehand for Antwerp, Brussels and Ghent',
+    winterTyres: 'Not required',
+  },
+  ch: {
+    name: 'Switzerland',
+    speed: 'Signs take precedence.',
+    toll: 'An annual vignette, and a second one for a trailer',
+    zones: 'Check for Geneva, which accepts the Crit’Air sticker',
+    winterTyres: 'No general duty, but you may be liable after an accident',
+  },
+  cz: {
+    name: 'Czechia',
+    speed: '80 on motorways within towns.',
+    toll: 'E-vignette, 2026 prices: CZK\u00a0300 for 10 days, CZK\u00a0480 for 30 days, CZK\u00a02,570 for a year',
+    zones: 'Check for your destination',
+    winterTyres: 'On wintry roads from 1 November to 31 March, with 4\u00a0mm of tread',
+  },
+  dk: {
+    name: 'Denmark',
+    speed: 'Signs take precedence.',
+    toll: 'Bridges, 2026 prices: Storebælt DKK\u00a0235, Øresund DKK\u00a0470',
+    zones: 'No diesels up to Euro 4 in Copenhagen, Aarhus, Aalborg and Odense',
+    winterTyres: 'Not required',
+  },
+  es: {
+    name: 'Spain',
+    speed: 'In town, 50 with two or more lanes each way, and 20 without a separate pavement.',
+    toll: 'On some motorways',
+    zones: 'Madrid, Barcelona and others. You may have to register.',
+    winterTyres: 'Check for your route',
+  },
+  fr: {
+    name: 'France',
+    speed: 'In the wet, 100 on expressways and 110 on motorways.',
+    toll: 'By distance',
+    zones: 'You need the Crit’Air sticker',
+    winterTyres: 'In mountain areas from 1 November to 31 March: Alpine symbol or chains',
+  },
+  hr: {
+    name: 'Croatia',
+    speed: 'Signs take precedence.',
+    toll: 'By distance',
+    zones: 'Check for your destination',
+    winterTyres: 'Required on designated roads',
+  },
+  hu: {
+    name: 'Hungary',
+    speed: 'Signs take precedence.',
+    toll: 'E-vignette, 2026 prices: HUF\u00a06,900 for 10 days, HUF\u00a011,170 for a month, HUF\u00a061,760 for a year',
+    zones: 'Check for your destination',
+    winterTyres: 'Check for your route',
+  },
+  it: {
+    name: 'Italy',
+    speed: 'In the wet, 90 on expressways and 110 on motorways.',
+    toll: 'By distance',
+    zones: 'Town centres marked ZTL are closed without a permit',
+    winterTyres:
+      'By region: on the A22 from 15 November to 15 April, in the Aosta Valley from 15 October',
+  },
+  lu: {
+    name: 'Luxembourg',
+    speed: 'In the wet, 110 on motorways.',
+    toll: 'None',
+    zones: 'Check for your destination',
+    winterTyres: 'Check for your route',
+  },
+  nl: {
+    name: 'Netherlands',
+    speed: 'Most motorways have a limit of 100 from 06:00 to 19:00, and of up to 130 at night.',
+    toll: 'Check for your route',
+    zones: 'No older diesels in Amsterdam, Utrecht and other cities',
+    winterTyres: 'Not required',
+  },
+  pl: {
+    name: 'Poland',
+    speed: '120 on expressways with two carriageways.',
+    toll: 'Check for your route',
+    zones: 'Check for your destination',
+    winterTyres: 'Not required',
+  },
+  si: {
+    name: 'Slovenia',
+    speed: 'Signs take precedence.',
+    toll: 'E-vignette, 2026 prices: €16 for 7 days, €32 for a month, €117.50 for a year',
+    zones: 'Check for your destination',
+    winterTyres:
+      'From 15 November to 15 March and on wintry roads, with 3\u00a0mm of tread, or chains',
+  },
+};

@@ -1,1 +1,84 @@
-export const technical = { 'tyreSize': { 'result': 'Change in size', 'basis': 'Nominal dimensions: diameter = rim + 2 × sidewall', 'speed': '100 km/h become', 'original': 'Current size', 'replacement': 'New size', 'invalidSize': 'Enter a size such as 205/55 R16.', 'dimensions': { 'diameterMm': 'Diameter', 'circumferenceMm': 'Circumference', 'sidewallMm': 'Sidewall', 'widthMm': 'Width' }, 'rideHeight': 'Ride height', 'speedNote': 'At the same speedometer reading, you drive faster on a larger tyre.', 'approvalNote': 'A small difference doesn’t make a size legal. The car’s approval documents decide.' }, 'tyreCodes': { 'indexBasis': 'Load and speed index: ETRTO standard. Age: advice of ADAC and TÜV Süd', 'legalBasis': 'Tread and winter tyres: StVZO §\u00a036, StVO §\u00a02 (3a)', 'age': 'Age of the tyre', 'minimumAge': 'Age, at least', 'advice': 'Advice', 'dot': 'DOT code', 'dotHint': 'The last four digits', 'invalidDot': 'Enter the week (01 to 53) and the year, such as 2319.', 'futureDot': 'This week is in the future.', 'indices': 'Load and speed index', 'indicesHint': 'Right after the size', 'invalidIndices': 'Enter a number from 70 to 129 and a speed letter, such as 91V.', 'fine': { 'label': 'Keep', 'message': 'Its age is no reason to replace this tyre. Keep an eye on the tread and on cracks.' }, 'check': { 'label': 'Check', 'message': 'Rubber hardens with age. From six years, have a workshop check the tyre.' }, 'replace': { 'label': 'Replace', 'message': 'Replace winter tyres after eight years, and summer tyres after eight to ten, even with good tread.' }, 'produced': 'Made in', 'week': 'Week {{week}} of {{year}}', 'before2000': '1999 or earlier', 'maxLoad': 'Load per tyre', 'loadIndex': 'Load index {{loadIndex}}', 'maxSpeed': 'Top speed', 'speedIndex': 'Speed index {{speedIndex}}', 'legalNote': 'The legal minimum tread is 1.6\u00a0mm. On snow and ice, tyres need the Alpine symbol; M+S alone no longer counts.' }, 'trailerLicence': { 'result': 'Licence you need', 'basis': 'Driving Licence Regulation (FeV) §§\u00a06 and 6a', 'car': 'Towing vehicle', 'trailer': 'Trailer', 'weightHint': 'Permitted weight, field F.2', 'combination': 'Together', 'combinationTooHeavy': 'Together, they must not exceed 12,000\u00a0kg.', 'licenceClass': 'Licence class', 'rules': { 'B': 'A trailer up to 750\u00a0kg, or up to 3,500\u00a0kg together', 'B96': 'Above 3,500\u00a0kg and up to 4,250\u00a0kg together', 'BE': 'Above 4,250\u00a0kg together, with a trailer up to 3,500\u00a0kg', 'C1E': 'A trailer above 3,500\u00a0kg, and up to 12,000\u00a0kg together' }, 'capacityNote': 'Your car’s towing capacity (fields O.1 and O.2) is a separate limit. It applies to the trailer’s actual weight.' }, 'stopping': { 'result': 'Stopping distance', 'basis': 'The driving schools’ rules of thumb, which are not law', 'speed': 'Speed', 'normal': 'Normal braking', 'emergency': 'Emergency stop', 'reaction': 'Reaction distance', 'braking': 'Braking distance', 'note': 'An emergency stop halves the braking distance. Twice the speed makes it four times as long, and rain, snow or worn tyres make it longer still.' } };
+export const technical = {
+  tyreSize: {
+    result: 'Change in size',
+    basis: 'Nominal dimensions: diameter = rim + 2 × sidewall',
+    speed: '100 km/h become',
+    original: 'Current size',
+    replacement: 'New size',
+    invalidSize: 'Enter a size such as 205/55 R16.',
+    dimensions: {
+      diameterMm: 'Diameter',
+      circumferenceMm: 'Circumference',
+      sidewallMm: 'Sidewall',
+      widthMm: 'Width',
+    },
+    rideHeight: 'Ride height',
+    speedNote: 'At the same speedometer reading, you drive faster on a larger tyre.',
+    approvalNote:
+      'A small difference doesn’t make a size legal. The car’s approval documents decide.',
+  },
+  tyreCodes: {
+    indexBasis: 'Load and speed index: ETRTO standard. Age: advice of ADAC and TÜV Süd',
+    legalBasis: 'Tread and winter tyres: StVZO §\u00a036, StVO §\u00a02 (3a)',
+    age: 'Age of the tyre',
+    minimumAge: 'Age, at least',
+    advice: 'Advice',
+    dot: 'DOT code',
+    dotHint: 'The last four digits',
+    invalidDot: 'Enter the week (01 to 53) and the year, such as 2319.',
+    futureDot: 'This week is in the future.',
+    indices: 'Load and speed index',
+    indicesHint: 'Right after the size',
+    invalidIndices: 'Enter a number from 70 to 129 and a speed letter, such as 91V.',
+    fine: {
+      label: 'Keep',
+      message: 'Its age is no reason to replace this tyre. Keep an eye on the tread and on cracks.',
+    },
+    check: {
+      label: 'Check',
+      message: 'Rubber hardens with age. From six years, have a workshop check the tyre.',
+    },
+    replace: {
+      label: 'Replace',
+      message:
+        'Replace winter tyres after eight years, and summer tyres after eight to ten, even with good tread.',
+    },
+    produced: 'Made in',
+    week: 'Week {{week}} of {{year}}',
+    before2000: '1999 or earlier',
+    maxLoad: 'Load per tyre',
+    loadIndex: 'Load index {{loadIndex}}',
+    maxSpeed: 'Top speed',
+    speedIndex: 'Speed index {{speedIndex}}',
+    legalNote:
+      'The legal minimum tread is 1.6\u00a0mm. On snow and ice, tyres need the Alpine symbol; M+S alone no longer counts.',
+  },
+  trailerLicence: {
+    result: 'Licence you need',
+    basis: 'Driving Licence Regulation (FeV) §§\u00a06 and 6a',
+    car: 'Towing vehicle',
+    trailer: 'Trailer',
+    weightHint: 'Permitted weight, field F.2',
+    combination: 'Together',
+    combinationTooHeavy: 'Together, they must not exceed 12,000\u00a0kg.',
+    licenceClass: 'Licence class',
+    rules: {
+      B: 'A trailer up to 750\u00a0kg, or up to 3,500\u00a0kg together',
+      B96: 'Above 3,500\u00a0kg and up to 4,250\u00a0kg together',
+      BE: 'Above 4,250\u00a0kg together, with a trailer up to 3,500\u00a0kg',
+      C1E: 'A trailer above 3,500\u00a0kg, and up to 12,000\u00a0kg together',
+    },
+    capacityNote:
+      'Your car’s towing capacity (fields O.1 and O.2) is a separate limit. It applies to the trailer’s actual weight.',
+  },
+  stopping: {
+    result: 'Stopping distance',
+    basis: 'The driving schools’ rules of thumb, which are not law',
+    speed: 'Speed',
+    normal: 'Normal braking',
+    emergency: 'Emergency stop',
+    reaction: 'Reaction distance',
+    braking: 'Braking distance',
+    note: 'An emergency stop halves the braking distance. Twice the speed makes it four times as long, and rain, snow or worn tyres make it longer still.',
+  },
+};
