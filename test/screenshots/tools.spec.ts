@@ -1,0 +1,62 @@
+import { catalog } from '@/locales/en/tools/catalog';
+
+import { createAccount } from '../support/dev-api';
+import { captureSharedFile, expect, fillField, openApp, pressButton, test } from '../support/playwright';
+import { savePdf, saveScreenshot } from '../support/screenshots';
+
+const TOOL_IDS = Object.keys(catalog) as (keyof typeof catalog)[];
+
+test('every tool with its starting values', async ({ page, t }) => {
+  test.slow();
+  await openApp(page, '/tools', await createAccount());
+  await expect(page.getByText(t('tools.groups.technical'))).toBeVisible();
+  await saveScreenshot(page, 'tools');
+
+  for (const id of TOOL_IDS) {
+    await page.getByText(t(`tools.catalog.${id}.description`), { exact: true }).click();
+    await page.waitForURL(`/tools/${id}`);
+    await saveScreenshot(page, `tools-${id}`);
+    await pressButton(page, t('common.back'));
+  }
+
+  await pressButton(page, t('tools.search.label'));
+  await fillField(page, t('tools.search.label'), 'vignette');
+  await saveScreenshot(page, 'tools-search');
+  await fillField(page, t('tools.search.label'), 'xyz');
+  await saveScreenshot(page, 'tools-search-empty');
+});
+
+test('offence variants and invalid input', async ({ page, t }) => {
+  await openApp(page, '/tools/offences', await createAccount());
+  for (const kind of ['distance', 'parking', 'inspection', 'alcohol'] as const) {
+    await page.getByRole('radio', { name: t(`tools.offences.kinds.${kind}`), exact: true }).click();
+    await saveScreenshot(page, `tools-offences-${kind}`);
+  }
+  await fillField(page, t('tools.offences.perMille'), '1,2');
+  await saveScreenshot(page, 'tools-offences-crime');
+  await fillField(page, t('tools.offences.perMille'), '12');
+  await saveScreenshot(page, 'tools-invalid');
+});
+
+test('tolls with expected and expired prices', async ({ page, t }) => {
+  await openApp(page, '/tools/austria-tolls', await createAccount());
+  await page.getByRole('checkbox', { name: t('tools.austria.sections.brenner') }).click();
+  await saveScreenshot(page, 'tools-austria-brenner');
+});
+
+test('checklist in progress', async ({ page, t }) => {
+  const label = t('tools.checklists.items.serviceHistory.label');
+  await openApp(page, '/tools/test-drive', await createAccount());
+  await fillField(page, t('tools.checklists.car'), 'Golf 1.5 TSI, Autohaus Berger');
+  for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
+  await pressButton(page, t('checklist.editNote', { label }));
+  await fillField(page, t('checklist.note'), 'Stempel von 2024 fehlt');
+  await saveScreenshot(page, 'tools-checklist-note');
+
+  const file = await captureSharedFile(page, () => pressButton(page, t('checklist.exportPdf')));
+  await savePdf(page, 'tools-checklist', file.content.toString());
+
+  await pressButton(page, t('checklist.closeNote', { label }));
+  await pressButton(page, t('checklist.reset'));
+  await saveScreenshot(page, 'tools-checklist-reset');
+});
