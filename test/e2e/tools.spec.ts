@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount } from '../support/dev-api';
-import { captureSharedFile, expect, fillField, openApp, pickDate, pressButton, test } from '../support/playwright';
+import {
+  captureSharedFile,
+  expect,
+  fillField,
+  openApp,
+  pickDate,
+  pressButton,
+  test,
+} from '../support/playwright';
 
 async function openToolsOffline(page: Page) {
   await page.clock.setSystemTime('2027-01-09T12:00:00+01:00');
@@ -77,11 +85,19 @@ test('the cost tools calculate offline', async ({ page }) => {
     await expectFigure(page, 'Cost per month: €443');
   });
   await runTool(page, 'Financing', async () => {
-    await fillFields(page, { 'Down payment': '15000', 'Term in months': '12', 'Effective annual rate': '6' });
+    await fillFields(page, {
+      'Down payment': '15000',
+      'Term in months': '12',
+      'Effective annual rate': '6',
+    });
     await expectFigure(page, 'Monthly instalment: €859.93');
   });
   await runTool(page, 'Electric or combustion', async () => {
-    await fillFields(page, { 'Distance per year': '10000', 'Fuel consumption': '6.65', 'Fuel price': '2' });
+    await fillFields(page, {
+      'Distance per year': '10000',
+      'Fuel consumption': '6.65',
+      'Fuel price': '2',
+    });
     await expectFigure(page, 'Break-even: 5.0 years');
   });
 });
@@ -166,6 +182,8 @@ for (const title of ['Test drive', 'Inspection']) {
     await openTool(page, title);
     const file = await captureSharedFile(page, () => pressButton(page, 'Export PDF'));
 
-    expect(file.content.toString()).toMatch(/No rust\nNote: Blister on the left sill<\/td><td[^>]*>✓/);
+    expect(file.content.toString()).toMatch(
+      /No rust\nNote: Blister on the left sill<\/td><td[^>]*>✓/,
+    );
   });
 }

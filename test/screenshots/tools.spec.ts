@@ -1,7 +1,14 @@
 import { catalog } from '@/locales/en/tools/catalog';
 
 import { createAccount } from '../support/dev-api';
-import { captureSharedFile, expect, fillField, openApp, pressButton, test } from '../support/playwright';
+import {
+  captureSharedFile,
+  expect,
+  fillField,
+  openApp,
+  pressButton,
+  test,
+} from '../support/playwright';
 import { savePdf, saveScreenshot } from '../support/screenshots';
 
 const TOOL_IDS = Object.keys(catalog) as (keyof typeof catalog)[];

@@ -17,5 +17,12 @@ export function ChecklistNoteField({ checklist, itemId, ...props }: ChecklistNot
     checklist.updateEntry(itemId, { note });
   }
 
-  return <TextField {...props} value={draft ?? checklist.entries[itemId]?.note ?? ''} onChangeText={changeNote} onBlur={() => setDraft(null)} />;
+  return (
+    <TextField
+      {...props}
+      value={draft ?? checklist.entries[itemId]?.note ?? ''}
+      onChangeText={changeNote}
+      onBlur={() => setDraft(null)}
+    />
+  );
 }

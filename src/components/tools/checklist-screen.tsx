@@ -10,7 +10,11 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SplitLayout } from '@/components/ui/split-layout';
-import { buildChecklistBlocks, type ChecklistSection, countProgress } from '@/lib/checklists/checklist';
+import {
+  buildChecklistBlocks,
+  type ChecklistSection,
+  countProgress,
+} from '@/lib/checklists/checklist';
 import type { Checklist } from '@/lib/checklists/use-checklist';
 import { useShareDocument } from '@/lib/documents/use-share-document';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -25,7 +29,13 @@ interface ChecklistScreenProps {
   children: ReactNode;
 }
 
-export function ChecklistScreen({ title, subject, sections, checklist, children }: ChecklistScreenProps) {
+export function ChecklistScreen({
+  title,
+  subject,
+  sections,
+  checklist,
+  children,
+}: ChecklistScreenProps) {
   const locale = useLocale();
   const { t } = locale;
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
@@ -57,7 +67,14 @@ export function ChecklistScreen({ title, subject, sections, checklist, children 
         />
       }
       subheader={<ChecklistProgress {...progress} />}
-      footer={<Button label={t('checklist.exportPdf')} icon={Share} loading={share.isPending} onPress={() => share.mutate('pdf')} />}
+      footer={
+        <Button
+          label={t('checklist.exportPdf')}
+          icon={Share}
+          loading={share.isPending}
+          onPress={() => share.mutate('pdf')}
+        />
+      }
     >
       <SplitLayout
         primary={
@@ -66,7 +83,9 @@ export function ChecklistScreen({ title, subject, sections, checklist, children 
             <ChecklistSections sections={sections.slice(0, splitIndex)} checklist={checklist} />
           </>
         }
-        secondary={<ChecklistSections sections={sections.slice(splitIndex)} checklist={checklist} />}
+        secondary={
+          <ChecklistSections sections={sections.slice(splitIndex)} checklist={checklist} />
+        }
       />
       {isConfirmingReset && (
         <ConfirmDialog

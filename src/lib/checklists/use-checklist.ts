@@ -48,6 +48,8 @@ export function useChecklist(checklistId: string): Checklist {
         replaceRows(database, checklistEntries, [{ ...entry, ...changes, checklistId, itemId }]);
       }),
     clearEntries: () =>
-      runWrite(() => deleteRows(database, checklistEntries, eq(checklistEntries.checklistId, checklistId))),
+      runWrite(() =>
+        deleteRows(database, checklistEntries, eq(checklistEntries.checklistId, checklistId)),
+      ),
   };
 }

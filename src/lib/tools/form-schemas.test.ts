@@ -4,7 +4,11 @@ import { locales } from '@/lib/i18n/locale';
 
 import { buildEnergyDefaults, createFinancingSchema, createTripCostsSchema } from './costs/forms';
 import { createVehicleTaxSchema, VEHICLE_TAX_DEFAULTS } from './taxes/vehicle-tax-form';
-import { createStoppingSchema, createTrailerLicenceSchema, createTyreCodesSchema } from './technical/forms';
+import {
+  createStoppingSchema,
+  createTrailerLicenceSchema,
+  createTyreCodesSchema,
+} from './technical/forms';
 import { createSwitzerlandSchema } from './travel/forms';
 
 const locale = locales.en;
@@ -59,7 +63,14 @@ it.each([
   [{ priceCents: '' }, ['priceCents']],
   [{ priceCents: '-1' }, ['priceCents']],
 ])('marks only the faulty financing field of %j', (changes, expectedFields) => {
-  const values = { priceCents: '20000', downPaymentCents: '5000', balloonCents: '', effectiveRatePercent: '5', monthCount: '48', ...changes };
+  const values = {
+    priceCents: '20000',
+    downPaymentCents: '5000',
+    balloonCents: '',
+    effectiveRatePercent: '5',
+    monthCount: '48',
+    ...changes,
+  };
 
   expect(listInvalidFields(createFinancingSchema(locale), values)).toEqual(expectedFields);
 });

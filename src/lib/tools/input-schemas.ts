@@ -35,3 +35,12 @@ export function createAnnualCentsSchema(locale: Locale) {
 export function createSpeedSchema(locale: Locale) {
   return createNumberSchema(locale, { min: 1, max: 400 });
 }
+
+/** Options for a refinement that compares fields; it runs only while there is no other error. */
+export function buildCrossFieldError(fieldName: string, error: string) {
+  return {
+    path: [fieldName],
+    error,
+    when: ({ issues }: { issues: unknown[] }) => issues.length === 0,
+  };
+}

@@ -1,3 +1,11 @@
+CREATE TABLE `checklist_entries` (
+	`checklistId` text NOT NULL,
+	`itemId` text NOT NULL,
+	`isChecked` integer NOT NULL,
+	`note` text NOT NULL,
+	PRIMARY KEY(`checklistId`, `itemId`)
+);
+--> statement-breakpoint
 CREATE TABLE `recall_repairs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,

@@ -9,13 +9,16 @@ describe('calculateTripCosts', () => {
     ['diesel', 1000, 5.5, 1.689, 9290, 147.4],
     ['petrol', 15_000, 7.2, 1.859, 200_772, 2581.2],
     ['electric', 300, 18, 0.35, 1890, 0],
-  ] as const)('calculates %s for %i km', (type, distanceKm, consumption, unitPrice, cents, co2Kg) => {
-    const energy = { type, consumption, unitPrice };
+  ] as const)(
+    'calculates %s for %i km',
+    (type, distanceKm, consumption, unitPrice, cents, co2Kg) => {
+      const energy = { type, consumption, unitPrice };
 
-    const trip = calculateTripCosts({ distanceKm, energy, isRoundTrip: false, personCount: 1 });
+      const trip = calculateTripCosts({ distanceKm, energy, isRoundTrip: false, personCount: 1 });
 
-    expect(trip).toMatchObject({ totalCents: cents, co2Kg: expect.closeTo(co2Kg, 1) });
-  });
+      expect(trip).toMatchObject({ totalCents: cents, co2Kg: expect.closeTo(co2Kg, 1) });
+    },
+  );
 
   it('splits a round trip between the passengers', () => {
     const energy = { type: 'petrol', consumption: 6, unitPrice: 2 } as const;
@@ -55,7 +58,12 @@ it('spreads depreciation and running costs over months and kilometres', () => {
 });
 
 describe('calculateFinancing', () => {
-  const loan = { priceCents: 1_200_000, downPaymentCents: 200_000, monthCount: 12, balloonCents: 0 };
+  const loan = {
+    priceCents: 1_200_000,
+    downPaymentCents: 200_000,
+    monthCount: 12,
+    balloonCents: 0,
+  };
 
   it('converts the effective annual rate to a monthly one', () => {
     const result = calculateFinancing({ ...loan, effectiveRatePercent: 6 });
@@ -70,7 +78,11 @@ describe('calculateFinancing', () => {
   });
 
   it('charges only interest if the balloon payment repays the loan', () => {
-    const result = calculateFinancing({ ...loan, effectiveRatePercent: 6, balloonCents: 1_000_000 });
+    const result = calculateFinancing({
+      ...loan,
+      effectiveRatePercent: 6,
+      balloonCents: 1_000_000,
+    });
 
     expect(result.instalmentCents).toBe(4868);
   });
@@ -80,13 +92,16 @@ it.each([
   [3_300_000, 'electric', 180_000, 5],
   [3_600_000, 'combustion', 120_000, 10],
   [2_900_000, 'electric', 580_000, null],
-])('compares an electric car at %i cents', (priceCents, cheaperDrive, savingCents, breakEvenYears) => {
-  const comparison = compareDrives({
-    annualKm: 10_000,
-    yearCount: 8,
-    electric: { priceCents, consumption: 20, unitPrice: 0.3, annualFixedCents: 0 },
-    combustion: { priceCents: 3_000_000, consumption: 6, unitPrice: 2, annualFixedCents: 0 },
-  });
+])(
+  'compares an electric car at %i cents',
+  (priceCents, cheaperDrive, savingCents, breakEvenYears) => {
+    const comparison = compareDrives({
+      annualKm: 10_000,
+      yearCount: 8,
+      electric: { priceCents, consumption: 20, unitPrice: 0.3, annualFixedCents: 0 },
+      combustion: { priceCents: 3_000_000, consumption: 6, unitPrice: 2, annualFixedCents: 0 },
+    });
 
-  expect(comparison).toMatchObject({ cheaperDrive, savingCents, breakEvenYears });
-});
+    expect(comparison).toMatchObject({ cheaperDrive, savingCents, breakEvenYears });
+  },
+);

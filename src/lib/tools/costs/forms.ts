@@ -4,7 +4,11 @@ import { createNumberSchema, makeOptional } from '@/lib/forms/field-schemas';
 import type { Locale } from '@/lib/i18n/locale';
 
 import { ENERGY_TYPES, type EnergyType } from './energy';
-import { createAnnualCentsSchema, createPriceCentsSchema } from '../input-schemas';
+import {
+  buildCrossFieldError,
+  createAnnualCentsSchema,
+  createPriceCentsSchema,
+} from '../input-schemas';
 
 const DISTANCE_RANGE = { min: 0.1, max: 500_000, fractionDigits: 1 };
 const ANNUAL_KM_RANGE = { min: 1, max: 200_000 };
@@ -60,10 +64,10 @@ export function createConsumptionSchema(locale: Locale) {
       annualKm: createNumberSchema(locale, ANNUAL_KM_RANGE),
       ratedConsumption: makeOptional(createNumberSchema(locale, CONSUMPTION_RANGE)),
     })
-    .refine(({ quantity, distanceKm }) => (quantity * 100) / distanceKm <= CONSUMPTION_RANGE.max, {
-      path: ['distanceKm'],
-      error: locale.t('tools.consumption.distanceTooShort'),
-    });
+    .refine(
+      ({ quantity, distanceKm }) => (quantity * 100) / distanceKm <= CONSUMPTION_RANGE.max,
+      buildCrossFieldError('distanceKm', locale.t('tools.consumption.distanceTooShort')),
+    );
 }
 
 export function createOwnershipSchema(locale: Locale) {
@@ -78,10 +82,10 @@ export function createOwnershipSchema(locale: Locale) {
       taxCents: createAnnualCentsSchema(locale),
       upkeepCents: createAnnualCentsSchema(locale),
     })
-    .refine(({ priceCents, resaleCents }) => resaleCents <= priceCents, {
-      path: ['resaleCents'],
-      error: locale.t('tools.ownership.resaleTooHigh'),
-    });
+    .refine(
+      ({ priceCents, resaleCents }) => resaleCents <= priceCents,
+      buildCrossFieldError('resaleCents', locale.t('tools.ownership.resaleTooHigh')),
+    );
 }
 
 export function createFinancingSchema(locale: Locale) {
@@ -95,15 +99,14 @@ export function createFinancingSchema(locale: Locale) {
       effectiveRatePercent: createNumberSchema(locale, { min: 0, max: 30, fractionDigits: 2 }),
       monthCount: createNumberSchema(locale, { min: 1, max: 120 }),
     })
-    .refine((loan) => loan.downPaymentCents < loan.priceCents, {
-      path: ['downPaymentCents'],
-      error: locale.t('tools.financing.downPaymentTooHigh'),
-      abort: true,
-    })
-    .refine((loan) => loan.balloonCents <= loan.priceCents - loan.downPaymentCents, {
-      path: ['balloonCents'],
-      error: locale.t('tools.financing.balloonTooHigh'),
-    });
+    .refine(
+      (loan) => loan.downPaymentCents < loan.priceCents,
+      buildCrossFieldError('downPaymentCents', locale.t('tools.financing.downPaymentTooHigh')),
+    )
+    .refine(
+      (loan) => loan.balloonCents <= loan.priceCents - loan.downPaymentCents,
+      buildCrossFieldError('balloonCents', locale.t('tools.financing.balloonTooHigh')),
+    );
 }
 
 export function createComparisonSchema(locale: Locale) {

@@ -2,9 +2,19 @@ import { assessOffence, CONSEQUENCES, type Offence } from './offences';
 import { OVERSTAY_DURATIONS } from './parking';
 
 const TODAY = '2027-01-09';
-const ALCOHOL = { kind: 'alcohol', priorEntries: 'none', isNovice: false, isImpaired: false } as const;
+const ALCOHOL = {
+  kind: 'alcohol',
+  priorEntries: 'none',
+  isNovice: false,
+  isImpaired: false,
+} as const;
 const DISTANCE = { kind: 'distance', consequence: 'none' } as const;
-const PARKING = { kind: 'parking', overstay: 'longer', isObstructing: false, isLong: false } as const;
+const PARKING = {
+  kind: 'parking',
+  overstay: 'longer',
+  isObstructing: false,
+  isLong: false,
+} as const;
 
 /** Returns "euros/points/months of ban". */
 function describePenalty(offence: Offence) {
@@ -54,7 +64,9 @@ it.each([
   [140, 21, '180/1/0', '240/2/1'],
   [140, 7, '320/2/2', '400/2/3'],
 ])('at %i km/h, changes the step below %d m', (speedKmh, meters, expectedAt, expectedBelow) => {
-  const penalties = [meters, meters - 0.1].map((distanceMeters) => describePenalty({ ...DISTANCE, speedKmh, distanceMeters }));
+  const penalties = [meters, meters - 0.1].map((distanceMeters) =>
+    describePenalty({ ...DISTANCE, speedKmh, distanceMeters }),
+  );
 
   expect(penalties).toEqual([expectedAt, expectedBelow]);
 });
@@ -96,7 +108,9 @@ it.each([
 });
 
 it('grades parking without a ticket by duration', () => {
-  const penalties = OVERSTAY_DURATIONS.map((overstay) => describePenalty({ ...PARKING, violation: 'noTicket', overstay }));
+  const penalties = OVERSTAY_DURATIONS.map((overstay) =>
+    describePenalty({ ...PARKING, violation: 'noTicket', overstay }),
+  );
 
   expect(penalties).toEqual(['20/0/0', '25/0/0', '30/0/0', '35/0/0', '40/0/0']);
 });

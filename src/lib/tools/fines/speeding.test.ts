@@ -26,11 +26,14 @@ it.each([
   ['outside', 80, 104, true, 20, 16_850],
   ['inside', 50, 53, false, 0, 0],
   ['inside', 50, 20, false, 0, 0],
-] as const)('assesses %s, limit %i, measured %i', (area, limitKmh, measuredKmh, hasTrailer, excessKmh, totalCents) => {
-  const result = assessSpeeding({ ...OFFENCE, area, limitKmh, measuredKmh, hasTrailer });
+] as const)(
+  'assesses %s, limit %i, measured %i',
+  (area, limitKmh, measuredKmh, hasTrailer, excessKmh, totalCents) => {
+    const result = assessSpeeding({ ...OFFENCE, area, limitKmh, measuredKmh, hasTrailer });
 
-  expect(result).toMatchObject({ excessKmh, penalty: { totalCents } });
-});
+    expect(result).toMatchObject({ excessKmh, penalty: { totalCents } });
+  },
+);
 
 describe.each([
   [1, 10, '30/0/0', '20/0/0', '40/0/0', '30/0/0'],

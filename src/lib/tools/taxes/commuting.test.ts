@@ -29,7 +29,12 @@ it.each([
 });
 
 it('allows ticket costs above the cap', () => {
-  const commute = { taxYear: 2027, distanceKm: 60, mode: 'publicTransport', dayCount: 220 } as const;
+  const commute = {
+    taxYear: 2027,
+    distanceKm: 60,
+    mode: 'publicTransport',
+    dayCount: 220,
+  } as const;
 
   const allowance = calculateCommutingAllowance({ ...commute, ticketCents: 489_900 });
 

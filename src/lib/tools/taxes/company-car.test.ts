@@ -1,7 +1,12 @@
 import { calculateCompanyCarBenefit } from './company-car';
 
 const CAR = { listPriceCents: 6_950_000, commuteKm: 10, taxRatePercent: 35 };
-const HYBRID = { ...CAR, drive: 'plugInHybrid', acquiredOn: '2024-02-01', co2GramsPerKm: 65 } as const;
+const HYBRID = {
+  ...CAR,
+  drive: 'plugInHybrid',
+  acquiredOn: '2024-02-01',
+  co2GramsPerKm: 65,
+} as const;
 const ELECTRIC = { ...CAR, drive: 'electric', listPriceCents: 8_590_000, commuteKm: 20 } as const;
 
 it.each([
@@ -39,8 +44,11 @@ it.each([
   ['2025-01-01', 50, 79, 2],
   ['2030-12-31', 51, 80, 2],
   ['2031-01-01', 50, 80, 1],
-])('divides the price of a hybrid of %s with %i g and %i km by %i', (acquiredOn, co2GramsPerKm, rangeKm, divisor) => {
-  const car = { ...HYBRID, acquiredOn, co2GramsPerKm, rangeKm };
+])(
+  'divides the price of a hybrid of %s with %i g and %i km by %i',
+  (acquiredOn, co2GramsPerKm, rangeKm, divisor) => {
+    const car = { ...HYBRID, acquiredOn, co2GramsPerKm, rangeKm };
 
-  expect(calculateCompanyCarBenefit(car).divisor).toBe(divisor);
-});
+    expect(calculateCompanyCarBenefit(car).divisor).toBe(divisor);
+  },
+);

@@ -5,7 +5,7 @@ import type { Locale } from '@/lib/i18n/locale';
 
 import { countSeasonMonths, type TaxedVehicle, usesCo2Tariff } from './vehicle-tax';
 import { EMISSION_CLASSES, MAX_VAN_WEIGHT_KG, MOTORHOME_CLASSES } from './vehicle-tax-rates';
-import { createDateSchema } from '../input-schemas';
+import { buildCrossFieldError, createDateSchema } from '../input-schemas';
 
 export const VEHICLE_KINDS = [
   'petrol',
@@ -57,10 +57,10 @@ function createVehicleSchema(locale: Locale) {
     z.object({ kind: z.literal('van'), weightKg: vanWeightKg }),
     z
       .object({ kind: z.literal('trailer'), weightKg, noseWeightKg })
-      .refine((trailer) => !trailer.noseWeightKg || trailer.noseWeightKg < trailer.weightKg, {
-        path: ['noseWeightKg'],
-        error: locale.t('tools.vehicleTax.noseWeightTooHigh'),
-      }),
+      .refine(
+        (trailer) => !trailer.noseWeightKg || trailer.noseWeightKg < trailer.weightKg,
+        buildCrossFieldError('noseWeightKg', locale.t('tools.vehicleTax.noseWeightTooHigh')),
+      ),
     z.object({ kind: z.enum(['historicCar', 'historicMotorcycle']) }),
   ]);
 }
@@ -78,7 +78,7 @@ export function createVehicleTaxSchema(locale: Locale) {
       .transform(({ isEnabled, ...season }) => (isEnabled ? season : null))
       .refine(
         (season) => !season || (countSeasonMonths(season) >= 2 && countSeasonMonths(season) <= 11),
-        { path: ['lastMonth'], error: locale.t('tools.vehicleTax.invalidSeason') },
+        buildCrossFieldError('lastMonth', locale.t('tools.vehicleTax.invalidSeason')),
       ),
   });
 }

@@ -1,4 +1,9 @@
-import { calculateVehicleTax, getLastExemptDay, type Season, type TaxedVehicle } from './vehicle-tax';
+import {
+  calculateVehicleTax,
+  getLastExemptDay,
+  type Season,
+  type TaxedVehicle,
+} from './vehicle-tax';
 
 function calculateEuros(vehicle: TaxedVehicle, season: Season | null = null, today = '2027-01-09') {
   return calculateVehicleTax(vehicle, season, today).payableCents / 100;
@@ -42,18 +47,38 @@ it.each([
   ['ozoneExempt', 2107, 3329],
   ['other', 2536, 3758],
 ] as const)('applies the rates of emission class %s', (emissionClass, petrolEuros, dieselEuros) => {
-  const car = { emissionClass, firstRegistration: '1999-01-01', displacementCcm: 10_000, co2GramsPerKm: 0 };
+  const car = {
+    emissionClass,
+    firstRegistration: '1999-01-01',
+    displacementCcm: 10_000,
+    co2GramsPerKm: 0,
+  };
 
   expect(calculateEuros({ ...car, kind: 'petrol' })).toBe(petrolEuros);
   expect(calculateEuros({ ...car, kind: 'diesel' })).toBe(dieselEuros);
 });
 
 it.each([
-  [95, 0], [96, 200], [115, 4000], [116, 4220], [135, 8400], [136, 8650], [155, 13_400], [156, 13_690], [175, 19_200], [176, 19_540], [195, 26_000], [196, 26_400],
+  [95, 0],
+  [96, 200],
+  [115, 4000],
+  [116, 4220],
+  [135, 8400],
+  [136, 8650],
+  [155, 13_400],
+  [156, 13_690],
+  [175, 19_200],
+  [176, 19_540],
+  [195, 26_000],
+  [196, 26_400],
 ])('charges %i g/km with %i cents from 2021', (co2GramsPerKm, expectedCents) => {
   const car = { kind: 'petrol', firstRegistration: '2021-01-01', emissionClass: 'euro3' } as const;
 
-  const tax = calculateVehicleTax({ ...car, displacementCcm: 999, co2GramsPerKm }, null, '2027-01-09');
+  const tax = calculateVehicleTax(
+    { ...car, displacementCcm: 999, co2GramsPerKm },
+    null,
+    '2027-01-09',
+  );
 
   expect(tax.parts).toContainEqual({ kind: 'co2', cents: expectedCents });
 });

@@ -7,7 +7,7 @@ import type { Locale, TranslationKey } from '@/lib/i18n/locale';
 import { MAX_CAR_KG, MAX_COMBINATION_KG } from './trailer-licence';
 import { parseDotCode, parseServiceDescription } from './tyre-codes';
 import { parseTyreSize } from './tyre-size';
-import { createSpeedSchema } from '../input-schemas';
+import { buildCrossFieldError, createSpeedSchema } from '../input-schemas';
 
 function createCodeSchema<Code>(
   locale: Locale,
@@ -43,10 +43,10 @@ export function createTrailerLicenceSchema(locale: Locale) {
       carKg: createNumberSchema(locale, { min: 1, max: MAX_CAR_KG }),
       trailerKg: createNumberSchema(locale, { min: 1, max: MAX_COMBINATION_KG.C1E }),
     })
-    .refine(({ carKg, trailerKg }) => carKg + trailerKg <= MAX_COMBINATION_KG.C1E, {
-      path: ['trailerKg'],
-      error: locale.t('tools.trailerLicence.combinationTooHeavy'),
-    });
+    .refine(
+      ({ carKg, trailerKg }) => carKg + trailerKg <= MAX_COMBINATION_KG.C1E,
+      buildCrossFieldError('trailerKg', locale.t('tools.trailerLicence.combinationTooHeavy')),
+    );
 }
 
 export function createStoppingSchema(locale: Locale) {

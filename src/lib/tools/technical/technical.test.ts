@@ -8,7 +8,10 @@ it.each([
   ['195/65 R15', '205/55 R16', 634.5, 631.9, -0.41],
   ['215/65 R16', '235/55 R18', 685.9, 715.7, 4.34],
 ])('compares %s with %s', (originalSize, replacementSize, originalMm, replacementMm, percent) => {
-  const comparison = compareTyreSizes(parseTyreSize(originalSize)!, parseTyreSize(replacementSize)!);
+  const comparison = compareTyreSizes(
+    parseTyreSize(originalSize)!,
+    parseTyreSize(replacementSize)!,
+  );
 
   expect(comparison).toMatchObject({
     original: { diameterMm: expect.closeTo(originalMm) },

@@ -7,7 +7,7 @@ import type { Locale } from '@/lib/i18n/locale';
 import { AUSTRIAN_SECTIONS, AUSTRIAN_VEHICLES } from './austria';
 import { ITALIAN_CLASSES, ITALIAN_OPERATORS } from './italy';
 import { countJourneyDays, type Journey, shiftDate } from './journey';
-import { createDateSchema } from '../input-schemas';
+import { buildCrossFieldError, createDateSchema } from '../input-schemas';
 
 const EARLIEST_TARIFF_DATE = '2025-12-01';
 const MAX_JOURNEY_DAYS = 731;
@@ -20,14 +20,14 @@ function createJourneySchema(locale: Locale) {
   const date = createDateSchema(locale, EARLIEST_TARIFF_DATE);
   return z
     .object({ outboundDate: date, returnDate: date.nullable() })
-    .refine((journey) => countJourneyDays(journey) >= 1, {
-      path: ['returnDate'],
-      error: locale.t('tools.journey.returnTooEarly'),
-    })
-    .refine((journey) => countJourneyDays(journey) <= MAX_JOURNEY_DAYS, {
-      path: ['returnDate'],
-      error: locale.t('tools.journey.returnTooLate'),
-    });
+    .refine(
+      (journey) => countJourneyDays(journey) >= 1,
+      buildCrossFieldError('returnDate', locale.t('tools.journey.returnTooEarly')),
+    )
+    .refine(
+      (journey) => countJourneyDays(journey) <= MAX_JOURNEY_DAYS,
+      buildCrossFieldError('returnDate', locale.t('tools.journey.returnTooLate')),
+    );
 }
 
 export function createAustriaSchema(locale: Locale) {

@@ -76,11 +76,19 @@ describe('Italy', () => {
     ['a22', 'axles3', 207, 0, 2130],
     ['a22', 'a', 207, 107, 2260],
     ['autostrade', 'b', 100, 100, 1760],
-  ] as const)('estimates %s, class %s, for %i + %i km', (operator, vehicleClass, mountain, plain, expectedCents) => {
-    const journey = { operator, vehicleClass, distanceKm: { mountain, plain }, isRoundTrip: false };
+  ] as const)(
+    'estimates %s, class %s, for %i + %i km',
+    (operator, vehicleClass, mountain, plain, expectedCents) => {
+      const journey = {
+        operator,
+        vehicleClass,
+        distanceKm: { mountain, plain },
+        isRoundTrip: false,
+      };
 
-    expect(calculateItalianToll({ ...journey, mode: 'distance' }).totalCents).toBe(expectedCents);
-  });
+      expect(calculateItalianToll({ ...journey, mode: 'distance' }).totalCents).toBe(expectedCents);
+    },
+  );
 
   it('doubles a published price for a round trip', () => {
     const toll = calculateItalianToll({ mode: 'route', routeIndex: 0, isRoundTrip: true });

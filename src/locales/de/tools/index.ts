@@ -15,6 +15,7 @@ export const tools = {
   ...fines,
   ...travel,
   ...technical,
-  catalog, checklists,
+  catalog,
+  checklists,
   countries,
 };
