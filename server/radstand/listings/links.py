@@ -1,0 +1,64 @@
+"""Finds a listing's link in pasted text."""
+
+import re
+from dataclasses import dataclass
+
+import httpx
+
+from radstand.listings.portals import PORTAL_BY_HOST, Portal
+from radstand.listings.schemas import LinkInspection, LinkStatus
+
+# A host without a scheme needs a path, so that "gesehen auf mobile.de" is not a link.
+LINK_PATTERN = re.compile(
+    r"https?://[^\s<>\"]+|(?<![\w.@/-])(?:[a-z0-9-]{1,63}\.){1,4}[a-z]{2,10}/[^\s<>\"]*",
+    re.IGNORECASE,
+)
+TRAILING_PUNCTUATION = ".,;:!?)]}'“”»«…*"
+TRACKING_PARAMETER_PATTERN = re.compile(r"utm_.*|fbclid|gclid")
+
+
+@dataclass(frozen=True)
+class Link:
+    url: str
+    portal: Portal | None
+    listing_id: str | None
+
+    @property
+    def status(self) -> LinkStatus:
+        if self.portal is None:
+            return LinkStatus.UNKNOWN_PORTAL
+        if self.portal.detail_pattern is None:
+            return LinkStatus.REFUSED
+        return LinkStatus.READABLE if self.listing_id else LinkStatus.NOT_A_LISTING
+
+
+def normalize_url(link_text: str) -> httpx.URL:
+    """Return the https URL without its fragment and tracking parameters."""
+    url = httpx.URL(re.sub(r"^(https?://)?", "https://", link_text, count=1, flags=re.IGNORECASE))
+    for name in filter(TRACKING_PARAMETER_PATTERN.fullmatch, url.params.keys()):
+        url = url.copy_remove_param(name)
+    return url.copy_with(fragment=None)
+
+
+def parse_link(link_text: str) -> Link:
+    try:
+        url = normalize_url(link_text)
+        portal = PORTAL_BY_HOST.get(url.host)
+    except (httpx.InvalidURL, ValueError):
+        return Link(link_text, None, None)
+    detail_pattern = portal.detail_pattern if portal else None
+    match = re.search(detail_pattern, url.path, re.IGNORECASE) if detail_pattern else None
+    return Link(str(url), portal, match[1].lower() if match else None)
+
+
+def find_link(text: str) -> Link | None:
+    """Return the first link to a listing, else the first to a portal, else the first link."""
+    links = [parse_link(match.rstrip(TRAILING_PUNCTUATION)) for match in LINK_PATTERN.findall(text)]
+    return min(links, key=lambda link: (not link.listing_id, not link.portal), default=None)
+
+
+def inspect_text(text: str) -> LinkInspection:
+    link = find_link(text)
+    if link is None:
+        return LinkInspection(status=LinkStatus.NO_LINK, portal_name=None)
+    return LinkInspection(status=link.status, portal_name=link.portal.name if link.portal else None)

@@ -1,0 +1,102 @@
+"""The listing portals. Only the hosts of READABLE_PORTALS are ever fetched."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class Portal:
+    name: str
+    domain: str
+    country: str | None
+    # Searched in the URL's path; group 1 is the listing's id. None if the portal refuses servers.
+    detail_pattern: str | None = None
+    currency: str = "EUR"
+    extra_hosts: tuple[str, ...] = ()
+
+    @property
+    def hosts(self) -> tuple[str, ...]:
+        return (self.domain, f"www.{self.domain}", *self.extra_hosts)
+
+
+AUTOSCOUT24 = "AutoScout24"
+KLEINANZEIGEN = "Kleinanzeigen"
+WILLHABEN = "willhaben"
+
+UUID = r"([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})"
+AUTOSCOUT24_PATH = (
+    rf"/(?:angebote|offers|aanbod|offres|annunci|anuncios|smyle/details)/[^/]*?{UUID}"
+)
+AUTOUNCLE_PATH = r"/d/(\d+)"
+MARKTPLAATS_PATH = r"/v/auto-?s/[^/]+/([am]\d+)"
+OTOMOTO_PATH = r"/(?:oferta|anunt|anuncio)/[^/]*ID(\w+)\.html"
+
+READABLE_PORTALS = (
+    Portal(AUTOSCOUT24, "autoscout24.de", "DE", AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.at", "AT", AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.be", "BE", AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.com", None, AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.es", "ES", AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.fr", "FR", AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.it", "IT", AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.lu", "LU", AUTOSCOUT24_PATH),
+    Portal(AUTOSCOUT24, "autoscout24.nl", "NL", AUTOSCOUT24_PATH),
+    Portal(
+        KLEINANZEIGEN,
+        "kleinanzeigen.de",
+        "DE",
+        # 216 is the category of cars; a short link has no slug and no category.
+        r"^/s-anzeige/(?:[^/]+/)?(\d+)(?:-216(?:-\d+)?)?/?$",
+        extra_hosts=("m.kleinanzeigen.de", "ebay-kleinanzeigen.de", "www.ebay-kleinanzeigen.de"),
+    ),
+    Portal(WILLHABEN, "willhaben.at", "AT", r"/gebrauchtwagen/d/auto/(?:[^/]*-)?(\d+)/?$"),
+    Portal("Autohero", "autohero.com", None, rf"/id/{UUID}"),
+    Portal("pkw.de", "pkw.de", "DE", r"/fahrzeuge/details/(\w+)", extra_hosts=("suche.pkw.de",)),
+    Portal("AutoUncle", "autouncle.de", "DE", AUTOUNCLE_PATH),
+    Portal("AutoUncle", "autouncle.at", "AT", AUTOUNCLE_PATH),
+    Portal("AutoUncle", "autouncle.ch", "CH", AUTOUNCLE_PATH, "CHF"),
+    Portal("Autobörse", "autoboerse.de", "DE", r"^/fahrzeugsuche/[^/]+/([\w-]+)/?$"),
+    Portal("MeinAuto", "meinauto.de", "DE", r"/fahrzeugsuche/detail/([\w-]+)"),
+    Portal("instamotion", "instamotion.com", "DE", r"/auto/([\w-]+)/[^/]+"),
+    Portal("Carwow", "carwow.de", "DE", r"/deals/([0-9a-f]+)", extra_hosts=("angebote.carwow.de",)),
+    Portal("Quoka", "quoka.de", "DE", r"/automarkt/.*anzeige/[^/]+/(\w+)\.html"),
+    Portal("markt.de", "markt.de", "DE", r"/a/(\w+)/?$"),
+    Portal("auto.de", "auto.de", "DE", rf"/search/vehicle/{UUID}"),
+    Portal("eBay", "ebay.de", "DE", r"^/itm/(?:[^/]+/)?(\d+)", extra_hosts=("m.ebay.de",)),
+    Portal("autolina", "autolina.ch", "CH", r"/(?:auto|voiture|car)/[^/]+/(\d+)", "CHF"),
+    Portal("Marktplaats", "marktplaats.nl", "NL", MARKTPLAATS_PATH),
+    Portal("2dehands", "2dehands.be", "BE", MARKTPLAATS_PATH),
+    Portal("2ememain", "2ememain.be", "BE", MARKTPLAATS_PATH),
+    Portal("viaBOVAG", "viabovag.nl", "NL", r"^/auto/aanbod/([^/]+)"),
+    Portal("Luxauto", "luxauto.lu", "LU", r"/(?:voiture|auto|car|carro)/[^/]*-(\d{6,})/?$"),
+    Portal("automobile.it", "automobile.it", "IT", r"^/[^/]+/(\d{6,})/?$"),
+    Portal("Otomoto", "otomoto.pl", "PL", OTOMOTO_PATH, "PLN"),
+    Portal("Autovit", "autovit.ro", "RO", OTOMOTO_PATH),
+    Portal("Standvirtual", "standvirtual.com", "PT", OTOMOTO_PATH),
+    Portal("Autocasión", "autocasion.com", "ES", r"^/coches-[^/]+/[^/]+/[^/]*ref(\d+)"),
+    Portal("Bilbasen", "bilbasen.dk", "DK", r"^/brugt/bil/[^/]+/[^/]+/[^/]+/(\d+)", "DKK"),
+    Portal("Bytbil", "bytbil.com", "SE", r"/personbil-[^/]*-(\d+)/?$", "SEK"),
+)
+
+REFUSING_PORTALS = (
+    Portal(
+        "mobile.de",
+        "mobile.de",
+        "DE",
+        extra_hosts=("suchen.mobile.de", "m.mobile.de", "link.mobile.de", "home.mobile.de"),
+    ),
+    Portal("AutoScout24.ch", "autoscout24.ch", "CH"),
+    Portal("Facebook", "facebook.com", None, extra_hosts=("m.facebook.com",)),
+    Portal("tutti.ch", "tutti.ch", "CH"),
+    Portal("Ricardo", "ricardo.ch", "CH"),
+    Portal("Comparis", "comparis.ch", "CH"),
+    Portal("AutoTrack", "autotrack.nl", "NL"),
+    Portal("leboncoin", "leboncoin.fr", "FR"),
+    Portal("La Centrale", "lacentrale.fr", "FR"),
+    Portal("Subito", "subito.it", "IT"),
+    Portal("coches.net", "coches.net", "ES"),
+)
+
+PORTAL_BY_HOST = {
+    host: portal for portal in READABLE_PORTALS + REFUSING_PORTALS for host in portal.hosts
+}
+READABLE_HOSTS = frozenset(host for portal in READABLE_PORTALS for host in portal.hosts)

@@ -1,0 +1,63 @@
+"""Leads a link, photos or an advert's text to one Listing."""
+
+import asyncio
+import re
+
+from radstand.error_codes import ErrorCode
+from radstand.errors import InvalidInputError
+from radstand.language import Language
+from radstand.listings.errors import NotForSaleError
+from radstand.listings.extraction import extract_listing_from_photos, extract_listing_from_text
+from radstand.listings.fetcher import PageFetchError, fetch_page
+from radstand.listings.links import LINK_PATTERN, Link, find_link, parse_link
+from radstand.listings.page_text import extract_page_text
+from radstand.listings.parser import read_detail_page
+from radstand.listings.schemas import LinkStatus, Listing
+from radstand.resources import Resources
+
+MAX_SHARE_TEXT_LENGTH = 200
+MILEAGE_PATTERN = re.compile(r"\d\s?t?km\b|kilometer", re.IGNORECASE)
+
+
+def build_unreadable_error(detail: str) -> InvalidInputError:
+    return InvalidInputError(ErrorCode.LISTING_UNREADABLE, detail)
+
+
+def is_share_text(text: str) -> bool:
+    """Tell a sentence around a link from an advert that mentions the seller's website."""
+    remaining_text = LINK_PATTERN.sub("", text)
+    return len(remaining_text) <= MAX_SHARE_TEXT_LENGTH and not MILEAGE_PATTERN.search(
+        remaining_text
+    )
+
+
+async def read_link(resources: Resources, language: Language, link: Link) -> Listing | None:
+    if link.status is not LinkStatus.READABLE:
+        raise build_unreadable_error(f"The link has status={link.status}")
+    try:
+        page = await fetch_page(resources.http_client, link.url)
+        final_link = parse_link(page.url)
+        if final_link.listing_id != link.listing_id:
+            raise NotForSaleError(f"listing_id={link.listing_id} redirects to another page")
+        listing = await asyncio.to_thread(read_detail_page, final_link, page.html)
+    except (PageFetchError, NotForSaleError) as error:
+        raise build_unreadable_error(str(error)) from error
+    if listing:
+        return listing
+    page_text = await asyncio.to_thread(extract_page_text, final_link, page.html)
+    return await extract_listing_from_text(resources, language, page_text, final_link)
+
+
+async def read_listing(
+    resources: Resources, language: Language, text: str, photos: list[bytes]
+) -> Listing:
+    link = find_link(text)
+    if photos:
+        listing = await extract_listing_from_photos(resources, language, photos)
+    elif link and (link.status is LinkStatus.READABLE or is_share_text(text)):
+        listing = await read_link(resources, language, link)
+    else:
+        listing = await extract_listing_from_text(resources, language, text)
+    if listing is None:
+        raise build_unreadable_error("The input has no single car with a make, model and cash price")
+    return listing

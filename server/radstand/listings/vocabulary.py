@@ -1,0 +1,67 @@
+"""Recognises the words that portals and sellers use, in the languages of the portal table."""
+
+import re
+from typing import TypeVar
+
+from radstand.listings.schemas import Gearbox
+from radstand.vehicles.enums import FuelType
+
+Value = TypeVar("Value")
+
+# In each table the first match wins.
+FUEL_PATTERNS = {
+    FuelType.HYBRID: r"h[yi]br[iy]d|ibrid|híbrid|ele[ck]tr\w* ?/|/ ?ele[ck]tr",
+    FuelType.LPG: r"\b(lpg|gpl|glp|autogas)\b",
+    FuelType.CNG: r"\b(cng|erdgas|metano|aardgas)\b",
+    FuelType.DIESEL: r"di[eé]sel|gasolio|gazole",
+    FuelType.PETROL: r"ben[zs][iy]n|petrol|gasolin|essence|super",
+    FuelType.ELECTRIC: r"[eé]l[eé][ckt]tr|^el$",
+}
+GEARBOX_PATTERNS = {
+    Gearbox.AUTOMATIC: r"autom|dsg|tronic|cvt",
+    Gearbox.MANUAL: r"manu[ae]l|schalt|handgeschakeld|mécanique",
+}
+CURRENCY_PATTERNS = {
+    "EUR": r"€|\beuro?\b",
+    "CHF": r"\bchf\b|\bs?fr\.",
+    "PLN": r"\bpln\b|zł",
+    "DKK": r"\bdkk\b",
+    "SEK": r"\bsek\b",
+    "RON": r"\b(ron|lei)\b",
+}
+# Portals file a mild hybrid under its combustion fuel.
+MILD_HYBRID_PATTERN = re.compile(r"mild[ -]?hybrid", re.IGNORECASE)
+DAMAGE_PATTERN = re.compile(
+    r"schaden\b|\bbeschädigt|\bdefekt|\bunfall(wagen|fahrzeug|auto)?\b(?![ -]?frei)|bastler"
+    r"|schlacht|ersatzteil|teile(träger|spender)|nicht fahr(bereit|tauglich)|\bdamaged\b",
+    re.IGNORECASE,
+)
+NEGATED_WORD_PATTERN = re.compile(r"\b(kein\w*|ohne|not?)\s+\w+", re.IGNORECASE)
+BUY_REQUEST_PATTERN = re.compile(
+    r"^\W*((ich|wir) )?(suchen?|kaufen?)\b|\bgesucht?\b|^\W*(auto)?ankauf\b", re.IGNORECASE
+)
+
+
+def find_first_match(patterns: dict[Value, str], text: str) -> Value | None:
+    matches = (value for value, pattern in patterns.items() if re.search(pattern, text.lower()))
+    return next(matches, None)
+
+
+def parse_fuel_type(text: str) -> FuelType | None:
+    return find_first_match(FUEL_PATTERNS, MILD_HYBRID_PATTERN.sub("", text))
+
+
+def parse_gearbox(text: str) -> Gearbox | None:
+    return find_first_match(GEARBOX_PATTERNS, text)
+
+
+def parse_currency(text: str) -> str | None:
+    return find_first_match(CURRENCY_PATTERNS, text)
+
+
+def mentions_damage(text: str) -> bool:
+    return bool(DAMAGE_PATTERN.search(NEGATED_WORD_PATTERN.sub("", text)))
+
+
+def is_buy_request(title: str) -> bool:
+    return bool(BUY_REQUEST_PATTERN.search(title))
