@@ -21,6 +21,7 @@ from dev.live import apply_live_settings, create_live_transport
 from dev.mailer import ConsoleMailer
 from dev.router import create_dev_router
 from dev.settings import build_dev_settings
+from dev.stand_ins.portals.stand_in import SAMPLE_LINKS
 from dev.stand_ins.registry import create_stand_ins
 from dev.stand_ins.transport import StandInTransport
 from radstand.app import create_app
@@ -39,12 +40,15 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def print_banner(port: int) -> None:
+def print_banner(port: int, is_live: bool) -> None:
     lines = [
         f"Radstand API:   http://localhost:{port}",
         f"Demo accounts:  {', '.join(DEMO_EMAILS)}; any other address signs up",
         "Sign-in codes:  printed here",
     ]
+    if not is_live:
+        lines.append("Sample links for the price check:")
+        lines += [f"  {name:<14}{link}" for name, link in SAMPLE_LINKS.items()]
     print("", *lines, "", sep="\n", flush=True)
 
 
@@ -68,7 +72,7 @@ async def run_server(settings: Settings, arguments: argparse.Namespace) -> None:
     async with open_resources(settings, transport, mailer) as resources:
         await create_demo_accounts(resources)
         create_scheduler(resources).start()
-        print_banner(arguments.port)
+        print_banner(arguments.port, arguments.live)
         config = uvicorn.Config(app, arguments.host, arguments.port, log_level="warning")
         await uvicorn.Server(config).serve()
 

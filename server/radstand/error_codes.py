@@ -29,6 +29,8 @@ class ErrorCode(StrEnum):
     INVOICE_INCOMPLETE = auto()
     MODEL_NOT_RECOGNIZED = auto()
     WARNING_LIGHT_NOT_RECOGNIZED = auto()
+    LISTING_UNREADABLE = auto()
+    MARKET_PRICE_UNAVAILABLE = auto()
     INVALID_TOKEN = auto()
     INVALID_CODE = auto()
     MAIL_NOT_SENT = auto()

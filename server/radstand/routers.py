@@ -10,6 +10,8 @@ from radstand.sync.router import router as sync_router
 from radstand.type_codes.router import router as type_codes_router
 from radstand.vehicle_scans.router import router as vehicle_scans_router
 from radstand.warning_lights.router import router as warning_lights_router
+from radstand.listings.router import router as listings_router
+from radstand.price.router import router as price_router
 
 ROUTERS = [
     health_router,
@@ -17,6 +19,8 @@ ROUTERS = [
     billing_router,
     credits_router,
     recalls_router,
+    listings_router,
+    price_router,
     research_router,
     vehicle_scans_router,
     invoices_router,

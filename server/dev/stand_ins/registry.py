@@ -4,6 +4,7 @@ from dev.stand_ins.google_play import GooglePlayStandIn
 from dev.stand_ins.kba import KbaStandIn
 from dev.stand_ins.nhtsa import NhtsaStandIn
 from dev.stand_ins.type_codes import TypeCodesStandIn
+from dev.stand_ins.portals.stand_in import PortalsStandIn
 
 
 def create_stand_ins() -> dict[str, StandIn]:
@@ -14,4 +15,5 @@ def create_stand_ins() -> dict[str, StandIn]:
     stand_ins["kba"] = KbaStandIn()
     stand_ins["nhtsa"] = NhtsaStandIn()
     stand_ins["type-codes"] = TypeCodesStandIn()
+    stand_ins["portals"] = PortalsStandIn()
     return stand_ins

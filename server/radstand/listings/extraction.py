@@ -14,7 +14,7 @@ from radstand.listings.links import Link
 from radstand.listings.price_mentions import is_cash_price_in_text
 from radstand.listings.schemas import Gearbox, Listing
 from radstand.resources import Resources
-from radstand.vehicles.enums import FuelType
+from radstand.vehicles.models import FuelType
 
 INSTRUCTIONS = """\
 You read one advert for a car, from its text or from photos and screenshots of it. Read only \

@@ -2,6 +2,7 @@
 
 import html
 import re
+from collections import ChainMap
 from typing import Any
 
 from lxml.html import HtmlElement
@@ -49,15 +50,22 @@ def find_product_nodes(value: Any) -> list[Node]:
     return find_product_nodes([value.get("@graph"), value.get("mainentity")])
 
 
-def find_offered_nodes(document: HtmlElement) -> list[Node]:
-    """A Product and a Car with the same name and price are one vehicle."""
+def count_distinct_texts(nodes: list[Node], path: str) -> int:
+    return len({get_text(node, path) for node in nodes} - {""})
+
+
+def find_vehicle_node(document: HtmlElement) -> Node | None:
+    """Merge the nodes of a page that describes one car twice, as a Product and as a Car."""
     scripts = document.xpath("//script[@type='application/ld+json']/text()")
-    nodes: dict[tuple[str, str], Node] = {}
-    for node in find_product_nodes([lowercase_keys(parse_json(script)) for script in scripts]):
-        if get_nodes(node, "offers"):
-            identity = (get_text(node, "name"), get_text(node, "offers.price"))
-            nodes[identity] = nodes.get(identity, {}) | node
-    return list(nodes.values())
+    nodes = find_product_nodes([lowercase_keys(parse_json(script)) for script in scripts])
+    vehicle_nodes = [node for node in nodes if get_types(node) & VEHICLE_TYPES]
+    has_several_cars = (
+        any(node != vehicle_nodes[0] for node in vehicle_nodes)
+        or count_distinct_texts([node for node in nodes if node not in vehicle_nodes], "name") > 1
+        or count_distinct_texts(nodes, "offers.price") > 1
+    )
+    node = dict(ChainMap(*vehicle_nodes, *nodes))
+    return None if has_several_cars or not get_nodes(node, "offers") else node
 
 
 def is_cash_price(price: Node) -> bool:
@@ -104,10 +112,9 @@ def format_quantities(node: Node, path: str) -> str:
 
 
 def read_json_ld(document: HtmlElement) -> ListingDraft | None:
-    nodes = find_offered_nodes(document)
-    if len(nodes) != 1:
+    node = find_vehicle_node(document)
+    if node is None:
         return None
-    node = nodes[0]
     cash_price = find_cash_price(node)
     labelled = read_labelled_text(get_name(node, "name"), get_text(node, "description"))
     dates = [*(get_text(node, key) for key in DATE_KEYS), labelled.first_registration]

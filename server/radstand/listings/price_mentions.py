@@ -22,8 +22,9 @@ LABEL_BEFORE_PATTERN = re.compile(
 )
 # A label that precedes another amount belongs to that amount: "16.950 € mtl. 149 €".
 LABEL_AFTER_PATTERN = re.compile(
-    rf"[.,\- ]*{CURRENCY}?[ (]*(?:(?:{RATE})\b(?![.: ]*(?:ab )?\d{{2,3}}(?![.,]?\d{{3}}))"
-    rf"|(?:{NET})\b(?!:))",
+    rf"[.,\- ]*{CURRENCY}? *(?:\((?!\w+\.? \d+[.,]?\d{{3}}))?"
+    rf"(?:(?:{RATE})\b(?![.: ]*(?:ab )?\d{{2,3}}(?![.,]?\d{{3}}))"
+    rf"|(?:{NET})\b(?!:)|km\b)",
     re.IGNORECASE,
 )
 RATE_OFFER_PATTERN = re.compile(rf"leasing|\babo\b|\brate\b|{RATE}", re.IGNORECASE)

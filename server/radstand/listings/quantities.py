@@ -6,10 +6,9 @@ from decimal import Decimal
 KW_PER_PS = Decimal("0.7355")
 KM_PER_UNIT = {"mil": Decimal(10), "miles": Decimal("1.609"), "smi": Decimal("1.609")}
 
-# Three digits after a separator are a thousands group; one or two are decimals. The look-behind
-# keeps the month of "03/17 120.000 km" from starting a number.
+# Three digits after a separator are a thousands group; one or two are decimals.
 NUMBER = (
-    r"(?<!\d)(?<!\d[.,/])(?P<integer>\d{1,3}(?P<separator>[.,'’ \xa0\u202f\u2009])\d{3}"
+    r"(?<!\d)(?P<integer>\d{1,3}(?P<separator>[.,'’ \xa0\u202f\u2009])\d{3}"
     r"(?:(?P=separator)\d{3})?(?![.,'’]?\d{3})|\d{1,9})(?:[.,](?P<fraction>\d{1,2}))?(?!\d)"
 )
 NUMBER_PATTERN = re.compile(NUMBER)

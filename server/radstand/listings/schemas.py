@@ -4,7 +4,7 @@ from typing import Annotated
 from pydantic import StringConstraints
 
 from radstand.schemas import NO_NUL_PATTERN, ApiModel
-from radstand.vehicles.enums import FuelType
+from radstand.vehicles.models import FuelType
 
 MAX_LISTING_TEXT_LENGTH = 20_000
 

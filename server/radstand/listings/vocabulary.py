@@ -4,11 +4,11 @@ import re
 from typing import TypeVar
 
 from radstand.listings.schemas import Gearbox
-from radstand.vehicles.enums import FuelType
+from radstand.vehicles.models import FuelType
 
 Value = TypeVar("Value")
 
-# In each table the first match wins.
+# In each table the first match wins. Portals file plug-in hybrids under hybrids.
 FUEL_PATTERNS = {
     FuelType.HYBRID: r"h[yi]br[iy]d|ibrid|híbrid|ele[ck]tr\w* ?/|/ ?ele[ck]tr",
     FuelType.LPG: r"\b(lpg|gpl|glp|autogas)\b",

@@ -10,7 +10,7 @@ from radstand.offers.cards import build_offer
 from radstand.offers.model_names import build_slug
 from radstand.offers.queries import OfferQuery
 from radstand.offers.schemas import Offer
-from radstand.vehicles.enums import FuelType
+from radstand.vehicles.models import FuelType
 
 ORIGIN = "https://www.autoscout24.de"
 FUEL_CODES = {

@@ -11,7 +11,7 @@ from radstand.offers.model_names import build_slug
 from radstand.offers.queries import OfferQuery
 from radstand.offers.schemas import Offer
 from radstand.vehicle_names.makes import split_make
-from radstand.vehicles.enums import FuelType
+from radstand.vehicles.models import FuelType
 
 ORIGIN = "https://www.kleinanzeigen.de"
 FUEL_FILTERS: dict[FuelType | None, str] = {

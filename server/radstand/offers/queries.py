@@ -6,7 +6,7 @@ from typing import NamedTuple
 from radstand.database import get_current_time
 from radstand.listings.schemas import CarFacts, Gearbox, Listing
 from radstand.offers.model_names import get_search_names
-from radstand.vehicles.enums import FuelType
+from radstand.vehicles.models import FuelType
 
 MAX_NEW_CAR_MILEAGE_KM = 1000
 MAX_YEAR_DIFFERENCE = 5

@@ -4,11 +4,12 @@ from pydantic import Field, RootModel
 
 from radstand.common_issues.schemas import CommonIssuesResearch
 from radstand.invoices.schemas import InvoiceResearch
+from radstand.price.schemas import PriceResearch
 from radstand.warning_lights.schemas import WarningLightResearch
 
 
 class ResearchRecord(RootModel[object]):
     root: Annotated[
-        InvoiceResearch | WarningLightResearch | CommonIssuesResearch,
+        InvoiceResearch | PriceResearch | WarningLightResearch | CommonIssuesResearch,
         Field(discriminator="kind"),
     ]

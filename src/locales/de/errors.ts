@@ -39,6 +39,9 @@ export const errors: typeof english = {
   model_not_recognized: 'Die KI kennt dieses Modell nicht. Prüfe Marke, Modell und Baujahr.',
   warning_light_not_recognized:
     'Wir haben keine leuchtende Warnleuchte erkannt. Fotografiere sie aus der Nähe.',
+  listing_unreadable: 'Das Inserat konnte nicht gelesen werden – versuch es mit einem Foto',
+  market_price_unavailable:
+    'Wir haben für dieses Auto weder Vergleichsangebote noch eine Schätzung. Versuch es später noch einmal.',
   invalid_token: 'Deine Sitzung ist abgelaufen. Bitte melde dich erneut an.',
   recall_sources_unavailable: 'Rückrufdaten brauchen eine Verbindung.',
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',

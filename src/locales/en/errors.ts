@@ -35,6 +35,9 @@ export const errors: Record<AppErrorCode, string> = {
   invoice_incomplete: 'The page with the total is missing. Add a photo of it and try again.',
   model_not_recognized: 'The AI doesn’t know this model. Check the make, model and year.',
   warning_light_not_recognized: 'We couldn’t find a lit warning light. Take a closer photo of it.',
+  listing_unreadable: 'Listing could not be read — try a photo',
+  market_price_unavailable:
+    'We found no comparable offers and got no estimate for this car. Please try again later.',
   invalid_token: 'Your session has ended. Please sign in again.',
   recall_sources_unavailable: 'Recall data needs a connection.',
   invalid_code: 'This code is wrong or has expired.',

@@ -6,6 +6,7 @@ import httpx
 
 from dev.stand_ins.ai.common_issues import build_common_issues_reply
 from dev.stand_ins.ai.invoice import build_invoice_reply
+from dev.stand_ins.ai.price import build_advice_reply, build_listing_reply
 from dev.stand_ins.ai.request import AiRequest, parse_ai_request
 from dev.stand_ins.ai.vehicle_scan import build_vehicle_scan_reply
 from dev.stand_ins.ai.warning_light import build_warning_light_reply
@@ -19,6 +20,8 @@ REPLY_BUILDERS: dict[str, Callable[[AiRequest], AiReply]] = {
     "common_issues": build_common_issues_reply,
     "invoice": build_invoice_reply,
     "vehicle_scan": build_vehicle_scan_reply,
+    "listing": build_listing_reply,
+    "price_advice": build_advice_reply,
     "warning_light": build_warning_light_reply,
 }
 
