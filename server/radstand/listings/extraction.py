@@ -60,7 +60,7 @@ class ListingReply(AiReply):
 LISTING_PROMPT = Prompt("listing", INSTRUCTIONS, ListingReply)
 
 
-def convert_reply(reply: ListingReply, link: Link | None = None) -> Listing | None:
+def convert_reply(reply: ListingReply, link: Link | None) -> Listing | None:
     if not reply.is_single_car_offer or reply.price is None or reply.price_kind != "cash":
         return None
     draft = ListingDraft(
@@ -81,9 +81,10 @@ def convert_reply(reply: ListingReply, link: Link | None = None) -> Listing | No
 
 
 async def extract_listing_from_photos(
-    resources: Resources, language: Language, photos: list[bytes]
+    resources: Resources, language: Language, photos: list[bytes], link: Link | None
 ) -> Listing | None:
-    return convert_reply(await request_reply(resources, LISTING_PROMPT, language, photos=photos))
+    reply = await request_reply(resources, LISTING_PROMPT, language, photos=photos)
+    return convert_reply(reply, link)
 
 
 async def extract_listing_from_text(

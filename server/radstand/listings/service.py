@@ -53,7 +53,8 @@ async def read_listing(
 ) -> Listing:
     link = find_link(text)
     if photos:
-        listing = await extract_listing_from_photos(resources, language, photos)
+        portal_link = link if link and link.portal else None
+        listing = await extract_listing_from_photos(resources, language, photos, portal_link)
     elif link and (link.status is LinkStatus.READABLE or is_share_text(text)):
         listing = await read_link(resources, language, link)
     else:

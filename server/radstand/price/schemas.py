@@ -71,6 +71,7 @@ class PriceCheckResult(ApiModel):
     market_price_cents: int
     fair_range: CostRange
     has_low_confidence: bool
+    has_missing_facts: bool
     is_suspiciously_cheap: bool
     offers: list[ComparableOffer]
     reasoning: list[str]

@@ -14,7 +14,7 @@ from radstand.price.advice import AdviceReply, request_advice
 from radstand.price.explanation import PriceExplainer
 from radstand.price.schemas import ListingCorrection, PriceBasis, PriceCheckResult
 from radstand.price.texts import PRICE_TEXTS
-from radstand.price.valuation import Valuation, has_low_confidence, value_car
+from radstand.price.valuation import Valuation, has_low_confidence, has_missing_facts, value_car
 from radstand.price.verdict import (
     classify_price,
     compute_fair_range,
@@ -66,6 +66,7 @@ def build_result(
         market_price_cents=market_price_cents,
         fair_range=compute_fair_range(market_price_cents),
         has_low_confidence=has_low_confidence(listing, valuation),
+        has_missing_facts=has_missing_facts(listing),
         is_suspiciously_cheap=is_suspiciously_cheap(asking_price_cents, market_price_cents),
         offers=valuation.offers,
         reasoning=explainer.build_reasoning(),

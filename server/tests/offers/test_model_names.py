@@ -9,7 +9,7 @@ from tests.offers.support import build_golf_listing
     [
         ("VW", "Golf 7 1.4 TSI", ("Volkswagen", "Golf")),
         ("bmw", "320d Touring", ("BMW", "320")),
-        ("BMW", "Seria 3", ("BMW", "3er")),
+        ("BMW", "Serie 3", ("BMW", "3er")),
         ("Mercedes Benz", "C220d", ("Mercedes-Benz", "C 220")),
         ("Austin-Healey", "3000", ("Austin-Healey", "3000")),
     ],

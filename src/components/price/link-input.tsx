@@ -1,0 +1,58 @@
+import Images from 'lucide-react-native/icons/images';
+
+import { PhotoInput } from '@/components/photo-input/photo-input';
+import { PhotoPrivacyNote } from '@/components/research/photo-privacy-note';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { type ListingInput, MAX_LISTING_TEXT_LENGTH } from '@/lib/price/use-listing-input';
+
+import { PasteButton } from './paste-button';
+import { PriceCheckIntroduction } from './price-check-introduction';
+
+export function LinkInput({ input }: { input: ListingInput }) {
+  const { t } = useLocale();
+  const status = input.linkInspection?.status ?? 'no_link';
+  const portal = input.linkInspection?.portalName ?? '';
+  return (
+    <>
+      <TextField
+        label={t('price.input.link')}
+        placeholder={t('price.input.linkPlaceholder')}
+        hint={status === 'no_link' ? t('price.input.linkStatus.no_link') : undefined}
+        value={input.linkText}
+        onChangeText={input.setLinkText}
+        maxLength={MAX_LISTING_TEXT_LENGTH}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        trailing={
+          <PasteButton
+            variant="plain"
+            onPaste={(text) => input.setLinkText(text.replace(/\s+/g, ' '))}
+          />
+        }
+      />
+      {status !== 'no_link' && status !== 'refused' && (
+        <Notice
+          status={status === 'readable' ? 'success' : 'warning'}
+          message={t(`price.input.linkStatus.${status}`, { portal })}
+        />
+      )}
+      {status === 'refused' ? (
+        <>
+          <Notice
+            status="info"
+            icon={Images}
+            title={t('price.input.refused.title', { portal })}
+            message={t('price.input.refused.message')}
+          />
+          <PhotoInput photos={input.photos} onChange={input.setPhotos} />
+          <PhotoPrivacyNote />
+        </>
+      ) : (
+        <PriceCheckIntroduction />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+
+import { Badge } from '@/components/ui/badge';
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import type { Listing } from '@/lib/api/generated';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { openLink } from '@/lib/links';
+
+function openRecallCheck({ make, model, year }: Listing): void {
+  if (year === null) router.push({ pathname: '/recalls', params: { make, model } });
+  else router.push({ pathname: '/recalls/result', params: { make, model, year } });
+}
+
+export function NextSteps({ listing }: { listing: Listing }) {
+  const { t } = useLocale();
+  const { url } = listing;
+  return (
+    <Section title={t('price.nextSteps.title')} gap="none">
+      <List>
+        <ListRow
+          icon={ShieldAlert}
+          title={t('price.nextSteps.recalls')}
+          trailing={<Badge label={t('price.nextSteps.free')} status="success" />}
+          onPress={() => openRecallCheck(listing)}
+        />
+        {url !== null && (
+          <ListRow
+            icon={ExternalLink}
+            title={t('price.nextSteps.openListing')}
+            subtitle={listing.portalName}
+            onPress={() => openLink(url)}
+          />
+        )}
+      </List>
+    </Section>
+  );
+}
