@@ -4,14 +4,14 @@ from radstand.common_issues.router import router as common_issues_router
 from radstand.credits.router import router as credits_router
 from radstand.health.router import router as health_router
 from radstand.invoices.router import router as invoices_router
+from radstand.listings.router import router as listings_router
+from radstand.price.router import router as price_router
 from radstand.recalls.router import router as recalls_router
 from radstand.research.router import router as research_router
 from radstand.sync.router import router as sync_router
 from radstand.type_codes.router import router as type_codes_router
 from radstand.vehicle_scans.router import router as vehicle_scans_router
 from radstand.warning_lights.router import router as warning_lights_router
-from radstand.listings.router import router as listings_router
-from radstand.price.router import router as price_router
 
 ROUTERS = [
     health_router,

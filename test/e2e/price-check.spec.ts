@@ -10,7 +10,12 @@ import {
   pressButton,
   test,
 } from '../support/playwright';
-import { checkAdvertText, checkLink, openPriceCheck, submitPriceCheck } from '../support/price-check';
+import {
+  checkAdvertText,
+  checkLink,
+  openPriceCheck,
+  submitPriceCheck,
+} from '../support/price-check';
 import { MOBILE_DE_LINK, SAMPLE_LINKS } from '../support/sample-links';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -19,7 +24,10 @@ function getVerdict(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
 }
 
-test('acceptance check 5: €12,000 against a median of €10,000 is too expensive', async ({ page, t }) => {
+test('acceptance check 5: €12,000 against a median of €10,000 is too expensive', async ({
+  page,
+  t,
+}) => {
   await checkLink(page, t, SAMPLE_LINKS.expensive);
 
   await expect(getVerdict(page, '€12,000, Too expensive')).toBeVisible();
@@ -59,7 +67,10 @@ test('a photo gives the verdict after an unreadable link', async ({ page, t }) =
   await expect(getVerdict(page, '€12,000, Too expensive')).toBeVisible();
 });
 
-test('a mobile.de link asks for screenshots before a credit can be confirmed', async ({ page, t }) => {
+test('a mobile.de link asks for screenshots before a credit can be confirmed', async ({
+  page,
+  t,
+}) => {
   await openPriceCheck(page, t);
 
   await fillField(page, 'Listing link', MOBILE_DE_LINK);
@@ -69,7 +80,10 @@ test('a mobile.de link asks for screenshots before a credit can be confirmed', a
   await expect(page.getByRole('button', { name: 'Check price · 1 credit' })).toBeDisabled();
 });
 
-test('adding the missing mileage recomputes the verdict of a pasted advert', async ({ page, t }) => {
+test('adding the missing mileage recomputes the verdict of a pasted advert', async ({
+  page,
+  t,
+}) => {
   await checkAdvertText(page, t, 'VW Golf, EZ 05/2017, 12.000 € VB');
 
   await pressButton(page, 'Add details');

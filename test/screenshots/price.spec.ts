@@ -73,7 +73,10 @@ test('price result and its dialogs', async ({ page, t }) => {
 
 test('fair price with a selected offer', async ({ page, t }) => {
   await checkLink(page, t, SAMPLE_LINKS.fair);
-  await page.getByRole('img').filter({ hasText: t('price.comparison.thisCar') }).tap();
+  await page
+    .getByRole('img')
+    .filter({ hasText: t('price.comparison.thisCar') })
+    .tap();
   await expect(page.getByRole('link', { name: 'Golf' })).toBeVisible();
   await saveScreenshot(page, 'price-fair');
 });

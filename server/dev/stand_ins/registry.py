@@ -3,8 +3,8 @@ from dev.stand_ins.base import StandIn
 from dev.stand_ins.google_play import GooglePlayStandIn
 from dev.stand_ins.kba import KbaStandIn
 from dev.stand_ins.nhtsa import NhtsaStandIn
-from dev.stand_ins.type_codes import TypeCodesStandIn
 from dev.stand_ins.portals.stand_in import PortalsStandIn
+from dev.stand_ins.type_codes import TypeCodesStandIn
 
 
 def create_stand_ins() -> dict[str, StandIn]:

@@ -160,6 +160,8 @@ def upgrade() -> None:
                 "invoice_incomplete",
                 "model_not_recognized",
                 "warning_light_not_recognized",
+                "listing_unreadable",
+                "market_price_unavailable",
                 "invalid_token",
                 "invalid_code",
                 "mail_not_sent",

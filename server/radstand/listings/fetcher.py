@@ -69,7 +69,9 @@ async def follow_redirects(client: httpx.AsyncClient, url: str) -> FetchedPage:
     raise PageFetchError(f"host={request.url.host} exceeds max_redirects={MAX_REDIRECT_COUNT}")
 
 
-async def fetch_page(client: httpx.AsyncClient, url: str, timeout_seconds: float = FETCH_TIMEOUT_SECONDS) -> FetchedPage:
+async def fetch_page(
+    client: httpx.AsyncClient, url: str, timeout_seconds: float = FETCH_TIMEOUT_SECONDS
+) -> FetchedPage:
     try:
         async with asyncio.timeout(timeout_seconds):
             return await follow_redirects(client, url)

@@ -73,7 +73,9 @@ def is_cash_price(price: Node) -> bool:
         bool(get_text(price, "price"))
         and "aggregateoffer" not in get_types(price)
         and not get_text(price, "valueaddedtaxincluded").lower().endswith("false")
-        and not any(OTHER_PRICE_TYPE_PATTERN.search(get_text(price, key)) for key in PRICE_TYPE_KEYS)
+        and not any(
+            OTHER_PRICE_TYPE_PATTERN.search(get_text(price, key)) for key in PRICE_TYPE_KEYS
+        )
         and not any(price.get(key) for key in PERIOD_KEYS)
     )
 
@@ -127,7 +129,9 @@ def read_json_ld(document: HtmlElement) -> ListingDraft | None:
         first_registration=next(filter(None, dates), ""),
         mileage=format_quantities(node, "mileagefromodometer") or labelled.mileage,
         power=format_quantities(node, "vehicleengine.enginepower") or labelled.power,
-        fuel=get_name(node, "fueltype") or get_name(node, "vehicleengine.fueltype") or labelled.fuel,
+        fuel=get_name(node, "fueltype")
+        or get_name(node, "vehicleengine.fueltype")
+        or labelled.fuel,
         gearbox=get_name(node, "vehicletransmission") or labelled.gearbox,
         is_damaged="Damaged" in str(get_value(node | cash_price, "itemcondition")),
     )

@@ -42,7 +42,9 @@ def build_draft(
         make=CATCH_ALL_NAME_PATTERN.sub("", attributes.get("Marke", "")) or title_make,
         model=CATCH_ALL_NAME_PATTERN.sub("", attributes.get("Modell", "")) or title_model,
         title=title,
-        first_registration=attributes.get("Erstzulassung", attributes.get("Erstzulassungsjahr", "")),
+        first_registration=attributes.get(
+            "Erstzulassung", attributes.get("Erstzulassungsjahr", "")
+        ),
         mileage=attributes.get("Kilometerstand", ""),
         power=f"{attributes.get('Leistung', '')} PS",
         fuel=attributes.get("Kraftstoffart", ""),

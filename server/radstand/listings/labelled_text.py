@@ -38,9 +38,7 @@ def read_labelled_text(title: str, text: str) -> ListingDraft:
             "|immatriculation|immatricolazione",
             text,
         ),
-        mileage=find_value(
-            r"kilom[eèé]t\w+|km(?:-stand)?|laufleistung|mileage|chilometr\w+", text
-        ),
+        mileage=find_value(r"kilom[eèé]t\w+|km(?:-stand)?|laufleistung|mileage|chilometr\w+", text),
         power=find_value("leistung|power|puissance|vermogen|potenza", text),
         fuel=find_value(r"kraftstoff\w*|treibstoff|fuel|carburante?|brandstof", text),
         gearbox=find_value(r"getriebe\w*|transmissi\w+|gearbox|boîte|cambio", text),

@@ -60,5 +60,7 @@ async def read_listing(
     else:
         listing = await extract_listing_from_text(resources, language, text)
     if listing is None:
-        raise build_unreadable_error("The input has no single car with a make, model and cash price")
+        raise build_unreadable_error(
+            "The input has no single car with a make, model and cash price"
+        )
     return listing

@@ -20,8 +20,9 @@ from radstand.price.service import analyze_price, apply_correction
 from radstand.rate_limits.service import RateLimit, enforce_rate_limit
 from radstand.research.models import ResearchKind
 from radstand.research.paid_analysis import run_paid_analysis
-from radstand.research.service import get_own_research
+from radstand.research.service import get_own_research, lock_own_research
 from radstand.resources import AppResources
+from radstand.versions.service import save_rows
 
 router = APIRouter(tags=["price"])
 
@@ -61,6 +62,7 @@ async def correct_listing(
     stored_result = PriceCheckResult.model_validate(research.result)
     result = await apply_correction(resources, language, stored_result, correction)
     async with resources.session_factory.begin() as session:
-        research = await get_own_research(session, user.id, research_id)
+        research = await lock_own_research(session, user.id, research_id)
         research.result = result.model_dump(mode="json")
+        await save_rows(session, [research])
     return PriceResearch.model_validate(research)

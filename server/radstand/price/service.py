@@ -105,7 +105,10 @@ async def revalue_listing(
 
 
 async def apply_correction(
-    resources: Resources, language: Language, result: PriceCheckResult, correction: ListingCorrection
+    resources: Resources,
+    language: Language,
+    result: PriceCheckResult,
+    correction: ListingCorrection,
 ) -> PriceCheckResult:
     listing = result.listing.model_copy(update=dict(correction))
     valuation = await revalue_listing(resources, language, listing, result)

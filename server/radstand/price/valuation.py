@@ -111,7 +111,7 @@ def remove_outliers(offers: list[ComparableOffer]) -> list[ComparableOffer]:
 
 
 def value_car(car: CarFacts, offers: list[Offer]) -> Valuation | None:
-    """Return None with fewer than MIN_COMPARABLE_COUNT usable offers. The nearest offer is first."""
+    """Return None with fewer than MIN_COMPARABLE_COUNT usable offers. The nearest is first."""
     if not offers:
         return None
     comparables = remove_outliers([adjust_offer(car, offer) for offer in offers])
@@ -129,7 +129,9 @@ def has_wide_spread(offers: list[ComparableOffer]) -> bool:
 
 
 def has_large_adjustments(offers: list[ComparableOffer]) -> bool:
-    adjustments = [abs(math.log(offer.adjusted_price_cents / offer.price_cents)) for offer in offers]
+    adjustments = [
+        abs(math.log(offer.adjusted_price_cents / offer.price_cents)) for offer in offers
+    ]
     return statistics.median(adjustments) > MAX_CONFIDENT_ADJUSTMENT
 
 

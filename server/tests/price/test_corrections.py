@@ -51,7 +51,9 @@ async def test_uses_the_stored_offers_while_the_portals_are_down(client, researc
 
 
 async def test_adding_the_missing_mileage_removes_low_confidence(client):
-    research = (await post_analysis(client, "/ai/price", listingText="VW Golf 2017, 12000 €")).json()
+    research = (
+        await post_analysis(client, "/ai/price", listingText="VW Golf 2017, 12000 €")
+    ).json()
 
     response = await put_correction(client, research["id"])
 

@@ -46,7 +46,10 @@ export default function PriceCheckScreen() {
     >
       <SegmentedControl
         label={t('price.input.source')}
-        options={LISTING_SOURCES.map((value) => ({ value, label: t(`price.input.sources.${value}`) }))}
+        options={LISTING_SOURCES.map((value) => ({
+          value,
+          label: t(`price.input.sources.${value}`),
+        }))}
         value={input.source}
         onChange={selectSource}
       />

@@ -46,7 +46,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   caption: { padding: spacing.xs },
-  line: { height: spacing.sm, borderRadius: radius.full, backgroundColor: artworkColors.silverPaint },
+  line: {
+    height: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: artworkColors.silverPaint,
+  },
   shortLine: { width: '60%' },
   currency: { color: artworkColors.ink },
 });

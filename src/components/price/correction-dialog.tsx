@@ -27,7 +27,17 @@ export function CorrectionDialog({ researchId, listing, onClose }: CorrectionDia
   const submitForm = form.handleSubmit((facts) => correction.mutate(facts, { onSuccess: onClose }));
 
   return (
-    <Dialog title={t('price.correction.title')} onClose={onClose}>
+    <Dialog
+      title={t('price.correction.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('price.correction.submit')}
+          loading={correction.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
       <Text tone="muted">{t('price.correction.description')}</Text>
       <FormTextField
         control={form.control}
@@ -51,11 +61,6 @@ export function CorrectionDialog({ researchId, listing, onClose }: CorrectionDia
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={correction.error} />
-      <Button
-        label={t('price.correction.submit')}
-        loading={correction.isPending}
-        onPress={submitForm}
-      />
     </Dialog>
   );
 }

@@ -42,9 +42,12 @@ export function NegotiationPanel({ result, onCopyMessage }: NegotiationPanelProp
       <Separator />
       <ListRow title={t('price.negotiation.message')} onPress={() => setIsMessageOpen(true)} />
       {isMessageOpen && (
-        <Dialog title={t('price.negotiation.message')} onClose={() => setIsMessageOpen(false)}>
+        <Dialog
+          title={t('price.negotiation.message')}
+          onClose={() => setIsMessageOpen(false)}
+          footer={<Button label={t('price.negotiation.copy')} onPress={handleCopy} />}
+        >
           <Text selectable>{result.sellerMessage}</Text>
-          <Button label={t('price.negotiation.copy')} onPress={handleCopy} />
         </Dialog>
       )}
     </Panel>

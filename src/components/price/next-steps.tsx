@@ -8,11 +8,12 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import type { Listing } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { openLink } from '@/lib/links';
+import { openWebPage } from '@/lib/links';
+import { openRecallCheck } from '@/lib/recalls/navigation';
 
-function openRecallCheck({ make, model, year }: Listing): void {
+function checkRecalls({ make, model, year }: Listing): void {
   if (year === null) router.push({ pathname: '/recalls', params: { make, model } });
-  else router.push({ pathname: '/recalls/result', params: { make, model, year } });
+  else openRecallCheck({ make, model, year });
 }
 
 export function NextSteps({ listing }: { listing: Listing }) {
@@ -23,16 +24,16 @@ export function NextSteps({ listing }: { listing: Listing }) {
       <List>
         <ListRow
           icon={ShieldAlert}
-          title={t('price.nextSteps.recalls')}
-          trailing={<Badge label={t('price.nextSteps.free')} status="success" />}
-          onPress={() => openRecallCheck(listing)}
+          title={t('recalls.title')}
+          trailing={<Badge label={t('recalls.free')} status="success" />}
+          onPress={() => checkRecalls(listing)}
         />
         {url !== null && (
           <ListRow
             icon={ExternalLink}
             title={t('price.nextSteps.openListing')}
             subtitle={listing.portalName}
-            onPress={() => openLink(url)}
+            onPress={() => openWebPage(url)}
           />
         )}
       </List>

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ComparableOffer } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { openLink } from '@/lib/links';
+import { openWebPage } from '@/lib/links';
 import { formatCarLine } from '@/lib/price/presentation';
 import { spacing } from '@/theme/spacing';
 
@@ -16,7 +16,7 @@ export function OfferRow({ offer }: { offer: ComparableOffer }) {
   const { t, formatRoundedMoney } = locale;
   const adjustedPrice = formatRoundedMoney(offer.adjustedPriceCents);
   return (
-    <Touchable role="link" onPress={() => openLink(offer.url)} style={styles.row}>
+    <Touchable role="link" onPress={() => openWebPage(offer.url)} style={styles.row}>
       <Row>
         <Text variant="figure">{formatRoundedMoney(offer.priceCents)}</Text>
         <Text variant="caption" tone="muted" grow>

@@ -21,17 +21,24 @@ const VERDICT_ICONS = { bargain: TrendingDown, fair: Check, too_expensive: Trend
 export function VerdictHeader({ result }: { result: PriceCheckResult }) {
   const locale = useLocale();
   const { listing, verdict, basis } = result;
+  const price = locale.formatRoundedMoney(listing.askingPriceCents, listing.currency);
+  const verdictLabel = formatVerdict(result, locale);
   return (
     <Column gap="xs">
       <Text variant="small" tone="muted">
         {formatCarLine(listing.title, listing, locale)}
       </Text>
-      <Row gap="xs" justify="space-between" wrap>
-        <Text role="heading" variant="figureLarge">
-          {locale.formatRoundedMoney(listing.askingPriceCents, listing.currency)}
-        </Text>
+      <Row
+        accessible
+        role="heading"
+        aria-label={`${price}, ${verdictLabel}`}
+        gap="xs"
+        justify="space-between"
+        wrap
+      >
+        <Text variant="figureLarge">{price}</Text>
         <Badge
-          label={formatVerdict(result, locale)}
+          label={verdictLabel}
           status={VERDICT_STATUSES[verdict]}
           icon={basis === 'offers' ? VERDICT_ICONS[verdict] : Sparkles}
           size="large"

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { CommonIssuesResultScreen } from '@/components/common-issues/common-issues-result-screen';
 import { InvoiceResultScreen } from '@/components/invoice/invoice-result-screen';
+import { PriceResultScreen } from '@/components/price/price-result-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { WarningLightResultScreen } from '@/components/warning-light/warning-light-result-screen';
@@ -30,6 +31,8 @@ export function ResearchResult({ research }: { research: ResearchRecord }) {
   switch (research.kind) {
     case 'invoice':
       return <InvoiceResultScreen research={research} result={research.result} />;
+    case 'price':
+      return <PriceResultScreen research={research} result={research.result} />;
     case 'warning_light':
       return <WarningLightResultScreen research={research} result={research.result} />;
     case 'common_issues':

@@ -40,10 +40,17 @@ function buildDomain(values: number[], minMargin: number): [number, number] {
   return [min - margin, max + margin];
 }
 
-export function buildChartLayout(points: PartialPricePoint[], width: number, height: number): ChartLayout {
+export function buildChartLayout(
+  points: PartialPricePoint[],
+  width: number,
+  height: number,
+): ChartLayout {
   const mileagesKm = points.flatMap((point) => point.mileageKm ?? []);
   const pricesCents = points.map((point) => point.priceCents);
-  const getX = scaleLinear(buildDomain(mileagesKm, MIN_MILEAGE_MARGIN_KM), [PLOT_INSETS.left, width]);
+  const getX = scaleLinear(buildDomain(mileagesKm, MIN_MILEAGE_MARGIN_KM), [
+    PLOT_INSETS.left,
+    width,
+  ]);
   const getY = scaleLinear(buildDomain(pricesCents, MIN_PRICE_MARGIN_CENTS), [
     height - PLOT_INSETS.bottom,
     PLOT_INSETS.top,

@@ -29,7 +29,11 @@ export function formatPriceDifference(result: PriceCheckResult, locale: Locale):
 }
 
 /** Appends the car's year and mileage, as far as they are known, to name. */
-export function formatCarLine(name: string, car: Listing | ComparableOffer, locale: Locale): string {
+export function formatCarLine(
+  name: string,
+  car: Listing | ComparableOffer,
+  locale: Locale,
+): string {
   const mileage = car.mileageKm !== null && locale.formatMileage(car.mileageKm);
   return [name, car.year, mileage].filter(Boolean).join(' · ');
 }
@@ -59,11 +63,13 @@ export function listListingFacts(listing: Listing, locale: Locale): LabelledValu
     ['year', listing.year?.toString()],
     ['mileage', mileageKm !== null && locale.formatMileage(mileageKm)],
     ['power', powerKw !== null && `${powerKw} kW`],
-    ['fuelType', fuelType && t(`FUEL.${fuelType}`)],
+    ['fuelType', fuelType && t(`price.facts.fuelTypes.${fuelType}`)],
     ['gearbox', gearbox && t(`price.facts.gearboxes.${gearbox}`)],
     ['condition', listing.isDamaged && t('price.facts.damaged')],
   ] as const;
-  return facts.flatMap(([name, value]) => (value ? { label: t(`price.facts.${name}`), value } : []));
+  return facts.flatMap(([name, value]) =>
+    value ? { label: t(`price.facts.${name}`), value } : [],
+  );
 }
 
 export function summarizePriceCheck(result: PriceCheckResult, locale: Locale): ResearchSummary {

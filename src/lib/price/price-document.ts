@@ -15,7 +15,8 @@ function buildVerdictBlocks(result: PriceCheckResult, locale: Locale): DocumentB
   const { t, formatRoundedMoney } = locale;
   const { askingPriceCents, currency } = result.listing;
   const notices = listWarnings(result).map(
-    (warning) => `${t(`price.warnings.${warning}.title`)}. ${t(`price.warnings.${warning}.message`)}`,
+    (warning) =>
+      `${t(`price.warnings.${warning}.title`)}. ${t(`price.warnings.${warning}.message`)}`,
   );
   if (result.basis === 'ai_estimate') notices.push(t('price.estimateNotice'));
   return [

@@ -2,6 +2,7 @@ import type { ResearchRecord } from '@/lib/api/generated';
 import { summarizeCommonIssues } from '@/lib/common-issues/presentation';
 import type { Locale } from '@/lib/i18n/locale';
 import { summarizeInvoice } from '@/lib/invoice/presentation';
+import { summarizePriceCheck } from '@/lib/price/presentation';
 import { summarizeWarningLights } from '@/lib/warning-light/presentation';
 
 import type { ResearchSummary } from './types';
@@ -16,6 +17,8 @@ export function summarizeResearch(research: ResearchRecord, locale: Locale): Res
   switch (research.kind) {
     case 'invoice':
       return summarizeInvoice(research.result, locale);
+    case 'price':
+      return summarizePriceCheck(research.result, locale);
     case 'warning_light':
       return summarizeWarningLights(research.result, locale);
     case 'common_issues':

@@ -23,7 +23,8 @@ export const price: typeof english = {
       readable: 'Inserat bei {{portal}}',
       not_a_listing:
         'Dieser Link von {{portal}} führt nicht zu einem Auto. Öffne das Inserat und kopiere seinen Link.',
-      unknown_portal: 'Diese Seite kennen wir nicht. Ein Foto oder der Text des Inserats geht immer.',
+      unknown_portal:
+        'Diese Seite kennen wir nicht. Ein Foto oder der Text des Inserats geht immer.',
     },
     refused: {
       title: 'Nutze für {{portal}} Screenshots',
@@ -82,7 +83,8 @@ export const price: typeof english = {
     },
     missingFacts: {
       title: 'Geringe Aussagekraft',
-      message: 'Erstzulassung oder Kilometerstand fehlen. Ergänze sie, und wir rechnen kostenlos neu.',
+      message:
+        'Erstzulassung oder Kilometerstand fehlen. Ergänze sie, und wir rechnen kostenlos neu.',
     },
   },
   comparison: {
@@ -118,6 +120,16 @@ export const price: typeof english = {
     mileage: 'Kilometerstand',
     power: 'Leistung',
     fuelType: 'Kraftstoff',
+    fuelTypes: {
+      petrol: 'Benzin',
+      diesel: 'Diesel',
+      electric: 'Elektro',
+      hybrid: 'Hybrid',
+      plug_in_hybrid: 'Plug-in-Hybrid',
+      lpg: 'Autogas',
+      cng: 'Erdgas',
+      hydrogen: 'Wasserstoff',
+    },
     gearbox: 'Getriebe',
     gearboxes: { manual: 'Schaltgetriebe', automatic: 'Automatik' },
     condition: 'Zustand',
@@ -128,13 +140,12 @@ export const price: typeof english = {
     add: 'Angaben ergänzen',
     title: 'Angaben korrigieren',
     description: 'Wir berechnen die Bewertung kostenlos neu.',
+    year: 'Jahr der Erstzulassung',
     submit: 'Neu berechnen',
     done: 'Neu berechnet: {{verdict}}',
   },
   nextSteps: {
     title: 'Vor dem Kauf',
-    recalls: 'Rückruf-Check',
-    free: 'Kostenlos',
     openListing: 'Inserat öffnen',
   },
 };

@@ -9,6 +9,7 @@ export { errors } from './errors';
 export { forms } from './forms';
 export { invoice } from './invoice';
 export { photoInput } from './photo-input';
+export { price } from './price';
 export { recalls } from './recalls';
 export { research } from './research';
 export { tools } from './tools';

@@ -18,7 +18,8 @@ export const price = {
     linkStatus: {
       no_link: 'In the portal’s app, tap Share and copy the link.',
       readable: 'Listing on {{portal}}',
-      not_a_listing: 'This {{portal}} link doesn’t lead to one car. Open the car and copy its link.',
+      not_a_listing:
+        'This {{portal}} link doesn’t lead to one car. Open the car and copy its link.',
       unknown_portal: 'We don’t know this site. A photo or the advert’s text works for any site.',
     },
     refused: {
@@ -72,7 +73,8 @@ export const price = {
     },
     lowConfidence: {
       title: 'Low confidence',
-      message: 'The offers differ a lot from each other or from this car. Look through them yourself.',
+      message:
+        'The offers differ a lot from each other or from this car. Look through them yourself.',
     },
     missingFacts: {
       title: 'Low confidence',
@@ -111,6 +113,16 @@ export const price = {
     mileage: 'Mileage',
     power: 'Power',
     fuelType: 'Fuel',
+    fuelTypes: {
+      petrol: 'Petrol',
+      diesel: 'Diesel',
+      electric: 'Electric',
+      hybrid: 'Hybrid',
+      plug_in_hybrid: 'Plug-in hybrid',
+      lpg: 'LPG',
+      cng: 'CNG',
+      hydrogen: 'Hydrogen',
+    },
     gearbox: 'Gearbox',
     gearboxes: { manual: 'Manual', automatic: 'Automatic' },
     condition: 'Condition',
@@ -121,13 +133,12 @@ export const price = {
     add: 'Add details',
     title: 'Correct the details',
     description: 'We recompute the verdict for free.',
+    year: 'Year of first registration',
     submit: 'Recompute',
     done: 'Recomputed: {{verdict}}',
   },
   nextSteps: {
     title: 'Before you buy',
-    recalls: 'Recall check',
-    free: 'Free',
     openListing: 'Open listing',
   },
 };

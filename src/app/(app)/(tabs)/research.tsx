@@ -1,4 +1,5 @@
 import { CreditBadge } from '@/components/credits/credit-badge';
+import { PriceCheckCard } from '@/components/price/price-check-card';
 import { RecentResearch } from '@/components/research/recent-research';
 import { ResearchTiles } from '@/components/research/research-tiles';
 import { TabScreen } from '@/components/ui/tab-screen';
@@ -8,6 +9,7 @@ export default function ResearchHubScreen() {
   const { t } = useLocale();
   return (
     <TabScreen title={t('common.tabs.research')} actions={<CreditBadge />}>
+      <PriceCheckCard />
       <ResearchTiles />
       <RecentResearch />
     </TabScreen>
