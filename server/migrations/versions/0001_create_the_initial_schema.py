@@ -425,6 +425,151 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "diary_entries",
+        sa.Column(
+            "category",
+            sa.Enum(
+                "fuel",
+                "service",
+                "repair",
+                "tyres",
+                "inspection",
+                "insurance",
+                "tax",
+                "other",
+                name="diarycategory",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("mileage_km", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "fuel_unit",
+            sa.Enum("litre", "kwh", name="fuelunit", native_enum=False, length=64),
+            nullable=True,
+        ),
+        sa.Column("fuel_quantity", sa.Double(), nullable=True),
+        sa.Column("is_full_fill_up", sa.Boolean(), nullable=False),
+        sa.Column("is_previous_fill_up_missed", sa.Boolean(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_diary_entries_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_diary_entries_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_diary_entries")),
+    )
+    op.create_index(
+        op.f("ix_diary_entries_created_by"), "diary_entries", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_diary_entries_vehicle_id_mileage_km"),
+        "diary_entries",
+        ["vehicle_id", "mileage_km"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_diary_entries_vehicle_id_version"),
+        "diary_entries",
+        ["vehicle_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "maintenance_items",
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "template",
+            sa.Enum(
+                "oil",
+                "service",
+                "brake_fluid",
+                "tyres",
+                "cabin_filter",
+                "air_conditioning",
+                "spark_plugs",
+                "timing_belt",
+                name="maintenancetemplate",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("due_km", sa.Integer(), nullable=True),
+        sa.Column("interval_months", sa.Integer(), nullable=True),
+        sa.Column("interval_km", sa.Integer(), nullable=True),
+        sa.Column("has_fixed_schedule", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "planned", "done", name="maintenancestatus", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column("completed_date", sa.Date(), nullable=True),
+        sa.Column("completed_km", sa.Integer(), nullable=True),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_maintenance_items_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_maintenance_items_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_items")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_items_created_by"), "maintenance_items", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_maintenance_items_vehicle_id_version"),
+        "maintenance_items",
+        ["vehicle_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "recall_repairs",
         sa.Column("campaign_id", sa.Text(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -489,6 +634,51 @@ def upgrade() -> None:
         op.f("ix_version_counters_vehicle_id"), "version_counters", ["vehicle_id"], unique=False
     )
     op.create_table(
+        "workshop_visits",
+        sa.Column(
+            "status",
+            sa.Enum("booked", "done", name="visitstatus", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("planned_date", sa.Date(), nullable=False),
+        sa.Column("workshop_name", sa.Text(), nullable=True),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_workshop_visits_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_workshop_visits_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workshop_visits")),
+    )
+    op.create_index(
+        op.f("ix_workshop_visits_created_by"), "workshop_visits", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_workshop_visits_vehicle_id_version"),
+        "workshop_visits",
+        ["vehicle_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "tombstones",
         sa.Column("table_name", sa.Text(), nullable=False),
         sa.Column("record_id", sa.Uuid(), nullable=False),
@@ -510,12 +700,22 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_tombstones_space_id_version"), table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_index(op.f("ix_workshop_visits_vehicle_id_version"), table_name="workshop_visits")
+    op.drop_index(op.f("ix_workshop_visits_created_by"), table_name="workshop_visits")
+    op.drop_table("workshop_visits")
     op.drop_index(op.f("ix_version_counters_vehicle_id"), table_name="version_counters")
     op.drop_index(op.f("ix_version_counters_user_id"), table_name="version_counters")
     op.drop_table("version_counters")
     op.drop_index(op.f("ix_recall_repairs_vehicle_id_version"), table_name="recall_repairs")
     op.drop_index(op.f("ix_recall_repairs_created_by"), table_name="recall_repairs")
     op.drop_table("recall_repairs")
+    op.drop_index(op.f("ix_maintenance_items_vehicle_id_version"), table_name="maintenance_items")
+    op.drop_index(op.f("ix_maintenance_items_created_by"), table_name="maintenance_items")
+    op.drop_table("maintenance_items")
+    op.drop_index(op.f("ix_diary_entries_vehicle_id_version"), table_name="diary_entries")
+    op.drop_index(op.f("ix_diary_entries_vehicle_id_mileage_km"), table_name="diary_entries")
+    op.drop_index(op.f("ix_diary_entries_created_by"), table_name="diary_entries")
+    op.drop_table("diary_entries")
     op.drop_index(op.f("ix_custom_fields_vehicle_id_version"), table_name="custom_fields")
     op.drop_index(op.f("ix_custom_fields_created_by"), table_name="custom_fields")
     op.drop_table("custom_fields")

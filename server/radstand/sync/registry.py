@@ -3,6 +3,15 @@
 from sqlalchemy import true
 
 from radstand.access.service import DriverAccess
+from radstand.diary.models import DiaryEntry
+from radstand.diary.schemas import DiaryEntryRecord, DiaryEntryValues
+from radstand.maintenance.models import MaintenanceItem, WorkshopVisit
+from radstand.maintenance.schemas import (
+    MaintenanceItemRecord,
+    MaintenanceItemValues,
+    WorkshopVisitRecord,
+    WorkshopVisitValues,
+)
 from radstand.recalls.models import RecallRepair
 from radstand.recalls.schemas import RecallRepairRecord, RecallRepairValues
 from radstand.research.models import Research, ResearchStatus
@@ -31,6 +40,14 @@ RECORD_TYPES = [
         # A pending record holds a credit that may still be refunded.
         is_change_allowed=lambda _role, row, _values: row.status != ResearchStatus.PENDING,
     ),
+    RecordType(
+        "diaryEntry",
+        DiaryEntry,
+        DiaryEntryValues,
+        DriverAccess(lambda user_id: DiaryEntry.created_by == user_id, can_write_own=True),
+    ),
+    RecordType("workshopVisit", WorkshopVisit, WorkshopVisitValues, DRIVER_READS_ALL),
+    RecordType("maintenanceItem", MaintenanceItem, MaintenanceItemValues, DRIVER_READS_ALL),
 ]
 
 
@@ -39,3 +56,6 @@ class RecordsByType(ApiModel):
     recall_repair: list[RecallRepairRecord]
     custom_field: list[CustomFieldRecord]
     research: list[SyncedResearch]
+    diary_entry: list[DiaryEntryRecord]
+    workshop_visit: list[WorkshopVisitRecord]
+    maintenance_item: list[MaintenanceItemRecord]

@@ -1,5 +1,6 @@
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, func, select
 
+from radstand.diary.models import DiaryEntry
 from radstand.vehicles.models import Vehicle
 
 
@@ -7,4 +8,7 @@ def build_highest_mileage_column() -> ColumnElement[int | None]:
     """Return the highest reading of the Vehicle row in the enclosing query, or NULL."""
     return func.greatest(
         Vehicle.mileage_km,
+        select(func.max(DiaryEntry.mileage_km))
+        .where(DiaryEntry.vehicle_id == Vehicle.id)
+        .scalar_subquery(),
     )

@@ -5,3 +5,8 @@ export interface ControlledProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
+
+export interface DependentFieldProps<Values extends FieldValues> {
+  /** A field that is validated again when this one changes. */
+  dependentField?: FieldPath<Values>;
+}

@@ -3,14 +3,15 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { DateField } from '@/components/ui/date-field';
 import type { FieldProps } from '@/components/ui/field';
 
-import type { ControlledProps } from './controlled-props';
+import type { ControlledProps, DependentFieldProps } from './controlled-props';
 
 export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentField,
   ...props
-}: ControlledProps<Values, Output> & Omit<FieldProps, 'error'>) {
-  const { field, fieldState } = useController({ control, name });
+}: ControlledProps<Values, Output> & DependentFieldProps<Values> & Omit<FieldProps, 'error'>) {
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentField } });
   return (
     <DateField
       {...props}

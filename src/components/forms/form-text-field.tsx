@@ -2,15 +2,18 @@ import { type FieldValues, useController } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
-import type { ControlledProps } from './controlled-props';
+import type { ControlledProps, DependentFieldProps } from './controlled-props';
 import { useFieldWarning } from './field-warnings';
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentField,
   ...props
-}: ControlledProps<Values, Output> & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>) {
-  const { field, fieldState } = useController({ control, name });
+}: ControlledProps<Values, Output> &
+  DependentFieldProps<Values> &
+  Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>) {
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentField } });
   const warning = useFieldWarning(name, fieldState.isDirty);
   const { ref, value, onChange, onBlur } = field;
   return (

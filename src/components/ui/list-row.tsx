@@ -16,6 +16,8 @@ import { Touchable } from './touchable';
 
 interface ListRowProps {
   title: string;
+  /** A badge at the end of the title's line, or below a long title. */
+  titleAccessory?: ReactNode;
   subtitle?: string | null;
   icon?: LucideIcon;
   iconStatus?: Status;
@@ -24,14 +26,25 @@ interface ListRowProps {
   onPress?(): void;
 }
 
-export function ListRow({ title, subtitle, icon, iconStatus, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  titleAccessory,
+  subtitle,
+  icon,
+  iconStatus,
+  trailing,
+  onPress,
+}: ListRowProps) {
   const content = (
     <Row gap="md" style={styles.row}>
       {icon && <IconPlate icon={icon} status={iconStatus} />}
       <Column grow>
-        <Text variant="bodyMedium" numberOfLines={2}>
-          {title}
-        </Text>
+        <Row gap="none" justify="space-between" wrap style={styles.titleRow}>
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {title}
+          </Text>
+          {titleAccessory}
+        </Row>
         {!!subtitle && (
           <Text variant="small" tone="muted">
             {subtitle}
@@ -46,4 +59,5 @@ export function ListRow({ title, subtitle, icon, iconStatus, trailing, onPress }
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.md },
+  titleRow: { columnGap: spacing.sm },
 });

@@ -1,4 +1,7 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A day as YYYY-MM-DD. It has no time zone; parseISO reads it as local midnight. */
 export type CalendarDate = string;
@@ -9,4 +12,13 @@ export function toCalendarDate(date: Date): CalendarDate {
 
 export function getToday(): CalendarDate {
   return toCalendarDate(new Date());
+}
+
+/** Negative if endDate is before startDate. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return toCalendarDate(addMonths(parseISO(date), monthCount));
 }

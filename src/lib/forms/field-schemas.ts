@@ -11,6 +11,8 @@ export const MAX_LONG_TEXT_LENGTH = 5000;
 export const MAX_MILEAGE_KM = 2_000_000;
 export const MAX_AMOUNT_EUROS = 10_000_000;
 
+const YEAR_RANGE = { min: 1900, max: 2100 };
+
 interface NumberRange {
   min: number;
   max: number;
@@ -55,14 +57,24 @@ export function createNumberSchema(locale: Locale, { min, max, fractionDigits = 
     .pipe(z.number(syntaxError).min(min, rangeError).max(max, rangeError));
 }
 
-export function createAmountCentsSchema(locale: Locale) {
-  return createNumberSchema(locale, { min: 0, max: MAX_AMOUNT_EUROS, fractionDigits: 2 }).transform(
-    (euros) => Math.round(euros * 100),
-  );
+export function createAmountCentsSchema(locale: Locale, minEuros = 0) {
+  const range = { min: minEuros, max: MAX_AMOUNT_EUROS, fractionDigits: 2 };
+  return createNumberSchema(locale, range).transform((euros) => Math.round(euros * 100));
 }
 
 export function createMileageSchema(locale: Locale) {
   return createNumberSchema(locale, { min: 0, max: MAX_MILEAGE_KM });
+}
+
+export function createDateSchema({ t }: Locale) {
+  const { min, max } = YEAR_RANGE;
+  return z
+    .string()
+    .min(1, t('forms.required'))
+    .refine(
+      (date) => date >= `${min}-01-01` && date <= `${max}-12-31`,
+      t('forms.dateOutOfRange', YEAR_RANGE),
+    );
 }
 
 /** Reads an empty field as null. */

@@ -1,4 +1,6 @@
 import type { RecordsByType } from '@/lib/api/generated';
+import { diaryEntries } from '@/lib/database/schema/diary';
+import { maintenanceItems, workshopVisits } from '@/lib/database/schema/maintenance';
 import { recallRepairs } from '@/lib/database/schema/recalls';
 import { researchRecords } from '@/lib/database/schema/research';
 import { customFields, vehicles } from '@/lib/database/schema/vehicles';
@@ -7,6 +9,9 @@ import { customFields, vehicles } from '@/lib/database/schema/vehicles';
 export const VEHICLE_SCOPED_TABLES = {
   recallRepair: recallRepairs,
   customField: customFields,
+  diaryEntry: diaryEntries,
+  workshopVisit: workshopVisits,
+  maintenanceItem: maintenanceItems,
 };
 
 /** The compiler checks each table against the server's schema. */

@@ -10,6 +10,7 @@ export const forms: typeof english = {
   invalidDecimal_one: 'Gib eine Zahl mit höchstens einer Nachkommastelle ein.',
   invalidDecimal_other: 'Gib eine Zahl mit höchstens {{count}} Nachkommastellen ein.',
   outOfRange: 'Gib einen Wert von {{min}} bis {{max}} ein.',
+  dateOutOfRange: 'Wähle ein Datum zwischen {{min}} und {{max}}.',
   select: 'Auswählen',
   selectDate: 'Datum wählen',
   clear: '{{label}} entfernen',

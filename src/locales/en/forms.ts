@@ -8,6 +8,7 @@ export const forms = {
   invalidDecimal_one: 'Enter a number with at most one decimal place.',
   invalidDecimal_other: 'Enter a number with at most {{count}} decimal places.',
   outOfRange: 'Enter a value from {{min}} to {{max}}.',
+  dateOutOfRange: 'Choose a date between {{min}} and {{max}}.',
   select: 'Select',
   selectDate: 'Select a date',
   clear: 'Clear {{label}}',

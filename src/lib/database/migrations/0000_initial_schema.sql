@@ -6,6 +6,64 @@ CREATE TABLE `checklist_entries` (
 	PRIMARY KEY(`checklistId`, `itemId`)
 );
 --> statement-breakpoint
+CREATE TABLE `diary_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`category` text NOT NULL,
+	`date` text NOT NULL,
+	`amountCents` integer NOT NULL,
+	`currency` text NOT NULL,
+	`mileageKm` integer,
+	`note` text NOT NULL,
+	`fuelUnit` text,
+	`fuelQuantity` real,
+	`isFullFillUp` integer NOT NULL,
+	`isPreviousFillUpMissed` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `diary_entries_date` ON `diary_entries` (`vehicleId`,`date`,`mileageKm`);--> statement-breakpoint
+CREATE INDEX `diary_entries_mileage` ON `diary_entries` (`vehicleId`,`mileageKm`);--> statement-breakpoint
+CREATE TABLE `maintenance_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`title` text NOT NULL,
+	`template` text,
+	`dueDate` text,
+	`dueKm` integer,
+	`intervalMonths` integer,
+	`intervalKm` integer,
+	`hasFixedSchedule` integer NOT NULL,
+	`status` text NOT NULL,
+	`visitId` text,
+	`completedDate` text,
+	`completedKm` integer
+);
+--> statement-breakpoint
+CREATE INDEX `maintenance_items_vehicle` ON `maintenance_items` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `workshop_visits` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`status` text NOT NULL,
+	`plannedDate` text NOT NULL,
+	`workshopName` text
+);
+--> statement-breakpoint
+CREATE INDEX `workshop_visits_vehicle` ON `workshop_visits` (`vehicleId`);--> statement-breakpoint
 CREATE TABLE `recall_repairs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,

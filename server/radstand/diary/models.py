@@ -1,0 +1,42 @@
+import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from radstand.versions.models import VehicleScopedRow
+
+
+class DiaryCategory(StrEnum):
+    FUEL = auto()
+    SERVICE = auto()
+    REPAIR = auto()
+    TYRES = auto()
+    INSPECTION = auto()
+    INSURANCE = auto()
+    TAX = auto()
+    OTHER = auto()
+
+
+class FuelUnit(StrEnum):
+    LITRE = auto()
+    KWH = auto()
+
+
+class DiaryEntry(VehicleScopedRow):
+    __tablename__ = "diary_entries"
+
+    category: Mapped[DiaryCategory]
+    date: Mapped[datetime.date]
+    amount_cents: Mapped[int]
+    currency: Mapped[str] = mapped_column(default="EUR")
+    mileage_km: Mapped[int | None]
+    note: Mapped[str] = mapped_column(default="")
+    # None for an entry that does not count toward consumption.
+    fuel_unit: Mapped[FuelUnit | None]
+    fuel_quantity: Mapped[float | None]
+    is_full_fill_up: Mapped[bool] = mapped_column(default=False)
+    is_previous_fill_up_missed: Mapped[bool] = mapped_column(default=False)
+
+
+Index(None, DiaryEntry.vehicle_id, DiaryEntry.mileage_km)

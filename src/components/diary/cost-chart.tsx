@@ -1,0 +1,95 @@
+import { scaleLinear } from 'd3-scale';
+import { View } from 'react-native';
+
+import { Column } from '@/components/ui/column';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import type { ChartBar } from '@/lib/diary/chart-bars';
+import { type GroupCost, sumAmounts } from '@/lib/diary/cost-summary';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { radius } from '@/theme/radius';
+import { spacing } from '@/theme/spacing';
+import { createThemedStyles } from '@/theme/use-theme';
+
+const MAX_BAR_HEIGHT = 120;
+const MIN_SEGMENT_HEIGHT = 3;
+const SEGMENT_GAP = 2;
+const MAX_FULL_YEAR_LABEL_COUNT = 7;
+
+interface CostChartProps {
+  bars: ChartBar[];
+  groupCosts: GroupCost[];
+}
+
+/** A group in which refunds exceed the costs has no segment. */
+function getSegments(bar: ChartBar): GroupCost[] {
+  return bar.groupCosts.filter((cost) => cost.amountCents > 0);
+}
+
+export function CostChart({ bars, groupCosts }: CostChartProps) {
+  const { t, formatDate, formatMoney } = useLocale();
+  const styles = useStyles();
+  const maxCents = Math.max(...bars.map((bar) => sumAmounts(getSegments(bar))));
+  const scaleHeight = scaleLinear([0, maxCents], [0, MAX_BAR_HEIGHT]);
+
+  function formatAxisLabel({ key, unit }: ChartBar) {
+    if (unit === 'month') return formatDate(key, 'monthInitial');
+    return bars.length > MAX_FULL_YEAR_LABEL_COUNT ? key.slice(2) : key;
+  }
+
+  function describeBar(bar: ChartBar) {
+    const name = bar.unit === 'month' ? formatDate(bar.key, 'monthYear') : bar.key;
+    return `${name}: ${formatMoney(sumAmounts(bar.groupCosts))}`;
+  }
+
+  return (
+    <Column gap="sm">
+      <Row justify="space-around">
+        {bars.map((bar) => (
+          <View
+            key={bar.key}
+            accessible
+            role="img"
+            aria-label={describeBar(bar)}
+            style={styles.column}
+          >
+            <View style={styles.bar}>
+              {getSegments(bar).map(({ group, amountCents }) => (
+                <View
+                  key={group}
+                  style={[styles.segment, styles[group], { height: scaleHeight(amountCents) }]}
+                />
+              ))}
+              {getSegments(bar).length === 0 && <View style={[styles.segment, styles.empty]} />}
+            </View>
+            <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
+              {formatAxisLabel(bar)}
+            </Text>
+          </View>
+        ))}
+      </Row>
+      <Row gap="xs" wrap style={styles.legend}>
+        {groupCosts.map(({ group, amountCents }) => (
+          <Row key={group}>
+            <View style={[styles.legendDot, styles[group]]} />
+            <Text variant="caption" tone="muted">
+              {t(`diary.history.groups.${group}`)} {formatMoney(amountCents)}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  column: { flex: 1, gap: spacing.xs, maxWidth: 72 },
+  bar: { justifyContent: 'flex-end', gap: SEGMENT_GAP, height: MAX_BAR_HEIGHT + spacing.sm },
+  segment: { minHeight: MIN_SEGMENT_HEIGHT, borderRadius: radius.badge },
+  workshop: { backgroundColor: colors.info.solid },
+  other: { backgroundColor: colors.textMuted },
+  fuel: { backgroundColor: colors.border },
+  empty: { backgroundColor: colors.fill },
+  legend: { columnGap: spacing.lg },
+  legendDot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.full },
+}));

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/row';
+import { Separator } from '@/components/ui/separator';
+import { Text } from '@/components/ui/text';
+import { updateDiaryFilter } from '@/lib/diary/filter-store';
+import type { CostHistory } from '@/lib/diary/use-cost-history';
+import { type EntryListItem, useEntryList } from '@/lib/diary/use-entry-list';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { spacing } from '@/theme/spacing';
+
+import { EntryRow } from './entry-row';
+import { MonthHeader } from './month-header';
+
+interface EntryListProps {
+  history: CostHistory;
+  /** Scrolls with the entries. */
+  header?: ReactNode;
+  contentStyle?: ViewStyle;
+}
+
+function renderItem({ item }: { item: EntryListItem }) {
+  if (item.type === 'month')
+    return <MonthHeader month={item.key} subtotalCents={item.subtotalCents} />;
+  return (
+    <>
+      {!item.isFirstOfMonth && <Separator />}
+      <EntryRow entry={item.entry} consumption={item.consumption} />
+    </>
+  );
+}
+
+export function EntryList({ history, header, contentStyle }: EntryListProps) {
+  const { t } = useLocale();
+  const { items, loadNextPage } = useEntryList(history);
+  const { vehicleId, category } = history;
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      onEndReached={loadNextPage}
+      // By default, an entry that is added at the top would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={
+        <Column gap="md">
+          {header}
+          {category && (
+            <Row style={styles.filter}>
+              <IconButton
+                icon={X}
+                label={t('diary.history.removeFilter')}
+                text={t(`diary.categories.${category}`)}
+                onPress={() => updateDiaryFilter(vehicleId, { category: undefined })}
+              />
+            </Row>
+          )}
+        </Column>
+      }
+      ListFooterComponent={
+        <Column gap="md" style={styles.footer}>
+          {items.length === 0 && (
+            <Text tone="muted" align="center">
+              {t('diary.history.noEntries')}
+            </Text>
+          )}
+          {history.hasEntriesOutsidePeriod && (
+            <Button
+              label={t('diary.history.showAllTime')}
+              variant="secondary"
+              onPress={() => updateDiaryFilter(vehicleId, { period: 'allTime' })}
+            />
+          )}
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingTop: spacing.sm },
+  footer: { paddingVertical: spacing.lg },
+});

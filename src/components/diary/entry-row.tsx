@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
+
+import { Column } from '@/components/ui/column';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import type { DiaryEntry } from '@/lib/database/schema/diary';
+import { CATEGORY_DETAILS } from '@/lib/diary/categories';
+import { formatCategory, formatEntryText, formatFuelQuantity } from '@/lib/diary/format-entry';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+interface EntryRowProps {
+  entry: DiaryEntry;
+  /** Per 100 km, since the previous full fill-up. */
+  consumption?: number;
+}
+
+export function EntryRow({ entry, consumption }: EntryRowProps) {
+  const locale = useLocale();
+  const { t, formatDate, formatMileage, formatMoney } = locale;
+  const { id, fuelUnit, mileageKm, syncState } = entry;
+  const category = formatCategory(entry, locale);
+  const [firstLine] = formatEntryText(entry, locale).split('\n');
+  const details = [
+    firstLine && category,
+    formatDate(entry.date, 'dayMonth'),
+    mileageKm !== null && formatMileage(mileageKm),
+  ];
+
+  return (
+    <ListRow
+      icon={fuelUnit === 'kwh' ? PlugZap : CATEGORY_DETAILS[entry.category].icon}
+      title={firstLine || category}
+      subtitle={details.filter(Boolean).join(' · ')}
+      onPress={() => router.push({ pathname: '/diary/[entryId]', params: { entryId: id } })}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="bodyStrong">{formatMoney(entry.amountCents)}</Text>
+          {consumption !== undefined && fuelUnit && (
+            <Text variant="caption" tone="muted">
+              {`${formatFuelQuantity(consumption, fuelUnit, locale)}/${formatMileage(100)}`}
+            </Text>
+          )}
+          {syncState !== 'synced' && (
+            <Text variant="caption" tone={syncState === 'conflict' ? 'warning' : 'muted'}>
+              {t(`diary.syncStates.${syncState}`)}
+            </Text>
+          )}
+        </Column>
+      }
+    />
+  );
+}

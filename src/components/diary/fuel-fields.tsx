@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { FormChoiceField } from '@/components/forms/form-choice-field';
+import { Column } from '@/components/ui/column';
+import { Row } from '@/components/ui/row';
+import { FUEL_UNITS } from '@/lib/diary/consumption';
+import type { EntryForm } from '@/lib/diary/entry-form';
+import {
+  calculateFuelText,
+  chooseCalculatedField,
+  type FuelField,
+} from '@/lib/diary/fuel-calculation';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+import { FuelNumberField } from './fuel-number-field';
+
+/** Quantity, unit price and amount, of which any two give the third. */
+export function FuelFields({ form }: { form: EntryForm }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { control } = form;
+  const unit = t(`diary.units.${useWatch({ control, name: 'fuelUnit' })}`);
+  const [calculatedField, setCalculatedField] = useState<FuelField>('unitPrice');
+
+  function updateCalculatedField(editedField: FuelField) {
+    const texts = form.getValues();
+    const isOverwritten = editedField === calculatedField;
+    if (isOverwritten && !texts[editedField]) return;
+
+    const field = isOverwritten ? chooseCalculatedField(editedField, texts) : calculatedField;
+    setCalculatedField(field);
+    form.setValue(field, calculateFuelText(field, texts, locale));
+    form.clearErrors(field);
+  }
+
+  const fieldProps = { control, onEdited: updateCalculatedField };
+  return (
+    <>
+      <FormChoiceField
+        control={control}
+        name="fuelUnit"
+        label={t('diary.form.fuelUnit')}
+        variant="segments"
+        options={FUEL_UNITS.map((value) => ({ value, label: t(`diary.form.fuelUnits.${value}`) }))}
+      />
+      <Row gap="md" align="flex-start">
+        <Column grow>
+          <FuelNumberField
+            {...fieldProps}
+            name="fuelQuantity"
+            label={t('diary.form.quantity')}
+            unit={unit}
+          />
+        </Column>
+        <Column grow>
+          <FuelNumberField
+            {...fieldProps}
+            name="unitPrice"
+            label={t('diary.form.unitPrice')}
+            unit={`€/${unit}`}
+          />
+        </Column>
+      </Row>
+      <FuelNumberField
+        {...fieldProps}
+        name="amount"
+        label={t('diary.form.amount')}
+        unit="€"
+        hint={t('diary.form.fuelHint')}
+      />
+    </>
+  );
+}

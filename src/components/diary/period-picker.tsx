@@ -1,0 +1,48 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+
+import { Dialog } from '@/components/ui/dialog';
+import { OptionList } from '@/components/ui/option-list';
+import type { Period } from '@/lib/diary/period';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+import { InlineButton } from './inline-button';
+
+interface PeriodPickerProps {
+  periods: Period[];
+  value: Period;
+  onChange(period: Period): void;
+}
+
+export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps) {
+  const { t } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function formatPeriod(period: Period) {
+    return typeof period === 'number' ? String(period) : t(`diary.history.periods.${period}`);
+  }
+
+  function selectPeriod(period: Period) {
+    setIsOpen(false);
+    onChange(period);
+  }
+
+  return (
+    <>
+      <InlineButton
+        label={formatPeriod(value)}
+        icon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title={t('diary.history.period')} onClose={() => setIsOpen(false)}>
+          <OptionList
+            options={periods.map((period) => ({ value: period, label: formatPeriod(period) }))}
+            value={value}
+            onChange={selectPeriod}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import type { MaintenanceItem } from '@/lib/database/schema/maintenance';
+import type { MileageReading } from '@/lib/diary/mileage-plausibility';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { getDueStatus } from '@/lib/maintenance/due-status';
+import { formatCompletion, formatDueLimits } from '@/lib/maintenance/format-due';
+import { getItemIcon } from '@/lib/maintenance/templates';
+
+import { DueBadge } from './due-badge';
+
+interface ItemListProps {
+  items: MaintenanceItem[];
+  current: MileageReading;
+}
+
+export function ItemList({ items, current }: ItemListProps) {
+  const locale = useLocale();
+  return (
+    <List>
+      {items.map((item) => {
+        const isDone = item.status === 'done';
+        return (
+          <ListRow
+            key={item.id}
+            icon={getItemIcon(item.template)}
+            iconStatus={isDone ? 'success' : 'neutral'}
+            title={item.title}
+            titleAccessory={!isDone && <DueBadge status={getDueStatus(item, current)} />}
+            subtitle={isDone ? formatCompletion(item, locale) : formatDueLimits(item, locale)}
+            trailing={false}
+            onPress={() =>
+              router.push({ pathname: '/maintenance/[itemId]', params: { itemId: item.id } })
+            }
+          />
+        );
+      })}
+    </List>
+  );
+}

@@ -1,0 +1,30 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { DiaryCategory, FuelUnit } from '@/lib/api/generated';
+
+import { vehicleScopedColumns } from '../record-columns';
+
+export const diaryEntries = sqliteTable(
+  'diary_entries',
+  {
+    ...vehicleScopedColumns,
+    category: text().$type<DiaryCategory>().notNull(),
+    date: text().notNull(),
+    /** Negative for a refund. */
+    amountCents: integer().notNull(),
+    currency: text().$type<'EUR'>().notNull(),
+    mileageKm: integer(),
+    note: text().notNull(),
+    /** Null for an entry that does not count toward consumption. */
+    fuelUnit: text().$type<FuelUnit>(),
+    fuelQuantity: real(),
+    isFullFillUp: integer({ mode: 'boolean' }).notNull(),
+    isPreviousFillUpMissed: integer({ mode: 'boolean' }).notNull(),
+  },
+  (table) => [
+    index('diary_entries_date').on(table.vehicleId, table.date, table.mileageKm),
+    index('diary_entries_mileage').on(table.vehicleId, table.mileageKm),
+  ],
+);
+
+export type DiaryEntry = typeof diaryEntries.$inferSelect;

@@ -1,0 +1,85 @@
+import type { DiaryCategory } from '@/lib/api/generated';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { sumBy } from '@/lib/sum-by';
+
+import { CATEGORY_DETAILS, COST_GROUPS, type CostGroup } from './categories';
+import {
+  type CalendarMonth,
+  getMonth,
+  includesMonth,
+  type MonthRange,
+  subtractMonths,
+} from './period';
+
+/** The entries of one category in one month. */
+export interface MonthlyCost {
+  month: CalendarMonth;
+  category: DiaryCategory;
+  amountCents: number;
+  minMileageKm: number | null;
+  maxMileageKm: number | null;
+}
+
+export interface CategoryCost {
+  category: DiaryCategory;
+  amountCents: number;
+}
+
+export interface GroupCost {
+  group: CostGroup;
+  amountCents: number;
+}
+
+export function sumAmounts(costs: { amountCents: number }[]): number {
+  return sumBy(costs, (cost) => cost.amountCents);
+}
+
+/** Returns the categories that occur in costs, the most expensive first. */
+export function sumByCategory(costs: CategoryCost[]): CategoryCost[] {
+  return [...new Set(costs.map((cost) => cost.category))]
+    .map((category) => ({
+      category,
+      amountCents: sumAmounts(costs.filter((cost) => cost.category === category)),
+    }))
+    .sort((a, b) => b.amountCents - a.amountCents);
+}
+
+export function sumByGroup(costs: CategoryCost[]): GroupCost[] {
+  return COST_GROUPS.map((group) => ({
+    group,
+    amountCents: sumAmounts(
+      costs.filter((cost) => CATEGORY_DETAILS[cost.category].group === group),
+    ),
+  })).filter((cost) => cost.amountCents !== 0);
+}
+
+/**
+ * Returns the kilometres driven in range, counted from the last reading of the month before it.
+ * ownMileageKm, the reading in the vehicle's profile, has no date: it counts as today's if no entry
+ * is higher, and as the start of the diary if no entry is lower.
+ */
+export function calculateDistanceKm(
+  allCosts: MonthlyCost[],
+  range: MonthRange,
+  ownMileageKm: number | null,
+  today: CalendarDate,
+): number {
+  const previousMonth = subtractMonths(range.firstMonth, 1);
+  const readings = listReadings(allCosts.filter((cost) => includesMonth(range, cost.month)));
+  const previousReadings = listReadings(allCosts.filter((cost) => cost.month === previousMonth));
+  if (previousReadings.length > 0) readings.push(Math.max(...previousReadings));
+  if (readings.length === 0) return 0;
+
+  const includesStart = allCosts.every((cost) => cost.month >= range.firstMonth);
+  const includesToday = includesMonth(range, getMonth(today));
+  const ownReadings = ownMileageKm ? [ownMileageKm] : [];
+  const startKm = Math.min(...readings, ...(includesStart ? ownReadings : []));
+  const endKm = Math.max(...readings, ...(includesToday ? ownReadings : []));
+  return endKm - startKm;
+}
+
+function listReadings(costs: MonthlyCost[]): number[] {
+  return costs
+    .flatMap((cost) => [cost.minMileageKm, cost.maxMileageKm])
+    .filter((mileageKm) => mileageKm !== null);
+}

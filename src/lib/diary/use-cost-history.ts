@@ -1,0 +1,78 @@
+import type { DiaryCategory, FuelUnit } from '@/lib/api/generated';
+import { diaryEntries } from '@/lib/database/schema/diary';
+import { useLocalQuery } from '@/lib/database/use-local-query';
+import { useToday } from '@/lib/dates/use-today';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+
+import { buildChartBars, type ChartBar } from './chart-bars';
+import { findFuelIntervals, FUEL_UNITS, type FuelInterval } from './consumption';
+import { calculateDistanceKm, type MonthlyCost } from './cost-summary';
+import { useDiaryFilterStore } from './filter-store';
+import {
+  getDefaultPeriod,
+  getMonth,
+  getMonthRange,
+  includesMonth,
+  listPeriods,
+  type MonthRange,
+  type Period,
+} from './period';
+import { readFillUps, readMonthlyCosts } from './queries';
+
+/** A vehicle's figures for the selected period. */
+export interface CostHistory {
+  vehicleId: string;
+  periods: Period[];
+  period: Period;
+  range: MonthRange;
+  /** Limits the entry list only. */
+  category: DiaryCategory | undefined;
+  hasEntriesOutsidePeriod: boolean;
+  costs: MonthlyCost[];
+  bars: ChartBar[];
+  distanceKm: number;
+  fuelUses: { unit: FuelUnit; intervals: FuelInterval[] }[];
+}
+
+/** Returns null for an empty diary. */
+export function useCostHistory({ id: vehicleId, mileageKm }: Vehicle): CostHistory | null {
+  const today = useToday();
+  const filter = useDiaryFilterStore((filters) => filters[vehicleId]);
+  const allCosts = useLocalQuery({
+    key: ['monthlyCosts', vehicleId],
+    tables: [diaryEntries],
+    read: (database) => readMonthlyCosts(database, vehicleId),
+  });
+  const firstMonth = allCosts.at(0)?.month ?? getMonth(today);
+  const lastMonth = allCosts.at(-1)?.month ?? getMonth(today);
+  const period = filter?.period ?? getDefaultPeriod(lastMonth, today);
+  const range = getMonthRange(period, today);
+  const fuelUses = useFuelUses(vehicleId, range);
+  if (allCosts.length === 0) return null;
+
+  const costs = allCosts.filter((cost) => includesMonth(range, cost.month));
+  return {
+    vehicleId,
+    periods: listPeriods(allCosts.map((cost) => cost.month)),
+    period,
+    range,
+    category: filter?.category,
+    hasEntriesOutsidePeriod: costs.length < allCosts.length,
+    costs,
+    bars: buildChartBars(costs, period === 'allTime' ? { firstMonth, lastMonth } : range),
+    distanceKm: calculateDistanceKm(allCosts, range, mileageKm, today),
+    fuelUses,
+  };
+}
+
+function useFuelUses(vehicleId: string, range: MonthRange): CostHistory['fuelUses'] {
+  return useLocalQuery({
+    key: ['fuelUses', vehicleId, range],
+    tables: [diaryEntries],
+    read: (database) =>
+      FUEL_UNITS.map((unit) => ({
+        unit,
+        intervals: findFuelIntervals(readFillUps(database, vehicleId, unit, range)),
+      })).filter(({ intervals }) => intervals.length > 0),
+  });
+}

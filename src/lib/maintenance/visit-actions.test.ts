@@ -1,0 +1,91 @@
+import { type Database, openAccountDatabase } from '@/lib/database/database';
+import { maintenanceItems, workshopVisits } from '@/lib/database/schema/maintenance';
+import { createRecords, deleteRecords } from '@/lib/sync/records';
+
+import { buildMaintenancePlan } from './plan';
+import { bookVisit, cancelVisit, finishVisit } from './visit-actions';
+import { buildMaintenanceItem } from '../../../test/support/diary-records';
+import { createMemoryDatabaseFiles } from '../../../test/support/memory-database-files';
+
+const CURRENT = { date: '2027-01-20', mileageKm: 57_000 };
+const BOOKING = { vehicleId: 'golf', plannedDate: '2027-01-20', workshopName: 'Auto Huber' };
+
+function readPlan(database: Database) {
+  const items = database.select().from(maintenanceItems).all();
+  return buildMaintenancePlan(items, database.select().from(workshopVisits).all(), CURRENT);
+}
+
+/** Books a recurring oil change and a single wiper replacement. */
+async function createBookedVisit() {
+  const database = await openAccountDatabase(createMemoryDatabaseFiles(), 'anna');
+  createRecords(database, 'maintenanceItem', [
+    buildMaintenanceItem('golf', { title: 'Oil change', dueKm: 60_000, intervalKm: 15_000 }),
+    buildMaintenanceItem('golf', { title: 'Wipers', dueKm: 61_000 }),
+  ]);
+  bookVisit(database, { ...BOOKING, items: readPlan(database).proposedItems });
+  return { database, booked: readPlan(database).bookedVisits[0]! };
+}
+
+it('moves the items of the proposed visit to the booked one', async () => {
+  const { database } = await createBookedVisit();
+
+  expect(readPlan(database)).toMatchObject({
+    bookedVisits: [{ visit: BOOKING, items: [{ status: 'planned' }, { status: 'planned' }] }],
+    proposedItems: [],
+  });
+});
+
+it('reopens an item that is removed from the booking', async () => {
+  const { database, booked } = await createBookedVisit();
+
+  bookVisit(database, { ...BOOKING, items: booked.items.slice(0, 1) }, booked);
+
+  expect(readPlan(database).proposedItems).toMatchObject([{ title: 'Wipers', status: 'open' }]);
+});
+
+it('reopens the items of a cancelled visit', async () => {
+  const { database, booked } = await createBookedVisit();
+
+  cancelVisit(database, booked);
+
+  expect(readPlan(database).proposedItems).toMatchObject([{ status: 'open' }, { status: 'open' }]);
+});
+
+it('proposes the items of a visit that another device has deleted', async () => {
+  const { database, booked } = await createBookedVisit();
+
+  deleteRecords(database, 'workshopVisit', [booked.visit.id]);
+
+  expect(readPlan(database).proposedItems).toHaveLength(2);
+});
+
+it('schedules only the recurring item of a finished visit again', async () => {
+  const { database, booked } = await createBookedVisit();
+
+  finishVisit(database, { ...CURRENT, items: booked.items }, booked);
+
+  expect(readPlan(database)).toMatchObject({
+    unfinishedItems: [{ title: 'Oil change', status: 'open', dueKm: 72_000, completedKm: null }],
+    doneItems: [{ completedKm: 57_000 }, { completedKm: 57_000 }],
+  });
+});
+
+it('reopens an item that was not done during the visit', async () => {
+  const { database, booked } = await createBookedVisit();
+
+  finishVisit(database, { ...CURRENT, items: booked.items.slice(1) }, booked);
+
+  expect(readPlan(database).proposedItems).toMatchObject([{ status: 'open', dueKm: 60_000 }]);
+});
+
+it('drafts a diary entry that names the work and the workshop', async () => {
+  const { database, booked } = await createBookedVisit();
+
+  const { diaryDraft } = finishVisit(database, { ...CURRENT, items: booked.items }, booked);
+
+  expect(diaryDraft).toEqual({
+    ...CURRENT,
+    category: 'service',
+    note: 'Oil change, Wipers\nAuto Huber',
+  });
+});
