@@ -79,6 +79,7 @@ export const artworkColors = {
   brand: '#1b2a45',
   blueBackdrop: '#3a5a94',
   greenBackdrop: '#3f6457',
+  navyBackdrop: '#061c52',
   plateBlue: '#0b3ea8',
   silverPaint: '#e4e6ea',
   gold: '#e2b04a',

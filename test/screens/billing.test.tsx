@@ -35,6 +35,12 @@ it('shows the balance on the Account tab', async () => {
   expect(await screen.findByText('7 credits available')).toBeOnTheScreen();
 });
 
+it('preselects the plan that the link names', async () => {
+  await renderApp('/credits?plan=business', await createAccount());
+
+  expect(await screen.findByText('Subscribe to Business')).toBeOnTheScreen();
+});
+
 it('leaves a purchase unfinished if the server rejects its receipt', async () => {
   const finishPurchase = jest.fn();
   const purchase = { id: '1', productId: 'credits_5', receipt: 'forged' };

@@ -53,7 +53,11 @@ test('cancelled subscription in the other store', async ({ page, t }) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), subscription } });
   });
-  await openApp(page, '/credits', await createAccount({ plan: 'personal_pro', balance: 0 }));
+  await openApp(
+    page,
+    '/credits?plan=business',
+    await createAccount({ plan: 'personal_pro', balance: 0 }),
+  );
   await expect(page.getByText(t('billing.packsDescription'))).toBeVisible();
   await saveScreenshot(page, 'credits-other-store');
 });

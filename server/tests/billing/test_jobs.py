@@ -10,6 +10,7 @@ from tests.billing.support import (
     get_balance,
     get_plan,
     get_relative_time,
+    post_receipt,
 )
 
 
@@ -76,6 +77,17 @@ async def test_poll_cancels_renewal_of_apple_subscriber(client, resources, googl
     await poll_google_play(resources)
 
     assert google_play.purchases[token]["subscriptionState"] == "SUBSCRIPTION_STATE_CANCELED"
+
+
+async def test_poll_cancels_paused_duplicate(client, resources, google_play, token):
+    google_play.purchases[token]["subscriptionState"] = "SUBSCRIPTION_STATE_PAUSED"
+    await post_receipt(client, "google_play", token, "business_monthly")
+    await buy_from_google(client, google_play, "personal_pro_monthly")
+
+    await poll_google_play(resources)
+
+    states = [purchase["subscriptionState"] for purchase in google_play.purchases.values()]
+    assert states == ["SUBSCRIPTION_STATE_CANCELED", "SUBSCRIPTION_STATE_ACTIVE"]
 
 
 async def test_poll_keeps_renewal_of_former_apple_subscriber(client, resources, google_play, token):

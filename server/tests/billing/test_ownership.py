@@ -3,11 +3,13 @@ import pytest
 from tests.billing.support import (
     build_next_period,
     buy_from_apple,
+    buy_from_google,
     delete_user,
     get_balance,
     get_error,
     get_plan,
     post_notification,
+    post_receipt,
     post_transaction,
 )
 
@@ -23,6 +25,15 @@ async def orphaned_period(resources, create_signed_in_client):
 
 async def test_restore_moves_plan_without_repeating_credits(client, orphaned_period):
     await post_transaction(client, orphaned_period)
+
+    assert (await get_balance(client), await get_plan(client)) == (10, "business")
+
+
+async def test_restore_moves_google_subscription(client, other_client, resources, google_play):
+    token = await buy_from_google(other_client, google_play, "business_monthly")
+    await delete_user(resources, other_client)
+
+    await post_receipt(client, "google_play", token, "business_monthly")
 
     assert (await get_balance(client), await get_plan(client)) == (10, "business")
 

@@ -1,14 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 
 import { Storefront } from '@/components/billing/storefront';
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
+import type { Plan } from '@/lib/api/generated';
 import { refreshBillingQueries, useBillingOverview } from '@/lib/billing/use-billing';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export default function CreditsScreen() {
   const { t } = useLocale();
+  const { plan } = useLocalSearchParams<{ plan?: Plan }>();
   const queryClient = useQueryClient();
   const overview = useBillingOverview();
   return (
@@ -19,7 +22,7 @@ export default function CreditsScreen() {
     >
       {overview.isPending && <Skeleton heights={[160, 56, 56, 56, 220]} />}
       {overview.isLoadingError && <ErrorState error={overview.error} onRetry={overview.refetch} />}
-      {overview.data && <Storefront {...overview.data} />}
+      {overview.data && <Storefront {...overview.data} suggestedPlan={plan} />}
     </Screen>
   );
 }

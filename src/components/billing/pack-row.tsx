@@ -40,8 +40,10 @@ export function PackRow({ pack, packs, checkout }: PackRowProps) {
     >
       <CoinStacks size={STACK_SIZES[packs.indexOf(pack)] ?? 'large'} width={sizes.touchTarget} />
       <Column grow>
-        <Row gap="none" wrap style={styles.title}>
-          <Text variant="bodyStrong">{t('credits.count', { count: pack.creditCount })}</Text>
+        <Row gap="none" wrap>
+          <Text variant="bodyStrong" style={styles.title}>
+            {t('credits.count', { count: pack.creditCount })}
+          </Text>
           {savingPercent > 0 && (
             <Badge status="success" label={t('billing.saving', { percent: savingPercent })} />
           )}
@@ -63,7 +65,7 @@ export function PackRow({ pack, packs, checkout }: PackRowProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  title: { columnGap: spacing.sm },
+  title: { marginRight: spacing.sm },
   price: {
     alignItems: 'center',
     minWidth: 72,

@@ -41,6 +41,6 @@ export function PlanCard({ plan, description }: { plan: Plan; description?: stri
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs, borderRadius: radius.base, overflow: 'hidden' },
-  text: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  text: { padding: spacing.lg, paddingBottom: spacing.md },
   vehicle: { alignSelf: 'flex-end', width: 260, marginRight: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import type { Subscription } from '@/lib/api/generated';
+import type { Plan, Subscription } from '@/lib/api/generated';
 import { useAccount } from '@/lib/auth/use-account';
 import { getPlanAction, includesPlan, type PlanOffer } from '@/lib/billing/offers';
 import type { Checkout } from '@/lib/billing/use-billing';
@@ -20,14 +20,15 @@ interface PlanPickerProps {
   offers: PlanOffer[];
   subscription: Subscription | null;
   checkout: Checkout;
+  initialPlan?: Plan;
 }
 
-export function PlanPicker({ offers, subscription, checkout }: PlanPickerProps) {
+export function PlanPicker({ offers, subscription, checkout, initialPlan }: PlanPickerProps) {
   const { t } = useLocale();
   const { store } = useServices().billing;
   const account = useAccount();
   const nextHigherOffer = offers.find(({ plan }) => !includesPlan(account.plan, plan));
-  const [selectedPlan, setSelectedPlan] = useState(nextHigherOffer?.plan);
+  const [selectedPlan, setSelectedPlan] = useState(initialPlan ?? nextHigherOffer?.plan);
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers.at(-1);
   if (!selectedOffer) return null;
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SplitLayout } from '@/components/ui/split-layout';
-import type { BillingOverview } from '@/lib/api/generated';
+import type { BillingOverview, Plan } from '@/lib/api/generated';
 import { useCheckout, useOffers } from '@/lib/billing/use-billing';
 import { useCreditBalance } from '@/lib/credits/use-credits';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -16,7 +16,12 @@ import { PlanPicker } from './plan-picker';
 import { StoreActions } from './store-actions';
 import { SubscriptionPanel } from './subscription-panel';
 
-export function Storefront({ products, subscription }: BillingOverview) {
+interface StorefrontProps extends BillingOverview {
+  /** Preselects this plan, and shows the plans before the packs. */
+  suggestedPlan?: Plan;
+}
+
+export function Storefront({ products, subscription, suggestedPlan }: StorefrontProps) {
   const { t } = useLocale();
   const isTablet = useIsTablet();
   const balance = useCreditBalance();
@@ -47,12 +52,16 @@ export function Storefront({ products, subscription }: BillingOverview) {
         <PlanPicker offers={offers.data.plans} subscription={subscription} checkout={checkout} />
       )}
       <StoreActions checkout={checkout} />
-      {!isTablet && <CreditLedger />}
     </>
   );
   return (
     <>
-      <SplitLayout primary={creditsColumn} secondary={plansColumn} />
+      {suggestedPlan ? (
+        <SplitLayout primary={plansColumn} secondary={creditsColumn} />
+      ) : (
+        <SplitLayout primary={creditsColumn} secondary={plansColumn} />
+      )}
+      {!isTablet && <CreditLedger />}
       <CheckoutDialog checkout={checkout} />
     </>
   );

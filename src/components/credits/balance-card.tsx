@@ -21,7 +21,7 @@ export function BalanceCard({ balance }: { balance: number }) {
   const value = t('credits.count', { count: balance });
   return (
     <Row align="flex-end" style={styles.card}>
-      <Backdrop color={artworkColors.brand} horizon={0.84} />
+      <Backdrop color={artworkColors.navyBackdrop} horizon={0.84} />
       <Column grow style={styles.text}>
         <Column accessible role="group" aria-label={`${label}: ${value}`}>
           <Text variant="label" tone="onArtwork">

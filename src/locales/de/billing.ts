@@ -2,7 +2,7 @@ import type { billing as english } from '../en/billing';
 
 export const billing: typeof english = {
   yourPlan: 'Dein Tarif',
-  freeSummary: 'Bis zu 3 Fahrzeuge, Rückrufe und Tools',
+  freeSummary: 'Für bis zu 3 Fahrzeuge',
   plansTitle: 'Mehr drin im Abo',
   plans: {
     free: 'Kostenlos',

@@ -4,8 +4,7 @@ export const credits: typeof english = {
   title: 'Credits & Tarife',
   balance: 'Dein Guthaben',
   explanation: '1 Credit reicht für 1 KI-Analyse. Rückruf-Check und Tools sind kostenlos.',
-  emptyExplanation:
-    'Lade für die nächste KI-Analyse auf. Rückruf-Check und Tools bleiben kostenlos.',
+  emptyExplanation: 'Lade auf, um deine nächste Analyse zu starten.',
   available_one: '{{count}} Credit verfügbar',
   available_other: '{{count}} Credits verfügbar',
   storeRefund: 'Kauf erstattet',

@@ -1,6 +1,6 @@
 export const billing = {
   yourPlan: 'Your plan',
-  freeSummary: 'Up to 3 vehicles, recall checks and tools',
+  freeSummary: 'For up to 3 vehicles',
   plansTitle: 'Get more with a plan',
   plans: {
     free: 'Free',

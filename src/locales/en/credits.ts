@@ -2,7 +2,7 @@ export const credits = {
   title: 'Credits & plans',
   balance: 'Your balance',
   explanation: '1 credit pays for 1 AI analysis. Recall checks and tools are free.',
-  emptyExplanation: 'Top up for your next AI analysis. Recall checks and tools stay free.',
+  emptyExplanation: 'Add credits to start your next analysis.',
   available_one: '{{count}} credit available',
   available_other: '{{count}} credits available',
   storeRefund: 'Purchase refunded',

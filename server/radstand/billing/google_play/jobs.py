@@ -76,18 +76,28 @@ async def record_voided_purchases(client: GooglePlayClient) -> None:
         params["token"] = page.next_page_token
 
 
-async def cancel_duplicate_subscriptions(client: GooglePlayClient) -> None:
-    """Stop Google's renewal for users who also subscribed at Apple, which has no such call."""
-    is_renewing = and_(build_active_filter(), StoreTransaction.renewal_plan.is_not(None))
-    apple_subscriber_ids = select(StoreTransaction.user_id).where(
-        StoreTransaction.store == Store.APP_STORE, is_renewing
+def build_duplicate_filter() -> ColumnElement[bool]:
+    is_active = build_active_filter()
+    is_renewing = and_(StoreTransaction.renewal_plan.is_not(None), ~IS_SUPERSEDED, ~IS_REFUNDED)
+    subscriber_ids = select(StoreTransaction.user_id).where(is_active, is_renewing)
+    apple_subscriber_ids = subscriber_ids.where(StoreTransaction.store == Store.APP_STORE)
+    # A paused or unpaid subscription would resume beside the one that was bought meanwhile.
+    is_suspended_duplicate = and_(~is_active, StoreTransaction.user_id.in_(subscriber_ids))
+    return and_(
+        is_renewing, or_(is_suspended_duplicate, StoreTransaction.user_id.in_(apple_subscriber_ids))
     )
-    is_duplicate = and_(is_renewing, StoreTransaction.user_id.in_(apple_subscriber_ids))
-    for period in await list_transactions(client.resources, is_duplicate):
+
+
+async def cancel_duplicate_subscriptions(client: GooglePlayClient) -> None:
+    """Stop Google's renewal for users with a second subscription. Apple has no such call."""
+    for period in await list_transactions(client.resources, build_duplicate_filter()):
         token = str(period.subscription_id)
         path = f"subscriptionsv2/tokens/{token}:cancel"
-        await client.send_request("POST", path, json=CANCELLATION)
-        await redeem_purchase_token(client, period.product_id, token, sender_id=None)
+        try:
+            await client.send_request("POST", path, json=CANCELLATION)
+            await redeem_purchase_token(client, period.product_id, token, sender_id=None)
+        except ApiError as error:
+            logger.warning("Cancelling transaction id=%s failed: %s", period.id, error.detail)
 
 
 async def poll_google_play(resources: Resources) -> None:

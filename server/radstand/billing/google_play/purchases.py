@@ -76,7 +76,7 @@ async def fetch_subscription(client: GooglePlayClient, token: str) -> VerifiedPu
             replaced_subscription_id=payload.linked_purchase_token,
             is_active=state in ACTIVE_STATES,
             expires_at=expires_at,
-            renewal_plan=get_renewal_plan(item),
+            renewal_plan=None if state == "SUBSCRIPTION_STATE_EXPIRED" else get_renewal_plan(item),
             reported_at=requested_at,
         ),
     )
