@@ -13,7 +13,10 @@ interface KeyFigureProps {
 export function KeyFigure({ label, value, size = 'medium', tone }: KeyFigureProps) {
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant={size === 'large' ? 'label' : 'caption'} tone="muted">
+      <Text
+        variant={size === 'large' ? 'label' : 'caption'}
+        tone={tone === 'onArtwork' ? tone : 'muted'}
+      >
         {label}
       </Text>
       <Text variant={size === 'large' ? 'figureLarge' : 'figure'} tone={tone}>
