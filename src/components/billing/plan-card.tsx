@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '@/components/artwork/backdrop';
 import { VehicleDrawing } from '@/components/artwork/vehicle-drawing';
 import { Column } from '@/components/ui/column';
+import { KeyFigure } from '@/components/ui/key-figure';
 import { Text } from '@/components/ui/text';
 import type { Plan } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -14,20 +15,16 @@ import { PLAN_ARTWORK } from './plan-artwork';
 export function PlanCard({ plan, description }: { plan: Plan; description?: string }) {
   const { t } = useLocale();
   const { drawing, paintColor, backdropColor } = PLAN_ARTWORK[plan];
-  const label = t('billing.yourPlan');
-  const name = t(`billing.plans.${plan}`);
   return (
     <View style={styles.card}>
       <Backdrop color={backdropColor} horizon={0.88} />
       <Column style={styles.text}>
-        <Column accessible role="group" aria-label={`${label}: ${name}`}>
-          <Text variant="label" tone="onArtwork">
-            {label}
-          </Text>
-          <Text variant="figureLarge" tone="onArtwork">
-            {name}
-          </Text>
-        </Column>
+        <KeyFigure
+          label={t('billing.yourPlan')}
+          value={t(`billing.plans.${plan}`)}
+          size="large"
+          tone="onArtwork"
+        />
         {description !== undefined && (
           <Text variant="small" tone="onArtwork">
             {description}

@@ -49,7 +49,12 @@ export function Storefront({ products, subscription, suggestedPlan }: Storefront
         </Notice>
       )}
       {offers.data && (
-        <PlanPicker offers={offers.data.plans} subscription={subscription} checkout={checkout} />
+        <PlanPicker
+          initialPlan={suggestedPlan}
+          offers={offers.data.plans}
+          subscription={subscription}
+          checkout={checkout}
+        />
       )}
       <StoreActions checkout={checkout} />
     </>

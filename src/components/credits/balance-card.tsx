@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Backdrop } from '@/components/artwork/backdrop';
 import { Column } from '@/components/ui/column';
+import { KeyFigure } from '@/components/ui/key-figure';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -17,20 +18,16 @@ const COINS_WINDOW_SHARE = 0.28;
 export function BalanceCard({ balance }: { balance: number }) {
   const { t } = useLocale();
   const coinsWidth = Math.min(MAX_COINS_WIDTH, useWindowDimensions().width * COINS_WINDOW_SHARE);
-  const label = t('credits.balance');
-  const value = t('credits.count', { count: balance });
   return (
     <Row align="flex-end" style={styles.card}>
       <Backdrop color={artworkColors.navyBackdrop} horizon={0.84} />
       <Column grow style={styles.text}>
-        <Column accessible role="group" aria-label={`${label}: ${value}`}>
-          <Text variant="label" tone="onArtwork">
-            {label}
-          </Text>
-          <Text variant="figureLarge" tone="onArtwork">
-            {value}
-          </Text>
-        </Column>
+        <KeyFigure
+          label={t('credits.balance')}
+          value={t('credits.count', { count: balance })}
+          size="large"
+          tone="onArtwork"
+        />
         <Text variant="caption" tone="onArtwork">
           {t(balance > 0 ? 'credits.explanation' : 'credits.emptyExplanation')}
         </Text>
