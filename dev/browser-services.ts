@@ -5,6 +5,7 @@ import { createBrowserBilling } from './stand-ins/browser-billing';
 import { browserCamera } from './stand-ins/browser-camera';
 import { createBrowserDatabaseFiles } from './stand-ins/browser-database-files';
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
+import { openBrowserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { createBrowserUploadPart } from './stand-ins/browser-upload-part';
 
@@ -18,6 +19,7 @@ export function createBrowserServices(): Services {
     DatePicker: BrowserDatePicker,
     camera: browserCamera,
     sharing: browserSharing,
+    openPhotoFiles: openBrowserPhotoFiles,
     createUploadPart: createBrowserUploadPart,
   };
 }

@@ -36,3 +36,4 @@ class ErrorCode(StrEnum):
     MAIL_NOT_SENT = auto()
     RECALL_SOURCES_UNAVAILABLE = auto()
     TYPE_CODES_UNAVAILABLE = auto()
+    PHOTO_LIMIT_REACHED = auto()

@@ -5,6 +5,7 @@ from radstand.credits.router import router as credits_router
 from radstand.health.router import router as health_router
 from radstand.invoices.router import router as invoices_router
 from radstand.listings.router import router as listings_router
+from radstand.photos.router import router as photos_router
 from radstand.price.router import router as price_router
 from radstand.recalls.router import router as recalls_router
 from radstand.research.router import router as research_router
@@ -28,4 +29,5 @@ ROUTERS = [
     common_issues_router,
     sync_router,
     type_codes_router,
+    photos_router,
 ]

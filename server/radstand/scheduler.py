@@ -7,6 +7,7 @@ from radstand.auth.jobs import delete_expired_credentials
 from radstand.billing.google_play.jobs import poll_google_play
 from radstand.billing.jobs import expire_plans
 from radstand.database import get_current_time
+from radstand.photos.jobs import delete_orphaned_photo_files
 from radstand.rate_limits.jobs import delete_expired_counters
 from radstand.research.jobs import refund_interrupted_analyses
 from radstand.resources import Resources
@@ -19,6 +20,7 @@ JOB_INTERVALS: dict[Callable[[Resources], Awaitable[None]], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     refund_interrupted_analyses: timedelta(minutes=1),
     delete_expired_counters: timedelta(hours=1),
+    delete_orphaned_photo_files: timedelta(hours=6),
     import_type_codes: timedelta(hours=6),
 }
 

@@ -1,5 +1,6 @@
 import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
+import { usePhotoFileSync } from '@/lib/photos/use-photo-file-sync';
 import { usePendingResearchSync } from '@/lib/research/use-pending-research-sync';
 import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
 
@@ -9,5 +10,6 @@ export function BackgroundTasks() {
   useSessionRenewal();
   usePendingResearchSync();
   useAutomaticSync();
+  usePhotoFileSync();
   return null;
 }

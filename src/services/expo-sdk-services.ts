@@ -1,6 +1,7 @@
 import { deviceCamera } from './camera';
 import { deviceDatabaseFiles } from './database-files';
 import { DeviceDatePicker } from './date-picker';
+import { openDevicePhotoFiles } from './photo-files';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
 import { deviceSharing } from './sharing';
@@ -13,5 +14,6 @@ export const expoSdkServices = {
   DatePicker: DeviceDatePicker,
   camera: deviceCamera,
   sharing: deviceSharing,
+  openPhotoFiles: openDevicePhotoFiles,
   createUploadPart: createDeviceUploadPart,
 } satisfies Partial<Services>;

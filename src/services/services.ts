@@ -4,6 +4,7 @@ import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { DatabaseFiles } from './database-files';
 import type { DatePickerProps } from './date-picker';
+import type { PhotoFiles } from './photo-files';
 import type { SecureStorage } from './secure-storage';
 import type { Sharing } from './sharing';
 import type { LocalFile } from './upload-part';
@@ -17,6 +18,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   camera: Camera;
   sharing: Sharing;
+  openPhotoFiles(accountId: string): PhotoFiles;
   createUploadPart(file: LocalFile): Promise<Blob>;
 }
 

@@ -80,6 +80,8 @@ export const artworkColors = {
   blueBackdrop: '#3a5a94',
   greenBackdrop: '#3f6457',
   navyBackdrop: '#061c52',
+  documentPaper: '#e2efdf',
+  documentPrint: '#3d6b4a',
   plateBlue: '#0b3ea8',
   silverPaint: '#e4e6ea',
   gold: '#e2b04a',

@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { API_URL } from './addresses';
 import { createMemoryDatabaseFiles } from './memory-database-files';
+import { createMemoryPhotoFiles } from './memory-photo-files';
 import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
 
 function createMemoryStorage(): SecureStorage {
@@ -16,6 +17,7 @@ function createMemoryStorage(): SecureStorage {
 }
 
 export function createTestServices(): Services {
+  const photoFiles = createMemoryPhotoFiles();
   return {
     ...expoSdkServices,
     apiUrl: API_URL,
@@ -27,6 +29,7 @@ export function createTestServices(): Services {
     }),
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
+    openPhotoFiles: () => photoFiles,
     sharing: {
       shareText: jest.fn(),
       sharePdf: jest.fn(),

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from dev.demo.billing import create_demo_subscription
+from dev.demo.vehicles import create_demo_vehicles
 from radstand.auth.service import get_or_create_user
 from radstand.resources import Resources
 from radstand.users.models import Plan, User
@@ -19,6 +20,7 @@ async def create_demo_accounts(resources: Resources) -> None:
         owner = await get_or_create_user(session, OWNER_EMAIL)
         owner.plan = Plan.PERSONAL_PRO
         await create_demo_subscription(session, owner)
+        await create_demo_vehicles(session, owner)
         fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
         fleet_admin.plan = Plan.BUSINESS_PRO
         await create_demo_subscription(session, fleet_admin)

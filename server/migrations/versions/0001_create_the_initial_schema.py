@@ -167,6 +167,7 @@ def upgrade() -> None:
                 "mail_not_sent",
                 "recall_sources_unavailable",
                 "type_codes_unavailable",
+                "photo_limit_reached",
                 name="errorcode",
                 native_enum=False,
                 length=64,
@@ -570,6 +571,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "photos",
+        sa.Column(
+            "kind",
+            sa.Enum("vehicle", "damage", "reg_doc", name="photokind", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("is_uploaded", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_photos_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicles.id"], name=op.f("fk_photos_vehicle_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_created_by"), "photos", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_photos_vehicle_id_version"), "photos", ["vehicle_id", "version"], unique=False
+    )
+    op.create_table(
         "recall_repairs",
         sa.Column("campaign_id", sa.Text(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -709,6 +743,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_recall_repairs_vehicle_id_version"), table_name="recall_repairs")
     op.drop_index(op.f("ix_recall_repairs_created_by"), table_name="recall_repairs")
     op.drop_table("recall_repairs")
+    op.drop_index(op.f("ix_photos_vehicle_id_version"), table_name="photos")
+    op.drop_index(op.f("ix_photos_created_by"), table_name="photos")
+    op.drop_table("photos")
     op.drop_index(op.f("ix_maintenance_items_vehicle_id_version"), table_name="maintenance_items")
     op.drop_index(op.f("ix_maintenance_items_created_by"), table_name="maintenance_items")
     op.drop_table("maintenance_items")

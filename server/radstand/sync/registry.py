@@ -12,6 +12,10 @@ from radstand.maintenance.schemas import (
     WorkshopVisitRecord,
     WorkshopVisitValues,
 )
+from radstand.photos.access import PHOTO_DRIVER_ACCESS, is_photo_change_allowed
+from radstand.photos.files import delete_photo_file, delete_vehicle_files
+from radstand.photos.models import Photo
+from radstand.photos.schemas import PhotoRecord, PhotoValues
 from radstand.recalls.models import RecallRepair
 from radstand.recalls.schemas import RecallRepairRecord, RecallRepairValues
 from radstand.research.models import Research, ResearchStatus
@@ -30,7 +34,17 @@ DRIVER_READS_ALL = DriverAccess(build_read_filter=lambda _: true())
 
 # A push is applied in this order, so a vehicle precedes its records.
 RECORD_TYPES = [
-    RecordType("vehicle", Vehicle, VehicleValues, DRIVER_READS_ALL),
+    RecordType(
+        "vehicle", Vehicle, VehicleValues, DRIVER_READS_ALL, on_deleted=delete_vehicle_files
+    ),
+    RecordType(
+        "photo",
+        Photo,
+        PhotoValues,
+        PHOTO_DRIVER_ACCESS,
+        is_change_allowed=is_photo_change_allowed,
+        on_deleted=delete_photo_file,
+    ),
     RecordType("recallRepair", RecallRepair, RecallRepairValues, DRIVER_READS_ALL),
     RecordType("customField", CustomField, CustomFieldValues, DRIVER_READS_ALL),
     RecordType(
@@ -53,6 +67,7 @@ RECORD_TYPES = [
 
 class RecordsByType(ApiModel):
     vehicle: list[VehicleRecord]
+    photo: list[PhotoRecord]
     recall_repair: list[RecallRepairRecord]
     custom_field: list[CustomFieldRecord]
     research: list[SyncedResearch]

@@ -1,15 +1,39 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/spacing';
 
+import { Icon } from './icon';
 import { List } from './list';
 import { Row } from './row';
 import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Fact {
+  label: string;
+  value: string | null | undefined;
+  onPress?(): void;
+}
 
 interface FactListProps {
   /** A fact without a value is not rendered. */
-  facts: { label: string; value: string | null | undefined }[];
+  facts: Fact[];
   bordered?: boolean;
+}
+
+function FactRow({ label, value, onPress }: Fact) {
+  const content = (
+    <Row gap="xs">
+      <Row gap="none" justify="space-between" wrap style={styles.row}>
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+        <Text selectable={!onPress}>{value}</Text>
+      </Row>
+      {onPress && <Icon icon={ChevronRight} tone="muted" size="small" />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
 }
 
 export function FactList({ facts, bordered }: FactListProps) {
@@ -17,16 +41,13 @@ export function FactList({ facts, bordered }: FactListProps) {
   if (presentFacts.length === 0) return null;
   return (
     <List bordered={bordered}>
-      {presentFacts.map(({ label, value }, index) => (
-        <Row key={index} gap="none" justify="space-between" wrap style={styles.row}>
-          <Text variant="label" tone="muted">
-            {label}
-          </Text>
-          <Text selectable>{value}</Text>
-        </Row>
+      {presentFacts.map((fact, index) => (
+        <FactRow key={index} {...fact} />
       ))}
     </List>
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: spacing.lg, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { flex: 1, columnGap: spacing.lg, paddingVertical: spacing.md },
+});

@@ -15,6 +15,7 @@ const DATE_PATTERNS = {
   monthYear: { de: 'LLLL yyyy', en: 'LLLL yyyy' },
   shortMonthYear: { de: 'MM/yyyy', en: 'LLL yyyy' },
   month: { de: 'LLLL', en: 'LLLL' },
+  shortMonth: { de: 'LLL', en: 'LLL' },
   monthInitial: { de: 'LLLLL', en: 'LLLLL' },
 };
 

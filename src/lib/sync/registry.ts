@@ -1,12 +1,14 @@
 import type { RecordsByType } from '@/lib/api/generated';
 import { diaryEntries } from '@/lib/database/schema/diary';
 import { maintenanceItems, workshopVisits } from '@/lib/database/schema/maintenance';
+import { photos } from '@/lib/database/schema/photos';
 import { recallRepairs } from '@/lib/database/schema/recalls';
 import { researchRecords } from '@/lib/database/schema/research';
 import { customFields, vehicles } from '@/lib/database/schema/vehicles';
 
 /** Records that belong to a vehicle, and are deleted with it. */
 export const VEHICLE_SCOPED_TABLES = {
+  photo: photos,
   recallRepair: recallRepairs,
   customField: customFields,
   diaryEntry: diaryEntries,

@@ -47,4 +47,5 @@ export const errors: typeof english = {
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   mail_not_sent: 'Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuche es erneut.',
   type_codes_unavailable: 'Die HSN/TSN-Liste ist gerade nicht verfügbar.',
+  photo_limit_reached: 'Für dieses Fahrzeug ist kein Platz für weitere Fotos. Lösche zuerst eins.',
 };

@@ -43,4 +43,5 @@ export const errors: Record<AppErrorCode, string> = {
   invalid_code: 'This code is wrong or has expired.',
   mail_not_sent: 'We couldn’t send the e-mail. Check the address and try again.',
   type_codes_unavailable: 'The HSN/TSN list is unavailable right now.',
+  photo_limit_reached: 'This vehicle has no room for more photos. Delete one first.',
 };

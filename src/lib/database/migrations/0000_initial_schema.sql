@@ -64,6 +64,19 @@ CREATE TABLE `workshop_visits` (
 );
 --> statement-breakpoint
 CREATE INDEX `workshop_visits_vehicle` ON `workshop_visits` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`kind` text NOT NULL,
+	`isUploaded` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `photos_vehicle` ON `photos` (`vehicleId`);--> statement-breakpoint
 CREATE TABLE `recall_repairs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,

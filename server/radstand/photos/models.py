@@ -1,0 +1,21 @@
+from enum import StrEnum, auto
+
+from sqlalchemy import false
+from sqlalchemy.orm import Mapped, mapped_column
+
+from radstand.versions.models import VehicleScopedRow
+
+
+class PhotoKind(StrEnum):
+    VEHICLE = auto()
+    DAMAGE = auto()
+    REG_DOC = auto()
+
+
+class Photo(VehicleScopedRow):
+    """The row syncs first; its file is uploaded afterwards."""
+
+    __tablename__ = "photos"
+
+    kind: Mapped[PhotoKind]
+    is_uploaded: Mapped[bool] = mapped_column(server_default=false())

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import Hash from 'lucide-react-native/icons/hash';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+
+import { AddMethod } from '@/components/garage/add-method';
+import { GarageFullState } from '@/components/garage/garage-full-state';
+import { RegistrationExcerpt } from '@/components/type-codes/registration-excerpt';
+import { Column } from '@/components/ui/column';
+import { Screen } from '@/components/ui/screen';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
+
+export default function AddVehicleScreen() {
+  const { t } = useLocale();
+  const isLimitReached = useIsVehicleLimitReached();
+  if (isLimitReached) {
+    return (
+      <Screen title={t('garage.addVehicle')}>
+        <GarageFullState />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('garage.addVehicle')}>
+      <Column gap="md">
+        <AddMethod
+          icon={Hash}
+          title={t('garage.methods.typeCode')}
+          description={t('garage.methods.typeCodeDescription')}
+          onPress={() => router.push('/vehicles/new?method=type-code')}
+        >
+          <RegistrationExcerpt />
+        </AddMethod>
+        <AddMethod
+          icon={PencilLine}
+          title={t('garage.methods.manual')}
+          description={t('garage.methods.manualDescription')}
+          onPress={() => router.push('/vehicles/new')}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useTabBarInset } from '@/components/ui/tab-bar';
+import { useContentStyle } from '@/components/ui/use-content-style';
+import { requestSync } from '@/lib/sync/sync-store';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+import { sizes } from '@/theme/sizes';
+import { spacing } from '@/theme/spacing';
+
+import { VehicleTile } from './vehicle-tile';
+
+const FOUR_COLUMN_WIDTH = 1000;
+const CELL_PADDING = spacing.md / 2;
+
+function getColumnCount(windowWidth: number): number {
+  if (windowWidth >= FOUR_COLUMN_WIDTH) return 4;
+  return windowWidth >= sizes.tabletBreakpoint ? 3 : 2;
+}
+
+/** Sold vehicles come last. */
+export function VehicleGrid({ vehicles }: { vehicles: Vehicle[] }) {
+  const columnCount = getColumnCount(useWindowDimensions().width);
+  const { paddingHorizontal } = useContentStyle('wide');
+  const paddingBottom = useTabBarInset();
+  return (
+    <FlashList
+      data={[...vehicles].sort((first, second) => Number(first.isSold) - Number(second.isSold))}
+      numColumns={columnCount}
+      keyExtractor={(vehicle) => vehicle.id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <VehicleTile vehicle={item} />
+        </View>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={false}
+      onRefresh={requestSync}
+      contentContainerStyle={{
+        paddingHorizontal: paddingHorizontal - CELL_PADDING,
+        paddingTop: spacing.xs,
+        paddingBottom,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+
+import { InspectionSticker } from '@/components/artwork/inspection-sticker';
+import { NumberPlate } from '@/components/artwork/number-plate';
+import { VehiclePicture } from '@/components/artwork/vehicle-picture';
+import { CoverPhoto } from '@/components/photos/cover-photo';
+import { Column } from '@/components/ui/column';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { getModelName } from '@/lib/vehicles/names';
+import { openVehicle } from '@/lib/vehicles/navigation';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+import { spacing } from '@/theme/spacing';
+
+import { VehicleBadge } from './vehicle-badge';
+
+export function VehicleTile({ vehicle }: { vehicle: Vehicle }) {
+  const { formatMileage } = useLocale();
+  const { inspectionDue, plate, highestMileageKm } = vehicle;
+  return (
+    <Touchable onPress={() => openVehicle(vehicle.id)} style={styles.tile}>
+      <VehiclePicture
+        vehicle={vehicle}
+        layout="tile"
+        photo={<CoverPhoto vehicle={vehicle} hasScrim />}
+      >
+        <Row gap="xs" align="flex-start">
+          <Column grow>
+            <Text
+              variant="figure"
+              tone="onArtwork"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.name}
+            >
+              {vehicle.nickname ?? vehicle.model}
+            </Text>
+            <Text variant="caption" tone="onArtwork" maxFontSizeMultiplier={1.3}>
+              {vehicle.year}
+            </Text>
+          </Column>
+          {inspectionDue !== null && !vehicle.isSold && (
+            <InspectionSticker dueDate={inspectionDue} size={32} />
+          )}
+        </Row>
+        {plate !== null && <NumberPlate plate={plate} />}
+      </VehiclePicture>
+      <Column gap="xs">
+        <Text variant="label" numberOfLines={2}>
+          {getModelName(vehicle)}
+        </Text>
+        {highestMileageKm !== null && (
+          <Text variant="caption" tone="muted">
+            {formatMileage(highestMileageKm)}
+          </Text>
+        )}
+        <VehicleBadge vehicle={vehicle} />
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: spacing.sm },
+  name: { fontSize: 22, lineHeight: 26, letterSpacing: 0.5, textTransform: 'uppercase' },
+});

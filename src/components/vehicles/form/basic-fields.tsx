@@ -1,0 +1,38 @@
+import { FormTextField } from '@/components/forms/form-text-field';
+import { Section } from '@/components/ui/section';
+import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
+import { useLocale } from '@/lib/i18n/use-locale';
+import type { VehicleFormApi } from '@/lib/vehicles/vehicle-schema';
+
+export function BasicFields({ form }: { form: VehicleFormApi }) {
+  const { t } = useLocale();
+  return (
+    <Section title={t('garage.vehicle')} gap="lg">
+      <MakeModelYearFields form={form} />
+      <FormTextField
+        control={form.control}
+        name="nickname"
+        label={t('vehicles.fields.nickname')}
+        placeholder={t('vehicleForm.nicknamePlaceholder')}
+        optional
+      />
+      <FormTextField
+        control={form.control}
+        name="plate"
+        label={t('vehicles.fields.plate')}
+        placeholder={t('vehicleNames.example', { value: 'M RS 417' })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        optional
+      />
+      <FormTextField
+        control={form.control}
+        name="mileageKm"
+        label={t('vehicles.fields.mileageKm')}
+        unit="km"
+        inputMode="numeric"
+        optional
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import Handshake from 'lucide-react-native/icons/handshake';
+
+import { Notice } from '@/components/ui/notice';
+import { SplitLayout } from '@/components/ui/split-layout';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+import { InspectionPanel } from './inspection-panel';
+import { ProfileDetails } from './profile-details';
+import { ProfileHeader } from './profile-header';
+import { VehicleActions } from '../vehicle-actions';
+import { VehicleScreen, type VehicleTabProps } from '../vehicle-screen';
+
+export function ProfileTab({ vehicle, tabStrip }: VehicleTabProps) {
+  const { t } = useLocale();
+  return (
+    <VehicleScreen vehicle={vehicle}>
+      <SplitLayout
+        primary={
+          <>
+            <ProfileHeader vehicle={vehicle} />
+            <VehicleActions vehicle={vehicle} />
+          </>
+        }
+        secondary={
+          <>
+            {tabStrip}
+            {vehicle.isSold ? (
+              <Notice
+                icon={Handshake}
+                title={t('garage.sold')}
+                message={t('profile.sold.description')}
+              />
+            ) : (
+              <InspectionPanel vehicle={vehicle} />
+            )}
+            <ProfileDetails vehicle={vehicle} />
+          </>
+        }
+      />
+    </VehicleScreen>
+  );
+}

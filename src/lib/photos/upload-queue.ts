@@ -1,0 +1,42 @@
+import { and, eq, gt } from 'drizzle-orm';
+
+import { type AppErrorCode, getErrorCode } from '@/lib/api/errors';
+import type { Database } from '@/lib/database/database';
+import { photos } from '@/lib/database/schema/photos';
+import { updateRows } from '@/lib/database/statements';
+import type { PhotoFiles } from '@/services/photo-files';
+
+// These concern one photo, and an immediate retry would fail again.
+const REJECTION_CODES: AppErrorCode[] = [
+  'not_found',
+  'image_unreadable',
+  'image_too_large',
+  'payload_too_large',
+  'photo_limit_reached',
+];
+
+/** Uploads the file of each photo whose record has reached the server, oldest first. */
+export async function uploadPendingPhotos(
+  database: Database,
+  files: PhotoFiles,
+  uploadFile: (photoId: string, uri: string) => Promise<void>,
+): Promise<void> {
+  const pendingPhotos = database
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.isUploaded, false), gt(photos.version, 0)))
+    .orderBy(photos.createdAt)
+    .all();
+
+  for (const { id } of pendingPhotos) {
+    const uri = await files.findUri(id);
+    // Without a file here, the upload is another device's.
+    if (uri === null) continue;
+    try {
+      await uploadFile(id, uri);
+      updateRows(database, photos, { isUploaded: true }, eq(photos.id, id));
+    } catch (error) {
+      if (!REJECTION_CODES.includes(getErrorCode(error))) throw error;
+    }
+  }
+}

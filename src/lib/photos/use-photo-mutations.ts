@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useDatabase } from '@/lib/database/database';
+import { playSuccessHaptic } from '@/lib/feedback/haptics';
+import { showErrorToast, showToast } from '@/lib/feedback/toast-store';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { navigateBack } from '@/lib/navigation';
+import { deleteRecords } from '@/lib/sync/records';
+import { useServices } from '@/services/services';
+import type { LocalFile } from '@/services/upload-part';
+
+import { addPhoto } from './local-photos';
+import { usePhotoFiles } from './use-photos';
+
+export function useAddVehiclePhotos(vehicleId: string): (pickedFiles: LocalFile[]) => void {
+  const { t } = useLocale();
+  const { camera } = useServices();
+  const database = useDatabase();
+  const files = usePhotoFiles();
+  return useMutation({
+    mutationFn: async (pickedFiles: LocalFile[]) => {
+      for (const { uri } of pickedFiles) {
+        await addPhoto(database, files, { vehicleId, kind: 'vehicle', sourceUri: uri });
+        camera.discardPhoto(uri);
+      }
+    },
+    onSuccess: playSuccessHaptic,
+    onError: () => showToast(t('photos.saveFailed'), 'danger'),
+  }).mutate;
+}
+
+/** The returned function also leaves the viewer. */
+export function useDeletePhoto(): (photoId: string) => void {
+  const database = useDatabase();
+  return useMutation({
+    mutationFn: async (photoId: string) => deleteRecords(database, 'photo', [photoId]),
+    onSuccess: navigateBack,
+    onError: showErrorToast,
+  }).mutate;
+}

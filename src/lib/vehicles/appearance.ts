@@ -1,0 +1,16 @@
+import { paintColors } from '@/theme/paint-colors';
+
+import type { DrawingName } from './drawings';
+import type { Vehicle } from './use-vehicles';
+
+export type VehicleAppearance = Pick<Vehicle, 'bodyType' | 'paintColor'>;
+
+interface VehicleArtwork {
+  drawingName: DrawingName;
+  paint: string;
+  backdrop: string;
+}
+
+export function getVehicleArtwork({ bodyType, paintColor }: VehicleAppearance): VehicleArtwork {
+  return { drawingName: bodyType ?? 'hatchback', ...paintColors[paintColor ?? 'silver'] };
+}

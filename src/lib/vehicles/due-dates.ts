@@ -1,0 +1,70 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+import type { Locale } from '@/lib/i18n/locale';
+import type { Status } from '@/theme/colors';
+
+import type { Vehicle } from './use-vehicles';
+
+const INSURANCE_WARNING_DAYS = 30;
+const DAYS_PER_YEAR = 365;
+const URGENCY_ORDER = ['overdue', 'soon', 'later'] as const;
+const MAX_DATE = '9999-12-31';
+
+export type Urgency = (typeof URGENCY_ORDER)[number];
+
+export const URGENCY_STATUSES: Record<Urgency, Status> = {
+  overdue: 'danger',
+  soon: 'warning',
+  later: 'neutral',
+};
+
+export interface DueItem {
+  label: string;
+  urgency: Urgency;
+  /** Null for an item that is due at a mileage. */
+  dueDate: CalendarDate | null;
+}
+
+export function getInspectionUrgency(dueDate: CalendarDate, today: CalendarDate): Urgency {
+  if (isSameMonth(parseISO(dueDate), parseISO(today))) return 'soon';
+  return dueDate < today ? 'overdue' : 'later';
+}
+
+function buildInspectionItem(dueDate: CalendarDate, today: CalendarDate, locale: Locale): DueItem {
+  const urgency = getInspectionUrgency(dueDate, today);
+  const date = locale.formatDate(dueDate, 'shortMonthYear');
+  return { label: locale.t(`garage.inspectionDue.${urgency}`, { date }), urgency, dueDate };
+}
+
+function buildInsuranceItem(dueDate: CalendarDate, today: CalendarDate, locale: Locale): DueItem {
+  const dayCount = differenceInCalendarDays(parseISO(dueDate), parseISO(today));
+  if (dayCount < 0) {
+    return { label: locale.t('garage.insuranceOverdue'), urgency: 'overdue', dueDate };
+  }
+  const date = locale.formatDate(dueDate, dayCount < DAYS_PER_YEAR ? 'dayMonth' : 'shortMonthYear');
+  const urgency = dayCount <= INSURANCE_WARNING_DAYS ? 'soon' : 'later';
+  return { label: locale.t('garage.insuranceDue', { date }), urgency, dueDate };
+}
+
+export function buildProfileDueItems(
+  { inspectionDue, insuranceDue }: Pick<Vehicle, 'inspectionDue' | 'insuranceDue'>,
+  today: CalendarDate,
+  locale: Locale,
+): DueItem[] {
+  const items: DueItem[] = [];
+  if (inspectionDue) items.push(buildInspectionItem(inspectionDue, today, locale));
+  if (insuranceDue) items.push(buildInsuranceItem(insuranceDue, today, locale));
+  return items;
+}
+
+/** Returns the most urgent item, and the earliest of equally urgent ones. */
+export function findNextDueItem(items: DueItem[]): DueItem | undefined {
+  return [...items].sort(
+    (first, second) =>
+      URGENCY_ORDER.indexOf(first.urgency) - URGENCY_ORDER.indexOf(second.urgency) ||
+      (first.dueDate ?? MAX_DATE).localeCompare(second.dueDate ?? MAX_DATE),
+  )[0];
+}

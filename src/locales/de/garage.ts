@@ -1,0 +1,37 @@
+import type { garage as english } from '../en/garage';
+
+export const garage: typeof english = {
+  vehicle: 'Fahrzeug',
+  addVehicle: 'Fahrzeug hinzufügen',
+  sold: 'Verkauft',
+  notLoaded:
+    'Radstand ist nicht erreichbar. Fahrzeuge von deinen anderen Geräten erscheinen später.',
+  inspectionDue: {
+    overdue: 'HU überfällig',
+    soon: 'HU diesen Monat',
+    later: 'HU {{date}}',
+  },
+  insuranceDue: 'Versicherung {{date}}',
+  insuranceOverdue: 'Versicherung überfällig',
+  empty: {
+    title: 'Leg dein erstes Fahrzeug an',
+    description: 'Marke, Modell und Baujahr genügen.',
+    reminders: 'Erinnerungen an HU und Versicherung',
+    recalls: 'Rückrufe für dein Modell, kostenlos',
+    costs: 'Alle Kosten und Reparaturen im Blick',
+  },
+  methods: {
+    typeCode: 'HSN/TSN eingeben',
+    typeCodeDescription: 'Die Schlüsselnummern aus deinem Fahrzeugschein',
+    manual: 'Selbst eintragen',
+    manualDescription: 'Marke, Modell und Baujahr genügen',
+  },
+  limit: {
+    title: 'Deine Garage ist voll',
+    description:
+      'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge; verkaufte zählen nicht mit. Mit Personal Pro gibt es kein Limit.',
+    deviceOnly:
+      'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge. Dieses bleibt nur auf diesem Gerät, bis du den Tarif wechselst oder ein anderes als verkauft markierst.',
+    showPlans: 'Tarife ansehen',
+  },
+};
