@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 
+import { UnsyncedChangesNotice } from '@/components/sync/unsynced-changes-notice';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { signOut } from '@/lib/auth/sign-out';
@@ -24,7 +25,7 @@ export function SignOutButton() {
           confirmLabel={t('account.signOut')}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}
-        />
+        ><UnsyncedChangesNotice /></ConfirmDialog>
       )}
     </>
   );

@@ -10,10 +10,19 @@ import { readRecords, refreshSyncStates } from './record-storage';
 import { saveRecords } from './records';
 import { RECORD_TABLES } from './registry';
 
+// Each resolved conflict makes room for the next one.
+const MAX_CONFLICT_COUNT = 20;
+
 export type Conflict = typeof conflicts.$inferSelect & { currentRecord: RecordMetadata };
 
+interface ConflictVersion {
+  side: Conflict['losingSide'];
+  record: RecordMetadata;
+  choice: 'current' | 'losing';
+}
+
 export function readConflicts(database: Database): Conflict[] {
-  const rows = database.select().from(conflicts).orderBy(conflicts.id).all();
+  const rows = database.select().from(conflicts).orderBy(conflicts.id).limit(MAX_CONFLICT_COUNT).all();
   return rows.flatMap((row) =>
     readRecords(database, row.type, [row.recordId]).map((currentRecord) => ({
       ...row,
@@ -27,11 +36,20 @@ export function useConflicts(): Conflict[] {
   return useLocalQuery({ key: ['conflicts'], tables, read: readConflicts });
 }
 
+/** Returns the version of this device, then that of the other one. */
+export function getConflictVersions(conflict: Conflict): ConflictVersion[] {
+  return (['local', 'remote'] as const).map((side) =>
+    side === conflict.losingSide
+      ? { side, record: conflict.losingRecord, choice: 'losing' }
+      : { side, record: conflict.currentRecord, choice: 'current' },
+  );
+}
+
 /** Choosing the losing values saves them as a new edit. */
 export function resolveConflict(
   database: Database,
   conflict: Conflict,
-  choice: 'current' | 'losing',
+  choice: ConflictVersion['choice'],
 ): void {
   const { id, type, recordId, losingRecord, currentRecord } = conflict;
   runTransaction(database, () => {

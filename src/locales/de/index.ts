@@ -14,6 +14,7 @@ export { photoInput } from './photo-input';
 export { price } from './price';
 export { recalls } from './recalls';
 export { research } from './research';
+export { sync } from './sync';
 export { tools } from './tools';
 export { vehicleNames } from './vehicle-names';
 export { warningLight } from './warning-light';

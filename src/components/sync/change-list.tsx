@@ -1,0 +1,33 @@
+import { Column } from '@/components/ui/column';
+import { List } from '@/components/ui/list';
+import { Button } from '@/components/ui/button';
+import { useLocale } from '@/lib/i18n/use-locale';
+import type { PendingChange } from '@/lib/sync/queue';
+import { useState } from 'react';
+
+import { ChangeRow } from './change-row';
+
+const INITIAL_ROW_COUNT = 5;
+const ADDED_ROW_COUNT = 20;
+
+export function ChangeList({ changes }: { changes: PendingChange[] }) {
+  const { t } = useLocale();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  return (
+    <Column>
+      <List>
+        {changes.slice(0, rowCount).map((change) => (
+          <ChangeRow key={`${change.type}:${change.recordId}`} change={change} />
+        ))}
+      </List>
+      {changes.length > rowCount && (
+        <Button
+          label={t('common.showMore')}
+          variant="plain"
+          compact
+          onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,33 @@
+import { Column } from '@/components/ui/column';
+import { IconPlate } from '@/components/ui/icon-plate';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useLastSyncedAt } from '@/lib/sync/use-last-synced-at';
+import { useSyncStatus } from '@/lib/sync/use-sync-status';
+
+import { STATUS_APPEARANCES } from './status-appearance';
+
+export function SyncSummary() {
+  const { t, formatDate } = useLocale();
+  const syncStatus = useSyncStatus();
+  const lastSyncedAt = useLastSyncedAt();
+  return (
+    <Column gap="md">
+      <Row gap="lg">
+        <IconPlate size="large" {...STATUS_APPEARANCES[syncStatus]} />
+        <Column gap="xs" grow>
+          <Text role="heading" aria-live="polite" variant="title">
+            {t(`sync.status.${syncStatus}`)}
+          </Text>
+          <Text variant="small" tone="muted">
+            {lastSyncedAt
+              ? t('sync.lastSynced', { time: formatDate(lastSyncedAt, 'dateTime') })
+              : t('sync.neverSynced')}
+          </Text>
+        </Column>
+      </Row>
+      <Text>{t(`sync.explanation.${syncStatus}`)}</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+interface DescribedField {
+  label: string;
+  value: string | null | undefined;
+}
+
+/** A record in the user's words. The fields cover every value that the user can edit. */
+export interface RecordDescription {
+  title: string;
+  fields: DescribedField[];
+}
+
+export interface FieldDifference {
+  label: string;
+  /** One for each description; null for an empty field. */
+  values: (string | null)[];
+}
+
+export function findDifferences(descriptions: RecordDescription[]): FieldDifference[] {
+  const labels = new Set(descriptions.flatMap(({ fields }) => fields.map(({ label }) => label)));
+  return [...labels]
+    .map((label) => ({
+      label,
+      values: descriptions.map(
+        ({ fields }) => fields.find((field) => field.label === label)?.value || null,
+      ),
+    }))
+    .filter(({ values }) => new Set(values).size > 1);
+}

@@ -1,0 +1,90 @@
+import type { sync as english } from '../en/sync';
+
+export const sync: typeof english = {
+  title: 'Synchronisierung',
+  syncNow: 'Jetzt synchronisieren',
+  lastSynced: 'Zuletzt am {{time}}',
+  neverSynced: 'Auf diesem Gerät noch nicht synchronisiert',
+  status: {
+    attention: 'Bitte prüfen',
+    offline: 'Du bist offline',
+    failed: 'Unterbrochen',
+    syncing: 'Abgleich läuft',
+    synced: 'Alles aktuell',
+  },
+  explanation: {
+    attention: 'Nichts geht verloren. Alles hier bleibt auf diesem Gerät, bis du entscheidest.',
+    offline:
+      'Mach einfach weiter. Deine Änderungen sind auf diesem Gerät gespeichert und werden übertragen, sobald du wieder online bist.',
+    failed:
+      'Radstand ist gerade nicht erreichbar. Deine Änderungen sind hier sicher, und wir versuchen es weiter.',
+    syncing: 'Du kannst die App währenddessen weiter nutzen.',
+    synced: 'Alles ist in deinem Konto gespeichert und auf all deinen Geräten verfügbar.',
+  },
+  queued: 'Noch zu übertragen',
+  operations: { created: 'Neu', edited: 'Geändert', deleted: 'Gelöscht' },
+  types: {
+    vehicle: 'Fahrzeug',
+    customField: 'Eigenes Feld',
+    recallRepair: 'Rückruf',
+    research: 'Recherche',
+  },
+  fields: {
+    name: 'Name',
+    value: 'Wert',
+    status: 'Status',
+    coverPhoto: 'Titelbild',
+    ownPhoto: 'Eigenes Foto',
+  },
+  conflict: {
+    title: 'Auf zwei Geräten geändert',
+    device: { local: 'Dieses Gerät', remote: 'Anderes Gerät' },
+    current: 'Gilt zurzeit',
+    losing: 'Zurückgestellt',
+    keep: { local: 'Diese behalten', remote: 'Andere behalten' },
+    emptyValue: 'Leer',
+    noDifferences: 'Die Angaben beider Versionen sind gleich.',
+    resolved: 'Version gespeichert',
+  },
+  rejection: {
+    title: 'Nur auf diesem Gerät',
+    reasons: {
+      vehicle_limit_reached: {
+        title: 'Deine Garage ist voll',
+        message:
+          'Der kostenlose Tarif synchronisiert {{limit}} Fahrzeuge. Dieses folgt samt Einträgen von selbst, sobald du den Tarif wechselst oder ein anderes als verkauft markierst.',
+      },
+      record_deleted: {
+        title: 'Auf einem anderen Gerät gelöscht',
+        message: 'Deine Änderung lässt sich nicht mehr übernehmen. Du kannst sie hier noch ansehen.',
+      },
+      not_accessible: {
+        title: 'Fahrzeug nicht mehr verfügbar',
+        message: 'Es wurde gelöscht, oder du hast keinen Zugriff mehr darauf.',
+      },
+      not_permitted: {
+        title: 'Änderung nicht erlaubt',
+        message: 'Dein Konto darf diese Änderung nicht vornehmen.',
+      },
+      invalid_values: {
+        title: 'Angaben nicht angenommen',
+        message: 'Eine der Angaben ist ungültig. Korrigiere sie und speichere erneut.',
+      },
+    },
+    retried: 'Wird erneut übertragen',
+    discard: 'Verwerfen',
+    discardTitle_one: 'Änderung verwerfen?',
+    discardTitle_other: '{{countText}} Änderungen verwerfen?',
+    discardDescription:
+      'Dieses Gerät kehrt zum Stand in deinem Konto zurück. Das lässt sich nicht rückgängig machen.',
+    confirmDiscard: 'Endgültig verwerfen',
+    discarded: 'Verworfen',
+  },
+  signOut: {
+    title_one: '1 Änderung ist nicht synchronisiert',
+    title_other: '{{countText}} Änderungen sind nicht synchronisiert',
+    message_one: 'Sie bleibt nur auf diesem Gerät, bis du dich hier wieder mit diesem Konto anmeldest.',
+    message_other:
+      'Sie bleiben nur auf diesem Gerät, bis du dich hier wieder mit diesem Konto anmeldest.',
+  },
+};
