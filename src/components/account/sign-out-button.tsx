@@ -25,7 +25,9 @@ export function SignOutButton() {
           confirmLabel={t('account.signOut')}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}
-        ><UnsyncedChangesNotice /></ConfirmDialog>
+        >
+          <UnsyncedChangesNotice />
+        </ConfirmDialog>
       )}
     </>
   );

@@ -1,9 +1,10 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
-import { Button } from '@/components/ui/button';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { PendingChange } from '@/lib/sync/queue';
-import { useState } from 'react';
 
 import { ChangeRow } from './change-row';
 

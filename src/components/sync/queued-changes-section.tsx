@@ -14,7 +14,11 @@ export function QueuedChangesSection() {
   if (queuedCount === 0) return null;
 
   return (
-    <Section title={t('sync.queued')} accessory={<Badge label={formatNumber(queuedCount)} />} gap="xs">
+    <Section
+      title={t('sync.queued')}
+      accessory={<Badge label={formatNumber(queuedCount)} />}
+      gap="xs"
+    >
       <ChangeList changes={changes} />
     </Section>
   );

@@ -1,12 +1,10 @@
 import { Notice } from '@/components/ui/notice';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useSyncCounts } from '@/lib/sync/use-sync-status';
+import { useUnsyncedCount } from '@/lib/sync/use-unsynced-count';
 
-/** The warning of the sign-out dialog. The losing version of a conflict is also only on this device. */
 export function UnsyncedChangesNotice() {
   const { t, formatNumber } = useLocale();
-  const { queuedCount, rejectedCount, conflictCount } = useSyncCounts();
-  const count = queuedCount + rejectedCount + conflictCount;
+  const count = useUnsyncedCount();
   if (count === 0) return null;
   return (
     <Notice

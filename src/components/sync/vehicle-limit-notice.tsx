@@ -15,7 +15,9 @@ export function VehicleLimitNotice({ vehicleId }: { vehicleId: string }) {
       status="info"
       icon={Smartphone}
       title={t('sync.rejection.title')}
-      message={t('sync.rejection.reasons.vehicle_limit_reached.message', { limit: FREE_VEHICLE_LIMIT })}
+      message={t('sync.rejection.reasons.vehicle_limit_reached.message', {
+        limit: FREE_VEHICLE_LIMIT,
+      })}
     >
       <Button label={t('garage.limit.showPlans')} compact onPress={() => router.push('/credits')} />
     </Notice>

@@ -22,7 +22,12 @@ interface ConflictVersion {
 }
 
 export function readConflicts(database: Database): Conflict[] {
-  const rows = database.select().from(conflicts).orderBy(conflicts.id).limit(MAX_CONFLICT_COUNT).all();
+  const rows = database
+    .select()
+    .from(conflicts)
+    .orderBy(conflicts.id)
+    .limit(MAX_CONFLICT_COUNT)
+    .all();
   return rows.flatMap((row) =>
     readRecords(database, row.type, [row.recordId]).map((currentRecord) => ({
       ...row,

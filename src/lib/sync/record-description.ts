@@ -1,3 +1,5 @@
+import type { Locale } from '@/lib/i18n/locale';
+
 interface DescribedField {
   label: string;
   value: string | null | undefined;
@@ -13,6 +15,10 @@ export interface FieldDifference {
   label: string;
   /** One for each description; null for an empty field. */
   values: (string | null)[];
+}
+
+export function formatFlag(isSet: boolean, { t }: Locale): string {
+  return t(isSet ? 'sync.fields.yes' : 'sync.fields.no');
 }
 
 export function findDifferences(descriptions: RecordDescription[]): FieldDifference[] {

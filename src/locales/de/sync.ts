@@ -26,8 +26,12 @@ export const sync: typeof english = {
   types: {
     vehicle: 'Fahrzeug',
     customField: 'Eigenes Feld',
+    diaryEntry: 'Tagebuch',
+    maintenanceItem: 'Wartung',
+    workshopVisit: 'Werkstatttermin',
+    photo: 'Foto',
     recallRepair: 'Rückruf',
-    research: 'Recherche',
+    research: 'Prüfergebnis',
   },
   fields: {
     name: 'Name',
@@ -35,6 +39,11 @@ export const sync: typeof english = {
     status: 'Status',
     coverPhoto: 'Titelbild',
     ownPhoto: 'Eigenes Foto',
+    yes: 'Ja',
+    no: 'Nein',
+    months_one: '1 Monat',
+    months_other: '{{count}} Monate',
+    itemStatuses: { open: 'Offen', planned: 'Gebucht', done: 'Erledigt' },
   },
   conflict: {
     title: 'Auf zwei Geräten geändert',
@@ -56,7 +65,8 @@ export const sync: typeof english = {
       },
       record_deleted: {
         title: 'Auf einem anderen Gerät gelöscht',
-        message: 'Deine Änderung lässt sich nicht mehr übernehmen. Du kannst sie hier noch ansehen.',
+        message:
+          'Deine Änderung lässt sich nicht mehr übernehmen. Du kannst sie hier noch ansehen.',
       },
       not_accessible: {
         title: 'Fahrzeug nicht mehr verfügbar',
@@ -83,7 +93,8 @@ export const sync: typeof english = {
   signOut: {
     title_one: '1 Änderung ist nicht synchronisiert',
     title_other: '{{countText}} Änderungen sind nicht synchronisiert',
-    message_one: 'Sie bleibt nur auf diesem Gerät, bis du dich hier wieder mit diesem Konto anmeldest.',
+    message_one:
+      'Sie bleibt nur auf diesem Gerät, bis du dich hier wieder mit diesem Konto anmeldest.',
     message_other:
       'Sie bleiben nur auf diesem Gerät, bis du dich hier wieder mit diesem Konto anmeldest.',
   },

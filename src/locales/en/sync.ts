@@ -22,6 +22,10 @@ export const sync = {
   types: {
     vehicle: 'Vehicle',
     customField: 'Custom field',
+    diaryEntry: 'Diary',
+    maintenanceItem: 'Maintenance',
+    workshopVisit: 'Workshop visit',
+    photo: 'Photo',
     recallRepair: 'Recall',
     research: 'Research',
   },
@@ -31,6 +35,11 @@ export const sync = {
     status: 'Status',
     coverPhoto: 'Cover',
     ownPhoto: 'Own photo',
+    yes: 'Yes',
+    no: 'No',
+    months_one: '1 month',
+    months_other: '{{count}} months',
+    itemStatuses: { open: 'Open', planned: 'Booked', done: 'Done' },
   },
   conflict: {
     title: 'Changed on two devices',

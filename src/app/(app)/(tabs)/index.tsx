@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { CreditBadge } from '@/components/credits/credit-badge';
 import { EmptyGarage } from '@/components/garage/empty-garage';
 import { VehicleGrid } from '@/components/garage/vehicle-grid';
+import { SyncIndicator } from '@/components/sync/sync-indicator';
 import { IconButton } from '@/components/ui/icon-button';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -19,6 +20,7 @@ export default function GarageScreen() {
       scrollable={isEmpty}
       actions={
         <>
+          <SyncIndicator />
           <CreditBadge />
           {!isEmpty && (
             <IconButton

@@ -1,5 +1,6 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 
+import { VehicleLimitNotice } from '@/components/sync/vehicle-limit-notice';
 import { Notice } from '@/components/ui/notice';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -18,6 +19,7 @@ export function ProfileTab({ vehicle, tabStrip }: VehicleTabProps) {
         primary={
           <>
             <ProfileHeader vehicle={vehicle} />
+            <VehicleLimitNotice vehicleId={vehicle.id} />
             <VehicleActions vehicle={vehicle} />
           </>
         }
