@@ -58,6 +58,7 @@ RELATED_FAMILIES = {
     "Toyota": [(r"Aygo X", ["Aygo"])],
     "VW": [
         (r"Golf .+", ["Golf"]),
+        (r"Grand California", ["Crafter"]),
         (r"CC", ["Passat"]),
         (r"Käfer", ["Beetle"]),
         (r"T\d", ["Transporter", "Multivan", "Caravelle", "California"]),

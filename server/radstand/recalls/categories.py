@@ -32,26 +32,35 @@ class RecallCategory(StrEnum):
 
 # In both tables the first match wins, so specific components precede general ones.
 KBA_PATTERNS = {
-    RecallCategory.AIRBAGS: r"airbag|gasgenerator|luftsack",
+    RecallCategory.AIRBAGS: r"(air|side|window)bag|gasgenerator|luftsack",
     RecallCategory.SEAT_BELTS: r"gurt",
-    RecallCategory.SEATS: r"(?<!fest)(?<!\bbe)sitz(?!t)|kopfstütze|lehne\b|isofix",
+    RecallCategory.SEATS: r"(?<!fest)(?<!\bbe)sitz(?!t)|kopfstütze|lehne|isofix",
     RecallCategory.TRACTION_BATTERY: r"hochvolt|\bhv-|batteriezell|zellmodul|ladekabel",
     RecallCategory.EMERGENCY_CALL: r"notruf|\be-?call",
     RecallCategory.TOW_BAR: r"anhänge",
     RecallCategory.FUEL_SYSTEM: r"kraftstoff|tank|einspritz|gasflasche",
-    RecallCategory.BRAKES: r"brems|\b(abs|esp|dsc)\b",
+    RecallCategory.BRAKES: r"brems|\b(abs|esp|dsc)\b|stabilitäts",
     RecallCategory.STEERING: r"lenkung|\blenk(?!er)|spurstange",
-    RecallCategory.DRIVETRAIN: r"getriebe|kupplung|(antriebs|gelenk|kardan)(welle|scheibe)",
-    RecallCategory.SUSPENSION: r"(quer|längs)lenker|fahrwerk|federbein|(\b|er)achs|radführung",
-    RecallCategory.WHEELS: r"\breifen|felge|\brad(schraub|bolzen|mutter)",
+    RecallCategory.DRIVETRAIN: (
+        r"getriebe|kupplung|differen[tz]ial|(antriebs|gelenk|kardan)(welle|scheibe)"
+    ),
+    RecallCategory.SUSPENSION: (
+        r"(quer|längs)lenker|fahrwerk|federbein|schraubenfeder|stoßdämpfer|(\b|er)achs"
+        r"|rad(führung|lager|träger|nabe|aufhängung)"
+    ),
+    RecallCategory.WHEELS: r"\breifen|felge|\bräder|\brad((ver)?schraub|bolzen|mutter)",
     RecallCategory.EXHAUST: r"abgas(?!turbo|teil)|emission|abschalteinrichtung|\bagr\b",
     RecallCategory.LIGHTS: r"scheinwerfer|beleuchtung|(heck|rück)leuchte|blinker|(fahr|nd)licht",
     RecallCategory.DRIVER_ASSISTANCE: r"kamera|assisten",
     RecallCategory.VISIBILITY: r"wischer|(schutz|front|heck|seiten)scheibe|spiegel|fenster",
     RecallCategory.LOCKS: r"tür(en|schl|griff|\b)|kindersicherung|haubenschloss",
-    RecallCategory.ENGINE: r"\bmotor(?!raum|haube)|turbolader|kühlmittel|(kurbel|nocken)welle",
-    RecallCategory.ELECTRICAL_SYSTEM: r"elektr|kurzschluss|batterie|software|steuergerät|kabel",
-    RecallCategory.BODY: r"karosserie|spoiler|dach\b|(längs|quer)träger|-säule|heckklappe|haube",
+    RecallCategory.ENGINE: (
+        r"\bmotor(?!raum|haube)|turbo|zylinderkopf|kette|kühlmittel|(kurbel|nocken)welle"
+    ),
+    RecallCategory.ELECTRICAL_SYSTEM: (
+        r"elektr|kurzschluss|batterie|software|steuergerät|kabel|strom|anlasser|starter"
+    ),
+    RecallCategory.BODY: r"karosserie|spoiler|dach|(längs|quer)träger|-säule|heckklappe|haube",
     RecallCategory.LABELS: r"typ(en)?schild|fabrikschild|aufkleber|anleitung",
     RecallCategory.FIRE_RISK: r"brand",
 }

@@ -10,7 +10,7 @@ from functools import cached_property
 
 import httpx
 
-from radstand.recalls.kba_rows import KbaColumn, KbaRow, parse_url
+from radstand.recalls.kba_rows import KbaColumn, KbaRow, parse_models, parse_url
 from radstand.recalls.sources import (
     SOURCE_ERRORS,
     InvalidResponseError,
@@ -27,27 +27,24 @@ logger = logging.getLogger(__name__)
 
 
 class KbaMake:
-    """One make's records, which become rows only when a check asks for this make."""
+    """One make's rows, which are indexed only when a check asks for this make."""
 
-    def __init__(self, name: str, header: list[str]) -> None:
+    def __init__(self, name: str) -> None:
         self.name = name
-        self.header = header
-        self.records: list[list[str]] = []
+        self.rows: list[KbaRow] = []
 
     @cached_property
     def rows_by_model(self) -> dict[str, list[KbaRow]]:
         """Rows that name no model have the empty string as their key."""
         rows_by_model = defaultdict(list)
-        for record in self.records:
-            row = KbaRow(dict(zip(self.header, record, strict=True)))
-            for model in row.models or [""]:
-                rows_by_model[model].append(row)
+        for cell, rows in group_by_column(self.rows, KbaColumn.MODELS).items():
+            for model in parse_models(cell) or [""]:
+                rows_by_model[model].extend(rows)
         return dict(rows_by_model)
 
     @cached_property
     def most_common_url(self) -> str | None:
-        url_index = self.header.index(KbaColumn.URL)
-        cell_counts = Counter(record[url_index].strip() for record in self.records)
+        cell_counts = Counter(row.get_cell(KbaColumn.URL) for row in self.rows)
         return next(filter(None, (parse_url(cell) for cell, _ in cell_counts.most_common())), None)
 
 
@@ -82,7 +79,8 @@ def parse_kba_export(text: str) -> KbaExport:
     header = [name.strip() for name in next(reader, [])]
     records = [record for record in reader if record]
     validate_export(header, records)
-    return group_by_make(header, records)
+    column_indexes = {name: index for index, name in enumerate(header)}
+    return group_by_make([KbaRow(column_indexes, record) for record in records])
 
 
 def validate_export(header: list[str], records: list[list[str]]) -> None:
@@ -98,16 +96,19 @@ def validate_export(header: list[str], records: list[list[str]]) -> None:
         raise InvalidResponseError(f"The export ends within {last_cell=}")
 
 
-def group_by_make(header: list[str], records: list[list[str]]) -> KbaExport:
-    make_index = header.index(KbaColumn.MAKE)
-    records_by_cell = defaultdict(list)
-    for record in records:
-        records_by_cell[record[make_index]].append(record)
+def group_by_column(rows: list[KbaRow], column: KbaColumn) -> dict[str, list[KbaRow]]:
+    rows_by_cell = defaultdict(list)
+    for row in rows:
+        rows_by_cell[row.get_cell(column)].append(row)
+    return rows_by_cell
+
+
+def group_by_make(rows: list[KbaRow]) -> KbaExport:
     export: KbaExport = {}
-    for cell, make_records in records_by_cell.items():
+    for cell, make_rows in group_by_column(rows, KbaColumn.MAKE).items():
         for spelling in re.split("[,/]", cell):
             make = find_make(spelling)
             name = make.name if make else format_name(spelling)
             if make_key := normalize_name(name):
-                export.setdefault(make_key, KbaMake(name, header)).records.extend(make_records)
+                export.setdefault(make_key, KbaMake(name)).rows.extend(make_rows)
     return export

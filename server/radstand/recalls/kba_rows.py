@@ -42,22 +42,30 @@ class KbaColumn(StrEnum):
 
 
 class KbaRow:
-    def __init__(self, cells: dict[str, str]) -> None:
-        self.cells = cells
-        self.start_year = parse_year(cells[KbaColumn.PRODUCTION_START])
-        self.end_year = parse_year(cells[KbaColumn.PRODUCTION_END])
-        if self.start_year and self.end_year and self.start_year > self.end_year:
-            self.start_year, self.end_year = self.end_year, self.start_year
-        names = MODEL_SEPARATOR_PATTERN.split(self.get_text(KbaColumn.MODELS) or "")
-        self.models = sorted({name.strip() for name in names} - {""})
+    """A record whose cells are parsed on first use, since a check needs only a few rows."""
+
+    def __init__(self, column_indexes: dict[str, int], record: list[str]) -> None:
+        self.column_indexes = column_indexes
+        self.record = record
+
+    def get_cell(self, column: KbaColumn) -> str:
+        return self.record[self.column_indexes[column]].strip()
 
     def get_text(self, column: KbaColumn) -> str | None:
-        text = self.cells[column].strip()
-        return None if text.lower().rstrip(".") in EMPTY_VALUES else text
+        return parse_text(self.get_cell(column))
+
+    @cached_property
+    def production_years(self) -> tuple[int | None, int | None]:
+        start_year = parse_year(self.get_cell(KbaColumn.PRODUCTION_START))
+        end_year = parse_year(self.get_cell(KbaColumn.PRODUCTION_END))
+        if start_year and end_year and start_year > end_year:
+            return end_year, start_year
+        return start_year, end_year
 
     def includes_year(self, year: int) -> bool:
         """A missing bound of the production period is open."""
-        return (self.start_year or year) <= year <= (self.end_year or year)
+        start_year, end_year = self.production_years
+        return (start_year or year) <= year <= (end_year or year)
 
     @cached_property
     def recall(self) -> Recall:
@@ -66,9 +74,10 @@ class KbaRow:
         remedy = self.get_text(KbaColumn.REMEDY) or self.get_text(KbaColumn.REMEDY_TITLE) or ""
         defect_text = summary if summary == title else f"{title}. {summary}"
         full_text = f"{defect_text}. {remedy}".lower()
-        publication_date = parse_date(self.cells[KbaColumn.DATE])
+        publication_date = parse_date(self.get_cell(KbaColumn.DATE))
+        start_year, end_year = self.production_years
         return Recall(
-            campaign_id=self.cells[KbaColumn.REFERENCE].strip(),
+            campaign_id=self.get_cell(KbaColumn.REFERENCE),
             source=RecallSource.KBA,
             date=publication_date,
             has_placeholder_date=publication_date == PLACEHOLDER_DATE,
@@ -76,20 +85,29 @@ class KbaRow:
             category=classify_component(defect_text, KBA_PATTERNS),
             summary=summary,
             remedy=remedy,
-            models=self.models,
+            models=parse_models(self.get_cell(KbaColumn.MODELS)),
             match=RecallMatch.EXACT,
             do_not_drive=bool(DO_NOT_DRIVE_PATTERN.search(full_text)),
             park_outside=bool(PARK_OUTSIDE_PATTERN.search(full_text)),
-            production_start_year=self.start_year,
-            production_end_year=self.end_year,
-            production_start_date=parse_date(self.cells[KbaColumn.PRODUCTION_START]),
-            production_end_date=parse_date(self.cells[KbaColumn.PRODUCTION_END]),
+            production_start_year=start_year,
+            production_end_year=end_year,
+            production_start_date=parse_date(self.get_cell(KbaColumn.PRODUCTION_START)),
+            production_end_date=parse_date(self.get_cell(KbaColumn.PRODUCTION_END)),
             restriction=self.get_text(KbaColumn.RESTRICTION),
             manufacturer_code=self.get_text(KbaColumn.MANUFACTURER_CODE),
             hotline=self.get_text(KbaColumn.HOTLINE),
-            affected_count_in_germany=parse_count(self.cells[KbaColumn.GERMAN_COUNT]),
-            url=parse_url(self.cells[KbaColumn.URL]),
+            affected_count_in_germany=parse_count(self.get_cell(KbaColumn.GERMAN_COUNT)),
+            url=parse_url(self.get_cell(KbaColumn.URL)),
         )
+
+
+def parse_text(cell: str) -> str | None:
+    return None if cell.lower().rstrip(".") in EMPTY_VALUES else cell
+
+
+def parse_models(cell: str) -> list[str]:
+    names = MODEL_SEPARATOR_PATTERN.split(parse_text(cell) or "")
+    return sorted({name.strip() for name in names} - {""})
 
 
 def parse_year(cell: str) -> int | None:
@@ -98,7 +116,7 @@ def parse_year(cell: str) -> int | None:
 
 
 def parse_count(cell: str) -> int | None:
-    return int(cell) if re.fullmatch(r"\d{1,9}", cell.strip()) else None
+    return int(cell) if re.fullmatch(r"\d{1,9}", cell) else None
 
 
 def parse_url(cell: str) -> str | None:

@@ -1,7 +1,7 @@
 """Maps a model as owners name it to its family in the catalog: "320d Touring" is a 3er."""
 
 import re
-from functools import cache
+from functools import cache, lru_cache
 
 from radstand.vehicle_names.makes import MAKES_BY_KEY, Make
 from radstand.vehicle_names.model_aliases import DESIGNATION_PATTERNS, MODEL_ALIASES, MODEL_CODES
@@ -11,6 +11,7 @@ DISPLACEMENT_PATTERN = re.compile(r"(?<=\s)\d[.,]\d+")
 MAX_MAKE_WORD_COUNT = 3
 
 
+@lru_cache(maxsize=4096)
 def find_model_family(make: Make, model: str) -> str | None:
     """Return the catalog's name for model, ignoring generation, body style, engine and trim."""
     words = split_model_words(make, model)

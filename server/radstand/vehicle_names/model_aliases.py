@@ -29,6 +29,7 @@ DESIGNATION_PATTERNS = {
 MODEL_ALIASES = {
     "Abarth": {"500": ["500C"], "595": ["595C"], "695": ["695C"], "124 Spider": ["124"]},
     "Audi": {"TT": ["TTS", "TTRS"]},
+    "BMW": {"1er": ["Einser"], "3er": ["Dreier"], "5er": ["Fünfer"]},
     "Chrysler": {"300C": ["300"]},
     "Citroën": {
         "C3": ["eC3"],
@@ -42,7 +43,7 @@ MODEL_ALIASES = {
         "600": ["600e"],
         "124 Spider": ["124"],
     },
-    "Ford": {"Mustang Mach-E": ["Mach-E"], "Ka": ["StreetKa"]},
+    "Ford": {"Mustang Mach-E": ["Mach-E"], "Ka": ["StreetKa"], "Transit Custom": ["Nugget"]},
     "Jaguar": {"XF": ["XFR"], "XJ": ["XJR", "XJL"], "XK": ["XKR"]},
     "Kia": {"Niro": ["eNiro"], "Soul": ["eSoul"]},
     "Lada": {"Niva": ["Taiga", "4x4"]},
@@ -71,6 +72,7 @@ MODEL_ALIASES = {
         "Golf": ["eGolf"],
         "Golf Sportsvan": ["Sportsvan", "Golf 7 Sportsvan", "Golf VII Sportsvan"],
         "Golf Plus": ["Golf 5 Plus", "Golf V Plus", "Golf 6 Plus", "Golf VI Plus"],
+        "Käfer": ["Kaefer"],
         "Transporter": ["Bulli", "Bus"],
         "up!": ["eUp"],
     },
