@@ -5,10 +5,9 @@ from datetime import timedelta
 import httpx
 
 from dev.stand_ins.base import StandIn
-from dev.stand_ins.nhtsa import FIRST_SAMPLE_YEAR
+from dev.stand_ins.nhtsa import FIRST_SAMPLE_YEAR, has_us_sample
 from radstand.database import get_current_time
 from radstand.recalls.kba_rows import KbaColumn
-from radstand.recalls.us_names import US_NAMES
 from radstand.vehicle_names.makes import MAKES
 from radstand.vehicle_names.words import remove_diacritics
 
@@ -43,18 +42,21 @@ def build_kba_row(**cells: str) -> dict[str, str]:
     return {KbaColumn[name.upper()]: text for name, text in (AIRBAG_SAMPLE | cells).items()}
 
 
+def build_name_cells(make_name: str, models: list[str]) -> dict[str, str]:
+    return {
+        "make": remove_diacritics(make_name).upper(),
+        "models": remove_diacritics(", ".join(models)).upper(),
+    }
+
+
 def build_sample_rows() -> list[dict[str, str]]:
-    """Give each catalog model two campaigns, of which NHTSA has one if the make is sold there."""
+    """Give each catalog model one campaign, and a second if the NHTSA stand-in has none."""
     recent_date = (get_current_time() - timedelta(days=20)).date().isoformat()
     rows = []
     for make in MAKES:
-        names = {
-            "make": remove_diacritics(make.name).upper(),
-            "models": remove_diacritics(", ".join(make.models)).upper(),
-        }
-        rows.append(build_kba_row(**names, date=recent_date))
-        if make.name not in US_NAMES["makes"]:
-            rows.append(build_kba_row(**names, **BRAKE_SAMPLE))
+        rows.append(build_kba_row(**build_name_cells(make.name, make.models), date=recent_date))
+        if models := [model for model in make.models if not has_us_sample(make.name, model)]:
+            rows.append(build_kba_row(**build_name_cells(make.name, models), **BRAKE_SAMPLE))
     return rows
 
 

@@ -1,11 +1,12 @@
 from collections.abc import Sequence
-from functools import lru_cache
+from datetime import MAXYEAR
+from functools import cache
 
 import httpx
 
 from dev.stand_ins.base import StandIn
 from radstand.recalls.cars import identify_car
-from radstand.recalls.us_names import list_us_models
+from radstand.recalls.us_names import get_us_make, list_us_models
 from radstand.vehicle_names.makes import find_make
 
 # Older cars have no sample campaign in either source.
@@ -26,11 +27,22 @@ def build_nhtsa_row(**fields: object) -> dict[str, object]:
     } | fields
 
 
-@lru_cache
+@cache
+def has_us_sample(make_name: str, model: str) -> bool:
+    """Tell whether a check of the model sends NHTSA a request, whatever the year."""
+    cars = [identify_car(make_name, model, year) for year in (FIRST_SAMPLE_YEAR, MAXYEAR)]
+    return all(get_us_make(car) and list_us_models(car) for car in cars)
+
+
+@cache
 def list_sample_models(make_name: str, year: int) -> list[str]:
     make = find_make(make_name)
-    cars = [identify_car(make_name, model, year) for model in make.models] if make else []
-    return [us_model for car in cars for us_model in list_us_models(car)]
+    return [
+        us_model
+        for model in (make.models if make else [])
+        if has_us_sample(make_name, model)
+        for us_model in list_us_models(identify_car(make_name, model, year))
+    ]
 
 
 class NhtsaStandIn(StandIn):

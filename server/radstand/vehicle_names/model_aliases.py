@@ -9,12 +9,12 @@ DESIGNATION_PATTERNS = {
     ],
     "BMW": [
         (r"^(?:M ?)?([1-8])\d\d(?!\d)", r"\1er"),
-        (r"^(?:SERIE |ACTIVE ?HYBRID ?)?([1-8])M?\b", r"\1er"),
+        (r"^(?:SERI[EA] |ACTIVE ?HYBRID ?)?([1-8])M?\b", r"\1er"),
         (r"^X ?([1-7]) ?M ?(?:\d\d[DEI]?\b|SPORT|PAKET)", r"X\1"),
     ],
     "Mercedes-Benz": [
         (r"^(?:AMG |MAYBACH )?([ABCEGRSTVX]) ?\d\d0?(?!\d)", r"\1-Klasse"),
-        (r"^(?:CLASSE |CLASE )?([ABCEGMRSVX])\b(?! VITO| SPRINTER| CITAN)", r"\1-Klasse"),
+        (r"^(?:CLASS?E |KLASA )?([ABCEGMRSVX])\b(?! VITO| SPRINTER| CITAN)", r"\1-Klasse"),
         (r"^\d{3} ?[CT]?E\b", "E-Klasse"),
         (r"^\d{3} ?SE[CL]?\b", "S-Klasse"),
         (r"^\d{3} ?(SLK?|CLK?)\b", r"\1"),

@@ -90,3 +90,10 @@ async def test_invalid_query_returns_422(client, query):
 
 async def test_check_requires_sign_in(anonymous_client):
     assert (await request_check(anonymous_client)).status_code == 401
+
+
+@pytest.mark.parametrize(
+    ("make", "model"), [("BMW", "320d"), ("Mercedes", "A 180"), ("Škoda", "Octavia Combi")]
+)
+async def test_stand_ins_give_common_car_two_campaigns(client, make, model):
+    assert len(get_campaign_ids(await request_check(client, make, model))) == 2

@@ -14,6 +14,7 @@ from radstand.vehicle_names.makes import MAKES, find_make
         ("VW", "id3 Pro", "ID.3"),
         ("BMW", "320d Touring", "3er"),
         ("BMW", "M340i", "3er"),
+        ("BMW", "Seria 3", "3er"),
         ("BMW", "E46", "3er"),
         ("BMW", "E46 M3", "M3"),
         ("BMW", "X3 M40i", "X3"),

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { Recall } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { formatRecallScope } from '@/lib/recalls/campaign';
+import { formatRecallScope, shortenSummary } from '@/lib/recalls/campaign';
 
 import { RecallBadges } from './recall-badges';
 
@@ -24,7 +24,7 @@ export function RecallCard({ recall, isRepaired, onPress }: RecallCardProps) {
       <RecallBadges recall={recall} isRepaired={isRepaired} />
       <Text variant="heading">{locale.t(`recalls.categories.${recall.category}`)}</Text>
       <Text variant="small" numberOfLines={3}>
-        {recall.consequence ?? recall.summary}
+        {shortenSummary(recall.summary)}
       </Text>
       {!isRepaired && recall.remedy !== '' && (
         <Row>

@@ -1,12 +1,10 @@
-import { Notice } from '@/components/ui/notice';
 import { SplitLayout } from '@/components/ui/split-layout';
-import { Text } from '@/components/ui/text';
 import type { RecallCheck } from '@/lib/api/generated';
-import { useLocale } from '@/lib/i18n/use-locale';
 import { useOpenRecalls } from '@/lib/recalls/repairs';
 import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
 import { useIsTablet } from '@/theme/use-theme';
 
+import { RecallFootnotes } from './recall-footnotes';
 import { RecallList } from './recall-list';
 import { RecallVerdict } from './recall-verdict';
 import { RecallWarnings } from './recall-warnings';
@@ -23,7 +21,6 @@ interface RecallReportProps {
 }
 
 export function RecallReport({ car, vehicleId, check, isFetching, onRetry }: RecallReportProps) {
-  const { t, formatDate } = useLocale();
   const isTablet = useIsTablet();
   const openRecalls = useOpenRecalls(check.recalls, vehicleId);
   const overview = (
@@ -38,21 +35,14 @@ export function RecallReport({ car, vehicleId, check, isFetching, onRetry }: Rec
   const campaigns = check.recalls.length > 0 && (
     <RecallList recalls={check.recalls} vehicleId={vehicleId} />
   );
-  const legalNotes = (
-    <>
-      <Notice message={t('recalls.vinNotice')} />
-      <Text variant="caption" tone="muted">
-        {t('recalls.attribution', { date: formatDate(check.checkedAt) })}
-      </Text>
-    </>
-  );
+  const footnotes = <RecallFootnotes year={car.year} check={check} />;
   if (isTablet && campaigns) {
     return (
       <SplitLayout
         primary={
           <>
             {overview}
-            {legalNotes}
+            {footnotes}
           </>
         }
         secondary={campaigns}
@@ -63,7 +53,7 @@ export function RecallReport({ car, vehicleId, check, isFetching, onRetry }: Rec
     <>
       {overview}
       {campaigns}
-      {legalNotes}
+      {footnotes}
     </>
   );
 }

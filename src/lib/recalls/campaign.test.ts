@@ -1,6 +1,12 @@
 import { locales } from '@/lib/i18n/locale';
 
-import { formatProductionPeriod, isNewRecall, parsePhoneNumber, sortByUrgency } from './campaign';
+import {
+  formatProductionPeriod,
+  isNewRecall,
+  parsePhoneNumber,
+  shortenSummary,
+  sortByUrgency,
+} from './campaign';
 import { buildRecall } from '../../../test/support/recalls';
 
 it('moves a do-not-drive campaign to the top', () => {
@@ -36,4 +42,14 @@ it.each([
   ['Bitte wenden Sie sich an eine Werkstatt.', null],
 ])('reads the number in the hotline "%s"', (hotline, expectedNumber) => {
   expect(parsePhoneNumber(hotline)).toBe(expectedNumber);
+});
+
+it.each([
+  [
+    'Acme, Inc. (Acme) is recalling certain 2021 ID.4 vehicles. A seal may leak.',
+    'A seal may leak.',
+  ],
+  ['Acme is recalling cars with a leaking seal.', 'Acme is recalling cars with a leaking seal.'],
+])('shortens the summary "%s"', (summary, expectedText) => {
+  expect(shortenSummary(summary)).toBe(expectedText);
 });

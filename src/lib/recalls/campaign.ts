@@ -15,6 +15,11 @@ export function sortByUrgency(recalls: Recall[]): Recall[] {
   ];
 }
 
+/** Omits NHTSA's opening sentence, which only lists the models. */
+export function shortenSummary(summary: string): string {
+  return summary.replace(/^.*? is recalling .*?\. (?=[A-Z])/, '');
+}
+
 export function getPublicationDate(recall: Recall): CalendarDate | null {
   return recall.hasPlaceholderDate ? null : recall.date;
 }

@@ -1,4 +1,4 @@
-import type { RecallCheck, RecallSource, RecallSourceReport } from '@/lib/api/generated';
+import type { RecallCheck, RecallSourceReport } from '@/lib/api/generated';
 import type { Locale } from '@/lib/i18n/locale';
 
 export type RecallVerdict =
@@ -14,10 +14,6 @@ export function getRecallVerdict({ recalls, sources }: RecallCheck): RecallVerdi
 
 export function formatRecallVerdict(check: RecallCheck, { t }: Locale): string {
   return t(`recalls.verdict.${getRecallVerdict(check)}`, { count: check.recalls.length });
-}
-
-export function listUnavailableSources({ sources }: RecallCheck): RecallSource[] {
-  return sources.filter(({ status }) => status === 'unavailable').map(({ source }) => source);
 }
 
 export function formatSourceStatus(

@@ -95,6 +95,8 @@ export const recalls: typeof english = {
     badge: 'Erledigt',
     progress: '{{repairedCount}} von {{count}} erledigt',
   },
+  coverageNote: 'Die Daten des KBA beginnen {{year}}. Frühere deutsche Rückrufe fehlen.',
+  scopeNote: 'Geprüft als {{make}} {{model}}, mit allen Motoren und Ausstattungen.',
   vinNotice: 'Verbindlich ist nur die Abfrage der Fahrgestellnummer (FIN) beim Hersteller.',
   checkVin: 'FIN bei {{make}} prüfen',
   openKba: 'KBA-Datenbank öffnen',
