@@ -14,7 +14,10 @@ export function GarageFullState() {
       title={t('garage.limit.title')}
       description={t('garage.limit.description', { limit: FREE_VEHICLE_LIMIT })}
     >
-      <Button label={t('garage.limit.showPlans')} onPress={() => router.push('/credits')} />
+      <Button
+        label={t('garage.limit.showPlans')}
+        onPress={() => router.push('/credits?plan=personal_pro')}
+      />
     </EmptyState>
   );
 }

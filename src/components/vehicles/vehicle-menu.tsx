@@ -40,7 +40,7 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
 
   function openPlans() {
     closeDialog();
-    router.push('/credits');
+    router.push('/credits?plan=personal_pro');
   }
 
   const actions: MenuAction[] = [
