@@ -13,7 +13,8 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, style, ...pro
   const layout: ViewStyle = {
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',
-    gap: spacing[gap],
+    rowGap: spacing[gap],
+    columnGap: spacing[gap],
     alignItems: align,
     justifyContent: justify,
   };
