@@ -34,6 +34,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'benchmarks', testDir: 'test/benchmarks', timeout: 300_000 },
     ...SCREENSHOT_VARIANTS.map(({ name, width, height, locale, colorScheme }) => ({
       name: `screenshots-${name}`,
       testDir: 'test/screenshots',

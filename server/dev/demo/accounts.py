@@ -1,6 +1,8 @@
 from sqlalchemy import select
 
 from dev.demo.billing import create_demo_subscription
+from dev.demo.diary import create_demo_diaries
+from dev.demo.maintenance import create_demo_maintenance
 from dev.demo.vehicles import create_demo_vehicles
 from radstand.auth.service import get_or_create_user
 from radstand.resources import Resources
@@ -20,7 +22,9 @@ async def create_demo_accounts(resources: Resources) -> None:
         owner = await get_or_create_user(session, OWNER_EMAIL)
         owner.plan = Plan.PERSONAL_PRO
         await create_demo_subscription(session, owner)
-        await create_demo_vehicles(session, owner)
+        vehicles = await create_demo_vehicles(session, owner)
+        await create_demo_diaries(session, vehicles)
+        await create_demo_maintenance(session, vehicles)
         fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
         fleet_admin.plan = Plan.BUSINESS_PRO
         await create_demo_subscription(session, fleet_admin)

@@ -30,7 +30,7 @@ export function BookingFormScreen({ vehicle, visitId }: BookingFormScreenProps) 
   const booked = bookedVisits.find(({ visit }) => visit.id === visitId);
   const selectableItems = [...(booked?.items ?? []), ...proposedItems, ...laterItems];
   const { control, handleSubmit } = useSchemaForm(createBookingSchema(locale, selectableItems), {
-    plannedDate: booked?.visit.plannedDate ?? '',
+    plannedDate: booked?.visit.plannedDate ?? null,
     workshopName: booked?.visit.workshopName ?? '',
     items: (booked?.items ?? proposedItems).map((item) => item.id),
   });

@@ -89,7 +89,7 @@ export function ItemFormScreen({ vehicle, original, draft = {} }: ItemFormScreen
           <RecurrenceFields control={control} />
           {original && (
             <Button
-              label={t('maintenance.finish.confirm')}
+              label={t('maintenance.proposed.finish')}
               icon={Check}
               variant="secondary"
               onPress={() => openCompletion(original.id)}

@@ -11,12 +11,17 @@ import { getItemIcon } from '@/lib/maintenance/templates';
 
 import { DueBadge } from './due-badge';
 
-interface ItemListProps {
+export interface ItemListProps {
   items: MaintenanceItem[];
   current: MileageReading;
+  isEditable: boolean;
 }
 
-export function ItemList({ items, current }: ItemListProps) {
+function openItem(itemId: string) {
+  router.push({ pathname: '/maintenance/[itemId]', params: { itemId } });
+}
+
+export function ItemList({ items, current, isEditable }: ItemListProps) {
   const locale = useLocale();
   return (
     <List>
@@ -31,9 +36,7 @@ export function ItemList({ items, current }: ItemListProps) {
             titleAccessory={!isDone && <DueBadge status={getDueStatus(item, current)} />}
             subtitle={isDone ? formatCompletion(item, locale) : formatDueLimits(item, locale)}
             trailing={false}
-            onPress={() =>
-              router.push({ pathname: '/maintenance/[itemId]', params: { itemId: item.id } })
-            }
+            onPress={isEditable ? () => openItem(item.id) : undefined}
           />
         );
       })}

@@ -1,68 +1,32 @@
-import Wrench from 'lucide-react-native/icons/wrench';
-import { useState } from 'react';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
-import { Section } from '@/components/ui/section';
-import { SplitLayout } from '@/components/ui/split-layout';
+import type { VehicleTabProps } from '@/components/vehicles/vehicle-screen';
+import { VehicleTabScreen } from '@/components/vehicles/vehicle-tab-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useMaintenancePlan } from '@/lib/maintenance/use-maintenance';
-import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+import { canEditVehicle } from '@/lib/vehicles/permissions';
 
-import { ItemList } from './item-list';
-import { VisitCard } from './visit-card';
+import { MaintenancePlanView } from './maintenance-plan-view';
 
-const DONE_PAGE_SIZE = 10;
-
-export function MaintenanceTab({ vehicle }: { vehicle: Vehicle }) {
+export function MaintenanceTab({ vehicle, tabStrip }: VehicleTabProps) {
   const { t } = useLocale();
-  const { current, bookedVisits, proposedItems, laterItems, doneItems } =
-    useMaintenancePlan(vehicle);
-  const [doneItemLimit, setDoneItemLimit] = useState(DONE_PAGE_SIZE);
-  const isNothingDue = bookedVisits.length === 0 && proposedItems.length === 0;
-
-  if (isNothingDue && doneItems.length === 0) {
-    return (
-      <EmptyState
-        icon={Wrench}
-        title={t('maintenance.empty.title')}
-        description={t('maintenance.empty.description')}
-      />
-    );
-  }
-  return (
-    <SplitLayout
-      primary={
-        <>
-          {isNothingDue && <Notice status="success" message={t('maintenance.nothingDue')} />}
-          {bookedVisits.map(({ visit, items }) => (
-            <VisitCard key={visit.id} visit={visit} items={items} current={current} />
-          ))}
-          <VisitCard items={proposedItems} current={current} />
-        </>
-      }
-      secondary={
-        <>
-          {laterItems.length > 0 && (
-            <Section title={t('maintenance.later')} gap="none">
-              <ItemList items={laterItems} current={current} />
-            </Section>
-          )}
-          {doneItems.length > 0 && (
-            <Section title={t('maintenance.steps.done')} gap="none">
-              <ItemList items={doneItems.slice(0, doneItemLimit)} current={current} />
-            </Section>
-          )}
-          {doneItems.length > doneItemLimit && (
-            <Button
-              label={t('common.showMore')}
-              variant="secondary"
-              onPress={() => setDoneItemLimit(doneItemLimit + DONE_PAGE_SIZE)}
-            />
-          )}
-        </>
+  const addButton = (
+    <Button
+      label={t('maintenance.addItem')}
+      icon={Plus}
+      onPress={() =>
+        router.push({ pathname: '/maintenance/new', params: { vehicleId: vehicle.id } })
       }
     />
+  );
+  return (
+    <VehicleTabScreen
+      vehicle={vehicle}
+      tabStrip={tabStrip}
+      footer={canEditVehicle(vehicle) && addButton}
+    >
+      <MaintenancePlanView vehicle={vehicle} />
+    </VehicleTabScreen>
   );
 }

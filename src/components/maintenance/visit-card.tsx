@@ -9,23 +9,20 @@ import { KeyFigure } from '@/components/ui/key-figure';
 import { Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import type { MaintenanceItem, WorkshopVisit } from '@/lib/database/schema/maintenance';
-import type { MileageReading } from '@/lib/diary/mileage-plausibility';
+import type { WorkshopVisit } from '@/lib/database/schema/maintenance';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatDeadline } from '@/lib/maintenance/format-due';
 
-import { ItemList } from './item-list';
+import { ItemList, type ItemListProps } from './item-list';
 import { VisitProgress } from './visit-progress';
 
-interface VisitCardProps {
+interface VisitCardProps extends ItemListProps {
   /** Undefined for the proposed visit. */
   visit?: WorkshopVisit;
-  /** The most urgent first. */
-  items: MaintenanceItem[];
-  current: MileageReading;
 }
 
-export function VisitCard({ visit, items, current }: VisitCardProps) {
+/** Takes the visit's items with the most urgent first. */
+export function VisitCard({ visit, items, current, isEditable }: VisitCardProps) {
   const locale = useLocale();
   const { t, formatDate } = locale;
   const [mostUrgentItem] = items;
@@ -50,25 +47,27 @@ export function VisitCard({ visit, items, current }: VisitCardProps) {
           {!!visit?.workshopName && <Text>{visit.workshopName}</Text>}
         </Column>
         <VisitProgress currentStep={step} />
-        <ItemList items={items} current={current} />
-        <Row align="stretch">
-          <Button
-            label={t(`maintenance.${step}.book`)}
-            icon={visit ? Pencil : CalendarCheck}
-            variant="secondary"
-            compact
-            grow
-            onPress={() => router.push({ pathname: '/maintenance/booking', params })}
-          />
-          <Button
-            label={t(`maintenance.${step}.finish`)}
-            icon={Check}
-            variant="secondary"
-            compact
-            grow
-            onPress={() => router.push({ pathname: '/maintenance/completion', params })}
-          />
-        </Row>
+        <ItemList items={items} current={current} isEditable={isEditable} />
+        {isEditable && (
+          <Row align="stretch">
+            <Button
+              label={t(`maintenance.${step}.book`)}
+              icon={visit ? Pencil : CalendarCheck}
+              variant="secondary"
+              compact
+              grow
+              onPress={() => router.push({ pathname: '/maintenance/booking', params })}
+            />
+            <Button
+              label={t(`maintenance.${step}.finish`)}
+              icon={Check}
+              variant="secondary"
+              compact
+              grow
+              onPress={() => router.push({ pathname: '/maintenance/completion', params })}
+            />
+          </Row>
+        )}
       </Panel>
     </Column>
   );

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
 
+import { ExportPdfAction } from '@/components/diary/export-pdf-action';
 import { Row } from '@/components/ui/row';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
-const VEHICLE_ACTIONS: ComponentType<{ vehicle: Vehicle }>[] = [];
+const VEHICLE_ACTIONS: ComponentType<{ vehicle: Vehicle }>[] = [ExportPdfAction];
 
 export function VehicleActions({ vehicle }: { vehicle: Vehicle }) {
   return (

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { DiaryTab } from '@/components/diary/diary-tab';
+import { MaintenanceTab } from '@/components/maintenance/maintenance-tab';
 import { PhotosTab } from '@/components/photos/photos-tab';
 import { TabStrip } from '@/components/ui/tab-strip';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -9,6 +11,8 @@ import { ProfileTab } from './profile/profile-tab';
 
 const VEHICLE_TABS = [
   { name: 'profile', Tab: ProfileTab },
+  { name: 'diary', Tab: DiaryTab },
+  { name: 'maintenance', Tab: MaintenanceTab },
   { name: 'photos', Tab: PhotosTab },
 ] as const;
 

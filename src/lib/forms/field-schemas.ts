@@ -66,15 +66,14 @@ export function createMileageSchema(locale: Locale) {
   return createNumberSchema(locale, { min: 0, max: MAX_MILEAGE_KM });
 }
 
+/** An empty DateField holds null. */
 export function createDateSchema({ t }: Locale) {
   const { min, max } = YEAR_RANGE;
+  const isInRange = (date: string) => date >= `${min}-01-01` && date <= `${max}-12-31`;
   return z
     .string()
-    .min(1, t('forms.required'))
-    .refine(
-      (date) => date >= `${min}-01-01` && date <= `${max}-12-31`,
-      t('forms.dateOutOfRange', YEAR_RANGE),
-    );
+    .nullable()
+    .pipe(z.string(t('forms.required')).refine(isInRange, t('forms.dateOutOfRange', YEAR_RANGE)));
 }
 
 /** Reads an empty field as null. */

@@ -1,6 +1,7 @@
 import type { MaintenanceItem } from '@/lib/database/schema/maintenance';
 import { countDaysBetween } from '@/lib/dates/calendar-date';
 import type { MileageReading } from '@/lib/diary/mileage-plausibility';
+import type { Urgency } from '@/lib/vehicles/due-dates';
 
 export const WINDOW_DAYS = 30;
 export const WINDOW_KM = 1500;
@@ -10,7 +11,7 @@ const KM_PER_DAY = WINDOW_KM / WINDOW_DAYS;
 export type DueLimits = Pick<MaintenanceItem, 'dueDate' | 'dueKm'>;
 
 export interface DueStatus {
-  level: 'overdue' | 'soon' | 'later';
+  level: Urgency;
   /** The limit that is reached first. */
   unit: 'days' | 'km';
   /** In that unit; negative if overdue. */
@@ -29,7 +30,7 @@ export function getDueStatus({ dueDate, dueKm }: DueLimits, current: MileageRead
     : { level, estimatedDays, unit: 'km', remaining: remainingKm };
 }
 
-function getDueLevel(estimatedDays: number): DueStatus['level'] {
+function getDueLevel(estimatedDays: number): Urgency {
   if (estimatedDays < 0) return 'overdue';
   return estimatedDays <= WINDOW_DAYS ? 'soon' : 'later';
 }

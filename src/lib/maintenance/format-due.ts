@@ -1,19 +1,13 @@
 import type { MaintenanceItem } from '@/lib/database/schema/maintenance';
 import type { MileageReading } from '@/lib/diary/mileage-plausibility';
 import type { Locale } from '@/lib/i18n/locale';
-import type { Status } from '@/theme/colors';
 
 import { type DueLimits, type DueStatus, getDueStatus } from './due-status';
 
-const DAYS_PER_MONTH = 365.25 / 12;
+const DAYS_PER_YEAR = 365;
+const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 const MAX_DAYS_SHOWN = 60;
 const MAX_MONTHS_SHOWN = 23;
-
-export const DUE_LEVEL_STATUSES: Record<DueStatus['level'], Status> = {
-  overdue: 'danger',
-  soon: 'warning',
-  later: 'neutral',
-};
 
 /** For example "1 Mar 2027 or 90,000 km". */
 export function formatDueLimits({ dueDate, dueKm }: DueLimits, locale: Locale): string {
@@ -59,4 +53,18 @@ export function formatCompletion(
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** For the garage tile, for example "Oil change overdue" or "Oil change 1 Mar". */
+export function formatTileLabel(
+  { title, dueDate }: MaintenanceItem,
+  { unit, remaining }: DueStatus,
+  { t, formatDate, formatMileage }: Locale,
+): string {
+  if (remaining < 0) return t('maintenance.tile.overdue', { title });
+  if (remaining === 0) return t('maintenance.tile.due', { title });
+  if (unit === 'days' && dueDate) {
+    return `${title} ${formatDate(dueDate, remaining < DAYS_PER_YEAR ? 'dayMonth' : 'shortMonthYear')}`;
+  }
+  return t('maintenance.tile.inDistance', { title, distance: formatMileage(remaining) });
 }

@@ -14,7 +14,7 @@ import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 import { type DueStatus, getDueStatus, sortByUrgency } from './due-status';
 import { buildMaintenancePlan, type MaintenancePlan } from './plan';
 
-export interface DueItem {
+export interface DueMaintenanceItem {
   item: MaintenanceItem;
   status: DueStatus;
 }
@@ -57,7 +57,7 @@ export function useMaintenancePlan(vehicle: Vehicle): MaintenancePlan {
 }
 
 /** The open and the booked items, the most urgent first. */
-export function useDueItems(vehicle: Vehicle): DueItem[] {
+export function useDueItems(vehicle: Vehicle): DueMaintenanceItem[] {
   const current = useCurrentReading(vehicle);
   const unfinishedItems = useItems(vehicle.id).filter((item) => item.status !== 'done');
   return sortByUrgency(unfinishedItems, current).map((item) => ({

@@ -1,5 +1,7 @@
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { formatTileLabel } from '@/lib/maintenance/format-due';
+import { useDueItems } from '@/lib/maintenance/use-maintenance';
 
 import { buildProfileDueItems, type DueItem, findNextDueItem } from './due-dates';
 import type { Vehicle } from './use-vehicles';
@@ -7,5 +9,12 @@ import type { Vehicle } from './use-vehicles';
 export function useNextDueItem(vehicle: Vehicle): DueItem | undefined {
   const locale = useLocale();
   const today = useToday();
-  return findNextDueItem(buildProfileDueItems(vehicle, today, locale));
+  const maintenanceItems = useDueItems(vehicle)
+    .slice(0, 1)
+    .map(({ item, status }) => ({
+      label: formatTileLabel(item, status, locale),
+      urgency: status.level,
+      dueDate: item.dueDate,
+    }));
+  return findNextDueItem([...buildProfileDueItems(vehicle, today, locale), ...maintenanceItems]);
 }

@@ -1,7 +1,6 @@
 import type { diary as english } from '../en/diary';
 
 export const diary: typeof english = {
-  title: 'Tagebuch',
   addEntry: 'Eintrag hinzufügen',
   empty: {
     title: 'Was kostet dein Auto wirklich?',
@@ -68,15 +67,13 @@ export const diary: typeof english = {
     description: 'Er verschwindet auf allen deinen Geräten aus dem Kostenverlauf.',
   },
   pdf: {
-    action: 'PDF-Export',
-    profile: 'Fahrzeug',
+    action: 'PDF erstellen',
     entryCount: 'Einträge',
     totalCost: 'Gesamtkosten',
     costsByCategory: 'Kosten nach Kategorie',
     workshopEntries: 'Wartungs- und Reparaturhistorie',
     runningCostEntries: 'Laufende Kosten',
     subtotal: 'Zwischensumme',
-    noEntries: 'Das Tagebuch hat noch keine Einträge.',
     disclaimer: 'Alle Angaben stammen vom Halter und wurden von Radstand nicht geprüft.',
   },
 };

@@ -30,6 +30,11 @@ export const maintenance: typeof english = {
     inYears: 'In {{years}} Jahren',
     inDistance: 'In {{distance}}',
   },
+  tile: {
+    overdue: '{{title}} überfällig',
+    due: '{{title}} fällig',
+    inDistance: '{{title}} in {{distance}}',
+  },
   proposed: {
     title: 'Vorgeschlagener Werkstattbesuch',
     book: 'Termin eintragen',

@@ -1,5 +1,4 @@
 export const diary = {
-  title: 'Diary',
   addEntry: 'Add entry',
   empty: {
     title: 'What does your car really cost?',
@@ -67,14 +66,12 @@ export const diary = {
   },
   pdf: {
     action: 'Export PDF',
-    profile: 'Vehicle',
     entryCount: 'Diary entries',
     totalCost: 'Total cost',
     costsByCategory: 'Costs by category',
     workshopEntries: 'Service and repair history',
     runningCostEntries: 'Running costs',
     subtotal: 'Subtotal',
-    noEntries: 'The diary has no entries yet.',
     disclaimer: 'All details were entered by the owner and have not been verified by Radstand.',
   },
 };

@@ -28,6 +28,11 @@ export const maintenance = {
     inYears: 'In {{years}} years',
     inDistance: 'In {{distance}}',
   },
+  tile: {
+    overdue: '{{title}} overdue',
+    due: '{{title}} due',
+    inDistance: '{{title}} in {{distance}}',
+  },
   proposed: {
     title: 'Proposed visit',
     book: 'Book visit',

@@ -1,0 +1,41 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createAccount } from '../support/dev-api';
+import { buildMaintenanceItem } from '../support/diary-records';
+import { renderApp } from '../support/render-app';
+import { seedRecords, seedVehicle } from '../support/seed-records';
+
+async function renderMaintenanceTab() {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials);
+  await seedRecords(credentials, 'maintenanceItem', [
+    buildMaintenanceItem(vehicleId, { dueKm: 90_000 }),
+  ]);
+  await renderApp(`/vehicles/${vehicleId}?tab=maintenance`, credentials);
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('asks for a due date or mileage', async () => {
+  await renderMaintenanceTab();
+  await pressButton('Add item');
+
+  await userEvent.type(screen.getByLabelText('Title'), 'Wipers');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Set a due date or a due mileage.')).toBeOnTheScreen();
+});
+
+it('takes a visit from proposed to booked to done', async () => {
+  await renderMaintenanceTab();
+
+  await pressButton('Book visit');
+  await pressButton('Date: Select a date');
+  await pressButton('Save');
+  await pressButton('Finish visit');
+  await pressButton('Mark as done');
+
+  expect(await screen.findByText('Marked as done')).toBeOnTheScreen();
+});
