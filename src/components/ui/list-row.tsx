@@ -21,6 +21,8 @@ interface ListRowProps {
   subtitle?: string | null;
   icon?: LucideIcon;
   iconStatus?: Status;
+  /** A picture in place of the icon. */
+  leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -37,6 +39,7 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <Row gap="md" style={styles.row}>
+      {leading}
       {icon && <IconPlate icon={icon} status={iconStatus} />}
       <Column grow>
         <Row gap="none" justify="space-between" wrap style={styles.titleRow}>
