@@ -21,13 +21,12 @@ const GOLF_FORM_PATH = '/recalls?make=VW&model=Golf&year=2017';
 
 test('opening the recall check twice fetches twice and costs nothing', async ({ page }) => {
   const credentials = await createAccount();
-  await seedVehicle(credentials);
-  await openApp(page, '/recalls', credentials);
+  await openApp(page, `/vehicles/${await seedVehicle(credentials)}`, credentials);
 
-  await pressButton(page, /Volkswagen Golf/);
+  await pressButton(page, 'Recall check');
   await expect(page.getByText('2 recalls found')).toBeVisible();
   await pressButton(page, 'Back');
-  await pressButton(page, /Volkswagen Golf/);
+  await pressButton(page, 'Recall check');
 
   await expect(page.getByRole('button', { name: /Ref\./ })).toHaveCount(2);
   expect(await getStandInRequestUrls('kba')).toHaveLength(2);

@@ -1,4 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { client } from '@/lib/api/generated/client.gen';
 
 import { createAccount } from '../support/dev-api';
 import { GOLF_RESULT_PATH } from '../support/recalls';
@@ -27,4 +30,15 @@ it('opens the form for a link without a year', async () => {
   await renderApp('/recalls/result?make=VW&model=Golf', await createAccount());
 
   expect(await screen.findByLabelText('Model')).toHaveDisplayValue('Golf');
+});
+
+it('checks again when the user returns to the screen', async () => {
+  await renderApp(GOLF_RESULT_PATH, await createAccount());
+  await screen.findByText('2 recalls found');
+  act(() => router.push('/recalls'));
+  const sendGetRequest = jest.spyOn(client, 'get');
+
+  act(() => router.back());
+
+  await waitFor(() => expect(sendGetRequest).toHaveBeenCalledWith(expect.objectContaining({ url: '/recalls' })));
 });

@@ -4,6 +4,7 @@ import { Column } from '@/components/ui/column';
 import type { Recall } from '@/lib/api/generated';
 import { sortByUrgency } from '@/lib/recalls/campaign';
 import { useOpenRecalls } from '@/lib/recalls/repairs';
+import { canEditVehicle } from '@/lib/vehicles/permissions';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 import { RecallCard } from './recall-card';
@@ -41,7 +42,7 @@ export function RecallList({ recalls, vehicleId }: RecallListProps) {
           onClose={closeDetail}
           footer={
             vehicle &&
-            vehicle.role !== 'driver' && (
+            canEditVehicle(vehicle) && (
               <RepairMarkButton
                 vehicleId={vehicle.id}
                 campaignId={selectedRecall.campaignId}

@@ -29,7 +29,7 @@ export function RecallReport({ car, vehicleId, check, isFetching, onRetry }: Rec
       <RecallWarnings recalls={openRecalls} />
       <SourceStatuses check={check} />
       <UnavailableSourceNotice check={check} isFetching={isFetching} onRetry={onRetry} />
-      <UnlistedNameNotice car={car} check={check} />
+      <UnlistedNameNotice car={car} vehicleId={vehicleId} check={check} />
     </>
   );
   const campaigns = check.recalls.length > 0 && (

@@ -8,15 +8,24 @@ import { Notice } from '@/components/ui/notice';
 import type { RecallCheck } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
+import { canEditVehicle } from '@/lib/vehicles/permissions';
+import { useVehicle, type Vehicle } from '@/lib/vehicles/use-vehicles';
 
 interface UnlistedNameNoticeProps {
   car: MakeModelYear;
+  vehicleId: string | undefined;
   check: RecallCheck;
 }
 
+function openCarForm(car: MakeModelYear, vehicle: Vehicle | null): void {
+  if (vehicle && canEditVehicle(vehicle)) router.replace(`/vehicles/${vehicle.id}/edit`);
+  else router.dismissTo({ pathname: '/recalls', params: { ...car } });
+}
+
 /** Explains a make or model that the KBA does not list, and offers similar names. */
-export function UnlistedNameNotice({ car, check }: UnlistedNameNoticeProps) {
+export function UnlistedNameNotice({ car, vehicleId, check }: UnlistedNameNoticeProps) {
   const { t } = useLocale();
+  const vehicle = useVehicle(vehicleId);
   const kbaStatus = check.sources.find(({ source }) => source === 'de')?.status;
   if (kbaStatus !== 'make_not_listed' && kbaStatus !== 'model_not_listed') return null;
 
@@ -45,7 +54,7 @@ export function UnlistedNameNotice({ car, check }: UnlistedNameNoticeProps) {
         <ListRow
           icon={Pencil}
           title={t('recalls.unlisted.change')}
-          onPress={() => router.dismissTo({ pathname: '/recalls', params: { ...car } })}
+          onPress={() => openCarForm(car, vehicle)}
         />
       </List>
     </>

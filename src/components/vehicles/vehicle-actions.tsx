@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
 
 import { ExportPdfAction } from '@/components/diary/export-pdf-action';
+import { RecallCheckAction } from '@/components/recalls/recall-check-action';
 import { Row } from '@/components/ui/row';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
-const VEHICLE_ACTIONS: ComponentType<{ vehicle: Vehicle }>[] = [ExportPdfAction];
+const VEHICLE_ACTIONS: ComponentType<{ vehicle: Vehicle }>[] = [RecallCheckAction, ExportPdfAction];
 
 export function VehicleActions({ vehicle }: { vehicle: Vehicle }) {
   return (

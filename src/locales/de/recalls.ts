@@ -2,6 +2,7 @@ import type { recalls as english } from '../en/recalls';
 
 export const recalls: typeof english = {
   title: 'Rückruf-Check',
+  vehicleAction: 'Rückrufe prüfen',
   free: 'Gratis',
   form: {
     heading: 'Gibt es Rückrufe für dieses Auto?',

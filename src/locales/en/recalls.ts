@@ -1,5 +1,6 @@
 export const recalls = {
   title: 'Recall check',
+  vehicleAction: 'Recall check',
   free: 'Free',
   form: {
     heading: 'Has this car been recalled?',
