@@ -40,5 +40,7 @@ it('checks again when the user returns to the screen', async () => {
 
   act(() => router.back());
 
-  await waitFor(() => expect(sendGetRequest).toHaveBeenCalledWith(expect.objectContaining({ url: '/recalls' })));
+  await waitFor(() =>
+    expect(sendGetRequest).toHaveBeenCalledWith(expect.objectContaining({ url: '/recalls' })),
+  );
 });

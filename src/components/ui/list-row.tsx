@@ -34,6 +34,7 @@ export function ListRow({
   subtitle,
   icon,
   iconStatus,
+  leading,
   trailing,
   onPress,
 }: ListRowProps) {
