@@ -14,7 +14,8 @@ LINK_PATTERN = re.compile(
     re.IGNORECASE,
 )
 TRAILING_PUNCTUATION = ".,;:!?)]}'“”»«…*"
-TRACKING_PARAMETER_PATTERN = re.compile(r"utm_.*|fbclid|gclid")
+TRACKING_PREFIXES = (b"utm_", b"fbclid=", b"gclid=")
+MAX_LINK_COUNT = 20
 
 
 @dataclass(frozen=True)
@@ -35,9 +36,8 @@ class Link:
 def normalize_url(link_text: str) -> httpx.URL:
     """Return the https URL without its fragment and tracking parameters."""
     url = httpx.URL(re.sub(r"^(https?://)?", "https://", link_text, count=1, flags=re.IGNORECASE))
-    for name in filter(TRACKING_PARAMETER_PATTERN.fullmatch, url.params.keys()):
-        url = url.copy_remove_param(name)
-    return url.copy_with(fragment=None)
+    parameters = [item for item in url.query.split(b"&") if not item.startswith(TRACKING_PREFIXES)]
+    return url.copy_with(query=b"&".join(parameters) or None, fragment=None)
 
 
 def parse_link(link_text: str) -> Link:
@@ -53,7 +53,8 @@ def parse_link(link_text: str) -> Link:
 
 def find_link(text: str) -> Link | None:
     """Return the first link to a listing, else the first to a portal, else the first link."""
-    links = [parse_link(match.rstrip(TRAILING_PUNCTUATION)) for match in LINK_PATTERN.findall(text)]
+    matches = LINK_PATTERN.findall(text)[:MAX_LINK_COUNT]
+    links = [parse_link(match.rstrip(TRAILING_PUNCTUATION)) for match in matches]
     return min(links, key=lambda link: (not link.listing_id, not link.portal), default=None)
 
 

@@ -4,7 +4,7 @@ import asyncio
 import re
 
 from radstand.error_codes import ErrorCode
-from radstand.errors import InvalidInputError
+from radstand.errors import ApiError, InvalidInputError
 from radstand.language import Language
 from radstand.listings.errors import NotForSaleError
 from radstand.listings.extraction import extract_listing_from_photos, extract_listing_from_text
@@ -39,13 +39,12 @@ async def read_link(resources: Resources, language: Language, link: Link) -> Lis
         final_link = parse_link(page.url)
         if final_link.listing_id != link.listing_id:
             raise NotForSaleError(f"listing_id={link.listing_id} redirects to another page")
-        listing = await asyncio.to_thread(read_detail_page, final_link, page.html)
-    except (PageFetchError, NotForSaleError) as error:
+        if listing := await asyncio.to_thread(read_detail_page, final_link, page.html):
+            return listing
+        page_text = await asyncio.to_thread(extract_page_text, final_link, page.html)
+        return await extract_listing_from_text(resources, language, page_text, final_link)
+    except (PageFetchError, NotForSaleError, ApiError) as error:
         raise build_unreadable_error(str(error)) from error
-    if listing:
-        return listing
-    page_text = await asyncio.to_thread(extract_page_text, final_link, page.html)
-    return await extract_listing_from_text(resources, language, page_text, final_link)
 
 
 async def read_listing(

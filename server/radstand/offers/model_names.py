@@ -12,7 +12,7 @@ from radstand.vehicle_names.words import find_leading_key, normalize_name, split
 
 # Portals list these makes by engine designation: 320 and C 220, not 3er and C-Klasse.
 DESIGNATION_PATTERNS = {
-    "BMW": r"\b([1-8]\d\d)(?!\d| (?:PS|KW|\d{3}))",
+    "BMW": r"\b([1-8]\d\d)(?!\d| ?(?:PS|KW|\d{3}))",
     "Mercedes-Benz": r"\b([ABCEGRSV]|ML|[CGS]L[A-Z]?|EQ[A-Z]) ?(\d\d0?)(?!\d)",
 }
 

@@ -87,6 +87,15 @@ async def test_reports_a_blocked_listing_as_unreadable(client, stand_ins):
     assert response.json()["code"] == "listing_unreadable"
 
 
+async def test_reports_a_bot_protection_page_as_unreadable_while_the_ai_is_down(client, stand_ins):
+    stand_ins["portals"].html_by_url_prefix[LISTING_URL] = "<h1>Just a moment</h1>Ray ID 8123"
+    stand_ins["ai"].failure_status_code = 500
+
+    response = await post_price_check(client)
+
+    assert response.json()["code"] == "listing_unreadable"
+
+
 @pytest.mark.parametrize("text", [" ", "Golf\x00", "x" * 20_001], ids=["empty", "nul", "long"])
 async def test_rejects_invalid_text_before_charging(client, text):
     response = await post_price_check(client, text)
