@@ -132,6 +132,22 @@ test('the PDF contains the comparison with the median', async ({ page, t }) => {
   expect(file.content.toString()).toContain('€2,000 above the median of 11 similar offers');
 });
 
+test('the result opens the recall check for this car', async ({ page, t }) => {
+  await checkLink(page, t, SAMPLE_LINKS.fair);
+
+  await pressButton(page, 'Recall check Free');
+
+  await expect(page.getByText('2 recalls found')).toBeVisible();
+});
+
+test('Add to garage prefills the vehicle form', async ({ page, t }) => {
+  await checkLink(page, t, SAMPLE_LINKS.fair);
+
+  await pressButton(page, 'Add to garage');
+
+  await expect(page.getByRole('textbox', { name: 'Model', exact: true })).toHaveValue('Golf');
+});
+
 test('at a balance of 0 the price check opens Credits and makes no call', async ({ page }) => {
   await openApp(page, '/research', await createAccount({ balance: 0 }));
   await expect(page.getByRole('button', { name: '0 credits' })).toBeVisible();

@@ -3,6 +3,7 @@ from sqlalchemy import select
 from dev.demo.billing import create_demo_subscription
 from dev.demo.diary import create_demo_diaries
 from dev.demo.maintenance import create_demo_maintenance
+from dev.demo.price import create_demo_price_checks
 from dev.demo.vehicles import create_demo_vehicles
 from radstand.auth.service import get_or_create_user
 from radstand.resources import Resources
@@ -21,6 +22,7 @@ async def create_demo_accounts(resources: Resources) -> None:
             return
         owner = await get_or_create_user(session, OWNER_EMAIL)
         owner.plan = Plan.PERSONAL_PRO
+        await create_demo_price_checks(session, owner)
         await create_demo_subscription(session, owner)
         vehicles = await create_demo_vehicles(session, owner)
         await create_demo_diaries(session, vehicles)

@@ -1,5 +1,6 @@
 """Puts the computed figures into sentences."""
 
+import re
 import statistics
 
 from babel.lists import format_list
@@ -34,9 +35,11 @@ class PriceExplainer:
         # Rounds half up, as the app does; Babel rounds half to even.
         whole_units = (amount_cents + 50) // 100
         pattern = CURRENCY_FORMATS[self.language]
-        return format_currency(
+        price = format_currency(
             whole_units, self.listing.currency, pattern, self.language.value, currency_digits=False
         )
+        # Babel does not separate a currency code from the amount.
+        return re.sub(r"(?<=[A-Z])(?=\d)", "\u00a0", price)
 
     def build_reasoning(self) -> list[str]:
         paragraphs = [self.describe_ratio()]

@@ -3,7 +3,7 @@ import { Circle, G, Line, Text } from 'react-native-svg';
 import type { PriceCheckResult } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { type ChartLayout, PLOT_INSETS } from '@/lib/price/chart-layout';
-import { VERDICT_STATUSES } from '@/lib/price/presentation';
+import { getVerdictStatus } from '@/lib/price/presentation';
 import { spacing } from '@/theme/spacing';
 import { fontFamilies, typography } from '@/theme/typography';
 import { useColors } from '@/theme/use-theme';
@@ -19,10 +19,11 @@ interface CheckedCarMarkerProps {
 }
 
 /** A dot, or a line at the asking price if the mileage is unknown. */
-export function CheckedCarMarker({ result: { listing, verdict }, layout }: CheckedCarMarkerProps) {
+export function CheckedCarMarker({ result, layout }: CheckedCarMarkerProps) {
   const { t } = useLocale();
   const colors = useColors();
-  const color = verdict === 'fair' ? colors.text : colors[VERDICT_STATUSES[verdict]].solid;
+  const { listing, verdict } = result;
+  const color = verdict === 'fair' ? colors.text : colors[getVerdictStatus(result)].solid;
   const x = listing.mileageKm === null ? layout.width : layout.getX(listing.mileageKm);
   const isLabelOnLeft = x > layout.width - LABEL_WIDTH;
   return (

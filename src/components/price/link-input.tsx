@@ -1,4 +1,5 @@
 import Images from 'lucide-react-native/icons/images';
+import Link from 'lucide-react-native/icons/link';
 
 import { PhotoInput } from '@/components/photo-input/photo-input';
 import { PhotoPrivacyNote } from '@/components/research/photo-privacy-note';
@@ -35,7 +36,8 @@ export function LinkInput({ input }: { input: ListingInput }) {
       />
       {status !== 'no_link' && status !== 'refused' && (
         <Notice
-          status={status === 'readable' ? 'success' : 'warning'}
+          status={status === 'readable' ? 'neutral' : 'warning'}
+          icon={Link}
           message={t(`price.input.linkStatus.${status}`, { portal })}
         />
       )}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 
 import { Badge } from '@/components/ui/badge';
 import { List } from '@/components/ui/list';
@@ -10,10 +11,15 @@ import type { Listing } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openWebPage } from '@/lib/links';
 import { openRecallCheck } from '@/lib/recalls/navigation';
+import { openVehicleForm } from '@/lib/vehicles/vehicle-draft';
 
 function checkRecalls({ make, model, year }: Listing): void {
   if (year === null) router.push({ pathname: '/recalls', params: { make, model } });
   else openRecallCheck({ make, model, year });
+}
+
+function addToGarage({ make, model, year, mileageKm, powerKw, fuelType }: Listing): void {
+  openVehicleForm({ values: { make, model, year, mileageKm, powerKw, fuelType } });
 }
 
 export function NextSteps({ listing }: { listing: Listing }) {
@@ -36,6 +42,11 @@ export function NextSteps({ listing }: { listing: Listing }) {
             onPress={() => openWebPage(url)}
           />
         )}
+        <ListRow
+          icon={Warehouse}
+          title={t('price.nextSteps.addToGarage')}
+          onPress={() => addToGarage(listing)}
+        />
       </List>
     </Section>
   );

@@ -46,7 +46,7 @@ export function OfferChart({ result, selectedOffer, onSelect }: OfferChartProps)
       }
       style={styles.chart}
     >
-      <Svg width={width} height={CHART_HEIGHT}>
+      <Svg aria-hidden width={width} height={CHART_HEIGHT}>
         <ChartAxes layout={layout} />
         {offers.map((offer) => (
           <Circle

@@ -24,7 +24,12 @@ export function PriceNotices({ result, onAddFacts }: PriceNoticesProps) {
           message={t(`price.warnings.${warning}.message`)}
         >
           {warning === 'missingFacts' && (
-            <Button label={t('price.correction.add')} compact onPress={onAddFacts} />
+            <Button
+              label={t('price.correction.add')}
+              variant="secondary"
+              compact
+              onPress={onAddFacts}
+            />
           )}
         </Notice>
       ))}

@@ -13,7 +13,7 @@ import {
   formatCarLine,
   formatPriceDifference,
   formatVerdict,
-  VERDICT_STATUSES,
+  getVerdictStatus,
 } from '@/lib/price/presentation';
 
 const VERDICT_ICONS = { bargain: TrendingDown, fair: Check, too_expensive: TrendingUp };
@@ -39,7 +39,7 @@ export function VerdictHeader({ result }: { result: PriceCheckResult }) {
         <Text variant="figureLarge">{price}</Text>
         <Badge
           label={verdictLabel}
-          status={VERDICT_STATUSES[verdict]}
+          status={getVerdictStatus(result)}
           icon={basis === 'offers' ? VERDICT_ICONS[verdict] : Sparkles}
           size="large"
         />

@@ -2,17 +2,22 @@ import type { ComparableOffer, Listing, PriceCheckResult, PriceVerdict } from '@
 import type { LabelledValue } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
 import type { ResearchSummary } from '@/lib/research/types';
+import { formatPower } from '@/lib/vehicles/profile-facts';
 import type { Status } from '@/theme/colors';
 
 const NEGOTIATION_STEPS = ['openingOfferCents', 'targetCents', 'limitCents'] as const;
 
-export const VERDICT_STATUSES: Record<PriceVerdict, Status> = {
+const VERDICT_STATUSES: Record<PriceVerdict, Status> = {
   bargain: 'success',
   fair: 'neutral',
   too_expensive: 'danger',
 };
 
 type PriceWarning = 'suspicious' | 'missingFacts' | 'lowConfidence';
+
+export function getVerdictStatus(result: PriceCheckResult): Status {
+  return result.isSuspiciouslyCheap ? 'warning' : VERDICT_STATUSES[result.verdict];
+}
 
 export function formatVerdict({ basis, verdict }: PriceCheckResult, { t }: Locale): string {
   return t(`price.verdicts.${basis}.${verdict}`);
@@ -62,8 +67,8 @@ export function listListingFacts(listing: Listing, locale: Locale): LabelledValu
     ['price', listing.isNegotiable ? t('price.facts.negotiablePrice', { price }) : price],
     ['year', listing.year?.toString()],
     ['mileage', mileageKm !== null && locale.formatMileage(mileageKm)],
-    ['power', powerKw !== null && `${powerKw} kW`],
-    ['fuelType', fuelType && t(`price.facts.fuelTypes.${fuelType}`)],
+    ['power', powerKw !== null && formatPower(powerKw)],
+    ['fuelType', fuelType && t(`vehicles.fuelTypes.${fuelType}`)],
     ['gearbox', gearbox && t(`price.facts.gearboxes.${gearbox}`)],
     ['condition', listing.isDamaged && t('price.facts.damaged')],
   ] as const;
@@ -75,6 +80,6 @@ export function listListingFacts(listing: Listing, locale: Locale): LabelledValu
 export function summarizePriceCheck(result: PriceCheckResult, locale: Locale): ResearchSummary {
   return {
     title: result.listing.title,
-    badge: { label: formatVerdict(result, locale), status: VERDICT_STATUSES[result.verdict] },
+    badge: { label: formatVerdict(result, locale), status: getVerdictStatus(result) },
   };
 }

@@ -120,16 +120,6 @@ export const price: typeof english = {
     mileage: 'Kilometerstand',
     power: 'Leistung',
     fuelType: 'Kraftstoff',
-    fuelTypes: {
-      petrol: 'Benzin',
-      diesel: 'Diesel',
-      electric: 'Elektro',
-      hybrid: 'Hybrid',
-      plug_in_hybrid: 'Plug-in-Hybrid',
-      lpg: 'Autogas',
-      cng: 'Erdgas',
-      hydrogen: 'Wasserstoff',
-    },
     gearbox: 'Getriebe',
     gearboxes: { manual: 'Schaltgetriebe', automatic: 'Automatik' },
     condition: 'Zustand',
@@ -145,7 +135,8 @@ export const price: typeof english = {
     done: 'Neu berechnet: {{verdict}}',
   },
   nextSteps: {
-    title: 'Vor dem Kauf',
+    title: 'Nächste Schritte',
+    addToGarage: 'Zur Garage hinzufügen',
     openListing: 'Inserat öffnen',
   },
 };

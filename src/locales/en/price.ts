@@ -113,16 +113,6 @@ export const price = {
     mileage: 'Mileage',
     power: 'Power',
     fuelType: 'Fuel',
-    fuelTypes: {
-      petrol: 'Petrol',
-      diesel: 'Diesel',
-      electric: 'Electric',
-      hybrid: 'Hybrid',
-      plug_in_hybrid: 'Plug-in hybrid',
-      lpg: 'LPG',
-      cng: 'CNG',
-      hydrogen: 'Hydrogen',
-    },
     gearbox: 'Gearbox',
     gearboxes: { manual: 'Manual', automatic: 'Automatic' },
     condition: 'Condition',
@@ -138,7 +128,8 @@ export const price = {
     done: 'Recomputed: {{verdict}}',
   },
   nextSteps: {
-    title: 'Before you buy',
+    title: 'Next steps',
+    addToGarage: 'Add to garage',
     openListing: 'Open listing',
   },
 };
