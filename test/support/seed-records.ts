@@ -23,6 +23,10 @@ async function postSync(credentials: Credentials, cursors: SyncCursor[], changes
   return (await syncRecords({ ...buildRequestOptions(credentials), body })).data;
 }
 
+export async function pushChange(credentials: Credentials, change: Omit<RecordChange, 'changeNumber'>) {
+  await postSync(credentials, [], [{ ...change, changeNumber: 1 }]);
+}
+
 /** Returns the ids of the new records. */
 export async function seedRecords<Type extends RecordType>(
   credentials: Credentials,

@@ -30,6 +30,7 @@ export async function createDevice(credentials: Credentials, files = createMemor
   const getVehicles = () => database.select().from(vehicles).orderBy(vehicles.nickname).all();
 
   return {
+    files,
     database,
     sendRequest,
     runSync: () => runSync(database, sendRequest),
