@@ -5,7 +5,12 @@ import type { Credentials } from '@/lib/api/generated';
 import { createAccount } from '../support/dev-api';
 import { expect, openApp, pressButton, test as baseTest } from '../support/playwright';
 import { pullRecords, seedVehicle } from '../support/seed-records';
-import { getSyncIndicator, getVehicleTile, openGarageOffline, updateMileage } from '../support/sync';
+import {
+  getSyncIndicator,
+  getVehicleTile,
+  openGarageOffline,
+  updateMileage,
+} from '../support/sync';
 
 const test = baseTest.extend<{ secondPage: Page; credentials: Credentials }>({
   secondPage: async ({ browser }, provide) => {
@@ -39,7 +44,12 @@ test('an offline edit reaches a second device', async ({ context, secondPage, cr
   await expect(getVehicleTile(secondPage, 'Daily')).toContainText('85,000 km');
 });
 
-test('a conflict shows both versions and syncs the chosen one', async ({ page, secondPage, credentials, t }) => {
+test('a conflict shows both versions and syncs the chosen one', async ({
+  page,
+  secondPage,
+  credentials,
+  t,
+}) => {
   await openApp(secondPage, '/', credentials);
   await updateMileage(secondPage, t, 'Daily', '86000');
   await waitForServerMileage(credentials, 86_000);
@@ -47,13 +57,20 @@ test('a conflict shows both versions and syncs the chosen one', async ({ page, s
   await page.context().setOffline(false);
   await getSyncIndicator(page, t, 'attention').click();
 
-  await expect(page.getByText(/^8\d,000\skm$/).filter({ visible: true })).toHaveText(['85,000 km', '86,000 km']);
+  await expect(page.getByText(/^8\d,000\skm$/).filter({ visible: true })).toHaveText([
+    '85,000 km',
+    '86,000 km',
+  ]);
   await pressButton(page, 'Keep this one');
   await waitForServerMileage(credentials, 85_000);
   await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
 });
 
-test('an unsynced edit survives a restart during a server outage', async ({ page, credentials, t }) => {
+test('an unsynced edit survives a restart during a server outage', async ({
+  page,
+  credentials,
+  t,
+}) => {
   await page.route('**/sync', (route) => route.fulfill({ status: 500 }));
   await page.context().setOffline(false);
   await page.reload();

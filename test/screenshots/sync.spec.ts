@@ -5,10 +5,11 @@ import type { SyncStatus } from '@/lib/sync/use-sync-status';
 
 import { API_URL } from '../support/addresses';
 import { createAccount } from '../support/dev-api';
+import { buildDiaryEntry, buildMaintenanceItem } from '../support/diary-records';
 import { expect, fillField, openApp, pressButton, test } from '../support/playwright';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
 import { saveScreenshot } from '../support/screenshots';
-import { pushChange, seedVehicle } from '../support/seed-records';
+import { pushChange, seedRecords, seedVehicle } from '../support/seed-records';
 import { getSyncIndicator, openGarageOffline, updateMileage } from '../support/sync';
 
 const [DAILY, FAMILY, SUNDAY] = SAMPLE_VEHICLES;
@@ -19,8 +20,14 @@ async function saveStatusScreenshot(page: Page, t: Translate, status: SyncStatus
 }
 
 test('first sync, failure and success', async ({ page, t }) => {
+  const credentials = await createAccount();
+  for (const values of [DAILY, FAMILY]) {
+    const vehicleId = await seedVehicle(credentials, values);
+    await seedRecords(credentials, 'diaryEntry', Array(24).fill(buildDiaryEntry(vehicleId, {})));
+    await seedRecords(credentials, 'maintenanceItem', [buildMaintenanceItem(vehicleId, {})]);
+  }
   await page.route(`${API_URL}/sync`, () => {});
-  await openApp(page, '/sync', await createAccount());
+  await openApp(page, '/sync', credentials);
   await saveStatusScreenshot(page, t, 'syncing');
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -1,3 +1,8 @@
+import axios from 'axios';
+
+// The server closes an idle connection, which goes unnoticed while a render blocks the event loop.
+axios.defaults.headers.common.Connection = 'close';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

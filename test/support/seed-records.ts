@@ -23,7 +23,10 @@ async function postSync(credentials: Credentials, cursors: SyncCursor[], changes
   return (await syncRecords({ ...buildRequestOptions(credentials), body })).data;
 }
 
-export async function pushChange(credentials: Credentials, change: Omit<RecordChange, 'changeNumber'>) {
+export async function pushChange(
+  credentials: Credentials,
+  change: Omit<RecordChange, 'changeNumber'>,
+) {
   await postSync(credentials, [], [{ ...change, changeNumber: 1 }]);
 }
 

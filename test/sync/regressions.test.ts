@@ -17,7 +17,10 @@ function addMigration(statement: string) {
   const lastEntry = entries.at(-1)!;
   const entry = { ...lastEntry, idx: lastEntry.idx + 1, when: lastEntry.when + 1 };
   const key = `m${String(entry.idx).padStart(4, '0')}`;
-  jest.replaceProperty(migrations, 'journal', { ...migrations.journal, entries: [...entries, entry] });
+  jest.replaceProperty(migrations, 'journal', {
+    ...migrations.journal,
+    entries: [...entries, entry],
+  });
   jest.replaceProperty(migrations, 'migrations', { ...migrations.migrations, [key]: statement });
 }
 
@@ -54,7 +57,9 @@ describe('entries added offline on two devices, with HTTP 500 on the first sync'
   it('shows the entry as unsynced', async () => {
     const { vehicleId, phone } = await failFirstSync();
 
-    expect(readAllEntries(phone.database, vehicleId)).toMatchObject([{ amountCents: 4000, syncState: 'local' }]);
+    expect(readAllEntries(phone.database, vehicleId)).toMatchObject([
+      { amountCents: 4000, syncState: 'local' },
+    ]);
   });
 
   it('gives both devices the same total after the retry', async () => {
@@ -62,7 +67,9 @@ describe('entries added offline on two devices, with HTTP 500 on the first sync'
 
     for (const device of [tablet, phone, tablet]) await device.runSync();
 
-    const totals = [phone, tablet].map(({ database }) => sumAmounts(readAllEntries(database, vehicleId)));
+    const totals = [phone, tablet].map(({ database }) =>
+      sumAmounts(readAllEntries(database, vehicleId)),
+    );
     expect(totals).toEqual([6500, 6500]);
   });
 });

@@ -1,6 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import { ConflictCard } from '@/components/sync/conflict-card';
+import { OfflineRecordsSection } from '@/components/sync/offline-records-section';
 import { QueuedChangesSection } from '@/components/sync/queued-changes-section';
 import { RejectionCard } from '@/components/sync/rejection-card';
 import { SyncSummary } from '@/components/sync/sync-summary';
@@ -8,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { SplitLayout } from '@/components/ui/split-layout';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useConflicts } from '@/lib/sync/conflicts';
@@ -29,27 +31,30 @@ export default function SyncScreen() {
       onPress={requestSync}
     />
   );
+  const statusSections = (
+    <Column gap="xl">
+      <SyncSummary />
+      {conflicts.length > 0 && (
+        <Section title={t('sync.conflict.title')}>
+          {conflicts.map((conflict) => (
+            <ConflictCard key={conflict.id} conflict={conflict} />
+          ))}
+        </Section>
+      )}
+      {rejectionGroups.length > 0 && (
+        <Section title={t('sync.rejection.title')}>
+          {rejectionGroups.map((group) => (
+            <RejectionCard key={group.key} group={group} />
+          ))}
+        </Section>
+      )}
+      <QueuedChangesSection />
+    </Column>
+  );
 
   return (
-    <Screen title={t('sync.title')} footer={syncButton}>
-      <Column gap="xl">
-        <SyncSummary />
-        {conflicts.length > 0 && (
-          <Section title={t('sync.conflict.title')}>
-            {conflicts.map((conflict) => (
-              <ConflictCard key={conflict.id} conflict={conflict} />
-            ))}
-          </Section>
-        )}
-        {rejectionGroups.length > 0 && (
-          <Section title={t('sync.rejection.title')}>
-            {rejectionGroups.map((group) => (
-              <RejectionCard key={group.key} group={group} />
-            ))}
-          </Section>
-        )}
-        <QueuedChangesSection />
-      </Column>
+    <Screen title={t('sync.title')} footer={syncButton} width="wide">
+      <SplitLayout primary={statusSections} secondary={<OfflineRecordsSection />} />
     </Screen>
   );
 }

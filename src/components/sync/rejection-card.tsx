@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { Icon } from '@/components/ui/icon';
+import { STATUS_ICONS } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { RejectionGroup } from '@/lib/sync/rejections';
 import { FREE_VEHICLE_LIMIT } from '@/lib/vehicles/vehicle-limit';
@@ -13,13 +16,18 @@ import { RejectionActions } from './rejection-actions';
 export function RejectionCard({ group }: { group: RejectionGroup }) {
   const { t } = useLocale();
   const isOverLimit = group.reason === 'vehicle_limit_reached';
+  const status = isOverLimit ? 'info' : 'warning';
   return (
     <Panel>
-      <Notice
-        status={isOverLimit ? 'info' : 'warning'}
-        title={t(`sync.rejection.reasons.${group.reason}.title`)}
-        message={t(`sync.rejection.reasons.${group.reason}.message`, { limit: FREE_VEHICLE_LIMIT })}
-      />
+      <Row>
+        <Icon icon={STATUS_ICONS[status]} tone={status} />
+        <Text variant="bodyStrong" tone={status} grow>
+          {t(`sync.rejection.reasons.${group.reason}.title`)}
+        </Text>
+      </Row>
+      <Text variant="small" tone="muted">
+        {t(`sync.rejection.reasons.${group.reason}.message`, { limit: FREE_VEHICLE_LIMIT })}
+      </Text>
       <ChangeList changes={group.changes} />
       {isOverLimit ? (
         <Button

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useLastSyncedAt } from '@/lib/sync/use-last-synced-at';
 import { useSyncStatus } from '@/lib/sync/use-sync-status';
+import { usePendingUploadCount } from '@/lib/sync/use-unsynced-count';
 
 import { STATUS_APPEARANCES } from './status-appearance';
 
@@ -12,6 +13,7 @@ export function SyncSummary() {
   const { t, formatDate } = useLocale();
   const syncStatus = useSyncStatus();
   const lastSyncedAt = useLastSyncedAt();
+  const uploadCount = usePendingUploadCount();
   return (
     <Column gap="md">
       <Row gap="lg">
@@ -27,7 +29,11 @@ export function SyncSummary() {
           </Text>
         </Column>
       </Row>
-      <Text>{t(`sync.explanation.${syncStatus}`)}</Text>
+      <Text>
+        {syncStatus === 'synced' && uploadCount > 0
+          ? t('sync.pendingUploads', { count: uploadCount })
+          : t(`sync.explanation.${syncStatus}`)}
+      </Text>
     </Column>
   );
 }

@@ -1,5 +1,5 @@
-/** Write statements that also refresh the local queries of the table. */
-import { type Column, getTableColumns, type SQL, sql } from 'drizzle-orm';
+/** General statements. Those that write also refresh the local queries of their table. */
+import { type Column, count, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable, SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
@@ -21,6 +21,10 @@ export function runTransaction<Result>(database: Database, operation: () => Resu
 /** Unlike inArray, binds one parameter, so the number of values has no limit. */
 export function isAnyOf(column: Column, values: string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ value: count() }).from(table).where(condition).get()?.value ?? 0;
 }
 
 /**

@@ -8,6 +8,6 @@ import type { RecordType } from './record-types';
 export function useRecordCaption(type: RecordType, vehicleId: string | null): string {
   const { t } = useLocale();
   const vehicle = useVehicle(vehicleId);
-  const typeName = t(`sync.types.${type}`);
+  const typeName = t(`sync.types.${type}`, { count: 1 });
   return vehicle && type !== 'vehicle' ? `${typeName} · ${getVehicleName(vehicle)}` : typeName;
 }

@@ -1,8 +1,9 @@
-import { count, desc, isNull } from 'drizzle-orm';
+import { desc, isNotNull, isNull } from 'drizzle-orm';
 
 import { useIsOnline } from '@/lib/connectivity';
 import type { Database } from '@/lib/database/database';
 import { conflicts, pendingChanges } from '@/lib/database/schema/sync';
+import { countRows } from '@/lib/database/statements';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 
 import type { PendingChange } from './queue';
@@ -18,13 +19,11 @@ interface SyncCounts {
 }
 
 function readSyncCounts(database: Database): SyncCounts {
-  const { totalCount = 0, rejectedCount = 0 } =
-    database
-      .select({ totalCount: count(), rejectedCount: count(pendingChanges.rejectionReason) })
-      .from(pendingChanges)
-      .get() ?? {};
-  const conflictCount = database.select({ value: count() }).from(conflicts).get()?.value ?? 0;
-  return { queuedCount: totalCount - rejectedCount, rejectedCount, conflictCount };
+  return {
+    queuedCount: countRows(database, pendingChanges, isNull(pendingChanges.rejectionReason)),
+    rejectedCount: countRows(database, pendingChanges, isNotNull(pendingChanges.rejectionReason)),
+    conflictCount: countRows(database, conflicts),
+  };
 }
 
 export function useSyncCounts(): SyncCounts {
