@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -42,7 +42,7 @@ export function PhotoViewer({ vehicle, photos, initialIndex }: PhotoViewerProps)
       actions={
         isEditable && (
           <IconButton
-            icon={Trash}
+            icon={Trash2}
             label={t('photos.delete.action')}
             onPress={() => setPhotoIdToDelete(photo.id)}
           />

@@ -1,22 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { FormChoiceField } from '@/components/forms/form-choice-field';
 import { FormDateField } from '@/components/forms/form-date-field';
 import { FormTextField } from '@/components/forms/form-text-field';
-import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { DiscardGuard } from '@/components/ui/discard-guard';
-import { ErrorNotice } from '@/components/ui/error-notice';
-import { IconButton } from '@/components/ui/icon-button';
-import { Screen } from '@/components/ui/screen';
-import { useDatabase } from '@/lib/database/database';
-import { playSuccessHaptic } from '@/lib/feedback/haptics';
+import { RecordFormScreen } from '@/components/forms/record-form-screen';
+import { useLocalWrite } from '@/lib/database/use-local-write';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { navigateBack } from '@/lib/navigation';
 import { createRecord, deleteRecords, updateRecord } from '@/lib/sync/records';
 import {
   buildCustomFieldInput,
@@ -35,47 +26,31 @@ interface CustomFieldFormProps {
 export function CustomFieldForm({ vehicleId, field: currentField }: CustomFieldFormProps) {
   const locale = useLocale();
   const { t } = locale;
-  const database = useDatabase();
   const [field] = useState(currentField);
   const { control, handleSubmit } = useSchemaForm(
     createCustomFieldSchema(locale),
     buildCustomFieldInput(field, locale),
   );
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const type = useWatch({ control, name: 'type' });
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
-
-  const saveMutation = useMutation({
-    mutationFn: async (values: CustomFieldValues) => {
-      if (field) updateRecord(database, 'customField', field, values);
-      else createRecord(database, 'customField', { ...values, vehicleId });
-      playSuccessHaptic();
-    },
-    onSuccess: navigateBack,
-  });
-  const deleteMutation = useMutation({
-    mutationFn: async (fieldId: string) => deleteRecords(database, 'customField', [fieldId]),
-    onSuccess: navigateBack,
-  });
-  const isSaving = isSubmitting || (isSubmitSuccessful && !saveMutation.isError);
-  const submitForm = handleSubmit((values) => saveMutation.mutate(values));
+  const write = useLocalWrite();
   const valueProps = { control, name: type, label: t('profile.customField.value') };
 
+  function saveValues(values: CustomFieldValues) {
+    write.mutate((database) => {
+      if (field) updateRecord(database, 'customField', field, values);
+      else createRecord(database, 'customField', { ...values, vehicleId });
+    });
+  }
+
   return (
-    <Screen
-      title={t('profile.customField.title')}
-      actions={
-        field && (
-          <IconButton
-            icon={Trash}
-            label={t('profile.customField.delete')}
-            onPress={() => setIsDeleteDialogOpen(true)}
-          />
-        )
-      }
-      footer={<Button label={t('common.save')} loading={isSaving} onPress={submitForm} />}
-    >
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSaving && !isDeleteDialogOpen} />
+    <RecordFormScreen title={t('profile.customField.title')} isDirty={isDirty} write={write} onSave={handleSubmit(saveValues)}
+      deletion={field && {
+        label: t('profile.customField.delete'),
+        question: t('profile.delete.question', { name: field.label }),
+        description: t('profile.customField.deleteDescription'),
+        deleteRecord: (database) => deleteRecords(database, 'customField', [field.id]),
+      }}>
       <FormTextField
         control={control}
         name="label"
@@ -95,19 +70,6 @@ export function CustomFieldForm({ vehicleId, field: currentField }: CustomFieldF
       {type === 'text' && <FormTextField {...valueProps} />}
       {type === 'number' && <FormTextField {...valueProps} inputMode="decimal" />}
       {type === 'date' && <FormDateField {...valueProps} />}
-      <ErrorNotice error={saveMutation.error} />
-      {field && isDeleteDialogOpen && (
-        <ConfirmDialog
-          title={t('profile.customField.delete')}
-          description={t('profile.customField.deleteDescription', { label: field.label })}
-          confirmLabel={t('common.delete')}
-          destructive
-          onConfirm={() => deleteMutation.mutate(field.id)}
-          onClose={() => setIsDeleteDialogOpen(false)}
-        >
-          <ErrorNotice error={deleteMutation.error} />
-        </ConfirmDialog>
-      )}
-    </Screen>
+    </RecordFormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
@@ -51,7 +51,7 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
       : { label: t('profile.sold.action'), icon: Handshake, onPress: () => setDialogName('sell') },
     {
       label: t('profile.delete.action'),
-      icon: Trash,
+      icon: Trash2,
       destructive: true,
       onPress: () => setDialogName('delete'),
     },

@@ -1,8 +1,7 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { type CalendarDate, countDaysBetween } from '@/lib/dates/calendar-date';
 import type { Locale } from '@/lib/i18n/locale';
 import type { Status } from '@/theme/colors';
 
@@ -40,7 +39,7 @@ function buildInspectionItem(dueDate: CalendarDate, today: CalendarDate, locale:
 }
 
 function buildInsuranceItem(dueDate: CalendarDate, today: CalendarDate, locale: Locale): DueItem {
-  const dayCount = differenceInCalendarDays(parseISO(dueDate), parseISO(today));
+  const dayCount = countDaysBetween(today, dueDate);
   if (dayCount < 0) {
     return { label: locale.t('garage.insuranceOverdue'), urgency: 'overdue', dueDate };
   }

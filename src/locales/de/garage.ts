@@ -32,6 +32,7 @@ export const garage: typeof english = {
       'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge; verkaufte zählen nicht mit. Mit Personal Pro gibt es kein Limit.',
     deviceOnly:
       'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge. Dieses bleibt nur auf diesem Gerät, bis du den Tarif wechselst oder ein anderes als verkauft markierst.',
+    badge: 'Nur auf diesem Gerät',
     showPlans: 'Tarife ansehen',
   },
 };

@@ -50,6 +50,6 @@ export const profile: typeof english = {
       date: 'z. B. Garantie bis',
     },
     delete: 'Feld löschen',
-    deleteDescription: '„{{label}}“ wird von diesem Fahrzeug entfernt.',
+    deleteDescription: 'Das Feld und sein Wert werden von diesem Fahrzeug entfernt.',
   },
 };

@@ -29,6 +29,7 @@ export const garage = {
       'The free plan has room for {{limit}} vehicles; sold ones don’t count. Personal Pro has no limit.',
     deviceOnly:
       'The free plan has room for {{limit}} vehicles. This one stays on this device only, until you upgrade or mark another as sold.',
+    badge: 'This device only',
     showPlans: 'See plans',
   },
 };

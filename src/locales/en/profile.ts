@@ -43,6 +43,6 @@ export const profile = {
     types: { text: 'Text', number: 'Number', date: 'Date' },
     examples: { text: 'e.g. Tyre size', number: 'e.g. Tyre pressure', date: 'e.g. Warranty until' },
     delete: 'Delete field',
-    deleteDescription: '“{{label}}” is removed from this vehicle.',
+    deleteDescription: 'The field and its value are removed from this vehicle.',
   },
 };
