@@ -33,7 +33,10 @@ async function openSeededVehicle(page: Page, tab = 'profile') {
 }
 
 function countLocalPhotoFiles(page: Page, accountId: string) {
-  return page.evaluate(async (cacheName) => (await (await caches.open(cacheName)).keys()).length, `photos-${accountId}`);
+  return page.evaluate(
+    async (cacheName) => (await (await caches.open(cacheName)).keys()).length,
+    `photos-${accountId}`,
+  );
 }
 
 test('HSN "12A" shows a field error and disables Save', async ({ page }) => {
@@ -53,7 +56,9 @@ test('a lower-case pair adds a Mini from the manufacturer BMW', async ({ page })
   await fillField(page, 'Year', '2019');
   await pressButton(page, 'Save');
 
-  await expect.poll(() => pullRecords(credentials, 'vehicle')).toMatchObject([{ make: 'Mini', model: 'Cooper', hsn: '0005', tsn: 'CMG' }]);
+  await expect
+    .poll(() => pullRecords(credentials, 'vehicle'))
+    .toMatchObject([{ make: 'Mini', model: 'Cooper', hsn: '0005', tsn: 'CMG' }]);
 });
 
 test('offline, the form continues with the codes kept', async ({ page, context }) => {
@@ -85,7 +90,9 @@ test('an inspection month is stored as its last day', async ({ page }) => {
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Inspection (HU) April' })).toBeVisible();
-  await expect.poll(() => pullRecords(credentials, 'vehicle')).toMatchObject([{ inspectionDue: expect.stringMatching(/-04-30$/) }]);
+  await expect
+    .poll(() => pullRecords(credentials, 'vehicle'))
+    .toMatchObject([{ inspectionDue: expect.stringMatching(/-04-30$/) }]);
 });
 
 test('a custom field appears in the profile', async ({ page }) => {
@@ -113,7 +120,10 @@ test('a cover photo taken offline reaches a second device', async ({ page, conte
   const secondPage = await browser.newPage();
   await openApp(secondPage, '/', credentials);
 
-  await expect(secondPage.getByRole('img', { name: 'Cover' })).toHaveJSProperty('naturalWidth', 1024);
+  await expect(secondPage.getByRole('img', { name: 'Cover' })).toHaveJSProperty(
+    'naturalWidth',
+    1024,
+  );
   await secondPage.close();
 });
 

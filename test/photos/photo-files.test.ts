@@ -14,7 +14,9 @@ const NEW_PHOTO = { vehicleId: 'vehicle-1', kind: 'vehicle', sourceUri: 'file://
 async function createDevice({ photoCount = 1, version = 1 } = {}) {
   const database = await openAccountDatabase(createMemoryDatabaseFiles(), 'account-1');
   const files = createMemoryPhotoFiles();
-  const photoIds = await Promise.all(Array.from({ length: photoCount }, () => addPhoto(database, files, NEW_PHOTO)));
+  const photoIds = await Promise.all(
+    Array.from({ length: photoCount }, () => addPhoto(database, files, NEW_PHOTO)),
+  );
   database.update(photos).set({ version }).run();
   return { database, files, photoIds };
 }

@@ -19,7 +19,11 @@ async function enterTypeCode(hsn: string, tsn: string) {
 
 async function renderAddVehicle(soldFlags: boolean[]) {
   const credentials = await createAccount();
-  await seedRecords(credentials, 'vehicle', soldFlags.map((isSold) => ({ ...GOLF_VALUES, isSold })));
+  await seedRecords(
+    credentials,
+    'vehicle',
+    soldFlags.map((isSold) => ({ ...GOLF_VALUES, isSold })),
+  );
   await renderApp('/', credentials);
   await pressButton('Add vehicle');
 }
@@ -73,7 +77,10 @@ it('removes the mark of a doubtful field when it is edited', async () => {
 
 it('warns before saving a mileage with an extra digit', async () => {
   const credentials = await createAccount();
-  await renderApp(`/vehicles/${await seedVehicle(credentials, { mileageKm: 84_000 })}`, credentials);
+  await renderApp(
+    `/vehicles/${await seedVehicle(credentials, { mileageKm: 84_000 })}`,
+    credentials,
+  );
   await pressButton(/84,000/);
 
   fireEvent.changeText(await screen.findByLabelText('Mileage'), '845000');

@@ -135,6 +135,9 @@ test('photos', async ({ page, context, t }) => {
   await pressButton(page, t('photos.useAsCover'));
   await pressButton(page, t('common.back'));
   await saveScreenshot(page, 'photos');
+  await page.getByText(t('photos.kinds.reg_doc')).click();
+  await saveScreenshot(page, 'photo-viewer-missing');
+  await pressButton(page, t('common.back'));
   await pressButton(page, t('common.back'));
   await saveScreenshot(page, 'garage-cover');
 });

@@ -17,9 +17,11 @@ const LAYOUTS = {
   wide: { aspectRatio: 1.83, horizon: 0.78, drawing: { width: '88%', left: '6%', bottom: '6%' } },
 } as const;
 
+export type PictureLayout = keyof typeof LAYOUTS;
+
 interface VehiclePictureProps {
   vehicle: VehicleAppearance;
-  layout: keyof typeof LAYOUTS;
+  layout: PictureLayout;
   /** Covers the drawing. */
   photo?: ReactNode;
   /** Shown on top, in a column that spans the picture. */

@@ -13,24 +13,26 @@ import { VehicleTile } from './vehicle-tile';
 const FOUR_COLUMN_WIDTH = 1000;
 const CELL_PADDING = spacing.md / 2;
 
-function getColumnCount(windowWidth: number): number {
+function getColumnCount(windowWidth: number, vehicleCount: number): number {
   if (windowWidth >= FOUR_COLUMN_WIDTH) return 4;
-  return windowWidth >= sizes.tabletBreakpoint ? 3 : 2;
+  if (windowWidth >= sizes.tabletBreakpoint) return 3;
+  return vehicleCount === 1 ? 1 : 2;
 }
 
 /** Sold vehicles come last. */
 export function VehicleGrid({ vehicles }: { vehicles: Vehicle[] }) {
-  const columnCount = getColumnCount(useWindowDimensions().width);
+  const columnCount = getColumnCount(useWindowDimensions().width, vehicles.length);
   const { paddingHorizontal } = useContentStyle('wide');
   const paddingBottom = useTabBarInset();
   return (
     <FlashList
+      key={columnCount}
       data={[...vehicles].sort((first, second) => Number(first.isSold) - Number(second.isSold))}
       numColumns={columnCount}
       keyExtractor={(vehicle) => vehicle.id}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <VehicleTile vehicle={item} />
+          <VehicleTile vehicle={item} layout={columnCount === 1 ? 'wide' : 'tile'} />
         </View>
       )}
       maintainVisibleContentPosition={{ disabled: true }}

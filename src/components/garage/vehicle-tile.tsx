@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { InspectionSticker } from '@/components/artwork/inspection-sticker';
 import { NumberPlate } from '@/components/artwork/number-plate';
-import { VehiclePicture } from '@/components/artwork/vehicle-picture';
+import { type PictureLayout, VehiclePicture } from '@/components/artwork/vehicle-picture';
 import { CoverPhoto } from '@/components/photos/cover-photo';
 import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
@@ -16,14 +16,14 @@ import { spacing } from '@/theme/spacing';
 
 import { VehicleBadge } from './vehicle-badge';
 
-export function VehicleTile({ vehicle }: { vehicle: Vehicle }) {
+export function VehicleTile({ vehicle, layout }: { vehicle: Vehicle; layout: PictureLayout }) {
   const { formatMileage } = useLocale();
   const { inspectionDue, plate, highestMileageKm } = vehicle;
   return (
     <Touchable onPress={() => openVehicle(vehicle.id)} style={styles.tile}>
       <VehiclePicture
         vehicle={vehicle}
-        layout="tile"
+        layout={layout}
         photo={<CoverPhoto vehicle={vehicle} hasScrim />}
       >
         <Row gap="xs" align="flex-start">
@@ -32,6 +32,8 @@ export function VehicleTile({ vehicle }: { vehicle: Vehicle }) {
               variant="figure"
               tone="onArtwork"
               numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.7}
               maxFontSizeMultiplier={1.3}
               style={styles.name}
             >

@@ -44,13 +44,20 @@ export function CustomFieldForm({ vehicleId, field: currentField }: CustomFieldF
   }
 
   return (
-    <RecordFormScreen title={t('profile.customField.title')} isDirty={isDirty} write={write} onSave={handleSubmit(saveValues)}
-      deletion={field && {
-        label: t('profile.customField.delete'),
-        question: t('profile.delete.question', { name: field.label }),
-        description: t('profile.customField.deleteDescription'),
-        deleteRecord: (database) => deleteRecords(database, 'customField', [field.id]),
-      }}>
+    <RecordFormScreen
+      title={t('profile.customField.title')}
+      isDirty={isDirty}
+      write={write}
+      onSave={handleSubmit(saveValues)}
+      deletion={
+        field && {
+          label: t('profile.customField.delete'),
+          question: t('profile.delete.question', { name: field.label }),
+          description: t('profile.customField.deleteDescription'),
+          deleteRecord: (database) => deleteRecords(database, 'customField', [field.id]),
+        }
+      }
+    >
       <FormTextField
         control={control}
         name="label"

@@ -18,8 +18,11 @@ it.each([
   ['2028-05-31', null, 'Inspection May 2028'],
   [null, '2028-04-01', 'Insurance Apr 2028'],
   [null, null, undefined],
-])('with inspection %s and insurance %s, shows %p', (inspectionDue, insuranceDue, expectedLabel) => {
-  const items = buildProfileDueItems({ inspectionDue, insuranceDue }, '2027-01-09', locales.en);
+])(
+  'with inspection %s and insurance %s, shows %p',
+  (inspectionDue, insuranceDue, expectedLabel) => {
+    const items = buildProfileDueItems({ inspectionDue, insuranceDue }, '2027-01-09', locales.en);
 
-  expect(findNextDueItem(items)?.label).toBe(expectedLabel);
-});
+    expect(findNextDueItem(items)?.label).toBe(expectedLabel);
+  },
+);

@@ -10,7 +10,9 @@ function parseVehicle(input: Partial<VehicleInput>) {
 it('requires only make, model and year', () => {
   const { error } = parseVehicle({ make: '', model: '', year: '' });
 
-  expect(new Set(error?.issues.map(({ path }) => path[0]))).toEqual(new Set(['make', 'model', 'year']));
+  expect(new Set(error?.issues.map(({ path }) => path[0]))).toEqual(
+    new Set(['make', 'model', 'year']),
+  );
 });
 
 it.each([
