@@ -10,6 +10,7 @@ import {
   pressButton,
   test,
 } from '../support/playwright';
+import { seedVehicle } from '../support/seed-records';
 
 async function openToolsOffline(page: Page) {
   await page.clock.setSystemTime('2027-01-09T12:00:00+01:00');
@@ -187,3 +188,21 @@ for (const title of ['Test drive', 'Inspection']) {
     );
   });
 }
+
+test('the vehicle tax takes drive, year and engine size from a garage vehicle', async ({
+  page,
+}) => {
+  const credentials = await createAccount();
+  await seedVehicle(credentials, {
+    nickname: 'Family',
+    year: 2015,
+    fuelType: 'diesel',
+    engine: '2.0 TDI',
+  });
+  await openApp(page, '/tools/vehicle-tax', credentials);
+
+  await chooseOption(page, 'Family');
+  await fillField(page, 'CO₂ emissions', '170');
+
+  await expectFigure(page, 'Tax per year: €340');
+});

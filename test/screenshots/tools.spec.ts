@@ -10,6 +10,7 @@ import {
   test,
 } from '../support/playwright';
 import { savePdf, saveScreenshot } from '../support/screenshots';
+import { seedVehicle } from '../support/seed-records';
 
 const TOOL_IDS = Object.keys(catalog) as (keyof typeof catalog)[];
 
@@ -66,4 +67,19 @@ test('checklist in progress', async ({ page, t }) => {
   await pressButton(page, t('checklist.closeNote', { label }));
   await pressButton(page, t('checklist.reset'));
   await saveScreenshot(page, 'tools-checklist-reset');
+});
+
+test('tools with a garage vehicle', async ({ page }) => {
+  const credentials = await createAccount();
+  await seedVehicle(credentials, {
+    nickname: 'Daily',
+    fuelType: 'petrol',
+    engine: '1.4 TSI',
+    inspectionDue: '2028-03-31',
+  });
+  for (const id of ['vehicle-tax', 'inspection-preparation']) {
+    await openApp(page, `/tools/${id}`, credentials);
+    await page.getByRole('radio', { name: 'Daily' }).click();
+    await saveScreenshot(page, `tools-${id}-prefilled`);
+  }
 });

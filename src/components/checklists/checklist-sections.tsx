@@ -22,7 +22,7 @@ export function ChecklistSections({ sections, checklist }: ChecklistSectionsProp
         accessory={<Badge label={`${checkedCount}/${itemCount}`} status={status} />}
         gap="none"
       >
-        <List>
+        <List key={checklist.id}>
           {section.items.map((item) => (
             <ChecklistRow key={item.id} item={item} checklist={checklist} />
           ))}

@@ -9,6 +9,7 @@ import { showErrorToast } from '@/lib/feedback/toast-store';
 import type { ChecklistEntries, ChecklistEntry } from './checklist';
 
 export interface Checklist {
+  id: string;
   entries: ChecklistEntries;
   updateEntry(itemId: string, changes: Partial<ChecklistEntry>): void;
   clearEntries(): void;
@@ -41,6 +42,7 @@ export function useChecklist(checklistId: string): Checklist {
   });
 
   return {
+    id: checklistId,
     entries,
     updateEntry: (itemId, changes) =>
       runWrite(() => {

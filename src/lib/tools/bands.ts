@@ -13,16 +13,10 @@ export function findBand<Row extends Band>(bands: readonly Row[], value: number)
   return band;
 }
 
-export function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Charges each unit at the rate of the band in which it lies. */
 export function sumMarginalBands(bands: readonly MarginalBand[], unitCount: number): number {
-  return sumValues(
-    bands.map(({ upTo, centsPerUnit }, index) => {
-      const lowerBound = bands[index - 1]?.upTo ?? 0;
-      return Math.max(0, Math.min(unitCount, upTo) - lowerBound) * centsPerUnit;
-    }),
-  );
+  return bands.reduce((cents, { upTo, centsPerUnit }, index) => {
+    const lowerBound = bands[index - 1]?.upTo ?? 0;
+    return cents + Math.max(0, Math.min(unitCount, upTo) - lowerBound) * centsPerUnit;
+  }, 0);
 }

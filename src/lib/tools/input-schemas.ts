@@ -8,7 +8,7 @@ const LATEST_DATE = '2050-12-31';
 const MAX_VEHICLE_PRICE_EUROS = 2_000_000;
 const MAX_ANNUAL_COST_EUROS = 100_000;
 
-export function createDateSchema({ t, formatDate }: Locale, earliestDate: CalendarDate) {
+export function createBoundedDateSchema({ t, formatDate }: Locale, earliestDate: CalendarDate) {
   const limits = { min: formatDate(earliestDate), max: formatDate(LATEST_DATE) };
   return z
     .string(t('forms.required'))

@@ -3,6 +3,7 @@ import { BreakdownRow } from '@/components/tools/breakdown-row';
 import { BreakEvenChart } from '@/components/tools/costs/break-even-chart';
 import { EnergyUseFields } from '@/components/tools/costs/energy-use-fields';
 import { FieldPair } from '@/components/tools/field-pair';
+import { GaragePrefill } from '@/components/tools/garage-prefill';
 import { NumberField } from '@/components/tools/number-field';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { Section } from '@/components/ui/section';
@@ -14,22 +15,30 @@ import {
   formatBreakEven,
 } from '@/lib/tools/costs/electric-comparison';
 import { buildEnergyDefaults, createComparisonSchema } from '@/lib/tools/costs/forms';
+import { prefillComparedCar } from '@/lib/tools/prefill';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 export default function ElectricComparisonScreen() {
   const locale = useLocale();
   const { t, formatRoundedMoney, formatNumber } = locale;
   const { fuel, electricity } = buildEnergyDefaults(locale);
-  const { control, input, isValid } = useToolForm(createComparisonSchema(locale), {
-    annualKm: formatNumber(15_000),
-    yearCount: '8',
-    electric: {
-      ...electricity,
-      priceCents: formatNumber(35_000),
-      annualFixedCents: formatNumber(1200),
+  const { control, values, input, isValid, updateValues } = useToolForm(
+    createComparisonSchema(locale),
+    {
+      annualKm: formatNumber(15_000),
+      yearCount: '8',
+      electric: {
+        ...electricity,
+        priceCents: formatNumber(35_000),
+        annualFixedCents: formatNumber(1200),
+      },
+      combustion: {
+        ...fuel,
+        priceCents: formatNumber(30_000),
+        annualFixedCents: formatNumber(1500),
+      },
     },
-    combustion: { ...fuel, priceCents: formatNumber(30_000), annualFixedCents: formatNumber(1500) },
-  });
+  );
   const comparison = compareDrives(input);
   const saving = {
     label: t(`tools.comparison.${comparison.cheaperDrive}.saves`),
@@ -64,6 +73,10 @@ export default function ElectricComparisonScreen() {
       }
       sources={[COMPARISON_SOURCE]}
     >
+      <GaragePrefill
+        buildPrefill={(facts) => prefillComparedCar(facts, values, locale)}
+        onPrefill={updateValues}
+      />
       <FieldPair>
         <NumberField control={control} name="annualKm" label={t('tools.annualKm')} unit="km" />
         <NumberField control={control} name="yearCount" label={t('tools.yearCount')} />

@@ -3,23 +3,28 @@ import { Breakdown } from '@/components/tools/breakdown';
 import { BreakdownRow } from '@/components/tools/breakdown-row';
 import { EnergyFields } from '@/components/tools/costs/energy-fields';
 import { FieldPair } from '@/components/tools/field-pair';
+import { GaragePrefill } from '@/components/tools/garage-prefill';
 import { NumberField } from '@/components/tools/number-field';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { calculateTripCosts, CO2_SOURCE, ENERGY_UNITS } from '@/lib/tools/costs/energy';
 import { buildEnergyDefaults, createTripCostsSchema } from '@/lib/tools/costs/forms';
 import { formatQuantity } from '@/lib/tools/format';
+import { prefillEnergy } from '@/lib/tools/prefill';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 export default function FuelCostsScreen() {
   const locale = useLocale();
   const { t, formatMoney, formatMileage } = locale;
-  const { control, values, input, isValid } = useToolForm(createTripCostsSchema(locale), {
-    distanceKm: '300',
-    personCount: '2',
-    isRoundTrip: false,
-    energy: buildEnergyDefaults(locale),
-  });
+  const { control, values, input, isValid, updateValues } = useToolForm(
+    createTripCostsSchema(locale),
+    {
+      distanceKm: '300',
+      personCount: '2',
+      isRoundTrip: false,
+      energy: buildEnergyDefaults(locale),
+    },
+  );
   const trip = calculateTripCosts(input);
 
   return (
@@ -44,6 +49,10 @@ export default function FuelCostsScreen() {
       }
       sources={[CO2_SOURCE]}
     >
+      <GaragePrefill
+        buildPrefill={(facts) => prefillEnergy(facts, values.energy, locale)}
+        onPrefill={updateValues}
+      />
       <FieldPair>
         <NumberField
           control={control}

@@ -1,21 +1,41 @@
+import { useState } from 'react';
+
 import { ChecklistScreen } from '@/components/tools/checklist-screen';
+import { InspectionDuePanel } from '@/components/tools/inspection-due-panel';
 import { Text } from '@/components/ui/text';
+import { VehiclePicker } from '@/components/vehicles/vehicle-picker';
 import { useChecklist } from '@/lib/checklists/use-checklist';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildChecklistSections } from '@/lib/tools/checklist-sections';
+import { getModelName } from '@/lib/vehicles/names';
+import { useVehicles } from '@/lib/vehicles/use-vehicles';
+
+const GENERAL_CHECKLIST_ID = 'inspection';
 
 export default function InspectionPreparationScreen() {
   const locale = useLocale();
   const { t } = locale;
-  const checklist = useChecklist('inspection');
+  const vehicles = useVehicles().filter(({ isSold }) => !isSold);
+  // A list that was begun without a vehicle stays the one that opens.
+  const hasGeneralEntries = Object.keys(useChecklist(GENERAL_CHECKLIST_ID).entries).length > 0;
+  const [vehicleId, setVehicleId] = useState(hasGeneralEntries ? undefined : vehicles[0]?.id);
+  const vehicle = vehicles.find(({ id }) => id === vehicleId);
+  const checklistId = vehicle ? `inspection:${vehicle.id}` : GENERAL_CHECKLIST_ID;
+  const checklist = useChecklist(checklistId);
 
   return (
     <ChecklistScreen
       title={t('tools.checklists.inspectionTitle')}
-      subject={undefined}
+      subject={vehicle && getModelName(vehicle)}
       sections={buildChecklistSections('inspection', locale)}
       checklist={checklist}
     >
+      <VehiclePicker
+        vehicleId={vehicle?.id ?? null}
+        noneLabel={t('tools.checklists.otherCar')}
+        onChange={(selectedVehicle) => setVehicleId(selectedVehicle?.id)}
+      />
+      {!!vehicle?.inspectionDue && <InspectionDuePanel dueDate={vehicle.inspectionDue} />}
       <Text variant="small" tone="muted">
         {t('tools.checklists.inspectionBasis')}
       </Text>

@@ -6,6 +6,7 @@ import { OverdueInspectionFields } from '@/components/tools/fines/overdue-inspec
 import { ParkingFields } from '@/components/tools/fines/parking-fields';
 import { PenaltyBreakdown } from '@/components/tools/fines/penalty-breakdown';
 import { PenaltyMeter } from '@/components/tools/fines/penalty-meter';
+import { GaragePrefill } from '@/components/tools/garage-prefill';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { Notice } from '@/components/ui/notice';
 import { getToday } from '@/lib/dates/calendar-date';
@@ -19,6 +20,7 @@ import {
 } from '@/lib/tools/fines/offences';
 import { FINES_SOURCE } from '@/lib/tools/fines/penalty';
 import { describeOffenceExtent, summarizeOffence } from '@/lib/tools/fines/summary';
+import { prefillInspectionDue } from '@/lib/tools/prefill';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 const FIELDS_BY_KIND = {
@@ -34,7 +36,7 @@ export default function OffencesScreen() {
   const locale = useLocale();
   const { t } = locale;
   const today = getToday();
-  const { control, values, input, isValid } = useToolForm(
+  const { control, values, input, isValid, updateValues } = useToolForm(
     createOffenceSchema(locale),
     buildOffenceDefaults(locale, today),
   );
@@ -77,6 +79,9 @@ export default function OffencesScreen() {
           label: t(`tools.offences.kinds.${value}`),
         }))}
       />
+      {values.kind === 'inspection' && (
+        <GaragePrefill buildPrefill={prefillInspectionDue} onPrefill={updateValues} />
+      )}
       <OffenceFields control={control} values={values} />
     </ToolScreen>
   );

@@ -2,12 +2,14 @@ import { FormChoiceField } from '@/components/forms/form-choice-field';
 import { FormSwitchRow } from '@/components/forms/form-switch-row';
 import { SplitBar } from '@/components/tools/charts/split-bar';
 import { FieldPair } from '@/components/tools/field-pair';
+import { GaragePrefill } from '@/components/tools/garage-prefill';
 import { TaxedVehicleFields } from '@/components/tools/taxes/taxed-vehicle-fields';
 import { VehicleTaxBreakdown } from '@/components/tools/taxes/vehicle-tax-breakdown';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { getToday } from '@/lib/dates/calendar-date';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildMonthOptions } from '@/lib/tools/format';
+import { prefillVehicleTax } from '@/lib/tools/prefill';
 import { calculateVehicleTax } from '@/lib/tools/taxes/vehicle-tax';
 import {
   createVehicleTaxSchema,
@@ -20,7 +22,7 @@ import { useToolForm } from '@/lib/tools/use-tool-form';
 export default function VehicleTaxScreen() {
   const locale = useLocale();
   const { t, formatMoney, formatRoundedMoney } = locale;
-  const { control, values, input, isValid } = useToolForm(
+  const { control, values, input, isValid, updateValues } = useToolForm(
     createVehicleTaxSchema(locale),
     VEHICLE_TAX_DEFAULTS,
   );
@@ -46,6 +48,7 @@ export default function VehicleTaxScreen() {
       details={<VehicleTaxBreakdown vehicle={input.vehicle} tax={tax} />}
       sources={[VEHICLE_TAX_SOURCE]}
     >
+      <GaragePrefill buildPrefill={prefillVehicleTax} onPrefill={updateValues} />
       <FormChoiceField
         control={control}
         name="vehicle.kind"

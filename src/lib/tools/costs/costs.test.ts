@@ -1,5 +1,5 @@
 import { compareDrives } from './electric-comparison';
-import { calculateConsumption, calculateTripCosts } from './energy';
+import { evaluateMeasurement, calculateTripCosts } from './energy';
 import { calculateFinancing } from './financing';
 import { calculateOwnershipCosts } from './ownership-costs';
 
@@ -32,7 +32,7 @@ describe('calculateTripCosts', () => {
 it('derives consumption and CO2 from one fill-up', () => {
   const fillUp = { energyType: 'petrol', distanceKm: 500, quantity: 36 } as const;
 
-  const result = calculateConsumption({ ...fillUp, annualKm: 15_000, ratedConsumption: 6 });
+  const result = evaluateMeasurement({ ...fillUp, annualKm: 15_000, ratedConsumption: 6 });
 
   expect(result).toMatchObject({
     consumption: 7.2,

@@ -60,7 +60,7 @@ interface Measurement {
   ratedConsumption: number | null;
 }
 
-export function calculateConsumption(measurement: Measurement) {
+export function evaluateMeasurement(measurement: Measurement) {
   const { energyType, distanceKm, quantity, annualKm, ratedConsumption } = measurement;
   const consumption = (quantity * 100) / distanceKm;
   const annualQuantity = (quantity * annualKm) / distanceKm;
@@ -75,4 +75,4 @@ export function calculateConsumption(measurement: Measurement) {
   };
 }
 
-export type ConsumptionResult = ReturnType<typeof calculateConsumption>;
+export type ConsumptionResult = ReturnType<typeof evaluateMeasurement>;

@@ -1,5 +1,6 @@
+import { sumBy } from '@/lib/sum-by';
+
 import { calculateEnergyCents, type EnergyUse } from './energy';
-import { sumValues } from '../bands';
 import type { RateSource } from '../rate-source';
 
 export const OWNERSHIP_SOURCE: RateSource = { basisKey: 'tools.ownership.basis' };
@@ -27,7 +28,7 @@ export function calculateOwnershipCosts(ownership: Ownership) {
     { kind: 'insurance', cents: ownership.insuranceCents * yearCount },
     { kind: 'tax', cents: ownership.taxCents * yearCount },
   ] as const;
-  const totalCents = sumValues(parts.map((part) => part.cents));
+  const totalCents = sumBy(parts, (part) => part.cents);
   return {
     parts: parts.map((part) => ({ ...part, monthlyCents: Math.round(part.cents / monthCount) })),
     totalCents,

@@ -1,3 +1,5 @@
+import { sumBy } from '@/lib/sum-by';
+
 import { findBand } from '../bands';
 import type { RateSource } from '../rate-source';
 
@@ -45,7 +47,7 @@ function listDistanceParts({ taxYear, distanceKm, dayCount }: Commute) {
 export function calculateCommutingAllowance(commute: Commute) {
   const { lumpSumCents } = findBand(RATES_BY_TAX_YEAR, commute.taxYear);
   const parts = listDistanceParts(commute);
-  const distanceCents = parts.reduce((sum, part) => sum + part.cents, 0);
+  const distanceCents = sumBy(parts, (part) => part.cents);
   const isCapped = commute.mode !== 'car' && distanceCents > ANNUAL_CAP_CENTS;
   const flatRateCents = isCapped ? ANNUAL_CAP_CENTS : distanceCents;
   const allowanceCents = Math.max(flatRateCents, commute.ticketCents ?? 0);

@@ -5,7 +5,7 @@ import type { Locale } from '@/lib/i18n/locale';
 
 import {
   createAnnualCentsSchema,
-  createDateSchema,
+  createBoundedDateSchema,
   createPriceCentsSchema,
 } from '../input-schemas';
 
@@ -27,7 +27,7 @@ export function createCommutingSchema(locale: Locale) {
 }
 
 export function createCompanyCarSchema(locale: Locale) {
-  const acquiredOn = createDateSchema(locale, '2010-01-01');
+  const acquiredOn = createBoundedDateSchema(locale, '2010-01-01');
   const car = z.object({
     listPriceCents: createPriceCentsSchema(locale),
     commuteKm: createNumberSchema(locale, { min: 0, max: MAX_COMMUTE_KM, fractionDigits: 1 }),

@@ -5,7 +5,7 @@ import type { Locale } from '@/lib/i18n/locale';
 
 import { countSeasonMonths, type TaxedVehicle, usesCo2Tariff } from './vehicle-tax';
 import { EMISSION_CLASSES, MAX_VAN_WEIGHT_KG, MOTORHOME_CLASSES } from './vehicle-tax-rates';
-import { buildCrossFieldError, createDateSchema } from '../input-schemas';
+import { buildCrossFieldError, createBoundedDateSchema } from '../input-schemas';
 
 export const VEHICLE_KINDS = [
   'petrol',
@@ -37,7 +37,7 @@ export const VEHICLE_TAX_DEFAULTS = {
 export type VehicleTaxValues = typeof VEHICLE_TAX_DEFAULTS;
 
 function createVehicleSchema(locale: Locale) {
-  const firstRegistration = createDateSchema(locale, '1900-01-01');
+  const firstRegistration = createBoundedDateSchema(locale, '1900-01-01');
   const displacementCcm = createNumberSchema(locale, { min: 1, max: 10_000 });
   const vanWeightKg = createNumberSchema(locale, { min: 1, max: MAX_VAN_WEIGHT_KG });
   const weightKg = createNumberSchema(locale, { min: 1, max: 40_000 });

@@ -1,9 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
+import { sumBy } from '@/lib/sum-by';
 
 import * as rates from './vehicle-tax-rates';
-import { sumMarginalBands, sumValues } from '../bands';
+import { sumMarginalBands } from '../bands';
 
 // 29 February never counts towards a season.
 const DAYS_PER_MONTH = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
@@ -71,11 +72,12 @@ export function countSeasonMonths({ firstMonth, lastMonth }: Season): number {
 function countSeasonDays(season: Season): number {
   const startIndex = season.firstMonth - 1;
   const twoYears = [...DAYS_PER_MONTH, ...DAYS_PER_MONTH];
-  return sumValues(twoYears.slice(startIndex, startIndex + countSeasonMonths(season)));
+  const dayCounts = twoYears.slice(startIndex, startIndex + countSeasonMonths(season));
+  return sumBy(dayCounts, (dayCount) => dayCount);
 }
 
 function sumParts(parts: TaxPart[]): number {
-  return sumValues(parts.map((part) => part.cents));
+  return sumBy(parts, (part) => part.cents);
 }
 
 function buildDisplacementPart(ccm: number, unitCcm: number, centsPerUnit: number): TaxPart {

@@ -1,10 +1,7 @@
-import { addMonths } from 'date-fns/addMonths';
-import { parseISO } from 'date-fns/parseISO';
-
-import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
+import { addCalendarMonths, type CalendarDate } from '@/lib/dates/calendar-date';
+import { sumBy } from '@/lib/sum-by';
 
 import { countJourneyDays, getAnnualVignette, type Journey, shiftDate } from './journey';
-import { sumValues } from '../bands';
 import type { RateSource } from '../rate-source';
 
 export const AUSTRIAN_VEHICLES = ['car', 'motorcycle'] as const;
@@ -80,7 +77,7 @@ export function getVignetteLastDay(type: VignetteType, firstDay: CalendarDate): 
     case 'days10':
       return shiftDate(firstDay, 9);
     case 'months2':
-      return toCalendarDate(addMonths(parseISO(firstDay), 2));
+      return addCalendarMonths(firstDay, 2);
     case 'year':
       return getAnnualVignette(firstDay).lastDay;
   }
@@ -93,7 +90,7 @@ function buildVignette(type: VignetteType, firstDay: CalendarDate, vehicle: Vehi
 }
 
 function sumCents(items: { cents: number }[]): number {
-  return sumValues(items.map((item) => item.cents));
+  return sumBy(items, (item) => item.cents);
 }
 
 function listMotorwayDays(journey: AustrianJourney): CalendarDate[] {

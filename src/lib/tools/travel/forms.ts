@@ -7,7 +7,7 @@ import type { Locale } from '@/lib/i18n/locale';
 import { AUSTRIAN_SECTIONS, AUSTRIAN_VEHICLES } from './austria';
 import { ITALIAN_CLASSES, ITALIAN_OPERATORS } from './italy';
 import { countJourneyDays, type Journey, shiftDate } from './journey';
-import { buildCrossFieldError, createDateSchema } from '../input-schemas';
+import { buildCrossFieldError, createBoundedDateSchema } from '../input-schemas';
 
 const EARLIEST_TARIFF_DATE = '2025-12-01';
 const MAX_JOURNEY_DAYS = 731;
@@ -17,7 +17,7 @@ export function buildJourneyDefaults(today: CalendarDate): Journey {
 }
 
 function createJourneySchema(locale: Locale) {
-  const date = createDateSchema(locale, EARLIEST_TARIFF_DATE);
+  const date = createBoundedDateSchema(locale, EARLIEST_TARIFF_DATE);
   return z
     .object({ outboundDate: date, returnDate: date.nullable() })
     .refine(

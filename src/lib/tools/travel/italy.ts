@@ -1,4 +1,5 @@
-import { sumValues } from '../bands';
+import { sumBy } from '@/lib/sum-by';
+
 import type { RateSource } from '../rate-source';
 
 const TARIFF_PERIOD = { from: '2026-01-01', until: '2026-12-31' };
@@ -52,7 +53,7 @@ function estimateToll({ operator, vehicleClass, distanceKm }: DistanceJourney) {
     const km = distanceKm[terrain];
     return { terrain, km, centsPerKm: rate / 1000, milliCents: km * rate };
   });
-  const stepCount = sumValues(parts.map((part) => part.milliCents)) / (ROUNDING_STEP_CENTS * 1000);
+  const stepCount = sumBy(parts, (part) => part.milliCents) / (ROUNDING_STEP_CENTS * 1000);
   return { parts, oneWayCents: Math.round(stepCount) * ROUNDING_STEP_CENTS, source: RATE_SOURCE };
 }
 

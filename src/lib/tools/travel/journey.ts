@@ -1,8 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
+import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/lib/dates/calendar-date';
 
 export interface Journey {
   outboundDate: CalendarDate;
@@ -16,7 +15,7 @@ export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
 
 /** Counts both the first and the last day. */
 export function countJourneyDays({ outboundDate, returnDate }: Journey): number {
-  return differenceInCalendarDays(parseISO(returnDate ?? outboundDate), parseISO(outboundDate)) + 1;
+  return countDaysBetween(outboundDate, returnDate ?? outboundDate) + 1;
 }
 
 /** The newest annual vignette that is valid on date; Austria and Switzerland share the rule. */

@@ -3,6 +3,7 @@ import type { checklists as english } from '../../en/tools/checklists';
 export const checklists: typeof english = {
   car: 'Welches Auto?',
   carPlaceholder: 'Modell, Verkäufer, Preis',
+  otherCar: 'Anderes Auto',
   inspectionTitle: 'HU-Vorbereitung',
   inspectionBasis:
     'Prüfbereiche der Hauptuntersuchung (StVZO §\u00a029, Anlage VIIIa). Die Liste enthält, was du selbst prüfen kannst.',

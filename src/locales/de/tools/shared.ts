@@ -30,6 +30,15 @@ export const shared: typeof english = {
     combustion: 'Verbrenner',
     plugInHybrid: 'Plug-in-Hybrid',
   },
+  prefill: {
+    label: 'Aus deiner Garage übernehmen',
+    nothing: 'Für dieses Fahrzeug ist nichts Passendes gespeichert.',
+    drive: 'Der Antrieb ist übernommen. Für den Verbrauch musst du zweimal Volltanken eintragen.',
+    consumption: 'Der Verbrauch stammt aus deinen letzten Tankeinträgen.',
+    registration:
+      'Vergleiche Antrieb, Datum und Hubraum mit dem Fahrzeugschein und ergänze den Rest.',
+    inspection: 'Der Monat stammt aus dem Fahrzeugprofil.',
+  },
   invalidInput: 'Prüfe das markierte Feld',
   dateOutOfRange: 'Wähle ein Datum vom {{min}} bis {{max}}.',
   documentField: 'Feld {{field}} im Fahrzeugschein',

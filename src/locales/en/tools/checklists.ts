@@ -1,6 +1,7 @@
 export const checklists = {
   car: 'Which car?',
   carPlaceholder: 'Model, seller, price',
+  otherCar: 'Other car',
   inspectionTitle: 'Inspection preparation',
   inspectionBasis:
     'The areas of the general inspection (StVZO §\u00a029, annex VIIIa). The list covers what you can check yourself.',
