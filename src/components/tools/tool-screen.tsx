@@ -42,7 +42,12 @@ export function ToolScreen({
   const isTablet = useIsTablet();
   const today = getToday();
   const rateDate = usageDate && usageDate > today ? usageDate : today;
-  const isStale = !summaryProps.isValid;
+  const { isValid } = summaryProps;
+  const drawingView = !!drawing && (
+    <Column gap="lg" aria-hidden={!isValid} style={[styles.drawing, !isValid && styles.stale]}>
+      {drawing}
+    </Column>
+  );
 
   return (
     <Screen
@@ -55,18 +60,14 @@ export function ToolScreen({
       <SplitLayout
         primary={
           <Column gap="lg" style={styles.column}>
-            {!isTablet && !!drawing && (
-              <Column gap="lg" aria-hidden={isStale} style={isStale && styles.stale}>
-                {drawing}
-              </Column>
-            )}
+            {!isTablet && drawingView}
             {children}
           </Column>
         }
         secondary={
-          <Column gap="lg" aria-hidden={isStale} style={[styles.column, isStale && styles.stale]}>
-            {isTablet && drawing}
-            {details}
+          <Column gap="lg" style={styles.column}>
+            {isTablet && drawingView}
+            {isValid && details}
             <RateSourceList sources={sources} />
           </Column>
         }
@@ -77,5 +78,6 @@ export function ToolScreen({
 
 const styles = StyleSheet.create({
   column: { paddingTop: spacing.md },
+  drawing: { marginBottom: spacing.sm },
   stale: { opacity: motion.disabledOpacity },
 });

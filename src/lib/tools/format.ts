@@ -1,4 +1,5 @@
 import type { Locale } from '@/lib/i18n/locale';
+import { MONTH_NUMBERS } from '@/lib/vehicles/inspection';
 
 export function formatQuantity(locale: Locale, value: number, unit: string, fractionDigits = 0) {
   return `${locale.formatNumber(value, fractionDigits)}\u00a0${unit}`;
@@ -13,8 +14,8 @@ export function formatDifference(locale: Locale, value: number, unit: string, fr
 }
 
 export function buildMonthOptions({ formatDate }: Locale) {
-  return Array.from({ length: 12 }, (_, index) => ({
-    value: index + 1,
-    label: formatDate(`2000-${String(index + 1).padStart(2, '0')}-01`, 'month'),
+  return MONTH_NUMBERS.map((month) => ({
+    value: month,
+    label: formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'month'),
   }));
 }

@@ -14,7 +14,7 @@ export function createBoundedDateSchema({ t, formatDate }: Locale, earliestDate:
     .string(t('forms.required'))
     .refine(
       (date) => date.length === LATEST_DATE.length && date >= earliestDate && date <= LATEST_DATE,
-      t('tools.dateOutOfRange', limits),
+      t('forms.dateOutOfRange', limits),
     );
 }
 

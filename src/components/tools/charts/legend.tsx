@@ -10,9 +10,9 @@ import { useSeriesColors } from './use-series-colors';
 export function Legend({ labels }: { labels: string[] }) {
   const seriesColors = useSeriesColors();
   return (
-    <Row gap="xs" wrap style={styles.legend}>
+    <Row gap="xs" wrap>
       {labels.map((label, index) => (
-        <Row key={label}>
+        <Row key={label} style={styles.entry}>
           <View style={[styles.marker, { backgroundColor: seriesColors[index] }]} />
           <Text variant="caption" tone="muted">
             {label}
@@ -24,6 +24,6 @@ export function Legend({ labels }: { labels: string[] }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.lg },
+  entry: { marginRight: spacing.md },
   marker: { width: spacing.sm, height: spacing.sm, borderRadius: radius.full },
 });

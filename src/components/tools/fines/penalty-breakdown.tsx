@@ -21,7 +21,7 @@ export function PenaltyBreakdown({
   children,
 }: PenaltyBreakdownProps) {
   const { t, formatMoney } = useLocale();
-  const hasFees = penalty.feeCents > 0;
+  const isWarning = penalty.fineCents > 0 && penalty.feeCents === 0;
   return (
     <Breakdown
       notes={[
@@ -31,12 +31,8 @@ export function PenaltyBreakdown({
       ]}
     >
       {children}
-      {hasFees && (
-        <BreakdownRow label={t('tools.penalty.fine')} value={formatMoney(penalty.fineCents)} />
-      )}
-      {hasFees && (
-        <BreakdownRow label={t('tools.penalty.fees')} value={formatMoney(penalty.feeCents)} />
-      )}
+      <BreakdownRow label={t(isWarning ? 'tools.penalty.warning' : 'tools.penalty.fine')} value={formatMoney(penalty.fineCents)} />
+      <BreakdownRow label={t('tools.penalty.fees')} value={formatMoney(penalty.feeCents)} />
       <BreakdownRow label={t('tools.total')} value={formatMoney(penalty.totalCents)} isTotal />
     </Breakdown>
   );

@@ -33,6 +33,7 @@ export function CombinationDrawing() {
 }
 
 const styles = StyleSheet.create({
-  car: { width: '52%' },
+  // The drawings face right.
+  car: { width: '52%', transform: [{ scaleX: -1 }] },
   caravan: { width: '50%', marginLeft: '-2%', aspectRatio: CARAVAN_WIDTH / CARAVAN_HEIGHT },
 });

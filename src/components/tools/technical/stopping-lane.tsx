@@ -51,6 +51,5 @@ export function StoppingLane({
 const useStyles = createThemedStyles((colors) => ({
   lane: { padding: spacing.sm, borderRadius: radius.base, backgroundColor: colors.fill },
   track: { height: spacing.md, marginRight: spacing.xs / 2, borderRadius: radius.badge },
-  // The drawings face left.
-  car: { width: CAR_WIDTH, transform: [{ scaleX: -1 }] },
+  car: { width: CAR_WIDTH },
 }));

@@ -45,7 +45,7 @@ const TYRE_AGE_BANDS = [
 
 const LAST_THREE_DIGIT_DATE = '1999-12-31';
 
-export interface DotCode {
+interface DotCode {
   digits: string;
   week: number;
   /** Null for a three-digit code, which does not name the decade. */

@@ -5,7 +5,7 @@ export const TYRE_SIZE_SOURCE: RateSource = { basisKey: 'tools.tyreSize.basis' }
 const MM_PER_INCH = 25.4;
 const SIZE_PATTERN = /^(\d{3})\D*(\d{2})\D*(\d{2})$/;
 
-export interface TyreSize {
+interface TyreSize {
   widthMm: number;
   aspectPercent: number;
   rimInches: number;

@@ -8,7 +8,7 @@ export const TRAVEL_RULE_SOURCES: RateSource[] = [
 export const ROAD_TYPES = ['town', 'rural', 'expressway', 'motorway'] as const;
 
 /** Speed limits in km/h and alcohol limits in ‰. A limit that no source confirms is absent. */
-export interface CountryRules {
+interface CountryRules {
   town: number;
   rural: number;
   expressway?: number;

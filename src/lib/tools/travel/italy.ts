@@ -8,7 +8,7 @@ const ROUTE_SOURCE: RateSource = { basisKey: 'tools.italy.routeBasis', period: T
 
 export const ITALIAN_OPERATORS = ['a22', 'autostrade'] as const;
 export const ITALIAN_CLASSES = ['a', 'b', 'axles3', 'axles4', 'axles5'] as const;
-export const TERRAINS = ['mountain', 'plain'] as const;
+const TERRAINS = ['mountain', 'plain'] as const;
 
 const ROUNDING_STEP_CENTS = 10;
 

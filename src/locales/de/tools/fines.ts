@@ -6,7 +6,7 @@ export const fines: typeof english = {
       'Regelsätze des Bußgeldkatalogs (BKatV), FeV Anlage\u00a013 und OWiG §\u00a0107. Die Behörde kann abweichen.',
     none: 'Kein Bußgeld',
     warning: 'Verwarnungsgeld',
-    fineWithFees: 'Mit Gebühren',
+    fineWithFees: 'Bußgeld mit Gebühr',
     fine: 'Bußgeld',
     fees: 'Gebühr und Zustellung',
     points: 'Punkte',

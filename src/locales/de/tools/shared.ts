@@ -40,7 +40,6 @@ export const shared: typeof english = {
     inspection: 'Der Monat stammt aus dem Fahrzeugprofil.',
   },
   invalidInput: 'Prüfe das markierte Feld',
-  dateOutOfRange: 'Wähle ein Datum vom {{min}} bis {{max}}.',
   documentField: 'Feld {{field}} im Fahrzeugschein',
   breakdown: 'Im Einzelnen',
   basis: 'Grundlage',

@@ -37,7 +37,6 @@ export const shared = {
     inspection: 'The due month comes from the vehicle’s profile.',
   },
   invalidInput: 'Check the marked field',
-  dateOutOfRange: 'Choose a date from {{min}} to {{max}}.',
   documentField: 'Field {{field}} of the registration document',
   breakdown: 'Breakdown',
   basis: 'Basis',

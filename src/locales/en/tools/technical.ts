@@ -2,7 +2,7 @@ export const technical = {
   tyreSize: {
     result: 'Change in size',
     basis: 'Nominal dimensions: diameter = rim + 2 × sidewall',
-    speed: '100 km/h become',
+    speed: '100 km/h becomes',
     original: 'Current size',
     replacement: 'New size',
     invalidSize: 'Enter a size such as 205/55 R16.',
