@@ -31,7 +31,10 @@ export function PenaltyBreakdown({
       ]}
     >
       {children}
-      <BreakdownRow label={t(isWarning ? 'tools.penalty.warning' : 'tools.penalty.fine')} value={formatMoney(penalty.fineCents)} />
+      <BreakdownRow
+        label={t(isWarning ? 'tools.penalty.warning' : 'tools.penalty.fine')}
+        value={formatMoney(penalty.fineCents)}
+      />
       <BreakdownRow label={t('tools.penalty.fees')} value={formatMoney(penalty.feeCents)} />
       <BreakdownRow label={t('tools.total')} value={formatMoney(penalty.totalCents)} isTotal />
     </Breakdown>
