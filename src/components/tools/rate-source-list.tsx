@@ -18,14 +18,19 @@ export function RateSourceList({ sources }: { sources: RateSource[] }) {
           {locale.t('tools.basis')}
         </Text>
       </Row>
-      {sources.map((source) => (
-        <Column key={source.basisKey}>
-          <Text variant="small">{locale.t(source.basisKey)}</Text>
-          <Text variant="caption" tone="muted">
-            {describeValidity(source, locale)}
-          </Text>
-        </Column>
-      ))}
+      {sources.map((source) => {
+        const validity = describeValidity(source, locale);
+        return (
+          <Column key={source.basisKey}>
+            <Text variant="small">{locale.t(source.basisKey)}</Text>
+            {validity !== null && (
+              <Text variant="caption" tone="muted">
+                {validity}
+              </Text>
+            )}
+          </Column>
+        );
+      })}
     </Panel>
   );
 }

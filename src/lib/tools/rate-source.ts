@@ -21,7 +21,7 @@ export function describeValidity({ period, checkedOn }: RateSource, { t, formatD
     return t('tools.validity.period', { from: formatDate(from), until: formatDate(until) });
   }
   if (checkedOn) return t('tools.validity.checkedOn', { date: formatDate(checkedOn) });
-  return t('tools.validity.unlimited');
+  return null;
 }
 
 /** Returns one label for each reason why the rates are not current, published ones on date. */

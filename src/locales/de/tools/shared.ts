@@ -19,7 +19,6 @@ export const shared: typeof english = {
   validity: {
     period: 'Gültig vom {{from}} bis {{until}}',
     checkedOn: 'Gültig bis auf Weiteres, Stand {{date}}',
-    unlimited: 'Zeitlich unbegrenzt gültig',
     expected: 'Voraussichtlich',
     expired: 'Stand {{year}}',
   },

@@ -17,7 +17,6 @@ export const shared = {
   validity: {
     period: 'Valid from {{from}} to {{until}}',
     checkedOn: 'Valid until further notice, as of {{date}}',
-    unlimited: 'No expiry date',
     expected: 'Expected price',
     expired: '{{year}} rates',
   },
