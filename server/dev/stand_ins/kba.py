@@ -42,21 +42,19 @@ def build_kba_row(**cells: str) -> dict[str, str]:
     return {KbaColumn[name.upper()]: text for name, text in (AIRBAG_SAMPLE | cells).items()}
 
 
-def build_name_cells(make_name: str, models: list[str]) -> dict[str, str]:
-    return {
-        "make": remove_diacritics(make_name).upper(),
-        "models": remove_diacritics(", ".join(models)).upper(),
-    }
-
-
 def build_sample_rows() -> list[dict[str, str]]:
     """Give each catalog model one campaign, and a second if the NHTSA stand-in has none."""
     recent_date = (get_current_time() - timedelta(days=20)).date().isoformat()
     rows = []
     for make in MAKES:
-        rows.append(build_kba_row(**build_name_cells(make.name, make.models), date=recent_date))
-        if models := [model for model in make.models if not has_us_sample(make.name, model)]:
-            rows.append(build_kba_row(**build_name_cells(make.name, models), **BRAKE_SAMPLE))
+        for model in make.models:
+            names = {
+                "make": remove_diacritics(make.name).upper(),
+                "models": remove_diacritics(model).upper(),
+            }
+            rows.append(build_kba_row(**names, date=recent_date))
+            if not has_us_sample(make.name, model):
+                rows.append(build_kba_row(**names, **BRAKE_SAMPLE))
     return rows
 
 

@@ -7,11 +7,13 @@ export function RecallFacts({ recall }: { recall: Recall }) {
   const locale = useLocale();
   const { t, formatNumber } = locale;
   const { component, summary, affectedCountInGermany } = recall;
+  // NHTSA joins the levels of a component with colons, at which a line cannot break.
+  const originalTitle = component === summary ? null : component.replace(/: ?/g, ': ');
   return (
     <FactList
       bordered
       facts={[
-        { label: t('recalls.detail.component'), value: component === summary ? null : component },
+        { label: t('recalls.detail.component'), value: originalTitle },
         { label: t('recalls.detail.period'), value: formatProductionPeriod(recall, locale) },
         { label: t('recalls.detail.modelYear'), value: recall.modelYear?.toString() },
         { label: t('recalls.detail.models'), value: recall.models.join(', ') },

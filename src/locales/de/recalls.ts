@@ -88,7 +88,7 @@ export const recalls: typeof english = {
     reference: 'Referenznummer',
     hotline: 'Hotline',
     call: 'Hotline anrufen',
-    openPage: { de: 'Rückrufseite des Herstellers', us: 'Bei der NHTSA öffnen' },
+    openPage: { de: 'Zur Herstellerseite', us: 'Bei der NHTSA öffnen' },
   },
   repair: {
     mark: 'Als erledigt markieren',
