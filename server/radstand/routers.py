@@ -3,6 +3,7 @@ from radstand.billing.router import router as billing_router
 from radstand.common_issues.router import router as common_issues_router
 from radstand.credits.router import router as credits_router
 from radstand.health.router import router as health_router
+from radstand.holiday_checks.router import router as holiday_checks_router
 from radstand.invoices.router import router as invoices_router
 from radstand.listings.router import router as listings_router
 from radstand.photos.router import router as photos_router
@@ -27,6 +28,7 @@ ROUTERS = [
     invoices_router,
     warning_lights_router,
     common_issues_router,
+    holiday_checks_router,
     sync_router,
     type_codes_router,
     photos_router,
