@@ -4,7 +4,8 @@ from pydantic import Field
 
 from radstand.ai.prompt import Prompt
 from radstand.ai.schemas import AiDate, AiName, AiReply, AiText, AiTextList, EstimatedEuros
-from radstand.invoices.schemas import InvoiceLineType, ReceiptCategory, WorkshopType
+from radstand.diary.models import DiaryCategory
+from radstand.invoices.schemas import InvoiceLineType, WorkshopType
 
 INSTRUCTIONS = """\
 You audit car repair bills in Germany. The photos should be the pages of one workshop invoice or \
@@ -27,7 +28,7 @@ inspection fee or tax on exchange parts (Altteilsteuer). Do not list these as li
 
 lines holds each charged line once, without subtotals or amounts carried over between pages. A \
 separate discount is a line with a negative total. Leave out part numbers. unit is hour, \
-work_unit (AW), time_unit (ZE), liter, kwh or piece. isFuel is true only for petrol, diesel, \
+work_unit (AW), time_unit (ZE), litre, kwh or piece. isFuel is true only for petrol, diesel, \
 autogas or charging, not for oil or AdBlue.
 
 On a workshop invoice, estimate for each part, labor and paintwork line what that whole quantity \
@@ -47,7 +48,7 @@ class LineReply(AiReply):
     type: InvoiceLineType
     is_fuel: bool
     quantity: Annotated[float, Field(ge=-100_000, le=100_000)] | None
-    unit: Literal["hour", "work_unit", "time_unit", "liter", "kwh", "piece"]
+    unit: Literal["hour", "work_unit", "time_unit", "litre", "kwh", "piece"]
     unit_price_cents: Cents | None
     total_cents: Cents
     market_min_euros: EstimatedEuros | None
@@ -61,7 +62,7 @@ class InvoiceReply(AiReply):
     date: AiDate
     country_code: AiName
     currency: Annotated[str, Field(pattern=r"^[A-Z]{3}$")] | None
-    category: ReceiptCategory
+    category: DiaryCategory
     workshop_type: WorkshopType
     vehicle_make: AiName
     mileage_km: Annotated[int, Field(ge=0, le=9_999_999)] | None

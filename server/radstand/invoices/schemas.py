@@ -1,13 +1,11 @@
 from enum import StrEnum, auto
 from typing import Literal
 
+from radstand.diary.models import DiaryCategory, FuelUnit
 from radstand.research.models import ResearchKind
 from radstand.research.schemas import CostRange, ResearchState
 from radstand.schemas import ApiModel
 from radstand.versions.schemas import CalendarDate
-
-# The diary categories that a receipt can have.
-ReceiptCategory = Literal["inspection", "tyres", "service", "repair", "fuel", "other"]
 
 
 class InvoiceLineType(StrEnum):
@@ -73,7 +71,7 @@ class SumCheck(ApiModel):
 
 class FuelPurchase(ApiModel):
     quantity: float
-    unit: Literal["liter", "kwh"]
+    unit: FuelUnit
     amount_cents: int
 
 
@@ -82,7 +80,7 @@ class InvoiceResult(ApiModel):
     issuer: str | None
     date: CalendarDate | None
     mileage_km: int | None
-    category: ReceiptCategory
+    category: DiaryCategory
     currency: str
     total_cents: int
     fuel: FuelPurchase | None

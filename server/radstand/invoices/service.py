@@ -1,4 +1,5 @@
 from radstand.ai.client import request_reply
+from radstand.diary.models import DiaryCategory
 from radstand.error_codes import ErrorCode
 from radstand.errors import InvalidInputError
 from radstand.invoices.hourly_rate import compute_hourly_rate
@@ -26,7 +27,7 @@ def build_line(invoice: InvoiceReply, line: LineReply) -> InvoiceLine:
 def find_fuel_purchase(invoice: InvoiceReply) -> FuelPurchase | None:
     """Return the first fuel line, so that shop items do not count as fuel."""
     for line in invoice.lines:
-        if line.is_fuel and line.unit in {"liter", "kwh"} and line.quantity and line.quantity > 0:
+        if line.is_fuel and line.unit in {"litre", "kwh"} and line.quantity and line.quantity > 0:
             amount_cents = convert_to_gross_cents(invoice, line.total_cents)
             return FuelPurchase(quantity=line.quantity, unit=line.unit, amount_cents=amount_cents)
     return None
@@ -51,7 +52,7 @@ def evaluate_invoice(invoice: InvoiceReply) -> InvoiceResult:
         category=invoice.category,
         currency=invoice.currency or "EUR",
         total_cents=invoice.total_cents,
-        fuel=find_fuel_purchase(invoice) if invoice.category == "fuel" else None,
+        fuel=find_fuel_purchase(invoice) if invoice.category == DiaryCategory.FUEL else None,
         lines=lines,
         comparison=compare_line_sum(lines),
         hourly_rate=hourly_rate,

@@ -68,7 +68,7 @@ def check_vin(text: str) -> CheckedValue:
 
 def check_plate(text: str) -> CheckedValue:
     if match := PLATE_PATTERN.fullmatch(text.upper()):
-        return CheckedValue(match.expand(r"\1-\2 \3\4"))
+        return CheckedValue(match.expand(r"\1 \2 \3\4"))
     return CheckedValue(text.upper() if len(text) <= MAX_PLATE_LENGTH else None, False)
 
 

@@ -45,11 +45,11 @@ def test_net_line_is_compared_including_vat():
 
 
 def test_fuel_purchase_excludes_shop_items():
-    lines = [build_line(3_50), build_line(70_00, is_fuel=True, quantity=41.2, unit="liter")]
+    lines = [build_line(3_50), build_line(70_00, is_fuel=True, quantity=41.2, unit="litre")]
 
     result = evaluate_reply(category="fuel", lines=lines, line_prices_include_vat=True)
 
-    assert result.fuel.model_dump() == {"quantity": 41.2, "unit": "liter", "amountCents": 70_00}
+    assert result.fuel.model_dump() == {"quantity": 41.2, "unit": "litre", "amountCents": 70_00}
 
 
 def test_impossible_date_is_dropped():

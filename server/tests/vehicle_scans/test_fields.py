@@ -54,8 +54,8 @@ def test_vin_has_17_permitted_characters(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
-        ("ba b12", ("BA-B 12", True)),
-        ("TÜ-AB 123 E", ("TÜ-AB 123E", True)),
+        ("ba b12", ("BA B 12", True)),
+        ("TÜ-AB 123 E", ("TÜ AB 123E", True)),
         ("BAB12", ("BAB12", False)),
         ("Erika Mustermann, Köln", (None, False)),
     ],

@@ -17,6 +17,7 @@ import {
   RELIABILITY_STATUSES,
 } from '@/lib/common-issues/presentation';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 import { IssueDetails } from './issue-details';
 import { IssueMileageChart } from './issue-mileage-chart';
@@ -29,6 +30,7 @@ interface CommonIssuesResultScreenProps {
 export function CommonIssuesResultScreen({ research, result }: CommonIssuesResultScreenProps) {
   const locale = useLocale();
   const { t } = locale;
+  const vehicle = useVehicle(research.vehicleId);
   const overview = (
     <>
       <ResultHeadline
@@ -38,7 +40,7 @@ export function CommonIssuesResultScreen({ research, result }: CommonIssuesResul
         subtitle={formatModelFacts(result.vehicle)}
       />
       <Text>{result.summary}</Text>
-      <IssueMileageChart issues={result.issues} />
+      <IssueMileageChart issues={result.issues} vehicleMileageKm={vehicle?.highestMileageKm} />
     </>
   );
   const details = (

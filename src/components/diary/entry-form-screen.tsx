@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { RecordFormScreen } from '@/components/forms/record-form-screen';
+import { ReceiptScan } from '@/components/invoice/receipt-scan';
 import { useDatabase } from '@/lib/database/database';
 import type { DiaryEntry } from '@/lib/database/schema/diary';
 import { useLocalWrite } from '@/lib/database/use-local-write';
@@ -67,6 +68,7 @@ export function EntryFormScreen({ vehicle, original, draft = {} }: EntryFormScre
         }
       }
     >
+      {!original && <ReceiptScan vehicle={vehicle} form={form} />}
       <EntryFields form={form} lastMileageKm={vehicle.highestMileageKm} />
       {mileageWarning && (
         <MileageWarningDialog

@@ -1,14 +1,18 @@
+import { router } from 'expo-router';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 
 import { AdviceList } from '@/components/research/advice-list';
 import { AiBadge } from '@/components/research/ai-badge';
 import { AiNotice } from '@/components/research/ai-notice';
-import { ResultScreen } from '@/components/research/result-screen';
+import { VehicleResultScreen } from '@/components/research/vehicle-result-screen';
 import { Section } from '@/components/ui/section';
 import { SplitLayout } from '@/components/ui/split-layout';
 import type { InvoiceResult, ResearchRecord } from '@/lib/api/generated';
+import { buildNewEntryHref } from '@/lib/diary/entry-draft';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildInvoiceDocument } from '@/lib/invoice/document';
+import { buildEntryDraft } from '@/lib/invoice/entry-draft';
+import { useVehicles } from '@/lib/vehicles/use-vehicles';
 
 import { HourlyRatePanel } from './hourly-rate-panel';
 import { InvoiceLines } from './invoice-lines';
@@ -24,6 +28,7 @@ interface InvoiceResultScreenProps {
 
 export function InvoiceResultScreen({ research, result }: InvoiceResultScreenProps) {
   const locale = useLocale();
+  const vehicles = useVehicles();
   const { t } = locale;
   const prices = (
     <>
@@ -45,9 +50,15 @@ export function InvoiceResultScreen({ research, result }: InvoiceResultScreenPro
     </>
   );
   return (
-    <ResultScreen research={research} buildDocument={() => buildInvoiceDocument(result, locale)}>
+    <VehicleResultScreen
+      research={research}
+      buildDocument={() => buildInvoiceDocument(result, locale)}
+      vehicles={vehicles}
+      actionLabel={t('invoice.addToDiary')}
+      onAction={(vehicleId) => router.push(buildNewEntryHref(vehicleId, buildEntryDraft(result)))}
+    >
       <SplitLayout primary={prices} secondary={checks} />
       <AiNotice message={t('invoice.disclaimer')} />
-    </ResultScreen>
+    </VehicleResultScreen>
   );
 }

@@ -42,7 +42,7 @@ export function AnalysisScreen({
       title={t(`research.kinds.${analysis.kind}`)}
       footer={
         <Button
-          label={t('research.paidAction', { action: submitLabel })}
+          label={analysis.isFree ? submitLabel : t('research.paidAction', { action: submitLabel })}
           disabled={!canSubmit || !isOnline}
           onPress={onSubmit}
         />

@@ -13,12 +13,12 @@ export function CreditConfirmation({ analysis }: { analysis: AnalysisState }) {
   return (
     <ConfirmDialog
       title={t(`research.kinds.${analysis.kind}`)}
-      description={t('research.confirmation.description')}
-      confirmLabel={t('research.confirmation.confirm')}
+      description={analysis.confirmationText}
+      confirmLabel={t(`research.confirmation.${analysis.isFree ? 'confirmFree' : 'confirm'}`)}
       onConfirm={analysis.confirm}
       onClose={analysis.cancel}
     >
-      {balance !== undefined && (
+      {!analysis.isFree && balance !== undefined && (
         <Notice icon={Coins} message={t('research.confirmation.balance', { count: balance })} />
       )}
     </ConfirmDialog>

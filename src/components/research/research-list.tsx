@@ -40,7 +40,8 @@ export function ResearchList({ vehicleId, emptyState }: ResearchListProps) {
               icon={KIND_ICONS[kind]}
               title={title}
               subtitle={research.result ? `${t(`research.kinds.${kind}`)} · ${date}` : date}
-              trailing={badge && <Badge {...badge} />}
+              titleAccessory={badge && <Badge {...badge} />}
+              trailing={false}
               onPress={() => router.push(`/research/${id}`)}
             />
           );

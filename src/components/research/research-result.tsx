@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { CommonIssuesResultScreen } from '@/components/common-issues/common-issues-result-screen';
+import { HolidayResultScreen } from '@/components/holiday-check/holiday-result-screen';
 import { InvoiceResultScreen } from '@/components/invoice/invoice-result-screen';
 import { PriceResultScreen } from '@/components/price/price-result-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { ScanResultScreen } from '@/components/vehicle-scan/scan-result-screen';
 import { WarningLightResultScreen } from '@/components/warning-light/warning-light-result-screen';
 import type { ResearchRecord } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -29,6 +31,10 @@ export function ResearchResult({ research }: { research: ResearchRecord }) {
   }
   if (!research.result) return <AnalysisProgressScreen kind={research.kind} />;
   switch (research.kind) {
+    case 'scan':
+      return <ScanResultScreen research={research} result={research.result} />;
+    case 'holiday':
+      return <HolidayResultScreen research={research} result={research.result} />;
     case 'invoice':
       return <InvoiceResultScreen research={research} result={research.result} />;
     case 'price':

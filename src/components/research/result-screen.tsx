@@ -13,7 +13,7 @@ import { useLocale } from '@/lib/i18n/use-locale';
 
 import { DeleteResearchButton } from './delete-research-button';
 
-interface ResultScreenProps {
+export interface ResultScreenProps {
   research: ResearchRecord;
   buildDocument(): ShareableDocument;
   primaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;

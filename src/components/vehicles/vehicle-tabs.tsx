@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { DiaryTab } from '@/components/diary/diary-tab';
 import { MaintenanceTab } from '@/components/maintenance/maintenance-tab';
 import { PhotosTab } from '@/components/photos/photos-tab';
+import { ResearchTab } from '@/components/research/research-tab';
 import { TabStrip } from '@/components/ui/tab-strip';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
@@ -14,6 +15,7 @@ const VEHICLE_TABS = [
   { name: 'diary', Tab: DiaryTab },
   { name: 'maintenance', Tab: MaintenanceTab },
   { name: 'photos', Tab: PhotosTab },
+  { name: 'research', Tab: ResearchTab },
 ] as const;
 
 interface VehicleTabsProps {

@@ -1,8 +1,11 @@
 import { AiNotice } from '@/components/research/ai-notice';
-import { ResultScreen } from '@/components/research/result-screen';
+import { VehicleResultScreen } from '@/components/research/vehicle-result-screen';
 import type { ResearchRecord, WarningLightResult } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { buildWarningLightDocument } from '@/lib/warning-light/presentation';
+import { canEditVehicle } from '@/lib/vehicles/permissions';
+import { useVehicles } from '@/lib/vehicles/use-vehicles';
+import { openMaintenanceForm } from '@/lib/warning-light/navigation';
+import { buildWarningLightDocument, getMostUrgentLight } from '@/lib/warning-light/presentation';
 
 import { LightDetails } from './light-details';
 
@@ -13,15 +16,19 @@ interface WarningLightResultScreenProps {
 
 export function WarningLightResultScreen({ research, result }: WarningLightResultScreenProps) {
   const locale = useLocale();
+  const vehicles = useVehicles().filter(canEditVehicle);
   return (
-    <ResultScreen
+    <VehicleResultScreen
       research={research}
       buildDocument={() => buildWarningLightDocument(result, locale)}
+      vehicles={vehicles}
+      actionLabel={locale.t('warningLight.addMaintenance')}
+      onAction={(vehicleId) => openMaintenanceForm(vehicleId, getMostUrgentLight(result))}
     >
       {result.lights.map((light, index) => (
         <LightDetails key={index} light={light} />
       ))}
       <AiNotice message={locale.t('warningLight.disclaimer')} />
-    </ResultScreen>
+    </VehicleResultScreen>
   );
 }

@@ -8,8 +8,10 @@ import type {
 } from '@/lib/api/generated';
 import type { DocumentBlock, ShareableDocument } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
+import { buildListSection } from '@/lib/research/document-blocks';
 import { formatCostRange } from '@/lib/research/format-cost-range';
 import type { ResearchSummary } from '@/lib/research/types';
+import { getModelName } from '@/lib/vehicles/names';
 import type { Status } from '@/theme/colors';
 
 export const SEVERITY_STATUSES: Record<IssueSeverity, Status> = {
@@ -24,8 +26,8 @@ export const RELIABILITY_STATUSES: Record<Reliability, Status> = {
   poor: 'danger',
 };
 
-export function formatModelFacts({ make, model, engine, year }: ModelFacts): string {
-  return [`${make} ${model}`, engine, year].filter(Boolean).join(' · ');
+export function formatModelFacts(facts: ModelFacts): string {
+  return `${getModelName(facts)} · ${facts.year}`;
 }
 
 export function formatMileageRange({ minKm, maxKm }: MileageRange, locale: Locale): string {
@@ -34,7 +36,7 @@ export function formatMileageRange({ minKm, maxKm }: MileageRange, locale: Local
 
 export function summarizeCommonIssues(result: CommonIssuesResult, { t }: Locale): ResearchSummary {
   return {
-    title: `${result.vehicle.make} ${result.vehicle.model}`,
+    title: getModelName(result.vehicle),
     badge: {
       label: t(`commonIssues.reliability.${result.reliability}`),
       status: RELIABILITY_STATUSES[result.reliability],
@@ -42,7 +44,7 @@ export function summarizeCommonIssues(result: CommonIssuesResult, { t }: Locale)
   };
 }
 
-function buildIssueBlocks(issue: CommonIssue, locale: Locale): DocumentBlock[] {
+export function buildIssueBlocks(issue: CommonIssue, locale: Locale): DocumentBlock[] {
   const { t } = locale;
   const { typicalMileage, repairCost } = issue;
   const facts = [
@@ -74,8 +76,7 @@ export function buildCommonIssuesDocument(
     blocks: [
       { type: 'paragraph', text: result.summary },
       ...result.issues.flatMap((issue) => buildIssueBlocks(issue, locale)),
-      { type: 'heading', text: t('commonIssues.buyerAdvice') },
-      { type: 'list', items: result.buyerAdvice },
+      ...buildListSection(t('commonIssues.buyerAdvice'), result.buyerAdvice),
       { type: 'notice', text: t('commonIssues.disclaimer') },
     ],
   };

@@ -23,7 +23,7 @@ export function readItem(database: Database, itemId: string): MaintenanceItem | 
   return database.select().from(maintenanceItems).where(eq(maintenanceItems.id, itemId)).get();
 }
 
-function useItems(vehicleId: string): MaintenanceItem[] {
+export function useItems(vehicleId: string): MaintenanceItem[] {
   return useLocalQuery({
     key: ['maintenanceItems', vehicleId],
     tables: [maintenanceItems],

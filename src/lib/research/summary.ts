@@ -3,6 +3,8 @@ import { summarizeCommonIssues } from '@/lib/common-issues/presentation';
 import type { Locale } from '@/lib/i18n/locale';
 import { summarizeInvoice } from '@/lib/invoice/presentation';
 import { summarizePriceCheck } from '@/lib/price/presentation';
+import { formatScannedName } from '@/lib/vehicle-scan/presentation';
+import { getModelName } from '@/lib/vehicles/names';
 import { summarizeWarningLights } from '@/lib/warning-light/presentation';
 
 import type { ResearchSummary } from './types';
@@ -15,6 +17,10 @@ export function summarizeResearch(research: ResearchRecord, locale: Locale): Res
     return { title: t(`research.kinds.${research.kind}`), badge: { label, status: 'neutral' } };
   }
   switch (research.kind) {
+    case 'scan':
+      return { title: formatScannedName(research.result.vehicle) };
+    case 'holiday':
+      return { title: getModelName(research.result.vehicle) };
     case 'invoice':
       return summarizeInvoice(research.result, locale);
     case 'price':

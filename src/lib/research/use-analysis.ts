@@ -24,6 +24,10 @@ interface AnalysisOptions<Fields> {
   send(body: Fields & { researchId: string; photos: Blob[] }): Promise<{ data: ResearchRecord }>;
   /** Runs only if the screen is still open. By default the result replaces the screen. */
   onSuccess?(research: ResearchRecord): void;
+  /** Returns a photo that the caller discards itself. All others are discarded on success. */
+  retainPhoto?(research: ResearchRecord, photos: LocalFile[]): LocalFile | undefined;
+  isFree?: boolean;
+  confirmationText?: string;
 }
 
 interface AnalysisInput<Fields> {
@@ -33,6 +37,8 @@ interface AnalysisInput<Fields> {
 
 export interface AnalysisState {
   kind: ResearchKind;
+  isFree: boolean;
+  confirmationText: string;
   isConfirming: boolean;
   isRunning: boolean;
   failure: AnalysisFailure | null;
@@ -46,7 +52,7 @@ export interface Analysis<Fields> extends AnalysisState {
   clearFailure(): void;
 }
 
-function openResult(research: ResearchRecord): void {
+export function openResult(research: ResearchRecord): void {
   router.replace(`/research/${research.id}`);
 }
 
@@ -54,6 +60,9 @@ export function useAnalysis<Fields extends object>({
   kind,
   send,
   onSuccess = openResult,
+  retainPhoto,
+  isFree = false,
+  confirmationText,
 }: AnalysisOptions<Fields>): Analysis<Fields> {
   const { t } = useLocale();
   const { camera, createUploadPart } = useServices();
@@ -82,7 +91,8 @@ export function useAnalysis<Fields extends object>({
     onSuccess: (research, input) => {
       researchIdByInput.delete(JSON.stringify(input));
       storeResearch(research);
-      for (const photo of input.photos) camera.discardPhoto(photo.uri);
+      const retainedPhoto = isScreenOpen.current ? retainPhoto?.(research, input.photos) : null;
+      for (const photo of input.photos) if (photo !== retainedPhoto) camera.discardPhoto(photo.uri);
       playSuccessHaptic();
       if (!isScreenOpen.current) showToast(t('research.finished'));
     },
@@ -100,12 +110,15 @@ export function useAnalysis<Fields extends object>({
 
   return {
     kind,
+    isFree,
+    confirmationText: confirmationText ?? t('research.confirmation.description'),
     isConfirming: unconfirmedInput !== null,
     isRunning: mutation.isPending,
     failure: mutation.error && toAnalysisFailure(mutation.error),
     start: (fields, photos = []) => {
       Keyboard.dismiss();
-      runPaidAction(() => setUnconfirmedInput({ fields, photos }));
+      if (isFree) setUnconfirmedInput({ fields, photos });
+      else runPaidAction(() => setUnconfirmedInput({ fields, photos }));
     },
     confirm: () => {
       if (unconfirmedInput) mutation.mutate(unconfirmedInput, { onSuccess });

@@ -1,6 +1,7 @@
 import type { WarningLight, WarningLightResult, WarningUrgency } from '@/lib/api/generated';
 import type { DocumentBlock, ShareableDocument } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
+import { buildListSection } from '@/lib/research/document-blocks';
 import { formatCostRange } from '@/lib/research/format-cost-range';
 import type { ResearchSummary } from '@/lib/research/types';
 import type { Status } from '@/theme/colors';
@@ -34,10 +35,8 @@ function buildLightBlocks(light: WarningLight, locale: Locale): DocumentBlock[] 
       items: [{ label: light.name, value: t(`warningLight.urgency.${light.urgency}`) }],
     },
     { type: 'paragraph', text: light.meaning },
-    { type: 'heading', text: t('warningLight.nextSteps') },
-    { type: 'list', items: light.nextSteps },
-    { type: 'heading', text: t('warningLight.causes') },
-    { type: 'list', items: causes },
+    ...buildListSection(t('warningLight.nextSteps'), light.nextSteps),
+    ...buildListSection(t('warningLight.causes'), causes),
   ];
 }
 

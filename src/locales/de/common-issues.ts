@@ -22,4 +22,11 @@ export const commonIssues: typeof english = {
   buyerAdvice: 'Tipps für den Kauf',
   disclaimer:
     'Von einer KI zum Modell allgemein verfasst, keine Diagnose eines einzelnen Autos. Laufleistungen und Kosten sind geschätzt.',
+  submit: 'Mängel finden',
+  heading: 'Was geht oft kaputt?',
+  description:
+    'Bekannte Schwachstellen für Modell, Baujahr und Motor, mit Symptomen, Kosten und Tipps für den Kauf.',
+  engineHint: 'Zum Beispiel 1.4 TSI. Viele Mängel betreffen nur einen Motor.',
+  engineMissing: 'Trage den Motor im Profil ein, dann wird das Ergebnis genauer.',
+  openRecent: 'Letztes Ergebnis öffnen',
 };

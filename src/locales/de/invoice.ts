@@ -58,4 +58,14 @@ export const invoice: typeof english = {
   addToDiary: 'Ins Tagebuch',
   disclaimer:
     'Eine KI hat die Rechnung gelesen, vergleiche die Beträge also mit dem Original. Übliche Preise sind KI-Schätzungen. Positionen zeigen wir inklusive Mehrwertsteuer.',
+  receipt: {
+    scan: 'Beleg scannen',
+    description:
+      'Fotografiere einen Tankbeleg oder eine Werkstattrechnung, und wir füllen den Eintrag aus.',
+    submit: 'Beleg auslesen',
+    reading: 'Beleg wird gelesen',
+    filled: 'Von einer KI ausgefüllt. Vergleiche die Werte mit deinem Beleg.',
+    foreignCurrency:
+      'Von einer KI ausgefüllt. Der Beleg lautet auf {{currency}}, trage also den Betrag in Euro ein.',
+  },
 };

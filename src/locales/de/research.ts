@@ -14,6 +14,7 @@ export const research: typeof english = {
     description: 'Diese KI-Analyse kostet 1 Credit. Schlägt sie fehl, bekommst du ihn zurück.',
     balance_one: 'Du hast noch {{count}} Credit.',
     balance_other: 'Du hast {{count}} Credits.',
+    confirmFree: 'Kostenlos starten',
     confirm: '1 Credit einlösen',
   },
   progress: {
@@ -48,4 +49,7 @@ export const research: typeof english = {
     title: 'Dieses Ergebnis löschen?',
     description: 'Es wird von all deinen Geräten entfernt. Das lässt sich nicht rückgängig machen.',
   },
+  noVehicleResults: 'Noch keine Ergebnisse zu diesem Auto',
+  otherVehicle: 'Anderes Auto',
+  chooseVehicle: 'Für welches Auto?',
 };

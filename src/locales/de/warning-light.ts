@@ -20,4 +20,5 @@ export const warningLight: typeof english = {
   causes: 'Mögliche Ursachen',
   disclaimer:
     'Von einer KI erkannt und formuliert, die sich irren kann. Verbindlich ist deine Betriebsanleitung. Halte bei Rot im Zweifel an.',
+  addMaintenance: 'Wartung planen',
 };

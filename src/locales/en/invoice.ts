@@ -56,4 +56,13 @@ export const invoice = {
   addToDiary: 'Add to diary',
   disclaimer:
     'The invoice was read by AI, so compare the amounts with the original. Market ranges are AI estimates. Lines are shown including VAT.',
+  receipt: {
+    scan: 'Scan receipt',
+    description: 'Photograph a fuel receipt or a workshop invoice, and we’ll fill in the entry.',
+    submit: 'Read receipt',
+    reading: 'Reading the receipt',
+    filled: 'Filled in by AI. Compare the values with your receipt.',
+    foreignCurrency:
+      'Filled in by AI. The receipt is in {{currency}}, so enter what you paid in euros.',
+  },
 };

@@ -12,6 +12,7 @@ export const research = {
     description: 'This AI analysis costs 1 credit. If it fails, you get the credit back.',
     balance_one: 'You have {{count}} credit left.',
     balance_other: 'You have {{count}} credits.',
+    confirmFree: 'Start for free',
     confirm: 'Use 1 credit',
   },
   progress: {
@@ -45,4 +46,7 @@ export const research = {
     title: 'Delete this result?',
     description: 'It will be removed from all your devices. This can’t be undone.',
   },
+  noVehicleResults: 'No results for this car yet',
+  otherVehicle: 'Another car',
+  chooseVehicle: 'For which car?',
 };

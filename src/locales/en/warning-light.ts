@@ -18,4 +18,5 @@ export const warningLight = {
   causes: 'Possible causes',
   disclaimer:
     'Identified and written by AI, which can be wrong. Your owner’s manual is binding. If in doubt about a red light, stop.',
+  addMaintenance: 'Add to maintenance',
 };

@@ -7,7 +7,7 @@ from radstand.invoices.schemas import InvoiceLineType, WorkshopType
 LINES = [
     (("Front brake discs", "Bremsscheiben vorn"), 2, "piece", 7800, (130, 220)),
     (("Front brake pads", "Bremsbeläge vorn"), 1, "piece", 12900, (60, 120)),
-    (("Brake fluid", "Bremsflüssigkeit"), 1, "liter", 1500, (12, 25)),
+    (("Brake fluid", "Bremsflüssigkeit"), 1, "litre", 1500, (12, 25)),
     (("Replace discs and pads", "Scheiben und Beläge ersetzen"), 14, "work_unit", 1150, (130, 230)),
     (("Change brake fluid", "Bremsflüssigkeit wechseln"), 4, "work_unit", 1150, (40, 75)),
 ]

@@ -7,6 +7,7 @@ import { GarageFullState } from '@/components/garage/garage-full-state';
 import { RegistrationExcerpt } from '@/components/type-codes/registration-excerpt';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
+import { ScanMethod } from '@/components/vehicle-scan/scan-method';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
 
@@ -24,6 +25,7 @@ export default function AddVehicleScreen() {
   return (
     <Screen title={t('garage.addVehicle')}>
       <Column gap="md">
+        <ScanMethod />
         <AddMethod
           icon={Hash}
           title={t('garage.methods.typeCode')}

@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { AnalysisScreen } from '@/components/research/analysis-screen';
+import { PhotoPrivacyNote } from '@/components/research/photo-privacy-note';
+import { Notice } from '@/components/ui/notice';
+import { ScanPhotoInput } from '@/components/vehicle-scan/scan-photo-input';
+import { scanVehicle } from '@/lib/api/generated';
+import { multipartOptions } from '@/lib/api/multipart';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { openResult, useAnalysis } from '@/lib/research/use-analysis';
+import { openScannedVehicleForm, retainDocumentPhoto } from '@/lib/vehicle-scan/document-photo';
+import { FREE_VEHICLE_LIMIT, useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
+import type { LocalFile } from '@/services/upload-part';
+
+export default function VehicleScanScreen() {
+  const { t } = useLocale();
+  const addsVehicle = useLocalSearchParams<{ purpose?: string }>().purpose === 'add-vehicle';
+  const isLimitReached = useIsVehicleLimitReached();
+  const [photos, setPhotos] = useState<LocalFile[]>([]);
+  const analysis = useAnalysis<{ addsVehicle: boolean }>({
+    kind: 'scan',
+    send: (body) => scanVehicle({ body, ...multipartOptions }),
+    retainPhoto: retainDocumentPhoto,
+    onSuccess: (research) => {
+      openResult(research);
+      if (addsVehicle && research.kind === 'scan' && research.result) {
+        openScannedVehicleForm(research.id, research.result);
+      }
+    },
+  });
+  return (
+    <AnalysisScreen
+      analysis={analysis}
+      submitLabel={t('vehicleScan.submit')}
+      canSubmit={photos.length > 0 && !(addsVehicle && isLimitReached)}
+      onSubmit={() => analysis.start({ addsVehicle }, photos)}
+    >
+      {isLimitReached && (
+        <Notice
+          status="warning"
+          title={t('garage.limit.title')}
+          message={t('vehicleScan.limitReached', { limit: FREE_VEHICLE_LIMIT })}
+        />
+      )}
+      <ScanPhotoInput photos={photos} onChange={setPhotos} />
+      <PhotoPrivacyNote text={t('vehicleScan.privacy')} />
+    </AnalysisScreen>
+  );
+}

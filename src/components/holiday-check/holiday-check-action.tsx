@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+import { KIND_ICONS } from '@/components/research/kind-icons';
+import { VehicleActionButton } from '@/components/vehicles/vehicle-action-button';
+import { useLocale } from '@/lib/i18n/use-locale';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+
+export function HolidayCheckAction({ vehicle }: { vehicle: Vehicle }) {
+  const { t } = useLocale();
+  return (
+    <VehicleActionButton
+      icon={KIND_ICONS.holiday}
+      label={t('research.kinds.holiday')}
+      onPress={() => router.push(`/holiday-check?vehicleId=${vehicle.id}`)}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+
+import { RecallWarnings } from '@/components/recalls/recall-warnings';
+import { KIND_ICONS } from '@/components/research/kind-icons';
+import { ResultHeadline } from '@/components/research/result-headline';
+import { ResultScreen } from '@/components/research/result-screen';
+import { SplitLayout } from '@/components/ui/split-layout';
+import type { HolidayCheckResult, ResearchRecord } from '@/lib/api/generated';
+import { buildChecklistBlocks } from '@/lib/checklists/checklist';
+import { buildHolidayDocument } from '@/lib/holiday-check/document';
+import { useTripChecklist } from '@/lib/holiday-check/trip-checklist';
+import { useDueTasks } from '@/lib/holiday-check/use-due-tasks';
+import { getHolidayVerdict } from '@/lib/holiday-check/verdict';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useOpenRecalls } from '@/lib/recalls/repairs';
+import { getModelName } from '@/lib/vehicles/names';
+import { useVehicle } from '@/lib/vehicles/use-vehicles';
+
+import { DueTaskSection } from './due-task-section';
+import { KnownIssueSection } from './known-issue-section';
+import { OpenRecallSection } from './open-recall-section';
+import { TripChecklist } from './trip-checklist';
+
+interface HolidayResultScreenProps {
+  research: ResearchRecord;
+  result: HolidayCheckResult;
+}
+
+export function HolidayResultScreen({ research, result }: HolidayResultScreenProps) {
+  const locale = useLocale();
+  const { t, formatDate } = locale;
+  const vehicle = useVehicle(research.vehicleId);
+  const dueTasks = useDueTasks(vehicle);
+  const openRecalls = useOpenRecalls(result.recallCheck?.recalls ?? [], vehicle?.id);
+  const { sections, checklist } = useTripChecklist(research.vehicleId);
+  const openRecallCheck = result.recallCheck && { ...result.recallCheck, recalls: openRecalls };
+  const checkTime = t('recalls.checkedAt', { time: formatDate(research.createdAt) });
+  const repeatAction = {
+    label: t('holidayCheck.repeat'),
+    onPress: () => router.replace(`/holiday-check?vehicleId=${research.vehicleId}`),
+  };
+
+  function buildDocument() {
+    const checklistBlocks = buildChecklistBlocks(sections, checklist.entries, locale);
+    return buildHolidayDocument({ result, openRecallCheck, dueTasks, checklistBlocks }, locale);
+  }
+
+  const findings = (
+    <>
+      <ResultHeadline
+        icon={KIND_ICONS.holiday}
+        {...getHolidayVerdict(openRecallCheck, dueTasks.length, locale)}
+        subtitle={`${getModelName(result.vehicle)} · ${checkTime}`}
+      />
+      <RecallWarnings recalls={openRecalls} />
+      {vehicle && <DueTaskSection vehicle={vehicle} />}
+      <OpenRecallSection openRecallCheck={openRecallCheck} vehicleId={vehicle?.id} />
+      <KnownIssueSection result={result} />
+    </>
+  );
+  return (
+    <ResultScreen
+      research={research}
+      buildDocument={buildDocument}
+      primaryAction={vehicle ? repeatAction : undefined}
+    >
+      <SplitLayout
+        primary={findings}
+        secondary={<TripChecklist vehicleId={research.vehicleId} />}
+      />
+    </ResultScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { RecallList } from '@/components/recalls/recall-list';
+import { SourceStatuses } from '@/components/recalls/source-statuses';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import type { RecallCheck } from '@/lib/api/generated';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+interface OpenRecallSectionProps {
+  openRecallCheck: RecallCheck | null;
+  vehicleId: string | undefined;
+}
+
+export function OpenRecallSection({ openRecallCheck: check, vehicleId }: OpenRecallSectionProps) {
+  const { t, formatDate } = useLocale();
+  return (
+    <Section title={t('holidayCheck.parts.recalls')}>
+      {check ? (
+        <>
+          <SourceStatuses check={check} />
+          {check.recalls.length > 0 && <RecallList recalls={check.recalls} vehicleId={vehicleId} />}
+          <Text variant="caption" tone="muted">
+            {t('recalls.vinNotice')}{' '}
+            {t('recalls.attribution', { date: formatDate(check.checkedAt) })}
+          </Text>
+        </>
+      ) : (
+        <Notice
+          status="warning"
+          title={t('holidayCheck.recallsNotChecked')}
+          message={t('errors.recall_sources_unavailable')}
+        />
+      )}
+    </Section>
+  );
+}

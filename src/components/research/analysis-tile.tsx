@@ -1,0 +1,22 @@
+import { type Href, router } from 'expo-router';
+
+import { ActionTile } from '@/components/ui/action-tile';
+import type { ResearchKind } from '@/lib/api/generated';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { usePaidAction } from '@/lib/research/use-paid-action';
+
+import { CreditCostBadge } from './credit-cost-badge';
+import { KIND_ICONS } from './kind-icons';
+
+export function AnalysisTile({ kind, href }: { kind: ResearchKind; href: Href }) {
+  const { t } = useLocale();
+  const runPaidAction = usePaidAction();
+  return (
+    <ActionTile
+      icon={KIND_ICONS[kind]}
+      title={t(`research.kinds.${kind}`)}
+      badge={<CreditCostBadge />}
+      onPress={() => runPaidAction(() => router.push(href))}
+    />
+  );
+}

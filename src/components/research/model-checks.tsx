@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { openRecallCheck } from '@/lib/recalls/navigation';
+import { usePaidAction } from '@/lib/research/use-paid-action';
+
+import { CreditCostBadge } from './credit-cost-badge';
+import { KIND_ICONS } from './kind-icons';
+
+interface IdentifiedCar {
+  make: string | null;
+  model: string | null;
+  year: number | null;
+  engine?: string | null;
+}
+
+function buildFormParams({ make, model, year }: IdentifiedCar) {
+  return { make: make ?? '', model: model ?? '', year: year ?? '' };
+}
+
+function checkRecalls(car: IdentifiedCar): void {
+  const { make, model, year } = car;
+  if (make && model && year) openRecallCheck({ make, model, year });
+  else router.push({ pathname: '/recalls', params: buildFormParams(car) });
+}
+
+function openCommonIssuesForm(car: IdentifiedCar): void {
+  const params = { ...buildFormParams(car), engine: car.engine ?? '' };
+  router.push({ pathname: '/common-issues', params });
+}
+
+/** The further checks for a car that an analysis has identified. */
+export function ModelChecks({ car }: { car: IdentifiedCar }) {
+  const { t } = useLocale();
+  const runPaidAction = usePaidAction();
+  return (
+    <List>
+      <ListRow
+        icon={ShieldAlert}
+        title={t('recalls.title')}
+        trailing={<CreditCostBadge isFree />}
+        onPress={() => checkRecalls(car)}
+      />
+      <ListRow
+        icon={KIND_ICONS.common_issues}
+        title={t('research.kinds.common_issues')}
+        trailing={<CreditCostBadge />}
+        onPress={() => runPaidAction(() => openCommonIssuesForm(car))}
+      />
+    </List>
+  );
+}

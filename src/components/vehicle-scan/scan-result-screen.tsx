@@ -1,0 +1,53 @@
+import { AiNotice } from '@/components/research/ai-notice';
+import { ModelChecks } from '@/components/research/model-checks';
+import { ResultScreen } from '@/components/research/result-screen';
+import { VehicleBanner } from '@/components/research/vehicle-banner';
+import { Notice } from '@/components/ui/notice';
+import { SplitLayout } from '@/components/ui/split-layout';
+import type { ResearchRecord, ScanResult } from '@/lib/api/generated';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { openScannedVehicleForm, useDocumentPhotoCleanup } from '@/lib/vehicle-scan/document-photo';
+import { buildScanDocument, formatScannedName } from '@/lib/vehicle-scan/presentation';
+
+import { ScanFacts } from './scan-facts';
+
+interface ScanResultScreenProps {
+  research: ResearchRecord;
+  result: ScanResult;
+}
+
+export function ScanResultScreen({ research, result }: ScanResultScreenProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { vehicle, source, typeCodeStatus } = result;
+  useDocumentPhotoCleanup(research.id);
+  const overview = (
+    <>
+      <VehicleBanner
+        vehicle={vehicle}
+        title={formatScannedName(vehicle)}
+        subtitle={t(`vehicleScan.sources.${source}`)}
+      />
+      {typeCodeStatus !== null && (
+        <Notice
+          status={typeCodeStatus === 'confirmed' ? 'success' : 'warning'}
+          message={t(`vehicleScan.typeCodes.${typeCodeStatus}`)}
+        />
+      )}
+      <ModelChecks car={vehicle} />
+    </>
+  );
+  return (
+    <ResultScreen
+      research={research}
+      buildDocument={() => buildScanDocument(result, locale)}
+      primaryAction={{
+        label: t('vehicleScan.addToGarage'),
+        onPress: () => openScannedVehicleForm(research.id, result),
+      }}
+    >
+      <SplitLayout primary={overview} secondary={<ScanFacts result={result} />} />
+      <AiNotice message={t('vehicleScan.disclaimer')} />
+    </ResultScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { HolidayCheckResult, RecallCheck } from '@/lib/api/generated';
+import { buildIssueBlocks, formatModelFacts } from '@/lib/common-issues/presentation';
+import type { DocumentBlock, ShareableDocument } from '@/lib/documents/document';
+import type { Locale } from '@/lib/i18n/locale';
+import { formatDueLimits } from '@/lib/maintenance/format-due';
+import { buildRecallDocument } from '@/lib/recalls/recall-document';
+import { buildListSection } from '@/lib/research/document-blocks';
+
+import type { DueTask } from './use-due-tasks';
+import { getHolidayVerdict } from './verdict';
+
+interface HolidayReport {
+  result: HolidayCheckResult;
+  openRecallCheck: RecallCheck | null;
+  dueTasks: DueTask[];
+  checklistBlocks: DocumentBlock[];
+}
+
+function buildIssueSection({ commonIssues }: HolidayCheckResult, locale: Locale): DocumentBlock[] {
+  if (!commonIssues?.result) return [];
+  return [
+    { type: 'heading', text: locale.t('research.kinds.common_issues') },
+    { type: 'notice', text: locale.t('commonIssues.disclaimer') },
+    ...commonIssues.result.issues.flatMap((issue) => buildIssueBlocks(issue, locale)),
+  ];
+}
+
+export function buildHolidayDocument(
+  { result, openRecallCheck, dueTasks, checklistBlocks }: HolidayReport,
+  locale: Locale,
+): ShareableDocument {
+  const { t } = locale;
+  const taskLines = dueTasks.map((task) => `${task.title}: ${formatDueLimits(task, locale)}`);
+  const recallBlocks: DocumentBlock[] = openRecallCheck
+    ? buildRecallDocument(result.vehicle, openRecallCheck, locale).blocks
+    : [{ type: 'notice', text: t('holidayCheck.recallsNotChecked') }];
+  return {
+    title: t('research.kinds.holiday'),
+    subtitle: formatModelFacts(result.vehicle),
+    blocks: [
+      { type: 'notice', text: getHolidayVerdict(openRecallCheck, dueTasks.length, locale).title },
+      ...buildListSection(t('holidayCheck.parts.dueTasks'), taskLines),
+      { type: 'heading', text: t('holidayCheck.parts.recalls') },
+      ...recallBlocks,
+      ...buildIssueSection(result, locale),
+      ...checklistBlocks,
+    ],
+  };
+}

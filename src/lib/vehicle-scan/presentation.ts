@@ -1,0 +1,62 @@
+import type { ScanField, ScannedVehicle, ScanResult } from '@/lib/api/generated';
+import type { ShareableDocument } from '@/lib/documents/document';
+import type { Locale } from '@/lib/i18n/locale';
+import { getModelName } from '@/lib/vehicles/names';
+import { formatPower } from '@/lib/vehicles/profile-facts';
+
+interface ScanFact {
+  label: string;
+  value: string;
+  isDoubtful: boolean;
+}
+
+export function formatScannedName({ make, model }: ScannedVehicle): string {
+  return getModelName({ make: make ?? '', model: model ?? '', engine: null });
+}
+
+function getFieldLabel(field: ScanField, { t }: Locale): string {
+  if (field === 'hsn' || field === 'tsn') return field.toUpperCase();
+  if (field === 'make' || field === 'model' || field === 'year') return t(`vehicleNames.${field}`);
+  return t(`vehicles.fields.${field}`);
+}
+
+export function listScanFacts({ vehicle, doubtfulFields }: ScanResult, locale: Locale): ScanFact[] {
+  const { t, formatDate } = locale;
+  const { year, fuelType, powerKw, bodyType, paintColor, inspectionDue } = vehicle;
+  const values: [ScanField, string | null][] = [
+    ['make', vehicle.make],
+    ['model', vehicle.model],
+    ['year', year ? String(year) : null],
+    ['engine', vehicle.engine],
+    ['fuelType', fuelType && t(`vehicles.fuelTypes.${fuelType}`)],
+    ['powerKw', powerKw ? formatPower(powerKw) : null],
+    ['bodyType', bodyType && t(`vehicles.bodyTypes.${bodyType}`)],
+    ['paintColor', paintColor && t(`vehicles.paintColors.${paintColor}`)],
+    ['hsn', vehicle.hsn],
+    ['tsn', vehicle.tsn],
+    ['vin', vehicle.vin],
+    ['plate', vehicle.plate],
+    ['inspectionDue', inspectionDue && formatDate(inspectionDue, 'monthYear')],
+  ];
+  return values.flatMap(([field, value]) =>
+    value
+      ? [{ label: getFieldLabel(field, locale), value, isDoubtful: doubtfulFields.includes(field) }]
+      : [],
+  );
+}
+
+export function buildScanDocument(result: ScanResult, locale: Locale): ShareableDocument {
+  const { t } = locale;
+  const facts = listScanFacts(result, locale).map(({ label, value, isDoubtful }) => ({
+    label,
+    value: isDoubtful ? `${value} (${t('vehicleForm.doubtful')})` : value,
+  }));
+  return {
+    title: t('research.kinds.scan'),
+    subtitle: formatScannedName(result.vehicle),
+    blocks: [
+      { type: 'facts', items: facts },
+      { type: 'notice', text: t('vehicleScan.disclaimer') },
+    ],
+  };
+}

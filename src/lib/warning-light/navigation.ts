@@ -1,0 +1,16 @@
+import { addDays } from 'date-fns/addDays';
+import { router } from 'expo-router';
+
+import type { WarningLight, WarningUrgency } from '@/lib/api/generated';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
+
+const DAYS_UNTIL_DUE: Record<WarningUrgency, number> = {
+  stop_now: 0,
+  workshop_soon: 7,
+  information: 30,
+};
+
+export function openMaintenanceForm(vehicleId: string, light: WarningLight): void {
+  const dueDate = toCalendarDate(addDays(new Date(), DAYS_UNTIL_DUE[light.urgency]));
+  router.push({ pathname: '/maintenance/new', params: { vehicleId, title: light.name, dueDate } });
+}

@@ -1,0 +1,50 @@
+export const holidayCheck = {
+  heading: 'Ready for the trip?',
+  submit: 'Start check',
+  repeat: 'Check again',
+  parts: {
+    recalls: 'Open recalls',
+    dueTasks: 'Inspection and maintenance',
+    checklist: 'Trip checklist',
+  },
+  confirmation: {
+    paid: 'Common issues cost 1 credit, because this car has no result from the last 30 days. Everything else is free.',
+    reused: 'This check is free: it reuses your common issues result from {{date}}.',
+    noCredits: 'You have no credits, so common issues are left out. Everything else is free.',
+  },
+  verdict: {
+    open_one: '{{count}} thing to sort out',
+    open_other: '{{count}} things to sort out',
+    ready: 'Nothing to sort out',
+    incomplete: 'Check incomplete',
+  },
+  inspection: 'Inspection (HU)',
+  nothingDue: 'Nothing you have entered is due soon.',
+  inspectionUnknown:
+    'This car’s profile has no inspection date. Check the sticker on the rear plate.',
+  recallsNotChecked: 'Recalls were not checked',
+  issuesNotCharged: 'Not included, no credit spent',
+  issuesSkipped: 'Common issues cost 1 credit. Check again to include them.',
+  vehicleNotSynced: 'Recalls and common issues can be added once this car has synced.',
+  checklist: {
+    sections: {
+      car: 'The car',
+      equipment: 'On board',
+      papers: 'Papers',
+    },
+    items: {
+      tyres: 'Tyre tread and pressure for a full load',
+      fluids: 'Oil, coolant and screenwash',
+      lights: 'Lights and wipers',
+      load: 'Luggage and child seats secured',
+      safetyKit: 'Warning triangle, first aid kit, a vest for everyone',
+      spareWheel: 'Spare wheel or repair kit',
+      provisions: 'Water, medication, charging cables',
+      documents: 'Licence, ID and registration document',
+      insurance: 'Insurance card and breakdown number',
+      tolls: 'Vignettes and low-emission stickers',
+    },
+    countryRules: 'Rules at your destination',
+    clearTicks: 'Clear all ticks',
+  },
+};
