@@ -4,6 +4,7 @@ from dev.demo.billing import create_demo_subscription
 from dev.demo.diary import create_demo_diaries
 from dev.demo.maintenance import create_demo_maintenance
 from dev.demo.price import create_demo_price_checks
+from dev.demo.research import create_demo_research
 from dev.demo.vehicles import create_demo_vehicles
 from radstand.auth.service import get_or_create_user
 from radstand.resources import Resources
@@ -27,6 +28,7 @@ async def create_demo_accounts(resources: Resources) -> None:
         vehicles = await create_demo_vehicles(session, owner)
         await create_demo_diaries(session, vehicles)
         await create_demo_maintenance(session, vehicles)
+        await create_demo_research(session, vehicles[0])
         fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
         fleet_admin.plan = Plan.BUSINESS_PRO
         await create_demo_subscription(session, fleet_admin)

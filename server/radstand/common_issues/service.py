@@ -1,7 +1,7 @@
 from functools import partial
 
 from radstand.ai.client import request_reply
-from radstand.common_issues.prompt import COMMON_ISSUES_PROMPT, IssueReply
+from radstand.common_issues.prompt import COMMON_ISSUES_PROMPT, CommonIssuesReply, IssueReply
 from radstand.common_issues.schemas import (
     CommonIssue,
     CommonIssuesResult,
@@ -36,10 +36,7 @@ def build_issue(reply: IssueReply) -> CommonIssue:
     )
 
 
-async def analyze_common_issues(
-    resources: Resources, language: Language, facts: ModelFacts
-) -> CommonIssuesResult:
-    reply = await request_reply(resources, COMMON_ISSUES_PROMPT, language, facts.to_prompt_text())
+def build_common_issues_result(reply: CommonIssuesReply, facts: ModelFacts) -> CommonIssuesResult:
     if not reply.is_known_model:
         detail = f"make={facts.make} model={facts.model} year={facts.year} is unknown to the AI"
         raise InvalidInputError(ErrorCode.MODEL_NOT_RECOGNIZED, detail)
@@ -51,6 +48,13 @@ async def analyze_common_issues(
         issues=[build_issue(issue) for issue in issues],
         buyer_advice=reply.buyer_advice,
     )
+
+
+async def analyze_common_issues(
+    resources: Resources, language: Language, facts: ModelFacts
+) -> CommonIssuesResult:
+    reply = await request_reply(resources, COMMON_ISSUES_PROMPT, language, facts.to_prompt_text())
+    return build_common_issues_result(reply, facts)
 
 
 async def run_common_issues_analysis(

@@ -37,7 +37,7 @@ def decode_image(content: bytes) -> Image.Image:
     if image.has_transparency_data:
         background = Image.new("RGBA", image.size, "white")
         return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
-    return image.convert("RGB")
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def reencode_image(content: bytes) -> bytes:
@@ -68,4 +68,4 @@ async def read_photo(upload: UploadFile) -> bytes:
 
 
 async def read_photos(uploads: Sequence[UploadFile]) -> list[bytes]:
-    return [await read_photo(upload) for upload in uploads]
+    return await asyncio.gather(*(read_photo(upload) for upload in uploads))

@@ -1,21 +1,18 @@
-import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 
-import { Badge } from '@/components/ui/badge';
-import { List } from '@/components/ui/list';
+import { ModelChecks } from '@/components/research/model-checks';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import type { Listing } from '@/lib/api/generated';
+import type { Translate } from '@/lib/i18n/locale';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openWebPage } from '@/lib/links';
-import { openRecallCheck } from '@/lib/recalls/navigation';
 import { openVehicleForm } from '@/lib/vehicles/vehicle-draft';
 
-function checkRecalls({ make, model, year }: Listing): void {
-  if (year === null) router.push({ pathname: '/recalls', params: { make, model } });
-  else openRecallCheck({ make, model, year });
+function formatEngine({ fuelType, powerKw }: Listing, t: Translate): string {
+  const fuelName = fuelType && t(`vehicles.fuelTypes.${fuelType}`);
+  return [fuelName, powerKw && `${powerKw} kW`].filter(Boolean).join(' ');
 }
 
 function addToGarage({ make, model, year, mileageKm, powerKw, fuelType }: Listing): void {
@@ -27,13 +24,7 @@ export function NextSteps({ listing }: { listing: Listing }) {
   const { url } = listing;
   return (
     <Section title={t('price.nextSteps.title')} gap="none">
-      <List>
-        <ListRow
-          icon={ShieldAlert}
-          title={t('recalls.title')}
-          trailing={<Badge label={t('recalls.free')} status="success" />}
-          onPress={() => checkRecalls(listing)}
-        />
+      <ModelChecks car={{ ...listing, engine: formatEngine(listing, t) }}>
         {url !== null && (
           <ListRow
             icon={ExternalLink}
@@ -47,7 +38,7 @@ export function NextSteps({ listing }: { listing: Listing }) {
           title={t('price.nextSteps.addToGarage')}
           onPress={() => addToGarage(listing)}
         />
-      </List>
+      </ModelChecks>
     </Section>
   );
 }

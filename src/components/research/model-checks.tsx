@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
 
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
@@ -32,8 +33,14 @@ function openCommonIssuesForm(car: IdentifiedCar): void {
   router.push({ pathname: '/common-issues', params });
 }
 
+interface ModelChecksProps {
+  car: IdentifiedCar;
+  /** Further rows. */
+  children?: ReactNode;
+}
+
 /** The further checks for a car that an analysis has identified. */
-export function ModelChecks({ car }: { car: IdentifiedCar }) {
+export function ModelChecks({ car, children }: ModelChecksProps) {
   const { t } = useLocale();
   const runPaidAction = usePaidAction();
   return (
@@ -50,6 +57,7 @@ export function ModelChecks({ car }: { car: IdentifiedCar }) {
         trailing={<CreditCostBadge />}
         onPress={() => runPaidAction(() => openCommonIssuesForm(car))}
       />
+      {children}
     </List>
   );
 }

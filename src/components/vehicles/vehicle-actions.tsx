@@ -7,7 +7,12 @@ import { RecallCheckAction } from '@/components/recalls/recall-check-action';
 import { Row } from '@/components/ui/row';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
-const VEHICLE_ACTIONS: ComponentType<{ vehicle: Vehicle }>[] = [RecallCheckAction, CommonIssuesAction, HolidayCheckAction, ExportPdfAction];
+const VEHICLE_ACTIONS: ComponentType<{ vehicle: Vehicle }>[] = [
+  RecallCheckAction,
+  CommonIssuesAction,
+  HolidayCheckAction,
+  ExportPdfAction,
+];
 
 export function VehicleActions({ vehicle }: { vehicle: Vehicle }) {
   return (
