@@ -1,3 +1,4 @@
+from radstand.audits.router import router as audits_router
 from radstand.auth.router import router as auth_router
 from radstand.billing.router import router as billing_router
 from radstand.common_issues.router import router as common_issues_router
@@ -6,6 +7,8 @@ from radstand.health.router import router as health_router
 from radstand.holiday_checks.router import router as holiday_checks_router
 from radstand.invoices.router import router as invoices_router
 from radstand.listings.router import router as listings_router
+from radstand.organizations.member_router import router as members_router
+from radstand.organizations.router import router as organizations_router
 from radstand.photos.router import router as photos_router
 from radstand.price.router import router as price_router
 from radstand.recalls.router import router as recalls_router
@@ -32,4 +35,7 @@ ROUTERS = [
     sync_router,
     type_codes_router,
     photos_router,
+    organizations_router,
+    members_router,
+    audits_router,
 ]

@@ -11,6 +11,7 @@ from dev.stand_ins.registry import create_stand_ins
 from dev.stand_ins.transport import StandInTransport
 from radstand.app import create_app
 from radstand.database import Base
+from tests.organizations.support import create_fleet
 
 
 @pytest.fixture(scope="session")
@@ -92,3 +93,8 @@ async def client(create_signed_in_client):
 async def other_client(create_signed_in_client):
     """A client of a second account, for access tests."""
     return await create_signed_in_client()
+
+
+@pytest.fixture
+async def fleet(create_signed_in_client):
+    return await create_fleet(create_signed_in_client)

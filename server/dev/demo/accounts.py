@@ -2,6 +2,7 @@ from sqlalchemy import select
 
 from dev.demo.billing import create_demo_subscription
 from dev.demo.diary import create_demo_diaries
+from dev.demo.fleet.organization import create_demo_fleet
 from dev.demo.maintenance import create_demo_maintenance
 from dev.demo.price import create_demo_price_checks
 from dev.demo.research import create_demo_research
@@ -32,4 +33,4 @@ async def create_demo_accounts(resources: Resources) -> None:
         fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
         fleet_admin.plan = Plan.BUSINESS_PRO
         await create_demo_subscription(session, fleet_admin)
-        await get_or_create_user(session, DRIVER_EMAIL)
+        await create_demo_fleet(session, fleet_admin, DRIVER_EMAIL)

@@ -99,6 +99,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_credit_ledger_user_id"), "credit_ledger", ["user_id"], unique=False)
     op.create_table(
+        "organizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_organizations_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_organizations_owner_id")),
+    )
+    op.create_table(
         "research",
         sa.Column("vehicle_id", sa.Uuid(), nullable=True),
         sa.Column(
@@ -168,6 +180,14 @@ def upgrade() -> None:
                 "recall_sources_unavailable",
                 "type_codes_unavailable",
                 "photo_limit_reached",
+                "admin_required",
+                "owner_required",
+                "owner_is_permanent",
+                "business_required",
+                "business_pro_required",
+                "already_in_fleet",
+                "already_invited",
+                "checklist_changed",
                 name="errorcode",
                 native_enum=False,
                 length=64,
@@ -288,8 +308,56 @@ def upgrade() -> None:
         op.f("ix_store_transactions_user_id"), "store_transactions", ["user_id"], unique=False
     )
     op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "driver", name="memberrole", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited", "active", "removed", name="memberstatus", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("invite_email", sa.Text(), nullable=False),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_memberships_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint(
+            "user_id", "organization_id", name=op.f("uq_memberships_user_id_organization_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_memberships_invite_email"), "memberships", ["invite_email"], unique=False
+    )
+    op.create_index(
+        op.f("ix_memberships_organization_id"), "memberships", ["organization_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_memberships_user_id"),
+        "memberships",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
         "vehicles",
         sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("organization_id", sa.Uuid(), nullable=True),
         sa.Column("nickname", sa.Text(), nullable=True),
         sa.Column("make", sa.Text(), nullable=False),
         sa.Column("model", sa.Text(), nullable=False),
@@ -370,8 +438,17 @@ def upgrade() -> None:
             server_default="{}",
             nullable=False,
         ),
+        sa.CheckConstraint(
+            "num_nonnulls(owner_id, organization_id) = 1", name=op.f("ck_vehicles_one_owner")
+        ),
         sa.ForeignKeyConstraint(
             ["created_by"], ["users.id"], name=op.f("fk_vehicles_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_vehicles_organization_id"),
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_vehicles_owner_id"), ondelete="CASCADE"
@@ -379,7 +456,142 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
     )
     op.create_index(op.f("ix_vehicles_created_by"), "vehicles", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_vehicles_organization_id"), "vehicles", ["organization_id"], unique=False
+    )
     op.create_index(op.f("ix_vehicles_owner_id"), "vehicles", ["owner_id"], unique=False)
+    op.create_table(
+        "assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_assignments_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_assignments_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assignments")),
+    )
+    op.create_index(
+        op.f("ix_assignments_membership_id"), "assignments", ["membership_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_assignments_membership_id_vehicle_id"),
+        "assignments",
+        ["membership_id", "vehicle_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(op.f("ix_assignments_vehicle_id"), "assignments", ["vehicle_id"], unique=False)
+    op.create_table(
+        "audit_plans",
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "template",
+            sa.Enum(
+                "safety_check",
+                "driver_check",
+                "licence_check",
+                "driver_instruction",
+                "tyre_change",
+                "charging_cable",
+                name="audittemplate",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("checklist", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("interval_days", sa.Integer(), nullable=False),
+        sa.Column("next_due", sa.Date(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_audit_plans_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_audit_plans_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_plans")),
+    )
+    op.create_index(op.f("ix_audit_plans_created_by"), "audit_plans", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_audit_plans_vehicle_id_version"),
+        "audit_plans",
+        ["vehicle_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "audit_results",
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("inspector", sa.Text(), nullable=True),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_passed", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_audit_results_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_audit_results_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_results")),
+    )
+    op.create_index(
+        op.f("ix_audit_results_created_by"), "audit_results", ["created_by"], unique=False
+    )
+    op.create_index(op.f("ix_audit_results_plan_id"), "audit_results", ["plan_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_results_vehicle_id_version"),
+        "audit_results",
+        ["vehicle_id", "version"],
+        unique=False,
+    )
     op.create_table(
         "custom_fields",
         sa.Column("label", sa.Text(), nullable=False),
@@ -426,6 +638,56 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "damages",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum(
+                "front",
+                "rear",
+                "left",
+                "right",
+                "glass",
+                "wheels",
+                "interior",
+                "other",
+                name="damagearea",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("cost_cents", sa.Integer(), nullable=True),
+        sa.Column("is_repaired", sa.Boolean(), nullable=False),
+        sa.Column("unassigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_damages_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicles.id"], name=op.f("fk_damages_vehicle_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_damages")),
+    )
+    op.create_index(op.f("ix_damages_created_by"), "damages", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_damages_vehicle_id_version"), "damages", ["vehicle_id", "version"], unique=False
+    )
+    op.create_table(
         "diary_entries",
         sa.Column(
             "category",
@@ -457,6 +719,7 @@ def upgrade() -> None:
         sa.Column("fuel_quantity", sa.Double(), nullable=True),
         sa.Column("is_full_fill_up", sa.Boolean(), nullable=False),
         sa.Column("is_previous_fill_up_missed", sa.Boolean(), nullable=False),
+        sa.Column("unassigned_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -643,6 +906,77 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "trips",
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_km", sa.Integer(), nullable=False),
+        sa.Column("end_km", sa.Integer(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "business", "commute", "private", name="trippurpose", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column("destination", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("partner", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("original_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("revision_reason", sa.Text(), nullable=True),
+        sa.Column("is_cancellation", sa.Boolean(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column(
+            "received_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("unassigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_trips_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["users.id"], name=op.f("fk_trips_driver_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_trips_vehicle_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(op.f("ix_trips_created_by"), "trips", ["created_by"], unique=False)
+    op.create_index(op.f("ix_trips_driver_id"), "trips", ["driver_id"], unique=False)
+    op.create_index(op.f("ix_trips_original_id"), "trips", ["original_id"], unique=False)
+    op.create_index(
+        op.f("ix_trips_vehicle_id_end_km"),
+        "trips",
+        ["vehicle_id", "end_km"],
+        unique=False,
+        postgresql_where="is_current",
+    )
+    op.create_index(
+        op.f("ix_trips_vehicle_id_version"), "trips", ["vehicle_id", "version"], unique=False
+    )
+    op.create_table(
         "version_counters",
         sa.Column("space_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -740,6 +1074,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_version_counters_vehicle_id"), table_name="version_counters")
     op.drop_index(op.f("ix_version_counters_user_id"), table_name="version_counters")
     op.drop_table("version_counters")
+    op.drop_index(op.f("ix_trips_vehicle_id_version"), table_name="trips")
+    op.drop_index(
+        op.f("ix_trips_vehicle_id_end_km"), table_name="trips", postgresql_where="is_current"
+    )
+    op.drop_index(op.f("ix_trips_original_id"), table_name="trips")
+    op.drop_index(op.f("ix_trips_driver_id"), table_name="trips")
+    op.drop_index(op.f("ix_trips_created_by"), table_name="trips")
+    op.drop_table("trips")
     op.drop_index(op.f("ix_recall_repairs_vehicle_id_version"), table_name="recall_repairs")
     op.drop_index(op.f("ix_recall_repairs_created_by"), table_name="recall_repairs")
     op.drop_table("recall_repairs")
@@ -753,12 +1095,39 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_diary_entries_vehicle_id_mileage_km"), table_name="diary_entries")
     op.drop_index(op.f("ix_diary_entries_created_by"), table_name="diary_entries")
     op.drop_table("diary_entries")
+    op.drop_index(op.f("ix_damages_vehicle_id_version"), table_name="damages")
+    op.drop_index(op.f("ix_damages_created_by"), table_name="damages")
+    op.drop_table("damages")
     op.drop_index(op.f("ix_custom_fields_vehicle_id_version"), table_name="custom_fields")
     op.drop_index(op.f("ix_custom_fields_created_by"), table_name="custom_fields")
     op.drop_table("custom_fields")
+    op.drop_index(op.f("ix_audit_results_vehicle_id_version"), table_name="audit_results")
+    op.drop_index(op.f("ix_audit_results_plan_id"), table_name="audit_results")
+    op.drop_index(op.f("ix_audit_results_created_by"), table_name="audit_results")
+    op.drop_table("audit_results")
+    op.drop_index(op.f("ix_audit_plans_vehicle_id_version"), table_name="audit_plans")
+    op.drop_index(op.f("ix_audit_plans_created_by"), table_name="audit_plans")
+    op.drop_table("audit_plans")
+    op.drop_index(op.f("ix_assignments_vehicle_id"), table_name="assignments")
+    op.drop_index(
+        op.f("ix_assignments_membership_id_vehicle_id"),
+        table_name="assignments",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_assignments_membership_id"), table_name="assignments")
+    op.drop_table("assignments")
     op.drop_index(op.f("ix_vehicles_owner_id"), table_name="vehicles")
+    op.drop_index(op.f("ix_vehicles_organization_id"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_created_by"), table_name="vehicles")
     op.drop_table("vehicles")
+    op.drop_index(
+        op.f("ix_memberships_user_id"),
+        table_name="memberships",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(op.f("ix_memberships_organization_id"), table_name="memberships")
+    op.drop_index(op.f("ix_memberships_invite_email"), table_name="memberships")
+    op.drop_table("memberships")
     op.drop_index(op.f("ix_store_transactions_user_id"), table_name="store_transactions")
     op.drop_index(op.f("ix_store_transactions_subscription_id"), table_name="store_transactions")
     op.drop_index(
@@ -771,6 +1140,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_research_status_created_at"), table_name="research")
     op.drop_index(op.f("ix_research_created_by"), table_name="research")
     op.drop_table("research")
+    op.drop_table("organizations")
     op.drop_index(op.f("ix_credit_ledger_user_id"), table_name="credit_ledger")
     op.drop_table("credit_ledger")
     op.drop_table("verification_codes")

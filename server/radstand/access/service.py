@@ -1,17 +1,30 @@
 """Decides who may read and write which vehicle and record."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Collection
 from dataclasses import dataclass
+from datetime import timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, false, literal, or_, select
+from sqlalchemy import ColumnElement, Subquery, false, func, literal, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from radstand.database import get_current_time
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError
+from radstand.organizations.models import (
+    FLEET_PLANS,
+    IS_ACTIVE_MEMBER,
+    IS_CURRENT_ASSIGNMENT,
+    Assignment,
+    MemberRole,
+    Membership,
+    Organization,
+)
 from radstand.vehicles.models import Vehicle
 from radstand.versions.models import SyncedRow
+
+LATE_RECORD_PERIOD = timedelta(days=30)
 
 
 class AccessRole(StrEnum):
@@ -29,13 +42,57 @@ class DriverAccess:
     can_write_own: bool = False
 
 
+def select_vehicle_users() -> Subquery:
+    """Return (vehicle_id, user_id, role) for each owner, admin and assigned driver.
+
+    These users can access the vehicle, and they receive its notifications.
+    """
+    owners = select(
+        Vehicle.id.label("vehicle_id"),
+        Vehicle.owner_id.label("user_id"),
+        literal(AccessRole.OWNER.value).label("role"),
+    ).where(Vehicle.owner_id.is_not(None))
+    admins = (
+        select(Vehicle.id, Membership.user_id, literal(AccessRole.ADMIN.value))
+        .join_from(Vehicle, Membership, Membership.organization_id == Vehicle.organization_id)
+        .where(IS_ACTIVE_MEMBER, Membership.role == MemberRole.ADMIN)
+    )
+    drivers = (
+        select(Assignment.vehicle_id, Membership.user_id, literal(AccessRole.DRIVER.value))
+        .join_from(Assignment, Membership)
+        .where(IS_ACTIVE_MEMBER, Membership.role == MemberRole.DRIVER, IS_CURRENT_ASSIGNMENT)
+    )
+    return union_all(owners, admins, drivers).subquery()
+
+
 def select_vehicle_roles(user_id: UUID) -> Subquery:
     """Return one (vehicle_id, role) row for each vehicle that user_id can access."""
+    users = select_vehicle_users()
+    return select(users.c.vehicle_id, users.c.role).where(users.c.user_id == user_id).subquery()
+
+
+def select_recent_unassignments(user_id: UUID) -> Subquery:
+    """Return (vehicle_id, unassigned_at) for each vehicle that still accepts late records."""
     return (
-        select(Vehicle.id.label("vehicle_id"), literal(AccessRole.OWNER.value).label("role"))
-        .where(Vehicle.owner_id == user_id)
+        select(Assignment.vehicle_id, func.max(Assignment.ended_at).label("unassigned_at"))
+        .join_from(Assignment, Membership)
+        .where(Membership.user_id == user_id)
+        .where(Assignment.ended_at > get_current_time() - LATE_RECORD_PERIOD)
+        .group_by(Assignment.vehicle_id)
         .subquery()
     )
+
+
+async def find_lapsed_vehicle_ids(
+    session: AsyncSession, vehicle_ids: Collection[UUID]
+) -> set[UUID]:
+    """Return those of vehicle_ids whose organization has no Business plan."""
+    query = (
+        select(Vehicle.id)
+        .join(Organization)
+        .where(Vehicle.id.in_(vehicle_ids), Organization.plan.not_in(FLEET_PLANS))
+    )
+    return set(await session.scalars(query))
 
 
 async def get_accessible_vehicle(session: AsyncSession, user_id: UUID, vehicle_id: UUID) -> Vehicle:

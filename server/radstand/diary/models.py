@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from radstand.versions.models import VehicleScopedRow
+from radstand.versions.models import DriverWritableRow
 
 
 class DiaryCategory(StrEnum):
@@ -23,7 +23,7 @@ class FuelUnit(StrEnum):
     KWH = auto()
 
 
-class DiaryEntry(VehicleScopedRow):
+class DiaryEntry(DriverWritableRow):
     __tablename__ = "diary_entries"
 
     category: Mapped[DiaryCategory]

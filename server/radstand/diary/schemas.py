@@ -5,7 +5,7 @@ from pydantic import Field
 from radstand.diary.models import DiaryCategory, FuelUnit
 from radstand.schemas import LongText
 from radstand.vehicles.schemas import MileageKm
-from radstand.versions.schemas import CalendarDate, SyncedRecord, VehicleScopedValues
+from radstand.versions.schemas import CalendarDate, DriverWritableRecord, VehicleScopedValues
 
 MAX_AMOUNT_CENTS = 1_000_000_000
 MAX_FUEL_QUANTITY = 100_000
@@ -25,5 +25,5 @@ class DiaryEntryValues(VehicleScopedValues):
     is_previous_fill_up_missed: bool = False
 
 
-class DiaryEntryRecord(DiaryEntryValues, SyncedRecord):
+class DiaryEntryRecord(DiaryEntryValues, DriverWritableRecord):
     pass

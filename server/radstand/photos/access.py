@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.access.service import (
     AccessRole,
     DriverAccess,
     build_read_condition,
+    select_recent_unassignments,
     select_vehicle_roles,
 )
 from radstand.error_codes import ErrorCode
@@ -37,6 +38,22 @@ async def get_accessible_photo(session: AsyncSession, user_id: UUID, photo_id: U
         .join(roles, roles.c.vehicle_id == Photo.vehicle_id)
         .where(
             Photo.id == photo_id, build_read_condition(user_id, roles.c.role, PHOTO_DRIVER_ACCESS)
+        )
+    )
+    if photo is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"photo_id={photo_id} does not exist")
+    return photo
+
+
+async def get_uploadable_photo(session: AsyncSession, user_id: UUID, photo_id: UUID) -> Photo:
+    """Return a photo that user_id has created, also as a late record."""
+    vehicle_ids = union_all(
+        select(select_vehicle_roles(user_id).c.vehicle_id),
+        select(select_recent_unassignments(user_id).c.vehicle_id),
+    )
+    photo = await session.scalar(
+        select(Photo).where(
+            Photo.id == photo_id, Photo.created_by == user_id, Photo.vehicle_id.in_(vehicle_ids)
         )
     )
     if photo is None:

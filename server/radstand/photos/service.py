@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from radstand.error_codes import ErrorCode
 from radstand.errors import ConflictError, NotFoundError
 from radstand.images.service import read_photo
-from radstand.photos.access import get_accessible_photo
+from radstand.photos.access import get_accessible_photo, get_uploadable_photo
 from radstand.photos.files import get_photo_path, write_photo_file
 from radstand.photos.models import Photo
 from radstand.resources import Resources
@@ -34,15 +34,13 @@ async def store_photo_file(
 ) -> None:
     """Store the file of a photo that user_id has created. A repeated upload changes nothing."""
     async with resources.session_factory() as session:
-        photo = await get_accessible_photo(session, user_id, photo_id)
-    if photo.created_by != user_id:
-        raise NotFoundError(ErrorCode.NOT_FOUND, f"photo_id={photo_id} has another author")
+        photo = await get_uploadable_photo(session, user_id, photo_id)
     content = await read_photo(upload)
 
     async with resources.session_factory.begin() as session:
         # The lock keeps the row from being deleted while its file is written.
         await lock_counters(session, [photo.vehicle_id])
-        photo = await get_accessible_photo(session, user_id, photo_id)
+        photo = await get_uploadable_photo(session, user_id, photo_id)
         if photo.is_uploaded:
             return
         await check_photo_limit(session, photo.vehicle_id)

@@ -14,12 +14,12 @@ from radstand.sync.changes import (
 from radstand.sync.record_type import RecordType
 from radstand.sync.registry import RECORD_TYPES
 from radstand.sync.schemas import ChangeResult, ChangeStatus, RejectionReason, SyncRequest
-from radstand.sync.spaces import list_spaces
+from radstand.sync.spaces import LockedSpace, lock_spaces
 from radstand.sync.statements import find_deleted_ids, load_rows
-from radstand.sync.writer import ChangeWriter, LockedSpace
+from radstand.sync.writer import ChangeWriter
 from radstand.users.models import User
 from radstand.versions.models import SyncedRow
-from radstand.versions.service import ensure_user_counter, lock_counters
+from radstand.versions.service import ensure_user_counter
 
 ChangesByType = dict[RecordType, list[ValidChange]]
 
@@ -47,11 +47,7 @@ async def lock_affected_spaces(
             query = select(model.get_space_column()).where(model.id.in_(deleted_ids))
             space_ids.update(await session.scalars(query))
     await ensure_user_counter(session, user_id)
-    roles = {space.id: space.role for space in await list_spaces(session, user_id)}
-    counters = await lock_counters(session, space_ids & roles.keys())
-    return {
-        space_id: LockedSpace(roles[space_id], counter) for space_id, counter in counters.items()
-    }
+    return await lock_spaces(session, user_id, space_ids)
 
 
 async def apply_changes(

@@ -1,11 +1,16 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, field
 from typing import Any
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.access.service import AccessRole, DriverAccess
 from radstand.resources import Resources
 from radstand.versions.models import SyncedRow
 from radstand.versions.schemas import RecordValues
+
+InsertHook = Callable[[AsyncSession, UUID, AccessRole, Any], Awaitable[dict[str, Any] | None]]
 
 
 @dataclass(frozen=True, eq=False)
@@ -18,5 +23,8 @@ class RecordType:
     driver_access: DriverAccess = field(default_factory=DriverAccess)
     # Takes the role, the stored row (None if new) and the values (None for a deletion).
     is_change_allowed: Callable[[AccessRole, Any, Any], bool] = lambda *_: True
+    # Takes the session, the user's id, the role and the values of a new record. Returns the
+    # columns that the server sets, or None to reject the record.
+    prepare_insert: InsertHook | None = None
     # Runs after the commit, with each row that a device has deleted.
     on_deleted: Callable[[Resources, Any], Awaitable[None]] | None = None

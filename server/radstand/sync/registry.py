@@ -3,6 +3,10 @@
 from sqlalchemy import true
 
 from radstand.access.service import DriverAccess
+from radstand.audits.models import AuditPlan, AuditResult
+from radstand.audits.schemas import AuditPlanRecord, AuditResultRecord
+from radstand.damages.models import Damage
+from radstand.damages.schemas import DamageRecord, DamageValues
 from radstand.diary.models import DiaryEntry
 from radstand.diary.schemas import DiaryEntryRecord, DiaryEntryValues
 from radstand.maintenance.models import MaintenanceItem, WorkshopVisit
@@ -22,6 +26,9 @@ from radstand.research.models import Research, ResearchStatus
 from radstand.research.schemas import SyncedResearch
 from radstand.schemas import ApiModel
 from radstand.sync.record_type import RecordType
+from radstand.trips.models import Trip
+from radstand.trips.schemas import TripRecord, TripValues
+from radstand.trips.service import prepare_trip_insert
 from radstand.vehicles.models import CustomField, Vehicle
 from radstand.vehicles.schemas import (
     CustomFieldRecord,
@@ -62,6 +69,18 @@ RECORD_TYPES = [
     ),
     RecordType("workshopVisit", WorkshopVisit, WorkshopVisitValues, DRIVER_READS_ALL),
     RecordType("maintenanceItem", MaintenanceItem, MaintenanceItemValues, DRIVER_READS_ALL),
+    RecordType(
+        "trip",
+        Trip,
+        TripValues,
+        DriverAccess(lambda user_id: Trip.driver_id == user_id, can_write_own=True),
+        # Trips are append-only.
+        is_change_allowed=lambda _role, row, _values: row is None,
+        prepare_insert=prepare_trip_insert,
+    ),
+    RecordType("damage", Damage, DamageValues, DriverAccess(lambda _: true(), can_write_own=True)),
+    RecordType("auditPlan", AuditPlan, values_schema=None, is_change_allowed=lambda *_: False),
+    RecordType("auditResult", AuditResult, values_schema=None, is_change_allowed=lambda *_: False),
 ]
 
 
@@ -74,3 +93,7 @@ class RecordsByType(ApiModel):
     diary_entry: list[DiaryEntryRecord]
     workshop_visit: list[WorkshopVisitRecord]
     maintenance_item: list[MaintenanceItemRecord]
+    trip: list[TripRecord]
+    damage: list[DamageRecord]
+    audit_plan: list[AuditPlanRecord]
+    audit_result: list[AuditResultRecord]

@@ -28,6 +28,7 @@ class RejectionReason(StrEnum):
     NOT_ACCESSIBLE = auto()
     NOT_PERMITTED = auto()
     VEHICLE_LIMIT_REACHED = auto()
+    PLAN_LAPSED = auto()
 
 
 class SyncCursor(ApiModel):

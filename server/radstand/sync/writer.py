@@ -17,19 +17,14 @@ from radstand.sync.changes import (
 )
 from radstand.sync.record_type import RecordType
 from radstand.sync.schemas import ChangeStatus, RejectionReason
+from radstand.sync.spaces import LockedSpace, check_change_rules
 from radstand.sync.statements import insert_rows
 from radstand.users.models import User
 from radstand.vehicles.models import Vehicle
 from radstand.vehicles.service import is_vehicle_limit_reached
-from radstand.versions.models import SyncedRow, VersionCounter
+from radstand.versions.models import DriverWritableRow, SyncedRow
 from radstand.versions.schemas import RecordValues
 from radstand.versions.service import add_tombstone, add_vehicle_counter
-
-
-@dataclass(frozen=True)
-class LockedSpace:
-    role: AccessRole
-    counter: VersionCounter
 
 
 @dataclass(frozen=True)
@@ -86,7 +81,8 @@ class ChangeWriter:
             self.session.add(Vehicle(owner_id=self.user.id, **columns))
         else:
             space = self.get_writable_space(change, space_id, None)
-            self.check_type_rule(change, space, None)
+            check_change_rules(change, space, None)
+            columns |= await self.build_server_columns(change, space)
             columns |= self.build_next_version(change, values, space, {})
             self.new_rows.append(columns | {model.space_attribute: space_id})
 
@@ -103,7 +99,7 @@ class ChangeWriter:
             row.change_numbers = self.add_change_number(change, row.change_numbers)
             self.unwritten_rows.append(row)
             return ChangeStatus.ACCEPTED
-        self.check_type_rule(change, space, row)
+        check_change_rules(change, space, row)
         if has_concurrent_write(change, row, self.installation_id):
             # The device stores the losing values first, and pushes again if its edit is the later
             # one. Overwriting here would destroy the stored values if the response were lost.
@@ -118,7 +114,7 @@ class ChangeWriter:
 
     async def delete_row(self, change: ValidChange, row: SyncedRow) -> None:
         space = self.get_writable_space(change, row.space_id, row)
-        self.check_type_rule(change, space, row)
+        check_change_rules(change, space, row)
         if isinstance(row, Vehicle):
             # The vehicle's space is deleted with it, so the user's space holds the tombstone.
             del self.spaces[row.id]
@@ -137,11 +133,19 @@ class ChangeWriter:
             raise ChangeRejectedError(RejectionReason.NOT_PERMITTED)
         return space
 
-    def check_type_rule(
-        self, change: ValidChange, space: LockedSpace, row: SyncedRow | None
-    ) -> None:
-        if not change.record_type.is_change_allowed(space.role, row, change.values):
+    async def build_server_columns(self, change: ValidChange, space: LockedSpace) -> dict[str, Any]:
+        model = change.record_type.model
+        is_flaggable = issubclass(model, DriverWritableRow)
+        columns = {"unassigned_at": space.unassigned_at} if is_flaggable else {}
+        prepare_insert = change.record_type.prepare_insert
+        if prepare_insert is None:
+            return columns
+        # The hook must see the earlier records of this push.
+        await self.flush_rows(model)
+        hook_columns = await prepare_insert(self.session, self.user.id, space.role, change.values)
+        if hook_columns is None:
             raise ChangeRejectedError(RejectionReason.NOT_PERMITTED)
+        return columns | hook_columns
 
     async def check_vehicle_limit(self, change: ValidChange, row: SyncedRow | None) -> None:
         if not adds_unsold_vehicle(change, row):

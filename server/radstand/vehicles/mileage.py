@@ -1,6 +1,7 @@
 from sqlalchemy import ColumnElement, func, select
 
 from radstand.diary.models import DiaryEntry
+from radstand.trips.models import Trip
 from radstand.vehicles.models import Vehicle
 
 
@@ -10,5 +11,8 @@ def build_highest_mileage_column() -> ColumnElement[int | None]:
         Vehicle.mileage_km,
         select(func.max(DiaryEntry.mileage_km))
         .where(DiaryEntry.vehicle_id == Vehicle.id)
+        .scalar_subquery(),
+        select(func.max(Trip.end_km))
+        .where(Trip.vehicle_id == Vehicle.id, Trip.is_current)
         .scalar_subquery(),
     )

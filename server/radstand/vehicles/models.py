@@ -2,7 +2,7 @@ from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from radstand.versions.models import SyncedRow, VehicleScopedRow
@@ -51,12 +51,16 @@ class CustomFieldType(StrEnum):
 
 class Vehicle(SyncedRow):
     __tablename__ = "vehicles"
+    __table_args__ = (CheckConstraint("num_nonnulls(owner_id, organization_id) = 1", "one_owner"),)
 
     space_attribute = "id"
 
     # None for a vehicle that belongs to an organization.
     owner_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    organization_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("organizations.id", ondelete="CASCADE"), index=True
     )
     nickname: Mapped[str | None]
     make: Mapped[str]

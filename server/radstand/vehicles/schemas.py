@@ -33,6 +33,7 @@ class VehicleValues(RecordValues):
 
 class VehicleRecord(VehicleValues, SyncedRecord):
     owner_id: UUID | None
+    organization_id: UUID | None
 
 
 class CustomFieldValues(VehicleScopedValues):

@@ -85,6 +85,13 @@ class VehicleScopedRow(SyncedRow):
         return (Index(None, "vehicle_id", "version"),)
 
 
+class DriverWritableRow(VehicleScopedRow):
+    __abstract__ = True
+
+    # Flags a late record: the time at which its author had lost access to the vehicle.
+    unassigned_at: Mapped[datetime | None]
+
+
 class UserScopedRow(SyncedRow):
     __abstract__ = True
 

@@ -40,3 +40,7 @@ class SyncedRecord(RecordValues):
     version: int
     updated_at: Timestamp
     created_by: UUID | None
+
+
+class DriverWritableRecord(SyncedRecord):
+    unassigned_at: Timestamp | None

@@ -23,3 +23,9 @@ export const recordColumns = {
 };
 
 export const vehicleScopedColumns = { ...recordColumns, vehicleId: text().notNull() };
+
+export const driverWritableColumns = {
+  ...vehicleScopedColumns,
+  /** Flags a late record: the time at which its author had lost access to the vehicle. */
+  unassignedAt: text(),
+};

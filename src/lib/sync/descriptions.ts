@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 
+import { describeDamage } from '@/lib/damages/describe-damage';
 import type { RecordMetadata } from '@/lib/database/record-columns';
 import { describeDiaryEntry } from '@/lib/diary/sync-descriptions';
 import type { Locale } from '@/lib/i18n/locale';
@@ -7,6 +8,7 @@ import {
   describeMaintenanceItem,
   describeWorkshopVisit,
 } from '@/lib/maintenance/sync-descriptions';
+import { describeTrip } from '@/lib/trips/describe-trip';
 import { describeCustomField, describeVehicle } from '@/lib/vehicles/sync-descriptions';
 
 import type { RecordDescription } from './record-description';
@@ -22,6 +24,10 @@ const DESCRIBERS: Describers = {
   diaryEntry: describeDiaryEntry,
   maintenanceItem: describeMaintenanceItem,
   workshopVisit: describeWorkshopVisit,
+  trip: describeTrip,
+  damage: describeDamage,
+  auditPlan: ({ title }) => ({ title, fields: [] }),
+  auditResult: ({ title }) => ({ title, fields: [] }),
   photo: ({ createdAt }, { t, formatDate }) => ({
     title: t('photos.label', { date: formatDate(createdAt) }),
     fields: [],

@@ -1,5 +1,6 @@
 import type { RecordsByType } from '@/lib/api/generated';
 import { diaryEntries } from '@/lib/database/schema/diary';
+import { auditPlans, auditResults, damages, trips } from '@/lib/database/schema/fleet';
 import { maintenanceItems, workshopVisits } from '@/lib/database/schema/maintenance';
 import { photos } from '@/lib/database/schema/photos';
 import { recallRepairs } from '@/lib/database/schema/recalls';
@@ -14,6 +15,10 @@ export const VEHICLE_SCOPED_TABLES = {
   diaryEntry: diaryEntries,
   workshopVisit: workshopVisits,
   maintenanceItem: maintenanceItems,
+  trip: trips,
+  damage: damages,
+  auditPlan: auditPlans,
+  auditResult: auditResults,
 };
 
 /** The compiler checks each table against the server's schema. */

@@ -47,5 +47,13 @@ export const errors: typeof english = {
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   mail_not_sent: 'Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuche es erneut.',
   type_codes_unavailable: 'Die HSN/TSN-Liste ist gerade nicht verfügbar.',
+  admin_required: 'Das können nur Admins des Fuhrparks.',
+  owner_required: 'Das kann nur der Inhaber des Fuhrparks.',
+  owner_is_permanent: 'Der Inhaber eines Fuhrparks bleibt immer Admin.',
+  business_required: 'Dafür ist ein aktives Business-Abo nötig.',
+  business_pro_required: 'Dafür ist Business Pro nötig.',
+  already_in_fleet: 'Du gehörst schon zu einem Fuhrpark. Verlasse ihn zuerst, um zu wechseln.',
+  already_invited: 'Diese Person ist schon eingeladen oder gehört zu deinem Fuhrpark.',
+  checklist_changed: 'Jemand hat die Checkliste gerade geändert. Bitte öffne sie noch einmal.',
   photo_limit_reached: 'Für dieses Fahrzeug ist kein Platz für weitere Fotos. Lösche zuerst eins.',
 };

@@ -48,6 +48,18 @@ export const sync: typeof english = {
     recallRepair_other: 'Behobene Rückrufe',
     research_one: 'Prüfergebnis',
     research_other: 'Prüfergebnisse',
+    vehicle: 'Fahrzeug',
+    customField: 'Eigenes Feld',
+    diaryEntry: 'Tagebuch',
+    maintenanceItem: 'Wartung',
+    workshopVisit: 'Werkstatttermin',
+    photo: 'Foto',
+    trip: 'Fahrt',
+    damage: 'Schaden',
+    auditPlan: 'Prüfplan',
+    auditResult: 'Prüfung',
+    recallRepair: 'Rückruf',
+    research: 'Prüfergebnis',
   },
   fields: {
     name: 'Name',
@@ -78,6 +90,10 @@ export const sync: typeof english = {
         title: 'Deine Garage ist voll',
         message:
           'Der kostenlose Tarif synchronisiert {{limit}} Fahrzeuge. Dieses folgt samt Einträgen von selbst, sobald du den Tarif wechselst oder ein anderes als verkauft markierst.',
+      },
+      plan_lapsed: {
+        title: 'Das Abo des Fuhrparks ist abgelaufen',
+        message: 'Diese Änderungen folgen von selbst, sobald das Business-Abo wieder läuft.',
       },
       record_deleted: {
         title: 'Auf einem anderen Gerät gelöscht',

@@ -43,5 +43,13 @@ export const errors: Record<AppErrorCode, string> = {
   invalid_code: 'This code is wrong or has expired.',
   mail_not_sent: 'We couldn’t send the e-mail. Check the address and try again.',
   type_codes_unavailable: 'The HSN/TSN list is unavailable right now.',
+  admin_required: 'Only a fleet admin can do this.',
+  owner_required: 'Only the owner of the fleet can do this.',
+  owner_is_permanent: 'The owner of a fleet always stays one of its admins.',
+  business_required: 'This needs an active Business plan.',
+  business_pro_required: 'This needs the Business Pro plan.',
+  already_in_fleet: 'You already belong to a fleet. Leave it first to join another.',
+  already_invited: 'This person is already invited or part of your fleet.',
+  checklist_changed: 'Someone has just changed this checklist. Please open it again.',
   photo_limit_reached: 'This vehicle has no room for more photos. Delete one first.',
 };

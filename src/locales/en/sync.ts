@@ -43,6 +43,18 @@ export const sync = {
     recallRepair_other: 'Repaired recalls',
     research_one: 'Research result',
     research_other: 'Research results',
+    vehicle: 'Vehicle',
+    customField: 'Custom field',
+    diaryEntry: 'Diary',
+    maintenanceItem: 'Maintenance',
+    workshopVisit: 'Workshop visit',
+    photo: 'Photo',
+    recallRepair: 'Recall',
+    research: 'Research',
+    trip: 'Trip',
+    damage: 'Damage',
+    auditPlan: 'Audit plan',
+    auditResult: 'Audit',
   },
   fields: {
     name: 'Name',
@@ -73,6 +85,10 @@ export const sync = {
         title: 'Your garage is full',
         message:
           'The free plan syncs {{limit}} vehicles. This one and its entries follow by themselves once you upgrade or mark another as sold.',
+      },
+      plan_lapsed: {
+        title: 'The fleet’s plan has ended',
+        message: 'These changes follow by themselves once the Business plan is renewed.',
       },
       record_deleted: {
         title: 'Deleted on another device',

@@ -14,6 +14,7 @@ CREATE TABLE `diary_entries` (
 	`createdBy` text,
 	`syncState` text NOT NULL,
 	`vehicleId` text NOT NULL,
+	`unassignedAt` text,
 	`category` text NOT NULL,
 	`date` text NOT NULL,
 	`amountCents` integer NOT NULL,
@@ -28,6 +29,93 @@ CREATE TABLE `diary_entries` (
 --> statement-breakpoint
 CREATE INDEX `diary_entries_date` ON `diary_entries` (`vehicleId`,`date`,`mileageKm`);--> statement-breakpoint
 CREATE INDEX `diary_entries_mileage` ON `diary_entries` (`vehicleId`,`mileageKm`);--> statement-breakpoint
+CREATE TABLE `audit_plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`title` text NOT NULL,
+	`template` text,
+	`checklist` text NOT NULL,
+	`intervalDays` integer NOT NULL,
+	`nextDue` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `audit_plans_vehicle` ON `audit_plans` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `audit_results` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`planId` text NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`inspector` text,
+	`items` text NOT NULL,
+	`isPassed` integer NOT NULL,
+	`note` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `audit_results_vehicle` ON `audit_results` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `damages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`unassignedAt` text,
+	`date` text NOT NULL,
+	`area` text NOT NULL,
+	`description` text NOT NULL,
+	`photoIds` text NOT NULL,
+	`costCents` integer,
+	`isRepaired` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `damages_vehicle` ON `damages` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `fleet_snapshots` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`organization` text,
+	`invitations` text NOT NULL,
+	`members` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text NOT NULL,
+	`unassignedAt` text,
+	`driverId` text,
+	`date` text NOT NULL,
+	`startKm` integer NOT NULL,
+	`endKm` integer NOT NULL,
+	`purpose` text NOT NULL,
+	`destination` text,
+	`reason` text,
+	`partner` text,
+	`note` text,
+	`originalId` text,
+	`revision` integer NOT NULL,
+	`revisionReason` text,
+	`isCancellation` integer NOT NULL,
+	`receivedAt` text
+);
+--> statement-breakpoint
+CREATE INDEX `trips_mileage` ON `trips` (`vehicleId`,`endKm`);--> statement-breakpoint
+CREATE INDEX `trips_date` ON `trips` (`date`);--> statement-breakpoint
+CREATE INDEX `trips_original` ON `trips` (`originalId`);--> statement-breakpoint
 CREATE TABLE `maintenance_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,
@@ -163,6 +251,7 @@ CREATE TABLE `vehicles` (
 	`createdBy` text,
 	`syncState` text NOT NULL,
 	`ownerId` text,
+	`organizationId` text,
 	`nickname` text,
 	`make` text NOT NULL,
 	`model` text NOT NULL,

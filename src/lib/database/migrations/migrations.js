@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: 9de75cebc20441d1662d3ddef5377628a380a630ca52fcca152ecac162754c50
+  // SQL checksum: 186a79d1006cafe603c1c0a1e5c70abb79df1794b01d3067c64b5833f5d533fc

@@ -2,12 +2,12 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 import type { DiaryCategory, FuelUnit } from '@/lib/api/generated';
 
-import { vehicleScopedColumns } from '../record-columns';
+import { driverWritableColumns } from '../record-columns';
 
 export const diaryEntries = sqliteTable(
   'diary_entries',
   {
-    ...vehicleScopedColumns,
+    ...driverWritableColumns,
     category: text().$type<DiaryCategory>().notNull(),
     date: text().notNull(),
     /** Negative for a refund. */

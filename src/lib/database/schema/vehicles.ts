@@ -7,6 +7,7 @@ import { recordColumns, vehicleScopedColumns } from '../record-columns';
 export const vehicles = sqliteTable('vehicles', {
   ...recordColumns,
   ownerId: text(),
+  organizationId: text(),
   nickname: text(),
   make: text().notNull(),
   model: text().notNull(),

@@ -1,0 +1,45 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from radstand.access.service import get_accessible_vehicle
+from radstand.error_codes import ErrorCode
+from radstand.errors import NotFoundError
+from radstand.vehicles.models import Vehicle
+from radstand.vehicles.schemas import VehicleValues
+from radstand.vehicles.service import create_vehicle
+from radstand.versions.service import lock_counters, save_rows
+
+
+async def check_fleet_vehicles(
+    session: AsyncSession, organization_id: UUID, vehicle_ids: Collection[UUID]
+) -> None:
+    found_ids = await session.scalars(
+        select(Vehicle.id).where(
+            Vehicle.id.in_(vehicle_ids), Vehicle.organization_id == organization_id
+        )
+    )
+    if missing_ids := set(vehicle_ids) - set(found_ids):
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"vehicle_id={min(missing_ids)} does not exist")
+
+
+async def add_vehicle(
+    session: AsyncSession, organization_id: UUID, user_id: UUID, values: VehicleValues
+) -> Vehicle:
+    columns = values.model_dump(by_alias=False)
+    vehicle = Vehicle(organization_id=organization_id, created_by=user_id, **columns)
+    return await create_vehicle(session, vehicle)
+
+
+async def move_vehicle(
+    session: AsyncSession, organization_id: UUID, user_id: UUID, vehicle_id: UUID
+) -> Vehicle:
+    """user_id must be an admin, so each accessible vehicle is their own or already moved."""
+    await lock_counters(session, [vehicle_id])
+    vehicle = await get_accessible_vehicle(session, user_id, vehicle_id)
+    vehicle.owner_id = None
+    vehicle.organization_id = organization_id
+    await save_rows(session, [vehicle])
+    return vehicle
