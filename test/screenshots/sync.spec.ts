@@ -24,7 +24,9 @@ test('first sync, failure and success', async ({ page, t }) => {
   for (const values of [DAILY, FAMILY]) {
     const vehicleId = await seedVehicle(credentials, values);
     await seedRecords(credentials, 'diaryEntry', Array(24).fill(buildDiaryEntry(vehicleId, {})));
-    await seedRecords(credentials, 'maintenanceItem', [buildMaintenanceItem(vehicleId, {})]);
+    await seedRecords(credentials, 'maintenanceItem', [
+      buildMaintenanceItem(vehicleId, { dueKm: 90_000 }),
+    ]);
   }
   await page.route(`${API_URL}/sync`, () => {});
   await openApp(page, '/sync', credentials);
