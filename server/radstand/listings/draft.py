@@ -20,6 +20,7 @@ MIN_PRICE = 100
 MAX_PRICE = 10_000_000
 MAX_MONTHLY_RATE = 1500
 MAX_LEASED_CAR_AGE_YEARS = 4
+MAX_NEW_CAR_MILEAGE_KM = 1000
 MIN_YEAR = 1900
 MAX_MILEAGE_KM = 2_000_000
 MIN_POWER_KW = 4
@@ -51,6 +52,13 @@ def get_max_year() -> int:
     return get_current_time().year + 1
 
 
+def resolve_year(year: int | None, mileage_km: int | None) -> int | None:
+    """A new car has no first registration, and counts as a car of the current year."""
+    if year is None and mileage_km is not None and mileage_km <= MAX_NEW_CAR_MILEAGE_KM:
+        return get_current_time().year
+    return year
+
+
 def clean_text(text: str, max_length: int) -> str:
     printable_text = "".join(filter(str.isprintable, " ".join(text.split())))
     return printable_text[:max_length].strip()
@@ -66,7 +74,7 @@ def parse_code(text: str, length: int) -> str | None:
 
 def is_monthly_rate(price: Decimal, draft: ListingDraft) -> bool:
     """Sellers of a leasing contract put its rate in the price field."""
-    year = parse_year(draft.first_registration)
+    year = resolve_year(parse_year(draft.first_registration), parse_mileage_km(draft.mileage))
     is_young = year is not None and get_current_time().year - year <= MAX_LEASED_CAR_AGE_YEARS
     is_damaged = draft.is_damaged or mentions_damage(draft.title)
     return price <= MAX_MONTHLY_RATE and (

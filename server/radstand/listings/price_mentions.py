@@ -24,7 +24,7 @@ LABEL_BEFORE_PATTERN = re.compile(
 LABEL_AFTER_PATTERN = re.compile(
     rf"[.,\- ]*{CURRENCY}? *(?:\((?!\w+\.? \d+[.,]?\d{{3}}))?"
     rf"(?:(?:{RATE})\b(?![.: ]*(?:ab )?\d{{2,3}}(?![.,]?\d{{3}}))"
-    rf"|(?:{NET})\b(?!:)|km\b)",
+    rf"|(?:{NET})\b(?!:))| ?km\b(?![-:])",
     re.IGNORECASE,
 )
 RATE_OFFER_PATTERN = re.compile(rf"leasing|\babo\b|\brate\b|{RATE}", re.IGNORECASE)

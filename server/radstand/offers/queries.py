@@ -3,12 +3,11 @@
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from radstand.database import get_current_time
+from radstand.listings.draft import resolve_year
 from radstand.listings.schemas import CarFacts, Gearbox, Listing
 from radstand.offers.model_names import get_search_names
 from radstand.vehicles.models import FuelType
 
-MAX_NEW_CAR_MILEAGE_KM = 1000
 MAX_YEAR_DIFFERENCE = 5
 
 
@@ -31,10 +30,7 @@ class OfferQuery:
 
 
 def get_comparison_year(car: CarFacts) -> int | None:
-    """A new car has no first registration, and compares with the cars of the current year."""
-    if car.year is None and car.mileage_km is not None and car.mileage_km <= MAX_NEW_CAR_MILEAGE_KM:
-        return get_current_time().year
-    return car.year
+    return resolve_year(car.year, car.mileage_km)
 
 
 def build_range(value: int | None, min_margin: int, margin_share: float = 0) -> ValueRange | None:

@@ -112,6 +112,12 @@ def test_a_price_field_without_a_cash_price_is_unreadable(car):
     assert parse_listing(KLEINANZEIGEN_URL, pages.render_kleinanzeigen_listing(car)) is None
 
 
+def test_a_small_amount_for_a_new_car_is_a_leasing_rate():
+    html = pages.render_autoscout24_listing(SampleCar(price_euros=299, mileage_km=10))
+
+    assert parse_listing(AUTOSCOUT24_URL, html.replace('"2017-05-01"', "null")) is None
+
+
 def test_a_catch_all_model_is_replaced_by_the_model_in_the_title():
     html = KLEINANZEIGEN_PAGE.replace(">Golf<", ">Weitere VW<")
 

@@ -14,6 +14,7 @@ from radstand.listings.price_mentions import is_cash_price_in_text
         "EZ 05/2017 11.900 €",
         "BMW 320 11.900 €",
         "BMW 320 11 900 €",
+        "11.900 € km-Stand 84.200",
         "Golf,2017,11900€",
         "10.000 € netto 11.900 € brutto",
         "11.900 € (10.000 € netto)",

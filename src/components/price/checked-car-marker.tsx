@@ -18,7 +18,7 @@ interface CheckedCarMarkerProps {
   layout: ChartLayout;
 }
 
-/** A dot, or a line at the asking price if the mileage is unknown. */
+/** A dot, or a line at the asking price if the mileage is unknown. The label has an outline. */
 export function CheckedCarMarker({ result, layout }: CheckedCarMarkerProps) {
   const { t } = useLocale();
   const colors = useColors();
@@ -26,6 +26,14 @@ export function CheckedCarMarker({ result, layout }: CheckedCarMarkerProps) {
   const color = verdict === 'fair' ? colors.text : colors[getVerdictStatus(result)].solid;
   const x = listing.mileageKm === null ? layout.width : layout.getX(listing.mileageKm);
   const isLabelOnLeft = x > layout.width - LABEL_WIDTH;
+  const labelProps = {
+    x: isLabelOnLeft ? x - LABEL_OFFSET : x + LABEL_OFFSET,
+    y: -spacing.xs,
+    textAnchor: isLabelOnLeft ? 'end' : 'start',
+    fontFamily: fontFamilies.semibold,
+    fontSize: typography.caption.fontSize,
+    fill: colors.text,
+  } as const;
   return (
     <G transform={`translate(0 ${layout.getY(listing.askingPriceCents)})`}>
       {listing.mileageKm === null ? (
@@ -36,16 +44,10 @@ export function CheckedCarMarker({ result, layout }: CheckedCarMarkerProps) {
           <Circle cx={x} r={DOT_RADIUS} fill={color} />
         </>
       )}
-      <Text
-        x={isLabelOnLeft ? x - LABEL_OFFSET : x + LABEL_OFFSET}
-        y={-spacing.xs}
-        textAnchor={isLabelOnLeft ? 'end' : 'start'}
-        fontFamily={fontFamilies.semibold}
-        fontSize={typography.caption.fontSize}
-        fill={colors.text}
-      >
+      <Text {...labelProps} stroke={colors.page} strokeWidth={spacing.xs} strokeLinejoin="round">
         {t('price.comparison.thisCar')}
       </Text>
+      <Text {...labelProps}>{t('price.comparison.thisCar')}</Text>
     </G>
   );
 }

@@ -22,7 +22,7 @@ export function CorrectionDialog({ researchId, listing, onClose }: CorrectionDia
   const form = useSchemaForm(createCorrectionSchema(locale), {
     askingPriceCents: formatNumber(askingPriceCents / 100, askingPriceCents % 100 ? 2 : 0),
     year: year?.toString() ?? '',
-    mileageKm: mileageKm?.toString() ?? '',
+    mileageKm: mileageKm === null ? '' : formatNumber(mileageKm),
   });
   const submitForm = form.handleSubmit((facts) => correction.mutate(facts, { onSuccess: onClose }));
 
@@ -31,11 +31,14 @@ export function CorrectionDialog({ researchId, listing, onClose }: CorrectionDia
       title={t('price.correction.title')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('price.correction.submit')}
-          loading={correction.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorNotice error={correction.error} />
+          <Button
+            label={t('price.correction.submit')}
+            loading={correction.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <Text tone="muted">{t('price.correction.description')}</Text>
@@ -60,7 +63,6 @@ export function CorrectionDialog({ researchId, listing, onClose }: CorrectionDia
         inputMode="numeric"
         onSubmitEditing={submitForm}
       />
-      <ErrorNotice error={correction.error} />
     </Dialog>
   );
 }

@@ -32,9 +32,8 @@ export const price: typeof english = {
         'Dieses Portal lässt uns seine Seiten nicht öffnen. Füge bis zu vier Screenshots mit Preis, Modell, Erstzulassung und Kilometerstand hinzu.',
     },
     portals: {
-      title: 'Mehr als 30 Portale',
-      description:
-        'AutoScout24, Kleinanzeigen, willhaben, Autohero und mehr. Für mobile.de nutzt du Screenshots.',
+      title: 'Über 30 Portale',
+      description: 'AutoScout24, Kleinanzeigen, willhaben u. a.; mobile.de per Screenshot',
     },
     benefits: {
       verdict: 'Bewertung anhand ähnlicher Angebote',

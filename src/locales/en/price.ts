@@ -29,8 +29,7 @@ export const price = {
     },
     portals: {
       title: 'More than 30 portals',
-      description:
-        'AutoScout24, Kleinanzeigen, willhaben, Autohero and more. For mobile.de, use screenshots.',
+      description: 'AutoScout24, Kleinanzeigen, willhaben and more; mobile.de by screenshot',
     },
     benefits: {
       verdict: 'A verdict from comparable offers',
