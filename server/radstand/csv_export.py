@@ -1,0 +1,92 @@
+"""Streams a query as CSV for German Excel: UTF-8 with a BOM, semicolons and decimal commas."""
+
+import asyncio
+import codecs
+import csv
+from collections.abc import AsyncIterator, Callable, Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from io import StringIO
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from fastapi.responses import StreamingResponse
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
+
+from radstand.resources import Resources
+
+BATCH_SIZE = 2000
+TIME_ZONE = ZoneInfo("Europe/Berlin")
+FORMULA_PREFIXES = ("=", "+", "-", "@")
+
+CsvValue = str | int | Decimal | date | datetime | None
+ResultRow = Row[*tuple[Any, ...]]
+RowQuery = Select[*tuple[Any, ...]]
+
+
+@dataclass(frozen=True)
+class CsvTable:
+    header: Sequence[str]
+    query: RowQuery
+    # Ascending. No column may be NULL, and together they must be unique.
+    sort_columns: Sequence[SQLColumnExpression[Any]]
+    build_cells: Callable[[ResultRow], Iterable[CsvValue]]
+
+
+class CsvResponse(StreamingResponse):
+    media_type = "text/csv"
+
+
+def convert_cents_to_euros(cents: int | None) -> Decimal | None:
+    return None if cents is None else Decimal(cents).scaleb(-2)
+
+
+def format_cell(value: CsvValue) -> str:
+    if value is None:
+        return ""
+    if isinstance(value, str):
+        return f"'{value}" if value.lstrip().startswith(FORMULA_PREFIXES) else value
+    if isinstance(value, int):
+        return str(value)
+    if isinstance(value, Decimal):
+        return f"{value:f}".replace(".", ",")
+    if isinstance(value, datetime):
+        return f"{value.astimezone(TIME_ZONE):%d.%m.%Y %H:%M}"
+    return f"{value:%d.%m.%Y}"
+
+
+def encode_rows(rows: Iterable[Iterable[CsvValue]]) -> bytes:
+    buffer = StringIO()
+    csv.writer(buffer, delimiter=";").writerows(map(format_cell, cells) for cells in rows)
+    return buffer.getvalue().encode()
+
+
+async def read_batches(resources: Resources, table: CsvTable) -> AsyncIterator[Sequence[ResultRow]]:
+    """Use keyset pagination, so that a slow download holds no database connection."""
+    key_columns: list[Label[Any]] = [column.label(None) for column in table.sort_columns]
+    first_query = table.query.add_columns(*key_columns).order_by(*key_columns).limit(BATCH_SIZE)
+    query = first_query
+    while True:
+        async with resources.session_factory() as session:
+            rows = (await session.execute(query)).all()
+        yield rows
+        if len(rows) < BATCH_SIZE:
+            return
+        last_key = tuple(rows[-1][-len(key_columns) :])
+        query = first_query.where(tuple_(*table.sort_columns) > last_key)
+
+
+async def stream_csv(resources: Resources, table: CsvTable) -> AsyncIterator[bytes]:
+    yield codecs.BOM_UTF8 + encode_rows([table.header])
+    async for rows in read_batches(resources, table):
+        yield await asyncio.to_thread(encode_rows, map(table.build_cells, rows))
+
+
+def create_csv_response(resources: Resources, table: CsvTable, file_name: str) -> CsvResponse:
+    """file_name must be ASCII and contain no user input."""
+    headers = {
+        "Content-Disposition": f'attachment; filename="{file_name}"',
+        "Cache-Control": "no-store",
+    }
+    return CsvResponse(stream_csv(resources, table), headers=headers)
