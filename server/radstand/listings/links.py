@@ -14,7 +14,7 @@ LINK_PATTERN = re.compile(
     re.IGNORECASE,
 )
 TRAILING_PUNCTUATION = ".,;:!?)]}'“”»«…*"
-TRACKING_PREFIXES = (b"utm_", b"fbclid=", b"gclid=")
+TRACKING_PREFIXES = ("utm_", "fbclid=", "gclid=")
 MAX_LINK_COUNT = 20
 
 
@@ -35,9 +35,10 @@ class Link:
 
 def normalize_url(link_text: str) -> httpx.URL:
     """Return the https URL without its fragment and tracking parameters."""
-    url = httpx.URL(re.sub(r"^(https?://)?", "https://", link_text, count=1, flags=re.IGNORECASE))
-    parameters = [item for item in url.query.split(b"&") if not item.startswith(TRACKING_PREFIXES)]
-    return url.copy_with(query=b"&".join(parameters) or None, fragment=None)
+    address, _, query = link_text.partition("#")[0].partition("?")
+    address = re.sub(r"^https?://", "", address, flags=re.IGNORECASE)
+    query = "&".join(item for item in query.split("&") if not item.startswith(TRACKING_PREFIXES))
+    return httpx.URL(f"https://{address}?{query}".removesuffix("?"))
 
 
 def parse_link(link_text: str) -> Link:
