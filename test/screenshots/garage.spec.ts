@@ -113,6 +113,9 @@ test('vehicle profile', async ({ page, t }) => {
 
   await pressButton(page, /Tyre size/);
   await saveScreenshot(page, 'vehicle-custom-field');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('common.back'));
+  await saveScreenshot(page, 'garage-single');
 });
 
 test('photos', async ({ page, context, t }) => {

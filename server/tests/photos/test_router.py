@@ -99,3 +99,12 @@ async def test_photo_cannot_change_kind(client, vehicle_id):
     page = await Installation(client).sync_changes(change)
 
     assert [photo["kind"] for photo in page["records"]["photo"]] == ["reg_doc"]
+
+
+async def test_push_cannot_reset_upload_state(client, vehicle_id):
+    photo_id = await seed_uploaded_photo(client, vehicle_id)
+    values = {"vehicleId": vehicle_id, "kind": "vehicle", "isUploaded": False}
+
+    page = await Installation(client).sync_changes(build_change("photo", values, id=photo_id))
+
+    assert [photo["isUploaded"] for photo in page["records"]["photo"]] == [True]

@@ -14,6 +14,11 @@ const LAYOUTS = {
     horizon: 0.7,
     drawing: { width: '128%', left: '-30%', bottom: '21%' },
   },
+  wideTile: {
+    aspectRatio: 1.35,
+    horizon: 0.7,
+    drawing: { width: '90%', left: '5%', bottom: '18%' },
+  },
   wide: { aspectRatio: 1.83, horizon: 0.78, drawing: { width: '88%', left: '6%', bottom: '6%' } },
 } as const;
 

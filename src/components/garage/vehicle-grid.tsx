@@ -32,7 +32,7 @@ export function VehicleGrid({ vehicles }: { vehicles: Vehicle[] }) {
       keyExtractor={(vehicle) => vehicle.id}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <VehicleTile vehicle={item} layout={columnCount === 1 ? 'wide' : 'tile'} />
+          <VehicleTile vehicle={item} layout={columnCount === 1 ? 'wideTile' : 'tile'} />
         </View>
       )}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+const MIN_ZOOMED_SCALE = 1.15;
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 5;
 
@@ -39,17 +40,27 @@ export function ZoomableView({
   const offsetY = useSharedValue(0);
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
+    .onChange(({ scaleChange }) => {
+      'worklet';
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+    })
+    .onEnd(() => {
+      'worklet';
+      const staysZoomed = scale.get() >= MIN_ZOOMED_SCALE;
+      if (!staysZoomed) scale.set(withTiming(1));
+      scheduleOnRN(onZoomChange, staysZoomed);
+    });
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
       offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(() => {
+      'worklet';
       scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
       scheduleOnRN(onZoomChange, !isZoomed);
     });

@@ -14,7 +14,7 @@ export const garage: typeof english = {
   insuranceDue: 'Versicherung {{date}}',
   insuranceOverdue: 'Versicherung überfällig',
   empty: {
-    title: 'Leg dein erstes Fahrzeug an',
+    title: 'Leg dein erstes Fahrzeug\u00a0an',
     description: 'Marke, Modell und Baujahr genügen.',
     reminders: 'Erinnerungen an HU und Versicherung',
     recalls: 'Rückrufe für dein Modell, kostenlos',
