@@ -1,4 +1,6 @@
-from sqlalchemy import delete, func, insert, select, text
+import json
+
+from sqlalchemy import delete, func, select, text
 
 from radstand.database import get_current_time
 from radstand.resources import Resources
@@ -11,6 +13,10 @@ from radstand.type_codes.kba_client import (
 from radstand.type_codes.models import TypeCode
 
 FIRST_EDITION_YEAR = 2023
+# One statement for the whole table; executemany would run one per row.
+INSERT_STATEMENT = text(
+    "INSERT INTO type_codes SELECT * FROM json_populate_recordset(NULL::type_codes, :rows)"
+)
 
 
 async def replace_type_codes(
@@ -22,7 +28,7 @@ async def replace_type_codes(
         # This mode blocks a second worker's import, but no reader.
         await session.execute(text("LOCK TABLE type_codes IN EXCLUSIVE MODE"))
         await session.execute(delete(TypeCode))
-        await session.execute(insert(TypeCode), values)
+        await session.execute(INSERT_STATEMENT, {"rows": json.dumps(values)})
 
 
 async def import_type_codes(resources: Resources) -> None:
