@@ -138,6 +138,7 @@ test('a second holiday check reuses the common issues for free', async ({ page }
   await pressButton(page, 'Check again');
   await pressButton(page, 'Start check');
   await pressButton(page, 'Start for free');
+  await page.getByRole('radio', { name: 'Issues' }).click();
 
   await expect(page.getByText('Worn dual clutch')).toBeVisible();
   expect(await getStandInRequestUrls('ai')).toHaveLength(1);

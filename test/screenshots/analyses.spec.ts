@@ -98,6 +98,13 @@ test('vehicle scan', async ({ page, t }) => {
   await saveWhenVisible(page, t('vehicleForm.storeRegistration'), 'scan-form');
 });
 
+test('vehicle scan at the vehicle limit', async ({ page, t }) => {
+  const credentials = await createAccount();
+  for (const vehicle of SAMPLE_VEHICLES.slice(0, 3)) await seedVehicle(credentials, vehicle);
+  await openApp(page, '/vehicle-scan', credentials);
+  await saveWhenVisible(page, t('garage.limit.title'), 'scan-limit');
+});
+
 test('common issues and holiday check', async ({ page, t }) => {
   const vehicleId = await openWithGarage(page, '/common-issues');
   await saveWhenVisible(page, t('commonIssues.description'), 'common-issues-input');
@@ -109,6 +116,11 @@ test('common issues and holiday check', async ({ page, t }) => {
   await saveScreenshot(page, 'holiday-confirmation');
   await pressButton(page, t('research.confirmation.confirmFree'));
   await saveResult(page, 'holiday-result');
+  // A tablet shows all views at once, and has no control for them.
+  for (const [index, viewOption] of (await page.getByRole('radio').all()).slice(1).entries()) {
+    await viewOption.click();
+    await saveScreenshot(page, `holiday-result-${index + 2}`);
+  }
   await page.goto(`/vehicles/${vehicleId}?tab=research`);
   await saveWhenVisible(page, t('research.today'), 'vehicle-research');
 });

@@ -6,7 +6,7 @@ from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
 from fastapi import UploadFile
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from radstand.error_codes import ErrorCode
 from radstand.errors import InvalidInputError
@@ -24,6 +24,14 @@ DECODER_POOL = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 Image.MAX_IMAGE_PIXELS = None
 
 
+def apply_orientation(image: Image.Image) -> None:
+    exif = image.getexif()
+    # exif_transpose serializes the other tags again, and fails on a malformed one.
+    for tag in exif.keys() - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def decode_image(content: bytes) -> Image.Image:
     """Return the upright image, with no edge longer than MAX_EDGE_PIXELS."""
     image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
@@ -33,7 +41,7 @@ def decode_image(content: bytes) -> Image.Image:
             f"size={image.size} exceeds max_pixel_count={MAX_PIXEL_COUNT}",
         )
     image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
-    ImageOps.exif_transpose(image, in_place=True)
+    apply_orientation(image)
     if image.has_transparency_data:
         background = Image.new("RGBA", image.size, "white")
         return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")

@@ -37,7 +37,8 @@ usually costs for this car at this type of workshop in Germany, in whole euros i
 printed price. Use null for a line too vague to price, and on every other receipt.
 
 questions: for a workshop invoice, two to five polite questions about specific lines, such as \
-duplicate labor, unusual times or quantities, or flat fees. Otherwise an empty list."""
+duplicate labor, unusual times or quantities, or flat fees. They address the workshop, in German \
+as "Sie". Otherwise an empty list."""
 
 Cents = Annotated[int, Field(ge=-100_000_000, le=100_000_000)]
 Percent = Annotated[float, Field(ge=0, le=100)]

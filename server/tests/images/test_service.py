@@ -37,6 +37,15 @@ def test_exif_orientation_is_applied():
     assert open_reencoded_image(build_photo((64, 48), exif=exif)).size == (48, 64)
 
 
+def test_malformed_exif_tag_is_ignored():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Renumbers the text tag Make (0x010f) as the numeric tag XResolution (0x011a).
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    assert open_reencoded_image(build_photo((64, 48), exif=malformed_exif)).size == (48, 64)
+
+
 def test_metadata_is_removed():
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSMapDatum: "private"}

@@ -6,15 +6,17 @@ import { AiNotice } from '@/components/research/ai-notice';
 import { KIND_ICONS } from '@/components/research/kind-icons';
 import { ResultHeadline } from '@/components/research/result-headline';
 import { ResultScreen } from '@/components/research/result-screen';
+import { Badge } from '@/components/ui/badge';
 import { List } from '@/components/ui/list';
+import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import type { CommonIssuesResult, ResearchRecord } from '@/lib/api/generated';
 import {
   buildCommonIssuesDocument,
+  buildReliabilityBadge,
   formatModelFacts,
-  RELIABILITY_STATUSES,
 } from '@/lib/common-issues/presentation';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
@@ -31,15 +33,22 @@ export function CommonIssuesResultScreen({ research, result }: CommonIssuesResul
   const locale = useLocale();
   const { t } = locale;
   const vehicle = useVehicle(research.vehicleId);
+  const reliabilityBadge = buildReliabilityBadge(result.reliability, locale);
   const overview = (
     <>
       <ResultHeadline
         icon={KIND_ICONS.common_issues}
-        status={RELIABILITY_STATUSES[result.reliability]}
+        status={reliabilityBadge.status}
         title={t('commonIssues.count', { count: result.issues.length })}
         subtitle={formatModelFacts(result.vehicle)}
       />
       <Text>{result.summary}</Text>
+      <Row justify="space-between">
+        <Text variant="label" tone="muted">
+          {t('commonIssues.reliabilityLabel')}
+        </Text>
+        <Badge {...reliabilityBadge} />
+      </Row>
       <IssueMileageChart issues={result.issues} vehicleMileageKm={vehicle?.highestMileageKm} />
     </>
   );

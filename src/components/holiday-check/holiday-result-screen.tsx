@@ -4,7 +4,7 @@ import { RecallWarnings } from '@/components/recalls/recall-warnings';
 import { KIND_ICONS } from '@/components/research/kind-icons';
 import { ResultHeadline } from '@/components/research/result-headline';
 import { ResultScreen } from '@/components/research/result-screen';
-import { SplitLayout } from '@/components/ui/split-layout';
+import { Notice } from '@/components/ui/notice';
 import type { HolidayCheckResult, ResearchRecord } from '@/lib/api/generated';
 import { buildChecklistBlocks } from '@/lib/checklists/checklist';
 import { buildHolidayDocument } from '@/lib/holiday-check/document';
@@ -17,6 +17,7 @@ import { getModelName } from '@/lib/vehicles/names';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 import { DueTaskSection } from './due-task-section';
+import { HolidayLayout } from './holiday-layout';
 import { KnownIssueSection } from './known-issue-section';
 import { OpenRecallSection } from './open-recall-section';
 import { TripChecklist } from './trip-checklist';
@@ -47,15 +48,8 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
 
   const findings = (
     <>
-      <ResultHeadline
-        icon={KIND_ICONS.holiday}
-        {...getHolidayVerdict(openRecallCheck, dueTasks.length, locale)}
-        subtitle={`${getModelName(result.vehicle)} · ${checkTime}`}
-      />
-      <RecallWarnings recalls={openRecalls} />
       {vehicle && <DueTaskSection vehicle={vehicle} />}
       <OpenRecallSection openRecallCheck={openRecallCheck} vehicleId={vehicle?.id} />
-      <KnownIssueSection result={result} />
     </>
   );
   return (
@@ -64,9 +58,23 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
       buildDocument={buildDocument}
       primaryAction={vehicle ? repeatAction : undefined}
     >
-      <SplitLayout
-        primary={findings}
-        secondary={<TripChecklist vehicleId={research.vehicleId} />}
+      <ResultHeadline
+        icon={KIND_ICONS.holiday}
+        {...getHolidayVerdict(openRecallCheck, dueTasks.length, locale)}
+        subtitle={`${getModelName(result.vehicle)} · ${checkTime}`}
+      />
+      <RecallWarnings recalls={openRecalls} />
+      {result.commonIssuesErrorCode !== null && (
+        <Notice
+          status="warning"
+          title={t('holidayCheck.issuesNotCharged')}
+          message={t(`errors.${result.commonIssuesErrorCode}`)}
+        />
+      )}
+      <HolidayLayout
+        findings={findings}
+        issues={<KnownIssueSection result={result} />}
+        checklist={<TripChecklist vehicleId={research.vehicleId} />}
       />
     </ResultScreen>
   );

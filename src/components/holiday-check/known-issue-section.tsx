@@ -9,16 +9,12 @@ import { useLocale } from '@/lib/i18n/use-locale';
 
 export function KnownIssueSection({ result }: { result: HolidayCheckResult }) {
   const { t, formatDate } = useLocale();
-  const { commonIssues, commonIssuesErrorCode: errorCode } = result;
+  const { commonIssues } = result;
   const title = t('research.kinds.common_issues');
   if (!commonIssues?.result) {
     return (
       <Section title={title}>
-        <Notice
-          status={errorCode ? 'warning' : 'neutral'}
-          title={t('holidayCheck.issuesNotCharged')}
-          message={t(errorCode ? `errors.${errorCode}` : 'holidayCheck.issuesSkipped')}
-        />
+        <Notice message={t('holidayCheck.issuesSkipped')} />
       </Section>
     );
   }

@@ -27,7 +27,9 @@ export function InvoiceLines({ result, type }: { result: InvoiceResult; type: In
           <Column key={index} gap="xs" style={styles.line}>
             <Row align="flex-start">
               <Text grow>{description}</Text>
-              <Text variant="bodyStrong">{formatMoney(grossCents, result.currency)}</Text>
+              <Column>
+                <Text variant="bodyStrong">{formatMoney(grossCents, result.currency)}</Text>
+              </Column>
             </Row>
             {comparison && (
               <MarketComparisonBar comparison={comparison} rangeLabel={t('invoice.marketRange')} />

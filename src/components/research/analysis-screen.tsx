@@ -35,7 +35,10 @@ export function AnalysisScreen({
 }: AnalysisScreenProps) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  if (analysis.isRunning) return <AnalysisProgressScreen kind={analysis.kind} />;
+  // The progress stays visible during the transition to the result.
+  if (analysis.isRunning || analysis.hasSucceeded) {
+    return <AnalysisProgressScreen kind={analysis.kind} />;
+  }
 
   return (
     <Screen

@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { summarizeResearch } from '@/lib/research/summary';
 import { useResearchList } from '@/lib/research/use-research';
@@ -25,7 +27,8 @@ export function ResearchList({ vehicleId, emptyState }: ResearchListProps) {
   const { t, formatDate } = locale;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const records = useResearchList(visibleCount + 1, vehicleId);
-  if (records.length === 0) return emptyState;
+  const isLoading = useFirstSyncStatus() === 'pending';
+  if (records.length === 0) return isLoading ? <Skeleton heights={[56, 56]} /> : emptyState;
 
   return (
     <Column gap="sm">

@@ -20,7 +20,7 @@ export const SEVERITY_STATUSES: Record<IssueSeverity, Status> = {
   low: 'neutral',
 };
 
-export const RELIABILITY_STATUSES: Record<Reliability, Status> = {
+const RELIABILITY_STATUSES: Record<Reliability, Status> = {
   good: 'success',
   average: 'warning',
   poor: 'danger',
@@ -34,13 +34,17 @@ export function formatMileageRange({ minKm, maxKm }: MileageRange, locale: Local
   return `${locale.formatNumber(minKm)}–${locale.formatMileage(maxKm)}`;
 }
 
-export function summarizeCommonIssues(result: CommonIssuesResult, { t }: Locale): ResearchSummary {
+export function buildReliabilityBadge(reliability: Reliability, { t }: Locale) {
+  return {
+    label: t(`commonIssues.reliability.${reliability}`),
+    status: RELIABILITY_STATUSES[reliability],
+  };
+}
+
+export function summarizeCommonIssues(result: CommonIssuesResult, locale: Locale): ResearchSummary {
   return {
     title: getModelName(result.vehicle),
-    badge: {
-      label: t(`commonIssues.reliability.${result.reliability}`),
-      status: RELIABILITY_STATUSES[result.reliability],
-    },
+    badge: buildReliabilityBadge(result.reliability, locale),
   };
 }
 

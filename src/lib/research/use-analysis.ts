@@ -41,6 +41,7 @@ export interface AnalysisState {
   confirmationText: string;
   isConfirming: boolean;
   isRunning: boolean;
+  hasSucceeded: boolean;
   failure: AnalysisFailure | null;
   confirm(): void;
   cancel(): void;
@@ -114,6 +115,7 @@ export function useAnalysis<Fields extends object>({
     confirmationText: confirmationText ?? t('research.confirmation.description'),
     isConfirming: unconfirmedInput !== null,
     isRunning: mutation.isPending,
+    hasSucceeded: mutation.isSuccess,
     failure: mutation.error && toAnalysisFailure(mutation.error),
     start: (fields, photos = []) => {
       Keyboard.dismiss();

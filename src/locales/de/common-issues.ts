@@ -29,4 +29,5 @@ export const commonIssues: typeof english = {
   engineHint: 'Zum Beispiel 1.4 TSI. Viele Mängel betreffen nur einen Motor.',
   engineMissing: 'Trage den Motor im Profil ein, dann wird das Ergebnis genauer.',
   openRecent: 'Letztes Ergebnis öffnen',
+  reliabilityLabel: 'Im Vergleich zur Klasse',
 };

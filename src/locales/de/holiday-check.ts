@@ -26,7 +26,7 @@ export const holidayCheck: typeof english = {
   inspectionUnknown:
     'Im Profil fehlt der HU-Termin. Sieh auf die Plakette am hinteren Kennzeichen.',
   recallsNotChecked: 'Rückrufe nicht geprüft',
-  issuesNotCharged: 'Nicht enthalten, kein Credit verbraucht',
+  issuesNotCharged: 'Mängel nicht geprüft, kein Credit verbraucht',
   issuesSkipped: 'Typische Mängel kosten 1 Credit. Prüfe erneut, um sie aufzunehmen.',
   vehicleNotSynced:
     'Rückrufe und typische Mängel kommen dazu, sobald dieses Auto synchronisiert ist.',
@@ -50,5 +50,10 @@ export const holidayCheck: typeof english = {
     },
     countryRules: 'Regeln im Reiseland',
     clearTicks: 'Alle Haken entfernen',
+  },
+  views: {
+    findings: 'Offen',
+    issues: 'Mängel',
+    checklist: 'Checkliste',
   },
 };

@@ -27,4 +27,5 @@ export const commonIssues = {
   engineHint: 'For example 1.4 TSI. Many issues affect only one engine.',
   engineMissing: 'Add the engine to this car’s profile for a more precise result.',
   openRecent: 'Open your last result',
+  reliabilityLabel: 'Compared with its class',
 };

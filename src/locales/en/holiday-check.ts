@@ -23,7 +23,7 @@ export const holidayCheck = {
   inspectionUnknown:
     'This car’s profile has no inspection date. Check the sticker on the rear plate.',
   recallsNotChecked: 'Recalls were not checked',
-  issuesNotCharged: 'Not included, no credit spent',
+  issuesNotCharged: 'Common issues not checked, no credit spent',
   issuesSkipped: 'Common issues cost 1 credit. Check again to include them.',
   vehicleNotSynced: 'Recalls and common issues can be added once this car has synced.',
   checklist: {
@@ -46,5 +46,10 @@ export const holidayCheck = {
     },
     countryRules: 'Rules at your destination',
     clearTicks: 'Clear all ticks',
+  },
+  views: {
+    findings: 'To do',
+    issues: 'Issues',
+    checklist: 'Checklist',
   },
 };
