@@ -83,8 +83,8 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  column: { flex: 1, gap: spacing.xs, maxWidth: 72 },
-  bar: { justifyContent: 'flex-end', gap: SEGMENT_GAP, height: MAX_BAR_HEIGHT + spacing.sm },
+  column: { flex: 1, gap: spacing.xs, maxWidth: 56 },
+  bar: { flexDirection: 'column-reverse', gap: SEGMENT_GAP, height: MAX_BAR_HEIGHT + spacing.sm },
   segment: { minHeight: MIN_SEGMENT_HEIGHT, borderRadius: radius.badge },
   workshop: { backgroundColor: colors.info.solid },
   other: { backgroundColor: colors.textMuted },

@@ -10,8 +10,8 @@ import Wrench from 'lucide-react-native/icons/wrench';
 
 import type { DiaryCategory } from '@/lib/api/generated';
 
-/** The series of the cost chart, from the top of a bar to its bottom. */
-export const COST_GROUPS = ['workshop', 'other', 'fuel'] as const;
+/** The series of the cost chart, from the bottom of a bar to its top. */
+export const COST_GROUPS = ['fuel', 'workshop', 'other'] as const;
 export type CostGroup = (typeof COST_GROUPS)[number];
 
 export const CATEGORY_DETAILS: Record<DiaryCategory, { icon: LucideIcon; group: CostGroup }> = {

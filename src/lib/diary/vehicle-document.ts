@@ -1,6 +1,8 @@
 import type { DiaryEntry } from '@/lib/database/schema/diary';
 import type { DocumentBlock, LabelledValue, ShareableDocument } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
+import { getVehicleArtwork } from '@/lib/vehicles/appearance';
+import { buildDrawingSvg } from '@/lib/vehicles/drawings';
 import type { CustomFieldValues } from '@/lib/vehicles/custom-fields';
 import { getModelName } from '@/lib/vehicles/names';
 import { buildProfileFacts, formatVehicleSummary } from '@/lib/vehicles/profile-facts';
@@ -89,9 +91,11 @@ export function buildVehicleDocument(history: VehicleHistory, locale: Locale): S
   const { vehicle, customFields, entries } = history;
   const { t } = locale;
   const runningCostEntries = entries.filter((entry) => !isWorkshopEntry(entry));
+  const { drawingName, paint } = getVehicleArtwork(vehicle);
   return {
     title: getModelName(vehicle),
     subtitle: formatVehicleSummary(vehicle, locale),
+    headerSvg: buildDrawingSvg(drawingName, paint, ''),
     blocks: [
       buildFigures(history, locale),
       { type: 'heading', text: t('garage.vehicle') },

@@ -1,11 +1,15 @@
 import { artworkColors, themes } from '@/theme/colors';
+import { mixColors } from '@/theme/mix-colors';
 
 const colors = themes.light;
+const HEADER_BACKDROP = mixColors(artworkColors.blueBackdrop, artworkColors.white, 0.4);
 
 export const DOCUMENT_STYLES = `
 @page { size: A4; margin: 16mm; }
 body { margin: 0; color: ${colors.text}; font: 10.5pt/1.45 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; -webkit-print-color-adjust: exact; }
-header { margin-bottom: 16pt; padding: 18pt; border-radius: 9pt; background: ${artworkColors.brand}; color: ${artworkColors.white}; }
+header { overflow: hidden; margin-bottom: 16pt; padding: 18pt; border-radius: 9pt; background: ${artworkColors.brand}; color: ${artworkColors.white}; }
+header:has(img) { background: linear-gradient(100deg, ${artworkColors.brand} 45%, ${HEADER_BACKDROP}); }
+header img { float: right; width: 190pt; margin: 0 0 0 12pt; }
 header b { font-size: 9pt; letter-spacing: 3pt; }
 header p { margin: 2pt 0 0; }
 h1 { margin: 12pt 0 0; font-size: 20pt; line-height: 1.2; }

@@ -2,6 +2,8 @@
 export interface ShareableDocument {
   title: string;
   subtitle?: string;
+  /** A drawing beside the title. */
+  headerSvg?: string;
   blocks: DocumentBlock[];
 }
 

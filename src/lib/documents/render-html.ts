@@ -51,6 +51,10 @@ function renderBlock(block: DocumentBlock): string {
   }
 }
 
+function renderHeaderDrawing(svg: string | undefined): string {
+  return svg ? `<img alt="" src="data:image/svg+xml,${encodeURIComponent(svg)}">` : '';
+}
+
 /** The template of every PDF. It escapes all text. */
 export function renderDocumentHtml(document: ShareableDocument, locale: Locale): string {
   const title = escapeHtml(document.title);
@@ -59,7 +63,7 @@ export function renderDocumentHtml(document: ShareableDocument, locale: Locale):
 <html lang="${locale.language}">
 <head><meta charset="utf-8"><title>${title}</title><style>${DOCUMENT_STYLES}</style></head>
 <body>
-<header><b>RADSTAND</b><h1>${title}</h1><p>${escapeHtml(document.subtitle ?? '')}</p></header>
+<header>${renderHeaderDrawing(document.headerSvg)}<b>RADSTAND</b><h1>${title}</h1><p>${escapeHtml(document.subtitle ?? '')}</p></header>
 ${document.blocks.map(renderBlock).join('\n')}
 <footer>${footer}</footer>
 </body>

@@ -49,7 +49,7 @@ export const diary: typeof english = {
     unitPrice: 'Preis',
     fuelHint: 'Menge, Preis, Betrag: Zwei Angaben reichen.',
     isFull: { litre: 'Vollgetankt', kwh: 'Vollgeladen' },
-    isFullHint: 'Der Verbrauch wird von voll zu voll gemessen.',
+    isFullHint: 'Bei Teilfüllung ausschalten.',
     isPreviousMissed: 'Vorherige Füllung fehlt',
     isPreviousMissedHint: 'Die Lücke zählt dann nicht zum Verbrauch.',
   },

@@ -47,7 +47,7 @@ export const diary = {
     unitPrice: 'Unit price',
     fuelHint: 'Enter any two of quantity, unit price and amount.',
     isFull: { litre: 'Full tank', kwh: 'Fully charged' },
-    isFullHint: 'Consumption is measured from full to full.',
+    isFullHint: 'Switch off for a partial fill-up.',
     isPreviousMissed: 'Previous fill-up missed',
     isPreviousMissedHint: 'Keeps the gap out of your consumption.',
   },
