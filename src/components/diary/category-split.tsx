@@ -9,10 +9,13 @@ import type { DiaryCategory } from '@/lib/api/generated';
 import { CATEGORY_DETAILS } from '@/lib/diary/categories';
 import { type CategoryCost, sumAmounts } from '@/lib/diary/cost-summary';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { motion } from '@/theme/motion';
 import { radius } from '@/theme/radius';
 import { sizes } from '@/theme/sizes';
 import { spacing } from '@/theme/spacing';
 import { createThemedStyles } from '@/theme/use-theme';
+
+import { useGroupColors } from './use-group-colors';
 
 interface CategorySplitProps {
   categoryCosts: CategoryCost[];
@@ -24,11 +27,13 @@ interface CategorySplitProps {
 export function CategorySplit({ categoryCosts, selectedCategory, onSelect }: CategorySplitProps) {
   const { t, formatMoney } = useLocale();
   const styles = useStyles();
+  const groupColors = useGroupColors();
   const spentCents = sumAmounts(categoryCosts.filter((cost) => cost.amountCents > 0));
 
   return (
     <Column>
       {categoryCosts.map(({ category, amountCents }) => {
+        const { icon, group } = CATEGORY_DETAILS[category];
         const isSelected = category === selectedCategory;
         const isDimmed = !!selectedCategory && !isSelected;
         const percent = amountCents > 0 ? Math.round((100 * amountCents) / spentCents) : 0;
@@ -40,7 +45,7 @@ export function CategorySplit({ categoryCosts, selectedCategory, onSelect }: Cat
             onPress={() => onSelect(isSelected ? undefined : category)}
             style={styles.row}
           >
-            <Icon icon={CATEGORY_DETAILS[category].icon} tone={isDimmed ? 'muted' : 'default'} />
+            <Icon icon={icon} tone={isDimmed ? 'muted' : 'default'} />
             <Column gap="xs" grow>
               <Row>
                 <Text variant="label" tone={isDimmed ? 'muted' : 'default'}>
@@ -53,7 +58,11 @@ export function CategorySplit({ categoryCosts, selectedCategory, onSelect }: Cat
               </Row>
               <View style={styles.track}>
                 <View
-                  style={[styles.bar, isDimmed && styles.dimmedBar, { width: `${percent}%` }]}
+                  style={[
+                    styles.bar,
+                    isDimmed && styles.dimmedBar,
+                    { width: `${percent}%`, backgroundColor: groupColors[group] },
+                  ]}
                 />
               </View>
             </Column>
@@ -72,6 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.touchTarget,
   },
   track: { borderRadius: radius.full, backgroundColor: colors.fill },
-  bar: { height: 6, borderRadius: radius.full, backgroundColor: colors.info.solid },
-  dimmedBar: { backgroundColor: colors.borderStrong },
+  bar: { height: 6, borderRadius: radius.full },
+  dimmedBar: { opacity: motion.disabledOpacity },
 }));

@@ -11,6 +11,8 @@ import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 import { createThemedStyles } from '@/theme/use-theme';
 
+import { useGroupColors } from './use-group-colors';
+
 const MAX_BAR_HEIGHT = 120;
 const MIN_SEGMENT_HEIGHT = 3;
 const SEGMENT_GAP = 2;
@@ -29,6 +31,7 @@ function getSegments(bar: ChartBar): GroupCost[] {
 export function CostChart({ bars, groupCosts }: CostChartProps) {
   const { t, formatDate, formatMoney } = useLocale();
   const styles = useStyles();
+  const groupColors = useGroupColors();
   const maxCents = Math.max(...bars.map((bar) => sumAmounts(getSegments(bar))));
   const scaleHeight = scaleLinear([0, maxCents], [0, MAX_BAR_HEIGHT]);
 
@@ -57,7 +60,10 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
               {getSegments(bar).map(({ group, amountCents }) => (
                 <View
                   key={group}
-                  style={[styles.segment, styles[group], { height: scaleHeight(amountCents) }]}
+                  style={[
+                    styles.segment,
+                    { backgroundColor: groupColors[group], height: scaleHeight(amountCents) },
+                  ]}
                 />
               ))}
               {getSegments(bar).length === 0 && <View style={[styles.segment, styles.empty]} />}
@@ -71,7 +77,7 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
       <Row gap="xs" wrap style={styles.legend}>
         {groupCosts.map(({ group, amountCents }) => (
           <Row key={group}>
-            <View style={[styles.legendDot, styles[group]]} />
+            <View style={[styles.legendDot, { backgroundColor: groupColors[group] }]} />
             <Text variant="caption" tone="muted">
               {t(`diary.history.groups.${group}`)} {formatMoney(amountCents)}
             </Text>
@@ -86,9 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1, gap: spacing.xs, maxWidth: 56 },
   bar: { flexDirection: 'column-reverse', gap: SEGMENT_GAP, height: MAX_BAR_HEIGHT + spacing.sm },
   segment: { minHeight: MIN_SEGMENT_HEIGHT, borderRadius: radius.badge },
-  workshop: { backgroundColor: colors.info.solid },
-  other: { backgroundColor: colors.textMuted },
-  fuel: { backgroundColor: colors.border },
   empty: { backgroundColor: colors.fill },
   legend: { columnGap: spacing.lg },
   legendDot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.full },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { calculateConsumption } from '@/lib/diary/consumption';
+import { FUEL_UNITS } from '@/lib/diary/consumption';
 import { sumAmounts } from '@/lib/diary/cost-summary';
 import { formatFuelQuantity } from '@/lib/diary/format-entry';
 import type { CostHistory } from '@/lib/diary/use-cost-history';
@@ -12,17 +12,19 @@ import { spacing } from '@/theme/spacing';
 
 /** The period's total, cost per km and consumption. */
 export function CostFigures({
-  history: { costs, distanceKm, fuelUses },
+  history: { costs, distanceKm, consumptions },
 }: {
   history: CostHistory;
 }) {
   const locale = useLocale();
   const { t, formatMoney } = locale;
   const totalCents = sumAmounts(costs);
-  const rates = fuelUses.map(({ unit, intervals }) => ({
-    value: formatFuelQuantity(calculateConsumption(intervals), unit, locale),
-    label: t('diary.history.per100Km'),
-  }));
+  const rates = FUEL_UNITS.flatMap((unit) => {
+    const consumption = consumptions[unit];
+    if (!consumption) return [];
+    const value = formatFuelQuantity(consumption.average, unit, locale);
+    return [{ value, label: t('diary.history.per100Km') }];
+  });
   if (distanceKm > 0) {
     rates.unshift({ value: formatMoney(totalCents / distanceKm), label: t('diary.history.perKm') });
   }

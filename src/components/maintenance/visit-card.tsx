@@ -1,7 +1,4 @@
 import { router } from 'expo-router';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
 
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
@@ -52,7 +49,6 @@ export function VisitCard({ visit, items, current, isEditable }: VisitCardProps)
           <Row align="stretch">
             <Button
               label={t(`maintenance.${step}.book`)}
-              icon={visit ? Pencil : CalendarCheck}
               variant="secondary"
               compact
               grow
@@ -60,7 +56,6 @@ export function VisitCard({ visit, items, current, isEditable }: VisitCardProps)
             />
             <Button
               label={t(`maintenance.${step}.finish`)}
-              icon={Check}
               variant="secondary"
               compact
               grow

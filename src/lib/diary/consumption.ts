@@ -43,3 +43,21 @@ export function calculateConsumption(intervals: FuelInterval[]): number {
   const quantity = sumBy(intervals, (interval) => interval.quantity);
   return (100 * quantity) / sumBy(intervals, (interval) => interval.distanceKm);
 }
+
+export interface ConsumptionSummary {
+  average: number;
+  /** Since the previous full fill-up. */
+  byEntryId: Map<string, number>;
+}
+
+/** Returns null without a complete interval. */
+export function summarizeConsumption(fillUps: FillUp[]): ConsumptionSummary | null {
+  const intervals = findFuelIntervals(fillUps);
+  if (intervals.length === 0) return null;
+  return {
+    average: calculateConsumption(intervals),
+    byEntryId: new Map(
+      intervals.map((interval) => [interval.entryId, calculateConsumption([interval])]),
+    ),
+  };
+}

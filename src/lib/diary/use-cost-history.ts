@@ -5,7 +5,7 @@ import { useToday } from '@/lib/dates/use-today';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { buildChartBars, type ChartBar } from './chart-bars';
-import { findFuelIntervals, FUEL_UNITS, type FuelInterval } from './consumption';
+import { summarizeConsumption, type ConsumptionSummary } from './consumption';
 import { calculateDistanceKm, type MonthlyCost } from './cost-summary';
 import { useDiaryFilterStore } from './filter-store';
 import {
@@ -31,7 +31,7 @@ export interface CostHistory {
   costs: MonthlyCost[];
   bars: ChartBar[];
   distanceKm: number;
-  fuelUses: { unit: FuelUnit; intervals: FuelInterval[] }[];
+  consumptions: Record<FuelUnit, ConsumptionSummary | null>;
 }
 
 /** Returns null for an empty diary. */
@@ -47,7 +47,7 @@ export function useCostHistory({ id: vehicleId, mileageKm }: Vehicle): CostHisto
   const lastMonth = allCosts.at(-1)?.month ?? getMonth(today);
   const period = filter?.period ?? getDefaultPeriod(lastMonth, today);
   const range = getMonthRange(period, today);
-  const fuelUses = useFuelUses(vehicleId, range);
+  const consumptions = useConsumptions(vehicleId, range);
   if (allCosts.length === 0) return null;
 
   const costs = allCosts.filter((cost) => includesMonth(range, cost.month));
@@ -61,18 +61,17 @@ export function useCostHistory({ id: vehicleId, mileageKm }: Vehicle): CostHisto
     costs,
     bars: buildChartBars(costs, period === 'allTime' ? { firstMonth, lastMonth } : range),
     distanceKm: calculateDistanceKm(allCosts, range, mileageKm, today),
-    fuelUses,
+    consumptions,
   };
 }
 
-function useFuelUses(vehicleId: string, range: MonthRange): CostHistory['fuelUses'] {
+function useConsumptions(vehicleId: string, range: MonthRange): CostHistory['consumptions'] {
   return useLocalQuery({
-    key: ['fuelUses', vehicleId, range],
+    key: ['consumptions', vehicleId, range],
     tables: [diaryEntries],
-    read: (database) =>
-      FUEL_UNITS.map((unit) => ({
-        unit,
-        intervals: findFuelIntervals(readFillUps(database, vehicleId, unit, range)),
-      })).filter(({ intervals }) => intervals.length > 0),
+    read: (database) => ({
+      litre: summarizeConsumption(readFillUps(database, vehicleId, 'litre', range)),
+      kwh: summarizeConsumption(readFillUps(database, vehicleId, 'kwh', range)),
+    }),
   });
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { diaryEntries, type DiaryEntry } from '@/lib/database/schema/diary';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 
-import { calculateConsumption } from './consumption';
 import { sumAmounts } from './cost-summary';
 import { type CalendarMonth, getMonth } from './period';
 import { readNewestEntries } from './queries';
@@ -21,10 +20,8 @@ export type EntryListItem =
       consumption?: number;
     };
 
-function buildListItems(entries: DiaryEntry[], { costs, category, fuelUses }: CostHistory) {
+function buildListItems(entries: DiaryEntry[], { costs, category, consumptions }: CostHistory) {
   const listedCosts = costs.filter((cost) => !category || cost.category === category);
-  const intervals = fuelUses.flatMap((fuelUse) => fuelUse.intervals);
-  const intervalsByEntryId = new Map(intervals.map((interval) => [interval.entryId, interval]));
   const items: EntryListItem[] = [];
   let previousMonth = '';
 
@@ -36,8 +33,9 @@ function buildListItems(entries: DiaryEntry[], { costs, category, fuelUses }: Co
       items.push({ type: 'month', key: month, subtotalCents });
     }
     previousMonth = month;
-    const interval = intervalsByEntryId.get(entry.id);
-    const consumption = interval && calculateConsumption([interval]);
+    const consumption = entry.fuelUnit
+      ? consumptions[entry.fuelUnit]?.byEntryId.get(entry.id)
+      : undefined;
     items.push({ type: 'entry', key: entry.id, entry, isFirstOfMonth, consumption });
   }
   return items;

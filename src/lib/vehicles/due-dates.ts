@@ -10,7 +10,6 @@ import type { Vehicle } from './use-vehicles';
 const INSURANCE_WARNING_DAYS = 30;
 const DAYS_PER_YEAR = 365;
 const URGENCY_ORDER = ['overdue', 'soon', 'later'] as const;
-const MAX_DATE = '9999-12-31';
 
 export type Urgency = (typeof URGENCY_ORDER)[number];
 
@@ -23,8 +22,8 @@ export const URGENCY_STATUSES: Record<Urgency, Status> = {
 export interface DueItem {
   label: string;
   urgency: Urgency;
-  /** Null for an item that is due at a mileage. */
-  dueDate: CalendarDate | null;
+  /** An estimate for an item that is due at a mileage. */
+  dueDate: CalendarDate;
 }
 
 export function getInspectionUrgency(dueDate: CalendarDate, today: CalendarDate): Urgency {
@@ -64,6 +63,6 @@ export function findNextDueItem(items: DueItem[]): DueItem | undefined {
   return [...items].sort(
     (first, second) =>
       URGENCY_ORDER.indexOf(first.urgency) - URGENCY_ORDER.indexOf(second.urgency) ||
-      (first.dueDate ?? MAX_DATE).localeCompare(second.dueDate ?? MAX_DATE),
+      first.dueDate.localeCompare(second.dueDate),
   )[0];
 }

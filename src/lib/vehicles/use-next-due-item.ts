@@ -1,3 +1,7 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+
+import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatTileLabel } from '@/lib/maintenance/format-due';
@@ -14,7 +18,7 @@ export function useNextDueItem(vehicle: Vehicle): DueItem | undefined {
     .map(({ item, status }) => ({
       label: formatTileLabel(item, status, locale),
       urgency: status.level,
-      dueDate: item.dueDate,
+      dueDate: toCalendarDate(addDays(parseISO(today), status.estimatedDays)),
     }));
   return findNextDueItem([...buildProfileDueItems(vehicle, today, locale), ...maintenanceItems]);
 }

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: 186a79d1006cafe603c1c0a1e5c70abb79df1794b01d3067c64b5833f5d533fc
+  // SQL checksum: 454474555d7efd2b7d0b746e3b950e6578d7bc2694a7dd0b33d28fc5cee86f0b

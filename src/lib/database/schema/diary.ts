@@ -23,6 +23,13 @@ export const diaryEntries = sqliteTable(
   },
   (table) => [
     index('diary_entries_date').on(table.vehicleId, table.date, table.mileageKm),
+    index('diary_entries_fill_ups').on(
+      table.vehicleId,
+      table.fuelUnit,
+      table.date,
+      table.mileageKm,
+      table.createdAt,
+    ),
     index('diary_entries_mileage').on(table.vehicleId, table.mileageKm),
   ],
 );
