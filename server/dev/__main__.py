@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import logging
 from contextlib import suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -45,6 +46,7 @@ def print_banner(port: int, is_live: bool) -> None:
         f"Radstand API:   http://localhost:{port}",
         f"Demo accounts:  {', '.join(DEMO_EMAILS)}; any other address signs up",
         "Sign-in codes:  printed here",
+        "Push messages:  printed here",
     ]
     if not is_live:
         lines.append("Sample links for the price check:")
@@ -80,6 +82,7 @@ async def run_server(settings: Settings, arguments: argparse.Namespace) -> None:
 def main() -> None:
     arguments = parse_arguments()
     configure_logging()
+    logging.getLogger("dev").setLevel(logging.INFO)
     if arguments.temporary:
         with create_temporary_database() as database_url, TemporaryDirectory() as photo_directory:
             settings = build_dev_settings(database_url, Path(photo_directory))

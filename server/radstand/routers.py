@@ -3,6 +3,7 @@ from radstand.auth.router import router as auth_router
 from radstand.billing.router import router as billing_router
 from radstand.common_issues.router import router as common_issues_router
 from radstand.credits.router import router as credits_router
+from radstand.devices.router import router as devices_router
 from radstand.health.router import router as health_router
 from radstand.holiday_checks.router import router as holiday_checks_router
 from radstand.invoices.router import router as invoices_router
@@ -23,6 +24,7 @@ ROUTERS = [
     auth_router,
     billing_router,
     credits_router,
+    devices_router,
     recalls_router,
     listings_router,
     price_router,

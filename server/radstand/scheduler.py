@@ -8,7 +8,11 @@ from radstand.billing.google_play.jobs import poll_google_play
 from radstand.billing.jobs import expire_plans
 from radstand.database import get_current_time
 from radstand.photos.jobs import delete_orphaned_photo_files
+from radstand.push.jobs import check_push_receipts, delete_expired_deliveries
 from radstand.rate_limits.jobs import delete_expired_counters
+from radstand.recall_alerts.alerts import send_recall_alerts
+from radstand.recall_alerts.daily_check import check_vehicle_recalls
+from radstand.reminders.jobs import send_reminders
 from radstand.research.jobs import refund_interrupted_analyses
 from radstand.resources import Resources
 from radstand.type_codes.jobs import import_type_codes
@@ -22,6 +26,11 @@ JOB_INTERVALS: dict[Callable[[Resources], Awaitable[None]], timedelta] = {
     delete_expired_counters: timedelta(hours=1),
     delete_orphaned_photo_files: timedelta(hours=6),
     import_type_codes: timedelta(hours=6),
+    send_reminders: timedelta(minutes=15),
+    check_vehicle_recalls: timedelta(hours=1),
+    send_recall_alerts: timedelta(minutes=15),
+    check_push_receipts: timedelta(minutes=15),
+    delete_expired_deliveries: timedelta(hours=6),
 }
 
 

@@ -32,6 +32,11 @@ class Settings(BaseSettings):
     nhtsa_base_url: HttpUrl = HttpUrl("https://api.nhtsa.gov")
     recall_timeout_seconds: float = Field(default=15, gt=0)
 
+    # Required only if the Expo project has enhanced push security enabled.
+    expo_access_token: SecretStr | None = None
+    # Expo's rate limit for the project.
+    expo_messages_per_second: float = Field(default=600, gt=0)
+
     # The app's bundle identifier at Apple and its package name at Google.
     store_application_id: str = "de.radstand.app"
     # The numeric Apple ID from App Store Connect. If set, production notifications must carry it.

@@ -1,5 +1,6 @@
 from dev.stand_ins.ai.stand_in import AiStandIn
 from dev.stand_ins.base import StandIn
+from dev.stand_ins.expo_push import ExpoPushStandIn
 from dev.stand_ins.google_play import GooglePlayStandIn
 from dev.stand_ins.kba import KbaStandIn
 from dev.stand_ins.nhtsa import NhtsaStandIn
@@ -16,4 +17,5 @@ def create_stand_ins() -> dict[str, StandIn]:
     stand_ins["nhtsa"] = NhtsaStandIn()
     stand_ins["type-codes"] = TypeCodesStandIn()
     stand_ins["portals"] = PortalsStandIn()
+    stand_ins["expo-push"] = ExpoPushStandIn()
     return stand_ins

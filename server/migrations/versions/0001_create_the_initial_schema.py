@@ -99,6 +99,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_credit_ledger_user_id"), "credit_ledger", ["user_id"], unique=False)
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "inspection",
+                "insurance",
+                "recall",
+                name="notificationkind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_settings_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -306,6 +330,27 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_store_transactions_user_id"), "store_transactions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "devices",
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("de", "en", name="language", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_devices_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("push_token", name=op.f("pk_devices")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_devices_session_id")),
     )
     op.create_table(
         "memberships",
@@ -867,6 +912,63 @@ def upgrade() -> None:
         op.f("ix_photos_vehicle_id_version"), "photos", ["vehicle_id", "version"], unique=False
     )
     op.create_table(
+        "push_deliveries",
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "inspection",
+                "insurance",
+                "recall",
+                name="notificationkind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_key", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_push_deliveries_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "vehicle_id", "kind", "event_key", "push_token", name=op.f("pk_push_deliveries")
+        ),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_ticket_id"), "push_deliveries", ["ticket_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_user_id"), "push_deliveries", ["user_id"], unique=False
+    )
+    op.create_table(
+        "recall_monitors",
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("make", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("baseline_sources", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_recall_monitors_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("vehicle_id", name=op.f("pk_recall_monitors")),
+    )
+    op.create_table(
         "recall_repairs",
         sa.Column("campaign_id", sa.Text(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -1063,9 +1165,63 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tombstones_space_id_version"), "tombstones", ["space_id", "version"], unique=False
     )
+    op.create_table(
+        "vehicle_campaigns",
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("de", "us", name="recallsource", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "airbags",
+                "seat_belts",
+                "seats",
+                "traction_battery",
+                "emergency_call",
+                "tow_bar",
+                "fuel_system",
+                "brakes",
+                "steering",
+                "drivetrain",
+                "suspension",
+                "wheels",
+                "exhaust",
+                "lights",
+                "driver_assistance",
+                "visibility",
+                "locks",
+                "engine",
+                "electrical_system",
+                "body",
+                "labels",
+                "fire_risk",
+                "other",
+                name="recallcategory",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("do_not_drive", sa.Boolean(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column("is_new", sa.Boolean(), nullable=False),
+        sa.Column("found_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["recall_monitors.vehicle_id"],
+            name=op.f("fk_vehicle_campaigns_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("vehicle_id", "campaign_id", name=op.f("pk_vehicle_campaigns")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("vehicle_campaigns")
     op.drop_index(op.f("ix_tombstones_space_id_version"), table_name="tombstones")
     op.drop_table("tombstones")
     op.drop_index(op.f("ix_workshop_visits_vehicle_id_version"), table_name="workshop_visits")
@@ -1085,6 +1241,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_recall_repairs_vehicle_id_version"), table_name="recall_repairs")
     op.drop_index(op.f("ix_recall_repairs_created_by"), table_name="recall_repairs")
     op.drop_table("recall_repairs")
+    op.drop_table("recall_monitors")
+    op.drop_index(op.f("ix_push_deliveries_user_id"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_ticket_id"), table_name="push_deliveries")
+    op.drop_table("push_deliveries")
     op.drop_index(op.f("ix_photos_vehicle_id_version"), table_name="photos")
     op.drop_index(op.f("ix_photos_created_by"), table_name="photos")
     op.drop_table("photos")
@@ -1128,6 +1288,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_organization_id"), table_name="memberships")
     op.drop_index(op.f("ix_memberships_invite_email"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_table("devices")
     op.drop_index(op.f("ix_store_transactions_user_id"), table_name="store_transactions")
     op.drop_index(op.f("ix_store_transactions_subscription_id"), table_name="store_transactions")
     op.drop_index(
@@ -1141,6 +1302,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_research_created_by"), table_name="research")
     op.drop_table("research")
     op.drop_table("organizations")
+    op.drop_table("notification_settings")
     op.drop_index(op.f("ix_credit_ledger_user_id"), table_name="credit_ledger")
     op.drop_table("credit_ledger")
     op.drop_table("verification_codes")

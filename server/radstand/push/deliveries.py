@@ -1,0 +1,107 @@
+"""Sends one batch of notifications and records Expo's tickets."""
+
+import asyncio
+import logging
+from collections import Counter
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import insert, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from radstand.database import get_current_time
+from radstand.devices.models import NotificationKind
+from radstand.devices.service import delete_devices
+from radstand.push import expo
+from radstand.push.models import PushDelivery
+from radstand.push.texts import PushText
+from radstand.resources import Resources
+from radstand.users.models import User
+from radstand.vehicles.models import Vehicle
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class Notification:
+    vehicle_id: UUID
+    kind: NotificationKind
+    event_key: str
+    user_id: UUID
+    push_token: str
+    text: PushText
+
+
+def build_message(notification: Notification) -> expo.PushMessage:
+    return expo.PushMessage(
+        to=notification.push_token,
+        title=notification.text.title,
+        body=notification.text.body,
+        data={"vehicleId": str(notification.vehicle_id)},
+        channel_id=notification.kind,
+    )
+
+
+async def deliver_batch(resources: Resources, batch: list[Notification]) -> None:
+    sent_at = get_current_time()
+    try:
+        tickets = await expo.send_messages(resources, list(map(build_message, batch)))
+    except expo.RejectedRequestError as error:
+        logger.error("%s", error)
+        # One token of another Expo project must not block the rest of its batch.
+        if error.has_mixed_projects and len(batch) > 1:
+            for notification in batch:
+                await deliver_batch(resources, [notification])
+        return
+    log_errors(tickets)
+    async with resources.session_factory.begin() as session:
+        await record_tickets(session, dict(zip(batch, tickets, strict=True)), sent_at)
+    await asyncio.sleep(len(batch) / resources.settings.expo_messages_per_second)
+
+
+def log_errors(results: Iterable[expo.PushResult]) -> None:
+    if counts := Counter(result.error_code for result in results if result.status == "error"):
+        logger.warning("Expo reported error_counts=%s", dict(counts))
+
+
+async def lock_existing_ids(
+    session: AsyncSession, id_column: InstrumentedAttribute[UUID], ids: set[UUID]
+) -> set[UUID]:
+    query = select(id_column).where(id_column.in_(ids)).with_for_update(read=True, key_share=True)
+    return set(await session.scalars(query))
+
+
+async def record_tickets(
+    session: AsyncSession, tickets: dict[Notification, expo.PushResult], sent_at: datetime
+) -> None:
+    """A notification whose ticket is an error gets no row, so the next run sends it again."""
+    # An account or a vehicle can be deleted while Expo responds.
+    user_ids = await lock_existing_ids(session, User.id, {item.user_id for item in tickets})
+    vehicle_ids = await lock_existing_ids(
+        session, Vehicle.id, {item.vehicle_id for item in tickets}
+    )
+    rows = [
+        {
+            "vehicle_id": item.vehicle_id,
+            "kind": item.kind,
+            "event_key": item.event_key,
+            "push_token": item.push_token,
+            "user_id": item.user_id,
+            "sent_at": sent_at,
+            "ticket_id": ticket.id,
+        }
+        for item, ticket in tickets.items()
+        if ticket.status == "ok" and item.user_id in user_ids and item.vehicle_id in vehicle_ids
+    ]
+    if rows:
+        await session.execute(insert(PushDelivery), rows)
+    unregistered_tokens = [
+        item.push_token
+        for item, ticket in tickets.items()
+        if ticket.error_code == expo.DEVICE_NOT_REGISTERED
+    ]
+    if unregistered_tokens:
+        await delete_devices(session, unregistered_tokens, registered_before=sent_at)

@@ -1,0 +1,81 @@
+"""Nothing is queued: each run derives the unsent notifications from the current rows."""
+
+from collections.abc import Callable
+from typing import Any
+
+from sqlalchemy import Executable, Row, Subquery, exists, func, select
+
+from radstand.access.service import select_vehicle_users
+from radstand.auth.models import UserSession
+from radstand.database import get_current_time
+from radstand.devices.models import Device, NotificationKind, NotificationSetting
+from radstand.push.deliveries import Notification, deliver_batch
+from radstand.push.expo import MAX_MESSAGES_PER_REQUEST
+from radstand.push.german_time import is_daytime
+from radstand.push.models import PushDelivery
+from radstand.push.texts import PushText, format_vehicle_name
+from radstand.resources import Resources
+from radstand.vehicles.models import Vehicle
+
+# The columns of an event, and the language of the receiving device.
+EventRow = Row[Any]
+
+
+def select_unsent_notifications(kind: NotificationKind, events: Subquery) -> Executable:
+    users = select_vehicle_users()
+    is_disabled = exists().where(
+        NotificationSetting.user_id == users.c.user_id,
+        NotificationSetting.kind == kind,
+        ~NotificationSetting.is_enabled,
+    )
+    is_sent = exists().where(
+        PushDelivery.vehicle_id == events.c.vehicle_id,
+        PushDelivery.kind == kind,
+        PushDelivery.event_key == events.c.event_key,
+        PushDelivery.push_token == Device.push_token,
+    )
+    return (
+        select(events, users.c.user_id, Device.push_token, Device.language)
+        .add_columns(Vehicle.nickname, Vehicle.make, Vehicle.model)
+        .join_from(events, Vehicle, Vehicle.id == events.c.vehicle_id)
+        .join(users, users.c.vehicle_id == Vehicle.id)
+        .join(UserSession, UserSession.user_id == users.c.user_id)
+        .join(Device, Device.session_id == UserSession.id)
+        .where(~Vehicle.is_sold, ~is_disabled, ~is_sent)
+        .order_by(events.c.event_key)
+    )
+
+
+def build_notification(kind: NotificationKind, row: EventRow, text: PushText) -> Notification:
+    vehicle_name = format_vehicle_name(row.nickname, row.make, row.model)
+    return Notification(
+        vehicle_id=row.vehicle_id,
+        kind=kind,
+        event_key=row.event_key,
+        user_id=row.user_id,
+        push_token=row.push_token,
+        text=PushText(f"{vehicle_name}: {text.title}", text.body),
+    )
+
+
+async def send_notifications(
+    resources: Resources,
+    kind: NotificationKind,
+    events: Subquery,
+    build_text: Callable[[EventRow], PushText],
+) -> None:
+    """Send each event once to each device of its vehicle's users, in the daytime only.
+
+    events has the columns vehicle_id and event_key, which identify an event of this kind, and any
+    columns that build_text reads.
+    """
+    if not is_daytime(get_current_time()):
+        return
+    async with resources.session_factory.begin() as session:
+        # A single sender prevents duplicates and keeps Expo's rate limit, which is per project.
+        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("push"))))
+        connection = await session.connection()
+        async with connection.stream(select_unsent_notifications(kind, events)) as result:
+            async for rows in result.partitions(MAX_MESSAGES_PER_REQUEST):
+                batch = [build_notification(kind, row, build_text(row)) for row in rows]
+                await deliver_batch(resources, batch)
