@@ -4,6 +4,20 @@ from dev.stand_ins.app_store_signer import DEV_SIGNER
 from dev.stand_ins.google_play import build_service_account
 from radstand.settings import Settings
 
+SAMPLE_LEGAL_DETAILS = {
+    "operator_name": "Muster Mobil GmbH (sample)",
+    "address": "Musterstraße 12, 80331 München",
+    "email": "hello@example.com",
+    "phone": "+49 89 99998 100",
+    "representative": "Erika Mustermann",
+    "register_entry": "Amtsgericht München, HRB 000000",
+    "vat_id": "DE000000000",
+    "supervisory_authority": "Bayerisches Landesamt für Datenschutzaufsicht",
+    "hosting_provider": "Muster Hosting GmbH (sample)",
+    "mail_provider": "Muster Mail GmbH (sample)",
+    "ai_provider": "Muster KI GmbH (sample)",
+}
+
 
 def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
     """Return settings that point every outside service at its stand-in."""
@@ -12,6 +26,7 @@ def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
         jwt_secret="development-only-secret-of-32-bytes-or-more",
         smtp_url="smtp://localhost",
         mail_from="Radstand <hello@example.com>",
+        legal=SAMPLE_LEGAL_DETAILS,
         ai_base_url="https://ai.example.com/v1",
         ai_api_key="development-only-key",
         ai_model="stand-in",

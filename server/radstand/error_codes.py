@@ -34,6 +34,8 @@ class ErrorCode(StrEnum):
     INVALID_TOKEN = auto()
     INVALID_CODE = auto()
     MAIL_NOT_SENT = auto()
+    EMAIL_UNCHANGED = auto()
+    EMAIL_IN_USE = auto()
     RECALL_SOURCES_UNAVAILABLE = auto()
     TYPE_CODES_UNAVAILABLE = auto()
     PHOTO_LIMIT_REACHED = auto()

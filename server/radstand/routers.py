@@ -1,12 +1,15 @@
+from radstand.account.router import router as account_router
 from radstand.audits.router import router as audits_router
 from radstand.auth.router import router as auth_router
 from radstand.billing.router import router as billing_router
 from radstand.common_issues.router import router as common_issues_router
 from radstand.credits.router import router as credits_router
+from radstand.data_export.router import router as data_export_router
 from radstand.devices.router import router as devices_router
 from radstand.health.router import router as health_router
 from radstand.holiday_checks.router import router as holiday_checks_router
 from radstand.invoices.router import router as invoices_router
+from radstand.legal.router import router as legal_router
 from radstand.listings.router import router as listings_router
 from radstand.organizations.member_router import router as members_router
 from radstand.organizations.router import router as organizations_router
@@ -22,6 +25,9 @@ from radstand.warning_lights.router import router as warning_lights_router
 ROUTERS = [
     health_router,
     auth_router,
+    account_router,
+    data_export_router,
+    legal_router,
     billing_router,
     credits_router,
     devices_router,

@@ -5,6 +5,7 @@ from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, field_va
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from radstand.billing.configuration import APPLE_ROOT_CERTIFICATE, ServiceAccount
+from radstand.legal.schemas import LegalDetails
 
 OfferSource = Literal["autoscout24", "kleinanzeigen"]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
@@ -13,7 +14,7 @@ SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], ho
 class Settings(BaseSettings):
     """Configuration from environment variables; docs/deployment.md describes each one."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_nested_delimiter="__")
 
     database_url: str
     jwt_secret: SecretStr = Field(min_length=32)
@@ -24,6 +25,9 @@ class Settings(BaseSettings):
     ai_model: str
     photo_directory: Path
     offer_sources: Annotated[list[OfferSource], NoDecode]
+
+    # The imprint and the names in the privacy notice: LEGAL__OPERATOR_NAME, LEGAL__ADDRESS etc.
+    legal: LegalDetails = LegalDetails()
 
     # The recall sources, and the time after which one counts as unavailable.
     kba_export_url: HttpUrl = HttpUrl(

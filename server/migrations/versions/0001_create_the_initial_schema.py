@@ -59,19 +59,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
-        "verification_codes",
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column(
-            "purpose",
-            sa.Enum("sign_in", name="codepurpose", native_enum=False, length=64),
-            nullable=False,
-        ),
-        sa.Column("code_hash", sa.Text(), nullable=False),
-        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_verification_codes")),
-    )
-    op.create_table(
         "credit_ledger",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -201,6 +188,8 @@ def upgrade() -> None:
                 "invalid_token",
                 "invalid_code",
                 "mail_not_sent",
+                "email_unchanged",
+                "email_in_use",
                 "recall_sources_unavailable",
                 "type_codes_unavailable",
                 "photo_limit_reached",
@@ -330,6 +319,26 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_store_transactions_user_id"), "store_transactions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", "email_change", name="codepurpose", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_verification_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_verification_codes")),
     )
     op.create_table(
         "devices",
@@ -1289,6 +1298,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_invite_email"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("devices")
+    op.drop_table("verification_codes")
     op.drop_index(op.f("ix_store_transactions_user_id"), table_name="store_transactions")
     op.drop_index(op.f("ix_store_transactions_subscription_id"), table_name="store_transactions")
     op.drop_index(
@@ -1305,7 +1315,6 @@ def downgrade() -> None:
     op.drop_table("notification_settings")
     op.drop_index(op.f("ix_credit_ledger_user_id"), table_name="credit_ledger")
     op.drop_table("credit_ledger")
-    op.drop_table("verification_codes")
     op.drop_table("users")
     op.drop_table("type_codes")
     op.drop_table("store_refunds")

@@ -3,6 +3,7 @@
 import secrets
 from dataclasses import replace
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -26,12 +27,17 @@ CODES_PER_ADDRESS = RateLimit("codes_per_address", max_requests=5, window=timede
 
 
 async def send_code(
-    resources: Resources, email: str, purpose: CodePurpose, language: Language
+    resources: Resources,
+    email: str,
+    purpose: CodePurpose,
+    language: Language,
+    user_id: UUID | None = None,
 ) -> None:
     """Send a new code, which replaces an earlier one for the same email and purpose."""
     await enforce_rate_limit(resources, CODES_PER_ADDRESS, email)
     code = f"{secrets.randbelow(1_000_000):06d}"
     values = {
+        "user_id": user_id,
         "code_hash": compute_keyed_hash(resources.settings, f"{email}:{code}"),
         "failed_attempt_count": 0,
         "expires_at": get_current_time() + CODE_LIFETIME,
@@ -46,7 +52,11 @@ async def send_code(
 
 
 async def consume_code(
-    session: AsyncSession, settings: Settings, verification: CodeVerification, purpose: CodePurpose
+    session: AsyncSession,
+    settings: Settings,
+    verification: CodeVerification,
+    purpose: CodePurpose,
+    user_id: UUID | None = None,
 ) -> None:
     """Delete the matching code. A failed attempt is committed before the error is raised."""
     error = UnauthorizedError(ErrorCode.INVALID_CODE, "code is wrong, expired or already used")
@@ -55,6 +65,7 @@ async def consume_code(
     )
     if (
         stored_code is None
+        or stored_code.user_id != user_id
         or stored_code.expires_at <= get_current_time()
         or stored_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS
     ):

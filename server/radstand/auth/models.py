@@ -1,6 +1,8 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from radstand.database import Base, CreationTime, UuidPrimaryKey, get_current_time
@@ -9,6 +11,7 @@ from radstand.users.models import User, UserForeignKey
 
 class CodePurpose(StrEnum):
     SIGN_IN = auto()
+    EMAIL_CHANGE = auto()
 
 
 class VerificationCode(Base):
@@ -18,6 +21,8 @@ class VerificationCode(Base):
 
     email: Mapped[str] = mapped_column(primary_key=True)
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    # The only user who can redeem the code; None for a sign-in code.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     code_hash: Mapped[str]
     failed_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -44,6 +44,9 @@ export const errors: typeof english = {
     'Wir haben für dieses Auto weder Vergleichsangebote noch eine Schätzung. Versuch es später noch einmal.',
   invalid_token: 'Deine Sitzung ist abgelaufen. Bitte melde dich erneut an.',
   recall_sources_unavailable: 'Rückrufdaten brauchen eine Verbindung.',
+  email_unchanged: 'Das ist bereits deine Adresse.',
+  email_in_use:
+    'Diese Adresse gehört zu einem anderen Radstand-Konto. Geh zurück und gib eine andere ein.',
   invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
   mail_not_sent: 'Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuche es erneut.',
   type_codes_unavailable: 'Die HSN/TSN-Liste ist gerade nicht verfügbar.',

@@ -40,6 +40,8 @@ export const errors: Record<AppErrorCode, string> = {
     'We found no comparable offers and got no estimate for this car. Please try again later.',
   invalid_token: 'Your session has ended. Please sign in again.',
   recall_sources_unavailable: 'Recall data needs a connection.',
+  email_unchanged: 'This is already your address.',
+  email_in_use: 'Another Radstand account uses this address. Go back and enter a different one.',
   invalid_code: 'This code is wrong or has expired.',
   mail_not_sent: 'We couldn’t send the e-mail. Check the address and try again.',
   type_codes_unavailable: 'The HSN/TSN list is unavailable right now.',

@@ -1,0 +1,29 @@
+from sqlalchemy import delete, select
+
+from radstand.auth.models import VerificationCode
+from radstand.organizations.invitations import IS_INVITED
+from radstand.organizations.models import Membership, Organization
+from radstand.photos.files import delete_vehicle_files
+from radstand.resources import Resources
+from radstand.users.models import User
+from radstand.vehicles.models import Vehicle
+
+
+async def delete_user(resources: Resources, user: User) -> None:
+    """Delete the user, their organization, and the rows and photo files of both."""
+    async with resources.session_factory.begin() as session:
+        personal_vehicles = await session.scalars(
+            select(Vehicle).where(Vehicle.owner_id == user.id)
+        )
+        fleet_vehicles = await session.scalars(
+            select(Vehicle).join(Organization).where(Organization.owner_id == user.id)
+        )
+        vehicles = [*personal_vehicles, *fleet_vehicles]
+        # Sign-in codes and open invitations refer to the address, so no cascade reaches them.
+        await session.execute(delete(VerificationCode).where(VerificationCode.email == user.email))
+        await session.execute(
+            delete(Membership).where(Membership.invite_email == user.email, IS_INVITED)
+        )
+        await session.execute(delete(User).where(User.id == user.id))
+    for vehicle in vehicles:
+        await delete_vehicle_files(resources, vehicle)

@@ -1,0 +1,11 @@
+from fastapi import APIRouter
+
+from radstand.legal.schemas import LegalDetails
+from radstand.resources import AppResources
+
+router = APIRouter(tags=["legal"])
+
+
+@router.get("/legal")
+async def get_legal_details(resources: AppResources) -> LegalDetails:
+    return resources.settings.legal
