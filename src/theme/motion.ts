@@ -6,4 +6,5 @@ export const motion = {
   pressOutMs: 160,
   pulseMs: 800,
   toastMs: 4000,
+  undoToastMs: 8000,
 } as const;

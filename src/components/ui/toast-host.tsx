@@ -4,6 +4,7 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '@/lib/feedback/toast-store';
+import { useLocale } from '@/lib/i18n/use-locale';
 import { motion } from '@/theme/motion';
 import { radius } from '@/theme/radius';
 import { sizes } from '@/theme/sizes';
@@ -13,8 +14,10 @@ import { createThemedStyles } from '@/theme/use-theme';
 import { Icon } from './icon';
 import { STATUS_ICONS } from './notice';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 export function ToastHost() {
+  const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -22,18 +25,35 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, motion.toastMs);
+    const timer = setTimeout(hideToast, toast.onUndo ? motion.undoToastMs : motion.toastMs);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  function handleUndo() {
+    hideToast();
+    toast?.onUndo?.();
+  }
 
   return (
     <View style={[styles.container, { top: insets.top + spacing.md }]}>
       {toast && (
-        <Animated.View role="status" entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
+        <Animated.View
+          role="status"
+          entering={FadeInUp}
+          exiting={FadeOut}
+          style={[styles.toast, !toast.onUndo && styles.passive]}
+        >
           <Icon icon={STATUS_ICONS[toast.status]} tone="onPrimary" />
           <Text variant="label" tone="onPrimary">
             {toast.message}
           </Text>
+          {toast.onUndo && (
+            <Touchable onPress={handleUndo} style={styles.undoButton}>
+              <Text variant="label" tone="onPrimary" style={styles.undoLabel}>
+                {t('common.undo')}
+              </Text>
+            </Touchable>
+          )}
         </Animated.View>
       )}
     </View>
@@ -47,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.lg,
     flexDirection: 'row',
     justifyContent: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
@@ -60,4 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.primary,
   },
+  passive: { pointerEvents: 'none' },
+  undoButton: { margin: -spacing.md, marginLeft: 0, padding: spacing.md },
+  undoLabel: { textDecorationLine: 'underline' },
 }));

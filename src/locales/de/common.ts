@@ -8,6 +8,7 @@ export const common: typeof english = {
   edit: 'Bearbeiten',
   save: 'Speichern',
   share: 'Teilen',
+  undo: 'Rückgängig',
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
   loadFailed: 'Laden fehlgeschlagen',

@@ -6,6 +6,7 @@ export const common = {
   edit: 'Edit',
   save: 'Save',
   share: 'Share',
+  undo: 'Undo',
   retry: 'Try again',
   loading: 'Loading',
   loadFailed: 'That didn’t load',
