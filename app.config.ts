@@ -7,6 +7,9 @@ const APPLICATION_ID = 'de.radstand.app';
 const environment = z
   .object({
     API_URL: z.url('API_URL must be a URL; see .env.example'),
+    MAPBOX_ACCESS_TOKEN: z
+      .string('MAPBOX_ACCESS_TOKEN must be set; see .env.example')
+      .startsWith('pk.', 'MAPBOX_ACCESS_TOKEN must be a public token, which starts with "pk."'),
   })
   .parse(process.env);
 
@@ -35,9 +38,18 @@ const config: ExpoConfig = {
   },
   locales: { de: './assets/permissions/de.json', en: './assets/permissions/en.json' },
   plugins: [
+    '@rnmapbox/maps',
     'expo-router',
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -47,6 +59,7 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: {
     apiUrl: environment.API_URL,
+    mapboxAccessToken: environment.MAPBOX_ACCESS_TOKEN,
   },
 };
 

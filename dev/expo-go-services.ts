@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 
 import { buildDevApiUrl } from './api-url';
 import { createExpoGoBilling } from './stand-ins/expo-go-billing';
+import { SchematicMapView } from './stand-ins/map/schematic-map-view';
 
 /** Keeps every real implementation that Expo Go can run. */
 export function createExpoGoServices(): Services {
@@ -12,6 +13,7 @@ export function createExpoGoServices(): Services {
   return {
     ...expoSdkServices,
     apiUrl,
+    MapView: SchematicMapView,
     billing: createExpoGoBilling(apiUrl),
   };
 }

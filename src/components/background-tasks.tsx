@@ -1,5 +1,6 @@
 import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
+import { useSupersededSpotDeletion } from '@/lib/parking/use-spots';
 import { usePhotoFileSync } from '@/lib/photos/use-photo-file-sync';
 import { usePendingResearchSync } from '@/lib/research/use-pending-research-sync';
 import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
@@ -10,6 +11,7 @@ export function BackgroundTasks() {
   useSessionRenewal();
   usePendingResearchSync();
   useAutomaticSync();
+  useSupersededSpotDeletion();
   usePhotoFileSync();
   return null;
 }

@@ -19,3 +19,7 @@ export function useConnectivityTracking(): void {
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
+
+export function useIsAppInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}

@@ -1,11 +1,13 @@
 import Constants from 'expo-constants';
 
 import { expoSdkServices } from './expo-sdk-services';
+import { MapboxMapView } from './mapbox-map-view';
 import type { Services } from './services';
 import { storeBilling } from '../../modules/store-billing';
 
 export const deviceServices: Services = {
   ...expoSdkServices,
+  MapView: MapboxMapView,
   billing: storeBilling,
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
 };

@@ -1,6 +1,9 @@
+import { openSettings } from 'expo-linking';
+
 import { deviceCamera } from './camera';
 import { deviceDatabaseFiles } from './database-files';
 import { DeviceDatePicker } from './date-picker';
+import { deviceLocation } from './location';
 import { openDevicePhotoFiles } from './photo-files';
 import { deviceSecureStorage } from './secure-storage';
 import type { Services } from './services';
@@ -12,8 +15,10 @@ export const expoSdkServices = {
   secureStorage: deviceSecureStorage,
   databaseFiles: deviceDatabaseFiles,
   DatePicker: DeviceDatePicker,
+  location: deviceLocation,
   camera: deviceCamera,
   sharing: deviceSharing,
+  openSystemSettings: openSettings,
   openPhotoFiles: openDevicePhotoFiles,
   createUploadPart: createDeviceUploadPart,
 } satisfies Partial<Services>;

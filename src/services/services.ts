@@ -4,6 +4,8 @@ import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { DatabaseFiles } from './database-files';
 import type { DatePickerProps } from './date-picker';
+import type { LocationService } from './location';
+import type { MapViewProps } from './map-view';
 import type { PhotoFiles } from './photo-files';
 import type { SecureStorage } from './secure-storage';
 import type { Sharing } from './sharing';
@@ -16,8 +18,11 @@ export interface Services {
   secureStorage: SecureStorage;
   databaseFiles: DatabaseFiles;
   DatePicker: ComponentType<DatePickerProps>;
+  MapView: ComponentType<MapViewProps>;
+  location: LocationService;
   camera: Camera;
   sharing: Sharing;
+  openSystemSettings(): void;
   openPhotoFiles(accountId: string): PhotoFiles;
   createUploadPart(file: LocalFile): Promise<Blob>;
 }

@@ -6,6 +6,7 @@ import { API_URL } from './addresses';
 import { createMemoryDatabaseFiles } from './memory-database-files';
 import { createMemoryPhotoFiles } from './memory-photo-files';
 import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
+import { SchematicMapView } from '../../dev/stand-ins/map/schematic-map-view';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -27,6 +28,7 @@ export function createTestServices(): Services {
       storage: createMemoryStorage(),
       showPaymentSheet: async () => 'Succeed',
     }),
+    MapView: SchematicMapView,
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     openPhotoFiles: () => photoFiles,

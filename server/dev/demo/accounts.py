@@ -4,6 +4,7 @@ from dev.demo.billing import create_demo_subscription
 from dev.demo.diary import create_demo_diaries
 from dev.demo.fleet.organization import create_demo_fleet
 from dev.demo.maintenance import create_demo_maintenance
+from dev.demo.parking import create_demo_parking_spot
 from dev.demo.price import create_demo_price_checks
 from dev.demo.research import create_demo_research
 from dev.demo.vehicles import create_demo_vehicles
@@ -29,6 +30,7 @@ async def create_demo_accounts(resources: Resources) -> None:
         vehicles = await create_demo_vehicles(session, owner)
         await create_demo_diaries(session, vehicles)
         await create_demo_maintenance(session, vehicles)
+        await create_demo_parking_spot(session, vehicles[0])
         await create_demo_research(session, vehicles[0])
         fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
         fleet_admin.plan = Plan.BUSINESS_PRO

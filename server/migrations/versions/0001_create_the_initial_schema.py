@@ -122,6 +122,47 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_organizations_owner_id")),
     )
     op.create_table(
+        "parking_spots",
+        sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column("is_approximate", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_parking_spots_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_parking_spots_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parking_spots")),
+    )
+    op.create_index(
+        op.f("ix_parking_spots_created_by"), "parking_spots", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_parking_spots_user_id_version"),
+        "parking_spots",
+        ["user_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "research",
         sa.Column("vehicle_id", sa.Uuid(), nullable=True),
         sa.Column(
@@ -1311,6 +1352,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_research_status_created_at"), table_name="research")
     op.drop_index(op.f("ix_research_created_by"), table_name="research")
     op.drop_table("research")
+    op.drop_index(op.f("ix_parking_spots_user_id_version"), table_name="parking_spots")
+    op.drop_index(op.f("ix_parking_spots_created_by"), table_name="parking_spots")
+    op.drop_table("parking_spots")
     op.drop_table("organizations")
     op.drop_table("notification_settings")
     op.drop_index(op.f("ix_credit_ledger_user_id"), table_name="credit_ledger")

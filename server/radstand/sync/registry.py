@@ -16,6 +16,8 @@ from radstand.maintenance.schemas import (
     WorkshopVisitRecord,
     WorkshopVisitValues,
 )
+from radstand.parking.models import ParkingSpot
+from radstand.parking.schemas import ParkingSpotRecord, ParkingSpotValues
 from radstand.photos.access import PHOTO_DRIVER_ACCESS, is_photo_change_allowed
 from radstand.photos.files import delete_photo_file, delete_vehicle_files
 from radstand.photos.models import Photo
@@ -52,6 +54,7 @@ RECORD_TYPES = [
         is_change_allowed=is_photo_change_allowed,
         on_deleted=delete_photo_file,
     ),
+    RecordType("parkingSpot", ParkingSpot, ParkingSpotValues),
     RecordType("recallRepair", RecallRepair, RecallRepairValues, DRIVER_READS_ALL),
     RecordType("customField", CustomField, CustomFieldValues, DRIVER_READS_ALL),
     RecordType(
@@ -87,6 +90,7 @@ RECORD_TYPES = [
 class RecordsByType(ApiModel):
     vehicle: list[VehicleRecord]
     photo: list[PhotoRecord]
+    parking_spot: list[ParkingSpotRecord]
     recall_repair: list[RecallRepairRecord]
     custom_field: list[CustomFieldRecord]
     research: list[SyncedResearch]

@@ -1,11 +1,11 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useServices } from '@/services/services';
 
 interface CameraDeniedNoticeProps {
   onOpenGallery(): void;
@@ -15,6 +15,7 @@ interface CameraDeniedNoticeProps {
 
 export function CameraDeniedNotice({ onOpenGallery, alternative }: CameraDeniedNoticeProps) {
   const { t } = useLocale();
+  const { openSystemSettings } = useServices();
   return (
     <Notice
       status="warning"
@@ -34,7 +35,7 @@ export function CameraDeniedNotice({ onOpenGallery, alternative }: CameraDeniedN
           label={t('photoInput.denied.openSettings')}
           variant="secondary"
           compact
-          onPress={() => Linking.openSettings()}
+          onPress={openSystemSettings}
         />
       </Row>
     </Notice>

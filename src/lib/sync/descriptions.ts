@@ -8,6 +8,7 @@ import {
   describeMaintenanceItem,
   describeWorkshopVisit,
 } from '@/lib/maintenance/sync-descriptions';
+import { describeSpot } from '@/lib/parking/format';
 import { describeTrip } from '@/lib/trips/describe-trip';
 import { describeCustomField, describeVehicle } from '@/lib/vehicles/sync-descriptions';
 
@@ -24,6 +25,7 @@ const DESCRIBERS: Describers = {
   diaryEntry: describeDiaryEntry,
   maintenanceItem: describeMaintenanceItem,
   workshopVisit: describeWorkshopVisit,
+  parkingSpot: describeSpot,
   trip: describeTrip,
   damage: describeDamage,
   auditPlan: ({ title }) => ({ title, fields: [] }),

@@ -2,6 +2,7 @@ import type { RecordsByType } from '@/lib/api/generated';
 import { diaryEntries } from '@/lib/database/schema/diary';
 import { auditPlans, auditResults, damages, trips } from '@/lib/database/schema/fleet';
 import { maintenanceItems, workshopVisits } from '@/lib/database/schema/maintenance';
+import { parkingSpots } from '@/lib/database/schema/parking';
 import { photos } from '@/lib/database/schema/photos';
 import { recallRepairs } from '@/lib/database/schema/recalls';
 import { researchRecords } from '@/lib/database/schema/research';
@@ -26,4 +27,5 @@ export const RECORD_TABLES = {
   vehicle: vehicles,
   ...VEHICLE_SCOPED_TABLES,
   research: researchRecords,
+  parkingSpot: parkingSpots,
 } satisfies { [Type in keyof RecordsByType]: { $inferSelect: RecordsByType[Type][number] } };

@@ -42,6 +42,8 @@ export const sync: typeof english = {
     maintenanceItem_other: 'Wartungen',
     workshopVisit_one: 'Werkstatttermin',
     workshopVisit_other: 'Werkstatttermine',
+    parkingSpot_one: 'Parkplatz',
+    parkingSpot_other: 'Parkplätze',
     photo_one: 'Foto',
     photo_other: 'Fotos',
     recallRepair_one: 'Behobener Rückruf',

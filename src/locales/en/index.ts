@@ -14,6 +14,7 @@ export { garage } from './garage';
 export { holidayCheck } from './holiday-check';
 export { invoice } from './invoice';
 export { maintenance } from './maintenance';
+export { parking } from './parking';
 export { photoInput } from './photo-input';
 export { photos } from './photos';
 export { price } from './price';

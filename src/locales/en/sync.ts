@@ -37,6 +37,8 @@ export const sync = {
     maintenanceItem_other: 'Maintenance items',
     workshopVisit_one: 'Workshop visit',
     workshopVisit_other: 'Workshop visits',
+    parkingSpot_one: 'Parking spot',
+    parkingSpot_other: 'Parking spots',
     photo_one: 'Photo',
     photo_other: 'Photos',
     recallRepair_one: 'Repaired recall',

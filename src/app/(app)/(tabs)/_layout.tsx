@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
+import SquareParking from 'lucide-react-native/icons/square-parking';
 import User from 'lucide-react-native/icons/user';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 
@@ -10,6 +11,7 @@ import { useLocale } from '@/lib/i18n/use-locale';
 const TABS = [
   { route: 'index', name: 'garage', TabIcon: Warehouse },
   { route: 'research', name: 'research', TabIcon: ScanSearch },
+  { route: 'parking', name: 'parking', TabIcon: SquareParking },
   { route: 'tools', name: 'tools', TabIcon: Calculator },
   { route: 'account', name: 'account', TabIcon: User },
 ] as const;

@@ -153,6 +153,21 @@ CREATE TABLE `workshop_visits` (
 );
 --> statement-breakpoint
 CREATE INDEX `workshop_visits_vehicle` ON `workshop_visits` (`vehicleId`);--> statement-breakpoint
+CREATE TABLE `parking_spots` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`vehicleId` text,
+	`latitude` real,
+	`longitude` real,
+	`isApproximate` integer NOT NULL,
+	`note` text NOT NULL,
+	`savedAt` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: 454474555d7efd2b7d0b746e3b950e6578d7bc2694a7dd0b33d28fc5cee86f0b
+  // SQL checksum: 3c0ce6238e51b7726c3b609368e56a0c684ec98c8a38ae904a268a97ece9e7b1

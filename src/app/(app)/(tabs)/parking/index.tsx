@@ -1,0 +1,69 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useState } from 'react';
+
+import { LocationNotice } from '@/components/parking/location-notice';
+import { OverviewPanel } from '@/components/parking/overview-panel';
+import { ParkingScreen } from '@/components/parking/parking-screen';
+import { SaveSpotButtons } from '@/components/parking/save-spot-buttons';
+import { SpotCard } from '@/components/parking/spot-card';
+import { SpotRow } from '@/components/parking/spot-row';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { List } from '@/components/ui/list';
+import { VehiclePicker } from '@/components/vehicles/vehicle-picker';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { openFindScreen } from '@/lib/parking/navigation';
+import { findSpot } from '@/lib/parking/spots';
+import { useSpots } from '@/lib/parking/use-spots';
+import { useVehicles } from '@/lib/vehicles/use-vehicles';
+
+export default function ParkingOverviewScreen() {
+  const { t } = useLocale();
+  const spots = useSpots();
+  const firstVehicleId = useVehicles().find(({ isSold }) => !isSold)?.id ?? null;
+  const [selection, setSelection] = useState<{ vehicleId: string | null }>();
+  const { vehicleId } = selection ?? spots[0] ?? { vehicleId: firstVehicleId };
+  const spot = findSpot(spots, vehicleId);
+  const otherSpots = spots.filter((otherSpot) => otherSpot.vehicleId !== vehicleId);
+
+  return (
+    <ParkingScreen
+      panel={<OverviewPanel spot={spot} vehicleId={vehicleId} />}
+      buttons={
+        <>
+          <SaveSpotButtons vehicleId={vehicleId} hasSpot={spot !== null} />
+          {spot && (
+            <Button
+              label={t('parking.find')}
+              icon={Navigation}
+              grow
+              onPress={() => openFindScreen(vehicleId)}
+            />
+          )}
+        </>
+      }
+    >
+      <LocationNotice />
+      <VehiclePicker
+        vehicleId={vehicleId}
+        noneLabel={t('parking.noVehicle')}
+        onChange={(vehicle) => setSelection({ vehicleId: vehicle?.id ?? null })}
+      />
+      {spot && <SpotCard spot={spot} />}
+      {otherSpots.length > 0 && (
+        <Field label={t('parking.otherSpots')}>
+          <List bordered>
+            {otherSpots.map((otherSpot) => (
+              <SpotRow
+                key={otherSpot.id}
+                spot={otherSpot}
+                title={otherSpot.note || t('parking.spot')}
+                onPress={() => openFindScreen(otherSpot.vehicleId)}
+              />
+            ))}
+          </List>
+        </Field>
+      )}
+    </ParkingScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useCurrentLocation } from '@/lib/parking/use-location';
+import { useSpotReplacement } from '@/lib/parking/use-spots';
+
+import { NoteDialog } from './note-dialog';
+
+interface SaveSpotButtonsProps {
+  vehicleId: string | null;
+  hasSpot: boolean;
+}
+
+/** Saves with one tap. Without a fresh GPS fix, it asks for a note first. */
+export function SaveSpotButtons({ vehicleId, hasSpot }: SaveSpotButtonsProps) {
+  const { t } = useLocale();
+  const { status, fix } = useCurrentLocation();
+  const replacement = useSpotReplacement(vehicleId);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const openDialog = () => setIsDialogOpen(true);
+  const closeDialog = () => setIsDialogOpen(false);
+  const isFixFresh = status === 'good' || status === 'weak';
+
+  function saveSpot(note: string) {
+    const values = {
+      latitude: fix?.latitude ?? null,
+      longitude: fix?.longitude ?? null,
+      isApproximate: status === 'weak' || status === 'stale',
+      note,
+      savedAt: new Date().toISOString(),
+    };
+    replacement.mutate(values, { onSuccess: closeDialog });
+  }
+
+  return (
+    <>
+      {!hasSpot && (
+        <Button label={t('parking.saveWithNote')} variant="secondary" onPress={openDialog} />
+      )}
+      <Button
+        label={t(hasSpot ? 'parking.saveNew' : 'parking.save')}
+        variant={hasSpot ? 'secondary' : 'primary'}
+        grow
+        loading={status === 'searching'}
+        onPress={isFixFresh ? () => saveSpot('') : openDialog}
+      />
+      {isDialogOpen && (
+        <NoteDialog
+          isRequired={!fix}
+          hint={
+            isFixFresh ? undefined : t(fix ? 'parking.note.staleHint' : 'parking.note.noFixHint')
+          }
+          onSubmit={saveSpot}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

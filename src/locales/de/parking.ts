@@ -1,0 +1,78 @@
+import type { parking as english } from '../en/parking';
+
+export const parking: typeof english = {
+  save: 'Parkplatz merken',
+  saveNew: 'Neu merken',
+  saveWithNote: 'Mit Notiz',
+  find: 'Finden',
+  found: 'Gefunden',
+  saved: 'Parkplatz gemerkt',
+  deleted: 'Parkplatz gelöscht',
+  spot: 'Parkplatz',
+  otherSpots: 'Außerdem geparkt',
+  noVehicle: 'Ohne Fahrzeug',
+  unnamedVehicle: 'Dein Auto',
+  approximate: 'ungefähre Position',
+  arrived: 'Du bist am Parkplatz',
+  nearby: 'Dein Parkplatz ist in der Nähe',
+  unknownDistance: 'Für die Entfernung fehlt dein Standort',
+  parked: {
+    now: 'gerade geparkt',
+    minutes: 'seit {{minutes}}\u00a0Min.',
+    hours: 'seit {{hours}}\u00a0Std. {{minutes}}\u00a0Min.',
+    days_one: 'seit 1\u00a0Tag',
+    days_other: 'seit {{count}}\u00a0Tagen',
+  },
+  directions: {
+    n: 'nördlich von dir',
+    ne: 'nordöstlich von dir',
+    e: 'östlich von dir',
+    se: 'südöstlich von dir',
+    s: 'südlich von dir',
+    sw: 'südwestlich von dir',
+    w: 'westlich von dir',
+    nw: 'nordwestlich von dir',
+  },
+  compass: { label: 'Kompass', n: 'N', e: 'O', s: 'S', w: 'W' },
+  map: { user: 'Dein Standort', recenter: 'Karte zentrieren' },
+  note: {
+    title: 'Wo hast du geparkt?',
+    label: 'Notiz',
+    add: 'Notiz ergänzen',
+    placeholder: 'Ebene, Reihe oder Straße',
+    required: 'Gib eine Notiz ein, damit du den Parkplatz ohne Standort findest.',
+    noFixHint: 'Dein Standort fehlt, deshalb wird nur die Notiz gespeichert.',
+    staleHint: 'Gespeichert wird deine letzte bekannte Position. Sie kann veraltet sein.',
+  },
+  offline: {
+    badge: 'Offline, ohne Karte',
+    title: 'GPS geht auch offline',
+    description: 'Du findest deinen Parkplatz über Entfernung und Richtung wieder.',
+  },
+  searching: { title: 'Standort wird gesucht …', description: 'Das dauert ein paar Sekunden.' },
+  noteOnly: {
+    title: 'Eine Notiz reicht auch',
+    description: 'Speichere Ebene, Reihe oder Straße.',
+    saved: 'Dieser Parkplatz wurde ohne Standort gespeichert.',
+  },
+  location: {
+    openSettings: 'Einstellungen öffnen',
+    denied: {
+      title: 'Kein Standortzugriff',
+      message: 'Mit deinem Standort führt dich Radstand zurück zum Auto. Er wird nur hier genutzt.',
+    },
+    disabled: {
+      title: 'Standort ist ausgeschaltet',
+      message: 'Schalte die Ortung deines Handys ein, damit dich Radstand zurück zum Auto führt.',
+    },
+    unavailable: {
+      title: 'Kein GPS-Signal',
+      message: 'Radstand sucht weiter. Im Freien ist der Empfang besser.',
+    },
+    stale: { title: 'GPS-Signal verloren', message: 'Das ist deine letzte bekannte Position.' },
+    weak: {
+      title: 'Schwaches GPS',
+      message: 'Deine Position ist ungenau. Geh ins Freie oder erlaube den genauen Standort.',
+    },
+  },
+};
