@@ -1,5 +1,6 @@
 import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
+import { useAutomaticFleetRefresh } from '@/lib/fleet/use-fleet-query';
 import { useSupersededSpotDeletion } from '@/lib/parking/use-spots';
 import { usePhotoFileSync } from '@/lib/photos/use-photo-file-sync';
 import { usePendingResearchSync } from '@/lib/research/use-pending-research-sync';
@@ -12,6 +13,7 @@ export function BackgroundTasks() {
   usePendingResearchSync();
   useAutomaticSync();
   useSupersededSpotDeletion();
+  useAutomaticFleetRefresh();
   usePhotoFileSync();
   return null;
 }

@@ -11,18 +11,18 @@ import { createMemoryPhotoFiles } from '../support/memory-photo-files';
 
 const NEW_PHOTO = { vehicleId: 'vehicle-1', kind: 'vehicle', sourceUri: 'file:///a.jpg' } as const;
 
-async function createDevice({ photoCount = 1, version = 1 } = {}) {
+async function createDevice({ photoCount = 1, isSynced = true } = {}) {
   const database = await openAccountDatabase(createMemoryDatabaseFiles(), 'account-1');
   const files = createMemoryPhotoFiles();
   const photoIds = await Promise.all(
     Array.from({ length: photoCount }, () => addPhoto(database, files, NEW_PHOTO)),
   );
-  database.update(photos).set({ version }).run();
+  if (isSynced) database.update(photos).set({ syncState: 'synced' }).run();
   return { database, files, photoIds };
 }
 
 it('uploads no file before its record has synced', async () => {
-  const { database, files } = await createDevice({ version: 0 });
+  const { database, files } = await createDevice({ isSynced: false });
   const uploadFile = jest.fn();
 
   await uploadPendingPhotos(database, files, uploadFile);

@@ -27,6 +27,10 @@ class FleetAccess:
     organization: Organization
     membership: Membership
 
+    @property
+    def can_add_vehicles(self) -> bool:
+        return self.membership.role is MemberRole.ADMIN and self.organization.plan in FLEET_PLANS
+
 
 async def find_fleet_access(session: AsyncSession, user_id: UUID) -> FleetAccess | None:
     result = await session.execute(

@@ -3,6 +3,7 @@ from radstand.database import get_current_time
 from radstand.error_codes import ErrorCode
 from radstand.errors import ForbiddenError, InvalidInputError
 from radstand.language import Language
+from radstand.organizations.dependencies import find_fleet_access
 from radstand.resources import Resources
 from radstand.users.models import User
 from radstand.vehicle_scans.fields import check_fields
@@ -14,6 +15,9 @@ from radstand.vehicles.service import FREE_VEHICLE_LIMIT, is_vehicle_limit_reach
 
 async def enforce_vehicle_limit(resources: Resources, user: User) -> None:
     async with resources.session_factory() as session:
+        access = await find_fleet_access(session, user.id)
+        if access and access.can_add_vehicles:
+            return
         if await is_vehicle_limit_reached(session, user):
             detail = f"plan={user.plan} allows vehicle_count={FREE_VEHICLE_LIMIT}"
             raise ForbiddenError(ErrorCode.VEHICLE_LIMIT_REACHED, detail)

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { ScanPhotoInput } from '@/components/vehicle-scan/scan-photo-input';
 import { scanVehicle } from '@/lib/api/generated';
 import { multipartOptions } from '@/lib/api/multipart';
+import { useAddsToFleet } from '@/lib/fleet/garage-scope';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openResult, useAnalysis } from '@/lib/research/use-analysis';
 import { openScannedVehicleForm, retainDocumentPhoto } from '@/lib/vehicle-scan/document-photo';
@@ -16,7 +17,8 @@ import type { LocalFile } from '@/services/upload-part';
 export default function VehicleScanScreen() {
   const { t } = useLocale();
   const addsVehicle = useLocalSearchParams<{ purpose?: string }>().purpose === 'add-vehicle';
-  const isLimitReached = useIsVehicleLimitReached();
+  const addsToFleet = useAddsToFleet();
+  const isLimitReached = useIsVehicleLimitReached() && !addsToFleet;
   const [photos, setPhotos] = useState<LocalFile[]>([]);
   const analysis = useAnalysis<{ addsVehicle: boolean }>({
     kind: 'scan',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 
+import { Badge } from '@/components/ui/badge';
 import { Column } from '@/components/ui/column';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -31,6 +32,9 @@ export function EntryRow({ entry, consumption }: EntryRowProps) {
     <ListRow
       icon={fuelUnit === 'kwh' ? PlugZap : CATEGORY_DETAILS[entry.category].icon}
       title={firstLine || category}
+      titleAccessory={
+        entry.unassignedAt !== null && <Badge status="warning" label={t('fleet.late.badge')} />
+      }
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => router.push({ pathname: '/diary/[entryId]', params: { entryId: id } })}
       trailing={

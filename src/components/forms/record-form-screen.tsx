@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -8,9 +8,9 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import type { Database } from '@/lib/database/database';
-import type { LocalWrite } from '@/lib/database/use-local-write';
+import { type LocalWrite, useLocalWrite } from '@/lib/database/use-local-write';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { navigateBack } from '@/lib/navigation';
+import { useNavigateBackWhen } from '@/lib/navigation';
 
 interface RecordDeletion {
   /** The name of the header button. */
@@ -24,7 +24,7 @@ interface RecordFormScreenProps {
   title: string;
   isDirty: boolean;
   /** The screen closes when this write has succeeded. */
-  write: LocalWrite;
+  write: Pick<LocalWrite, 'isPending' | 'isSuccess' | 'error'>;
   onSave(): void;
   deletion?: RecordDeletion;
   children: ReactNode;
@@ -42,14 +42,13 @@ export function RecordFormScreen({
   const { t } = useLocale();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  // In an effect, because DiscardGuard blocks navigation until it has rendered the success.
-  useEffect(() => {
-    if (write.isSuccess) navigateBack();
-  }, [write.isSuccess]);
+  const deletionWrite = useLocalWrite();
+  const isFinished = write.isSuccess || deletionWrite.isSuccess;
+  useNavigateBackWhen(isFinished);
 
   function confirmDeletion({ deleteRecord }: RecordDeletion) {
     setIsConfirmingDeletion(false);
-    write.mutate(deleteRecord);
+    deletionWrite.mutate(deleteRecord);
   }
 
   return (
@@ -66,17 +65,18 @@ export function RecordFormScreen({
       }
       footer={
         <>
-          <ErrorNotice error={write.error} />
+          <ErrorNotice error={write.error ?? deletionWrite.error} />
           <Button
             label={t('common.save')}
-            disabled={write.isPending || write.isSuccess}
+            loading={write.isPending}
+            disabled={isFinished}
             onPress={onSave}
           />
         </>
       }
     >
       {children}
-      <DiscardGuard hasUnsavedChanges={isDirty && !write.isSuccess} />
+      <DiscardGuard hasUnsavedChanges={isDirty && !isFinished} />
       {deletion && isConfirmingDeletion && (
         <ConfirmDialog
           title={deletion.question}

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Column } from '@/components/ui/column';
 import { useTabBarInset } from '@/components/ui/tab-bar';
 import { useContentStyle } from '@/components/ui/use-content-style';
 import { requestSync } from '@/lib/sync/sync-store';
@@ -19,8 +21,8 @@ function getColumnCount(windowWidth: number, vehicleCount: number): number {
   return vehicleCount === 1 ? 1 : 2;
 }
 
-/** Sold vehicles come last. */
-export function VehicleGrid({ vehicles }: { vehicles: Vehicle[] }) {
+/** Sold vehicles come last. children scroll above the tiles. */
+export function VehicleGrid({ vehicles, children }: { vehicles: Vehicle[]; children?: ReactNode }) {
   const columnCount = getColumnCount(useWindowDimensions().width, vehicles.length);
   const { paddingHorizontal } = useContentStyle('wide');
   const paddingBottom = useTabBarInset();
@@ -35,6 +37,14 @@ export function VehicleGrid({ vehicles }: { vehicles: Vehicle[] }) {
           <VehicleTile vehicle={item} layout={columnCount === 1 ? 'wideTile' : 'tile'} />
         </View>
       )}
+      ListHeaderComponent={
+        children ? (
+          <Column gap="lg" style={styles.header}>
+            {children}
+          </Column>
+        ) : null
+      }
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={false}
       onRefresh={requestSync}
@@ -48,5 +58,6 @@ export function VehicleGrid({ vehicles }: { vehicles: Vehicle[] }) {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.lg },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.xl },
 });

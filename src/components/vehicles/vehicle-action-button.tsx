@@ -12,23 +12,31 @@ interface VehicleActionButtonProps {
   icon: LucideIcon;
   /** Breaks at its first space. */
   label: string;
+  primary?: boolean;
   loading?: boolean;
   onPress(): void;
 }
 
-export function VehicleActionButton({ icon, label, loading, onPress }: VehicleActionButtonProps) {
+export function VehicleActionButton({
+  icon,
+  label,
+  primary,
+  loading,
+  onPress,
+}: VehicleActionButtonProps) {
   const styles = useStyles();
   const colors = useColors();
+  const tone = primary ? 'onPrimary' : 'default';
   return (
     <Touchable
       aria-label={label}
       aria-busy={loading}
       disabled={loading}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, primary && styles.primary]}
     >
-      {loading ? <ActivityIndicator color={colors.text} /> : <Icon icon={icon} />}
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+      {loading ? <ActivityIndicator color={colors.text} /> : <Icon icon={icon} tone={tone} />}
+      <Text variant="caption" tone={tone} align="center" maxFontSizeMultiplier={1.3}>
         {label.replace(' ', '\n')}
       </Text>
     </Touchable>
@@ -46,4 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radius.base,
   },
+  primary: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Building2 from 'lucide-react-native/icons/building-2';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,8 +7,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
+import { FleetConfirmDialog } from '@/components/fleet/fleet-confirm-dialog';
+import { LogDeletionNotice } from '@/components/trips/log-deletion-notice';
 import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { moveVehicleToFleet } from '@/lib/api/generated';
+import { useEditableOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { getVehicleName } from '@/lib/vehicles/names';
 import { openVehicleEditor } from '@/lib/vehicles/navigation';
@@ -17,7 +22,7 @@ import { FREE_VEHICLE_LIMIT, useIsVehicleLimitReached } from '@/lib/vehicles/veh
 
 import { MileageDialog } from './mileage-dialog';
 
-type DialogName = 'mileage' | 'sell' | 'limit' | 'delete';
+type DialogName = 'mileage' | 'sell' | 'limit' | 'move' | 'delete';
 
 export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useLocale();
@@ -25,6 +30,9 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
   const isLimitReached = useIsVehicleLimitReached() && vehicle.role === 'owner';
   const updateVehicle = useUpdateVehicle(vehicle);
   const deleteVehicle = useDeleteVehicle(vehicle.id);
+  const organization = useEditableOrganization();
+  // The server can move only a vehicle that has synced.
+  const canMove = organization !== null && vehicle.ownerId !== null;
   const name = getVehicleName(vehicle);
   const closeDialog = () => setDialogName(null);
 
@@ -43,12 +51,18 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
     router.push('/credits?plan=personal_pro');
   }
 
+  const moveAction = {
+    label: t('fleet.confirmations.move.action'),
+    icon: Building2,
+    onPress: () => setDialogName('move'),
+  };
   const actions: MenuAction[] = [
     { label: t('profile.edit'), icon: Pencil, onPress: () => openVehicleEditor(vehicle.id) },
     { label: t('profile.mileage.update'), icon: Gauge, onPress: () => setDialogName('mileage') },
     vehicle.isSold
       ? { label: t('profile.sold.undo'), icon: Undo2, onPress: markAsUnsold }
       : { label: t('profile.sold.action'), icon: Handshake, onPress: () => setDialogName('sell') },
+    ...(canMove ? [moveAction] : []),
     {
       label: t('profile.delete.action'),
       icon: Trash2,
@@ -79,6 +93,14 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
           onClose={closeDialog}
         />
       )}
+      {dialogName === 'move' && organization && (
+        <FleetConfirmDialog
+          action="move"
+          name={organization.name}
+          sendRequest={() => moveVehicleToFleet({ path: { vehicle_id: vehicle.id } })}
+          onClose={closeDialog}
+        />
+      )}
       {dialogName === 'delete' && (
         <ConfirmDialog
           title={t('profile.delete.question', { name })}
@@ -87,7 +109,9 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
           destructive
           onConfirm={deleteVehicle}
           onClose={closeDialog}
-        />
+        >
+          <LogDeletionNotice vehicle={vehicle} />
+        </ConfirmDialog>
       )}
     </>
   );

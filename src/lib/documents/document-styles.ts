@@ -25,6 +25,9 @@ th, small, footer { color: ${colors.textMuted}; font-size: 9pt; font-weight: nor
 tr, img, .figures, .notice { break-inside: avoid; }
 .shortText, .number { white-space: nowrap; }
 .number { text-align: right; font-variant-numeric: tabular-nums; }
+.annotated { break-after: avoid; }
+.annotated td { padding-bottom: 0; border-bottom: none; overflow-wrap: break-word; }
+.note td { padding-top: 1pt; color: ${colors.textMuted}; font-size: 8pt; }
 .total td { border-top: 1pt solid ${colors.text}; border-bottom: none; font-weight: bold; }
 .facts th { width: 40%; font-size: inherit; }
 .figures { display: flex; gap: 8pt; margin: 8pt 0; }

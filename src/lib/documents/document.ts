@@ -22,6 +22,8 @@ export interface TableBlock {
   type: 'table';
   columns: TableColumn[];
   rows: string[][];
+  /** One for each row, shown in small type below it. */
+  rowNotes?: string[];
   totalRow?: string[];
 }
 

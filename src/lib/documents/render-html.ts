@@ -8,7 +8,7 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function renderTable({ columns, rows, totalRow }: TableBlock): string {
+function renderTable({ columns, rows, rowNotes, totalRow }: TableBlock): string {
   const renderCells = (tag: 'th' | 'td', cells: string[]) =>
     columns
       .map(
@@ -17,7 +17,11 @@ function renderTable({ columns, rows, totalRow }: TableBlock): string {
       )
       .join('');
   const labels = columns.map((column) => column.label);
-  const body = rows.map((row) => `<tr>${renderCells('td', row)}</tr>`).join('');
+  const renderRow = (row: string[], note: string | undefined) =>
+    note
+      ? `<tr class="annotated">${renderCells('td', row)}</tr><tr class="note"><td></td><td colspan="${columns.length - 1}">${escapeHtml(note)}</td></tr>`
+      : `<tr>${renderCells('td', row)}</tr>`;
+  const body = rows.map((row, index) => renderRow(row, rowNotes?.[index])).join('');
   const total = totalRow ? `<tr class="total">${renderCells('td', totalRow)}</tr>` : '';
   return `<table><thead><tr>${renderCells('th', labels)}</tr></thead><tbody>${body}${total}</tbody></table>`;
 }

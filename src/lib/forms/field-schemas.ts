@@ -1,6 +1,7 @@
 /** Schemas from a text field's content to its value, with translated messages. */
 import { z } from 'zod';
 
+import { getToday } from '@/lib/dates/calendar-date';
 import type { Locale } from '@/lib/i18n/locale';
 
 import { parseDecimal } from './parse-decimal';
@@ -74,6 +75,14 @@ export function createDateSchema({ t }: Locale) {
     .string()
     .nullable()
     .pipe(z.string(t('forms.required')).refine(isInRange, t('forms.dateOutOfRange', YEAR_RANGE)));
+}
+
+/** Accepts today. */
+export function createPastDateSchema(locale: Locale) {
+  return createDateSchema(locale).refine(
+    (date) => date <= getToday(),
+    locale.t('forms.futureDate'),
+  );
 }
 
 /** Reads an empty field as null. */

@@ -1,9 +1,11 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 
 import { type AppErrorCode, getErrorCode } from '@/lib/api/errors';
 import type { Database } from '@/lib/database/database';
 import { photos } from '@/lib/database/schema/photos';
-import { updateRows } from '@/lib/database/statements';
+import { cursors } from '@/lib/database/schema/sync';
+import { deleteRows, isAnyOf, updateRows } from '@/lib/database/statements';
+import { getIds } from '@/lib/sync/record-storage';
 import type { PhotoFiles } from '@/services/photo-files';
 
 // These concern one photo, and an immediate retry would fail again.
@@ -24,7 +26,7 @@ export async function uploadPendingPhotos(
   const pendingPhotos = database
     .select({ id: photos.id })
     .from(photos)
-    .where(and(eq(photos.isUploaded, false), gt(photos.version, 0)))
+    .where(and(eq(photos.isUploaded, false), eq(photos.syncState, 'synced')))
     .orderBy(photos.createdAt)
     .all();
 
@@ -39,4 +41,9 @@ export async function uploadPendingPhotos(
       if (!REJECTION_CODES.includes(getErrorCode(error))) throw error;
     }
   }
+
+  // The damage photos of an unassigned vehicle were kept only for their upload.
+  const accessibleIds = database.select({ id: cursors.spaceId }).from(cursors);
+  const isLeftOver = and(eq(photos.kind, 'damage'), notInArray(photos.vehicleId, accessibleIds));
+  deleteRows(database, photos, and(isAnyOf(photos.id, getIds(pendingPhotos)), isLeftOver));
 }

@@ -30,7 +30,7 @@ export function usePhotos(vehicleId: string): Photo[] {
   });
 }
 
-async function loadPhotoUri(
+export async function loadPhotoUri(
   files: PhotoFiles,
   apiUrl: string,
   photo: Photo,

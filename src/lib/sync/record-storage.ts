@@ -3,6 +3,7 @@ import { and, eq, exists, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/lib/database/database';
 import type { RecordMetadata } from '@/lib/database/record-columns';
+import { photos } from '@/lib/database/schema/photos';
 import { conflicts, pendingChanges } from '@/lib/database/schema/sync';
 import { deleteRows, isAnyOf, replaceRows, updateRows } from '@/lib/database/statements';
 
@@ -10,6 +11,9 @@ import { getRecordTable, getVehicleIdColumn, RECORD_TYPES, type RecordType } fro
 import { RECORD_TABLES } from './registry';
 
 type TrackingTable = typeof pendingChanges | typeof conflicts;
+
+// The server still accepts this file from an unassigned driver. The upload queue removes the row.
+const hasPendingDamageFile = sql`(${photos.kind} = 'damage' and ${photos.syncState} = 'synced' and not ${photos.isUploaded})`;
 
 export function matchRecords(table: TrackingTable, type: RecordType, ids: string[]) {
   return and(eq(table.type, type), isAnyOf(table.recordId, ids));
@@ -52,17 +56,20 @@ export function removeRecords(database: Database, type: RecordType, ids: string[
   deleteRows(database, conflicts, matchRecords(conflicts, type, ids));
 }
 
-/** Removes the vehicles and their records, except those with a pending change. */
+/** Removes the vehicles and their records, except those with a pending change or upload. */
 export function removeSyncedVehicleRecords(database: Database, vehicleIds: string[]): void {
   if (vehicleIds.length === 0) return;
   for (const type of RECORD_TYPES) {
     const vehicleIdColumn = getVehicleIdColumn(type);
     if (!vehicleIdColumn) continue;
     const table = RECORD_TABLES[type];
+    const hasNoUpload = type === 'photo' ? not(hasPendingDamageFile) : undefined;
     const records = database
       .select({ id: table.id })
       .from(table)
-      .where(and(isAnyOf(vehicleIdColumn, vehicleIds), not(hasRowIn(pendingChanges, type))))
+      .where(
+        and(isAnyOf(vehicleIdColumn, vehicleIds), not(hasRowIn(pendingChanges, type)), hasNoUpload),
+      )
       .all();
     removeRecords(database, type, getIds(records));
   }

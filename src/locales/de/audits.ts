@@ -4,6 +4,7 @@ export const audits: typeof english = {
   title: 'Prüfpläne',
   add: 'Neuer Prüfplan',
   edit: 'Prüfplan bearbeiten',
+  upcoming: 'Anstehend',
   empty: {
     title: 'Keine Prüfung mehr verpassen',
     description: 'Starte mit einer Vorlage wie der UVV-Prüfung und halte jedes Ergebnis fest.',

@@ -14,6 +14,10 @@ export const common: typeof english = {
   loadFailed: 'Laden fehlgeschlagen',
   moreActions: 'Weitere Aktionen',
   showMore: 'Mehr anzeigen',
+  done: 'Fertig',
+  search: 'Suche',
+  noMatches: 'Nichts gefunden.',
+  selectAll: 'Alle auswählen',
   tabs: {
     garage: 'Garage',
     research: 'Prüfen',

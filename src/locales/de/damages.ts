@@ -5,7 +5,7 @@ export const damages: typeof english = {
   damage: 'Schaden',
   report: 'Schaden melden',
   edit: 'Schaden bearbeiten',
-  saved: 'Schaden gemeldet',
+  saved: 'Schaden gespeichert',
   documentTitle: 'Schadenbericht',
   areas: {
     front: 'Front',
@@ -28,6 +28,8 @@ export const damages: typeof english = {
     photos: 'Fotos',
   },
   totalCost: 'Kosten',
+  areaRequired: 'Wähle aus, wo der Schaden ist.',
+  markOpen: 'Als offen markieren',
   markRepaired: 'Als repariert markieren',
   missingPhotos_one: '1 Foto ist nicht auf diesem Gerät und fehlt deshalb.',
   missingPhotos_other: '{{count}} Fotos sind nicht auf diesem Gerät und fehlen deshalb.',

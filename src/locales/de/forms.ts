@@ -11,6 +11,7 @@ export const forms: typeof english = {
   invalidDecimal_other: 'Gib eine Zahl mit höchstens {{count}} Nachkommastellen ein.',
   outOfRange: 'Gib einen Wert von {{min}} bis {{max}} ein.',
   dateOutOfRange: 'Wähle ein Datum zwischen {{min}} und {{max}}.',
+  futureDate: 'Das Datum darf nicht in der Zukunft liegen.',
   select: 'Auswählen',
   selectDate: 'Datum wählen',
   clear: '{{label}} entfernen',

@@ -9,6 +9,7 @@ export { credits } from './credits';
 export { damages } from './damages';
 export { diary } from './diary';
 export { errors } from './errors';
+export { fleet } from './fleet';
 export { forms } from './forms';
 export { garage } from './garage';
 export { holidayCheck } from './holiday-check';

@@ -20,9 +20,11 @@ export const trips: typeof english = {
     reason: 'Anlass',
     partner: 'Geschäftspartner',
     note: 'Notiz',
+    receivedAt: 'Eingegangen',
     revisionReason: 'Grund der Änderung',
   },
   form: {
+    recent: 'Letzte Ziele',
     destinationPlaceholder: 'Straße, Hausnummer und Ort',
     detourPlaceholder: 'Die Route, falls es ein Umweg war',
     privateHint: 'Bei einer Privatfahrt wird nur die Strecke festgehalten.',
@@ -44,6 +46,7 @@ export const trips: typeof english = {
     month: 'Monat',
   },
   flags: {
+    count: '{{count}} zu prüfen',
     gap: '{{distance}} Lücke',
     overlap: '{{distance}} doppelt',
     corrected: 'Korrigiert',
@@ -59,6 +62,8 @@ export const trips: typeof english = {
     description: 'Sie zählt nicht mehr zu den Summen, bleibt aber im Fahrtenbuch sichtbar.',
     keep: 'Fahrt behalten',
   },
+  deletedWithVehicle:
+    'Auch das Fahrtenbuch wird gelöscht. Du musst es eventuell bis zu zehn Jahre aufbewahren.',
   disclaimer:
     'Einträge lassen sich weder ändern noch löschen; jede Korrektur steht bei ihrer Fahrt. Ob ein Fahrtenbuch steuerlich gilt, entscheidet das Finanzamt.',
 };

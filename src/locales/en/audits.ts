@@ -2,6 +2,7 @@ export const audits = {
   title: 'Audit plans',
   add: 'New audit plan',
   edit: 'Edit audit plan',
+  upcoming: 'Upcoming',
   empty: {
     title: 'Never miss a check',
     description:

@@ -12,6 +12,10 @@ export const common = {
   loadFailed: 'That didn’t load',
   moreActions: 'More actions',
   showMore: 'Show more',
+  done: 'Done',
+  search: 'Search',
+  noMatches: 'Nothing found.',
+  selectAll: 'Select all',
   tabs: {
     garage: 'Garage',
     research: 'Research',

@@ -3,7 +3,7 @@ export const damages = {
   damage: 'Damage',
   report: 'Report damage',
   edit: 'Edit damage',
-  saved: 'Damage reported',
+  saved: 'Damage saved',
   documentTitle: 'Damage report',
   areas: {
     front: 'Front',
@@ -26,6 +26,8 @@ export const damages = {
     photos: 'Photos',
   },
   totalCost: 'Repair costs',
+  areaRequired: 'Choose where the damage is.',
+  markOpen: 'Mark as open',
   markRepaired: 'Mark as repaired',
   missingPhotos_one: '1 photo isn’t on this device and was left out.',
   missingPhotos_other: '{{count}} photos aren’t on this device and were left out.',

@@ -9,6 +9,7 @@ export const forms = {
   invalidDecimal_other: 'Enter a number with at most {{count}} decimal places.',
   outOfRange: 'Enter a value from {{min}} to {{max}}.',
   dateOutOfRange: 'Choose a date between {{min}} and {{max}}.',
+  futureDate: 'The date can’t be in the future.',
   select: 'Select',
   selectDate: 'Select a date',
   clear: 'Clear {{label}}',

@@ -18,9 +18,11 @@ export const trips = {
     reason: 'Reason',
     partner: 'Business partner',
     note: 'Note',
+    receivedAt: 'Received',
     revisionReason: 'Reason for the change',
   },
   form: {
+    recent: 'Recent destinations',
     destinationPlaceholder: 'Street, number and town',
     detourPlaceholder: 'The route, if you took a detour',
     privateHint: 'For a private trip, only the distance is recorded.',
@@ -36,6 +38,7 @@ export const trips = {
   },
   totals: { title: 'Totals', trips: 'Trips', drivers: 'Drivers', months: 'Months', month: 'Month' },
   flags: {
+    count: '{{count}} to check',
     gap: '{{distance}} gap',
     overlap: '{{distance}} overlap',
     corrected: 'Corrected',
@@ -51,6 +54,8 @@ export const trips = {
     description: 'It no longer counts toward the totals, but stays visible in the log.',
     keep: 'Keep trip',
   },
+  deletedWithVehicle:
+    'Its mileage log is deleted too. You may have to keep it for up to ten years.',
   disclaimer:
     'Entries can’t be edited or deleted; each correction is shown beside its trip. Whether a log is accepted for tax purposes is up to the tax office.',
 };

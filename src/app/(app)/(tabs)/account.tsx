@@ -4,6 +4,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import { AccountIdentity } from '@/components/account/account-identity';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { CurrentPlanCard } from '@/components/billing/current-plan-card';
+import { FleetAccountRow } from '@/components/fleet/fleet-account-row';
 import { SyncStatusRow } from '@/components/sync/sync-status-row';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
@@ -24,6 +25,7 @@ export default function AccountScreen() {
           subtitle={balance === undefined ? null : t('credits.available', { count: balance })}
           onPress={() => router.push('/credits')}
         />
+        <FleetAccountRow />
         <SyncStatusRow />
       </List>
       <SignOutButton />

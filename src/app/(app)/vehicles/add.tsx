@@ -8,12 +8,14 @@ import { RegistrationExcerpt } from '@/components/type-codes/registration-excerp
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
 import { ScanMethod } from '@/components/vehicle-scan/scan-method';
+import { useAddsToFleet } from '@/lib/fleet/garage-scope';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
 
 export default function AddVehicleScreen() {
   const { t } = useLocale();
-  const isLimitReached = useIsVehicleLimitReached();
+  const addsToFleet = useAddsToFleet();
+  const isLimitReached = useIsVehicleLimitReached() && !addsToFleet;
   if (isLimitReached) {
     return (
       <Screen title={t('garage.addVehicle')}>

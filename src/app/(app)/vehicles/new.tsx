@@ -7,6 +7,9 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { VehicleForm } from '@/components/vehicles/form/vehicle-form';
 import { useDatabase } from '@/lib/database/database';
 import { showToast } from '@/lib/feedback/toast-store';
+import { createFleetVehicle } from '@/lib/fleet/fleet-vehicles';
+import { useAddsToFleet, useGarageScope } from '@/lib/fleet/garage-scope';
+import { useEditableOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { addPhoto } from '@/lib/photos/local-photos';
 import { usePhotoFiles } from '@/lib/photos/use-photos';
@@ -22,11 +25,16 @@ export default function NewVehicleScreen() {
   const database = useDatabase();
   const photoFiles = usePhotoFiles();
   const draft = useVehicleDraft();
-  const isLimitReached = useIsVehicleLimitReached();
+  const organization = useEditableOrganization();
+  const { setScope } = useGarageScope();
+  const addsToFleet = useAddsToFleet();
+  const isLimitReached = useIsVehicleLimitReached() && !addsToFleet;
   const [storesRegistration, setStoresRegistration] = useState(false);
 
   async function saveVehicle(values: VehicleValues) {
-    const vehicleId = createRecord(database, 'vehicle', { ...values, isSold: false });
+    const vehicleId = addsToFleet
+      ? await createFleetVehicle(database, values)
+      : createRecord(database, 'vehicle', { ...values, isSold: false });
     if (draft.registrationPhoto && storesRegistration) {
       const photo = { vehicleId, kind: 'reg_doc', sourceUri: draft.registrationPhoto.uri } as const;
       await addPhoto(database, photoFiles, photo).catch(() =>
@@ -44,6 +52,16 @@ export default function NewVehicleScreen() {
       startsWithTypeCode={method === 'type-code'}
       onSave={saveVehicle}
     >
+      {organization && (
+        <Panel>
+          <SwitchRow
+            label={t('fleet.addToFleet')}
+            description={t('fleet.addToFleetHint', { name: organization.name })}
+            value={addsToFleet}
+            onChange={(isOn) => setScope(isOn ? 'fleet' : 'personal')}
+          />
+        </Panel>
+      )}
       {isLimitReached && (
         <Notice
           status="warning"

@@ -1,8 +1,11 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 
+import { FleetVehicleActions } from '@/components/fleet/fleet-vehicle-actions';
+import { FleetVehicleLinks } from '@/components/fleet/fleet-vehicle-links';
 import { VehicleLimitNotice } from '@/components/sync/vehicle-limit-notice';
 import { Notice } from '@/components/ui/notice';
 import { SplitLayout } from '@/components/ui/split-layout';
+import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 import { InspectionPanel } from './inspection-panel';
@@ -20,6 +23,9 @@ export function ProfileTab({ vehicle, tabStrip }: VehicleTabProps) {
           <>
             <ProfileHeader vehicle={vehicle} />
             <VehicleLimitNotice vehicleId={vehicle.id} />
+            {isFleetVehicle(vehicle) && !vehicle.isSold && (
+              <FleetVehicleActions vehicle={vehicle} />
+            )}
             <VehicleActions vehicle={vehicle} />
           </>
         }
@@ -35,6 +41,7 @@ export function ProfileTab({ vehicle, tabStrip }: VehicleTabProps) {
             ) : (
               <InspectionPanel vehicle={vehicle} />
             )}
+            {isFleetVehicle(vehicle) && <FleetVehicleLinks vehicleId={vehicle.id} />}
             <ProfileDetails vehicle={vehicle} />
           </>
         }

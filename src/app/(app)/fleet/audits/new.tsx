@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { AuditPlanFormScreen } from '@/components/audits/audit-plan-form-screen';
+import { TemplateList } from '@/components/audits/template-list';
+import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import type { AuditTemplate } from '@/lib/api/generated';
+import { buildTemplateInput } from '@/lib/audits/audit-forms';
+import { useCanEditAudits } from '@/lib/audits/use-audits';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+export default function NewAuditPlanScreen() {
+  const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
+  const locale = useLocale();
+  const { t } = locale;
+  // Undefined until the user has chosen; null for their own checklist.
+  const [template, setTemplate] = useState<AuditTemplate | null>();
+  if (!useCanEditAudits()) return <MissingFleetScreen />;
+
+  if (template !== undefined) {
+    return (
+      <AuditPlanFormScreen
+        template={template}
+        input={buildTemplateInput(template, vehicleId ? [vehicleId] : [], locale)}
+      />
+    );
+  }
+  return (
+    <Screen title={t('audits.add')}>
+      <Section title={t('audits.form.chooseTemplate')} gap="xs">
+        <TemplateList onSelect={setTemplate} />
+      </Section>
+    </Screen>
+  );
+}

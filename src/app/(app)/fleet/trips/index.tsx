@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
+import { TripLogScreen } from '@/components/trips/trip-log-screen';
+import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
+import { useOrganization } from '@/lib/fleet/use-fleet';
+import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
+import { useVehicle, useVehicles } from '@/lib/vehicles/use-vehicles';
+
+export default function TripsScreen() {
+  const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
+  const organization = useOrganization();
+  const fleetVehicles = useVehicles().filter(isFleetVehicle);
+  const onlyVehicleId = fleetVehicles.length === 1 ? fleetVehicles[0]?.id : undefined;
+  const vehicle = useVehicle(vehicleId ?? onlyVehicleId);
+  const isLoading = useFirstSyncStatus() === 'pending';
+  if (isLoading || !organization || (vehicleId && !vehicle)) return <MissingFleetScreen />;
+  return <TripLogScreen vehicle={vehicle} />;
+}

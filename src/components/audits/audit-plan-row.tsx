@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+
+import { DueBadge } from '@/components/maintenance/due-badge';
+import { ListRow } from '@/components/ui/list-row';
+import { getAuditStatus } from '@/lib/audits/audit-status';
+import type { VehicleAuditPlan } from '@/lib/audits/use-audits';
+import { useToday } from '@/lib/dates/use-today';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { getVehicleName } from '@/lib/vehicles/names';
+
+import { getAuditIcon } from './template-icons';
+
+export function AuditPlanRow({ plan }: { plan: VehicleAuditPlan }) {
+  const { formatDate } = useLocale();
+  const status = getAuditStatus(plan, useToday());
+  return (
+    <ListRow
+      icon={getAuditIcon(plan.template)}
+      title={getVehicleName(plan.vehicle)}
+      titleAccessory={<DueBadge status={status} />}
+      subtitle={`${plan.title} · ${formatDate(plan.nextDue, 'dayMonth')}`}
+      onPress={() => router.push(`/fleet/audits/${plan.id}`)}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+
+import { LateRecordNotice } from '@/components/fleet/late-record-notice';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
+import { FactList } from '@/components/ui/fact-list';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { SplitLayout } from '@/components/ui/split-layout';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/lib/auth/use-account';
+import { formatDamageStatus } from '@/lib/damages/describe-damage';
+import { canEditDamage, useDamagePhotos, type VehicleDamage } from '@/lib/damages/use-damages';
+import { useShareDamageReport } from '@/lib/damages/use-share-damage-report';
+import { formatModelAndPlate } from '@/lib/fleet/fleet-vehicles';
+import { getAuthorId, usePersonNames } from '@/lib/fleet/people';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+import { DamageDiagram } from './damage-diagram';
+import { DamageMenu } from './damage-menu';
+import { DamagePhotos } from './damage-photos';
+
+export function DamageDetailScreen({ damage }: { damage: VehicleDamage }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const accountId = useAccount().id;
+  const getName = usePersonNames();
+  const reporterName = getName(getAuthorId(damage, accountId));
+  const photos = useDamagePhotos(damage.vehicleId, damage.photoIds);
+  const share = useShareDamageReport(damage, photos, reporterName);
+  const { area, isRepaired } = damage;
+  return (
+    <Screen
+      title={t('damages.damage')}
+      width="wide"
+      actions={canEditDamage(damage, accountId) && <DamageMenu damage={damage} photos={photos} />}
+      footer={
+        <Button
+          label={t('fleet.exportPdf')}
+          icon={FileDown}
+          loading={share.isPending}
+          onPress={() => share.mutate('pdf')}
+        />
+      }
+    >
+      <SplitLayout
+        primary={
+          <>
+            <Column align="center">
+              <DamageDiagram area={area} isRepaired={isRepaired} width={260} />
+            </Column>
+            <Column gap="xs">
+              <Row justify="space-between" wrap>
+                <Text role="heading" variant="title">
+                  {t(`damages.areas.${area}`)}
+                </Text>
+                <Badge
+                  size="large"
+                  status={isRepaired ? 'success' : 'warning'}
+                  label={formatDamageStatus(damage, locale)}
+                />
+              </Row>
+              <Text variant="small" tone="muted">
+                {formatModelAndPlate(damage.vehicle)}
+              </Text>
+            </Column>
+            <Text>{damage.description}</Text>
+            <LateRecordNotice unassignedAt={damage.unassignedAt} />
+          </>
+        }
+        secondary={
+          <>
+            <DamagePhotos photos={photos} />
+            <FactList
+              bordered
+              facts={[
+                { label: t('damages.fields.date'), value: locale.formatDate(damage.date) },
+                { label: t('damages.fields.reporter'), value: reporterName },
+                {
+                  label: t('damages.fields.cost'),
+                  value: damage.costCents === null ? null : locale.formatMoney(damage.costCents),
+                },
+              ]}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { KeyFigure } from '@/components/ui/key-figure';
+import { Row } from '@/components/ui/row';
+import type { FleetOrganization } from '@/lib/api/generated';
+import { useToday } from '@/lib/dates/use-today';
+import { getMonth } from '@/lib/diary/period';
+import { useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
+import { useAdminFleet } from '@/lib/fleet/use-fleet';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useTripTotals } from '@/lib/trips/queries';
+import { sumDistances } from '@/lib/trips/totals';
+
+import { FleetBanner } from './fleet-banner';
+
+export function FleetSummary({ organization }: { organization: FleetOrganization }) {
+  const { t, formatNumber, formatMileage } = useLocale();
+  const vehicleCount = useFleetVehicles().length;
+  const activeMembers = useAdminFleet()?.members.filter(({ status }) => status === 'active');
+  const month = getMonth(useToday());
+  const totals = useTripTotals({ firstMonth: month, lastMonth: month });
+  return (
+    <FleetBanner title={organization.name}>
+      <Row gap="xl" wrap>
+        <KeyFigure
+          label={t('fleet.vehicles')}
+          value={formatNumber(vehicleCount)}
+          tone="onArtwork"
+        />
+        {activeMembers && (
+          <KeyFigure
+            label={t('fleet.members.title')}
+            value={formatNumber(activeMembers.length)}
+            tone="onArtwork"
+          />
+        )}
+        <KeyFigure
+          label={t('fleet.home.thisMonth')}
+          value={formatMileage(sumDistances(totals))}
+          tone="onArtwork"
+        />
+      </Row>
+    </FleetBanner>
+  );
+}

@@ -1,0 +1,21 @@
+import { ListRow } from '@/components/ui/list-row';
+import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
+import { formatModelAndPlate } from '@/lib/fleet/fleet-vehicles';
+import { getVehicleName } from '@/lib/vehicles/names';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+
+interface FleetVehicleRowProps {
+  vehicle: Vehicle;
+  onPress?(): void;
+}
+
+export function FleetVehicleRow({ vehicle, onPress }: FleetVehicleRowProps) {
+  return (
+    <ListRow
+      leading={<VehicleThumbnail vehicle={vehicle} />}
+      title={getVehicleName(vehicle)}
+      subtitle={formatModelAndPlate(vehicle)}
+      onPress={onPress}
+    />
+  );
+}

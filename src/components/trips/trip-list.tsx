@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/row';
+import { Separator } from '@/components/ui/separator';
+import { Text } from '@/components/ui/text';
+import { VirtualizedList } from '@/components/ui/virtualized-list';
+import { getMonth, type MonthRange } from '@/lib/diary/period';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useTripLog } from '@/lib/trips/queries';
+import { sumDistances, type TripTotal } from '@/lib/trips/totals';
+import { filterByMonths, type LogEntry } from '@/lib/trips/trip-log';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+import { spacing } from '@/theme/spacing';
+
+import { TripRow } from './trip-row';
+
+interface TripListProps {
+  vehicle: Vehicle;
+  range: MonthRange;
+  totals: TripTotal[];
+  header: ReactNode;
+}
+
+export function TripList({ vehicle, range, totals, header }: TripListProps) {
+  const { formatDate, formatMileage } = useLocale();
+  const entries = filterByMonths(useTripLog(vehicle), range);
+
+  function renderRow(entry: LogEntry, index: number) {
+    const month = getMonth(entry.trip.date);
+    const isFirstOfMonth = !entries[index - 1]?.trip.date.startsWith(month);
+    return (
+      <>
+        {isFirstOfMonth ? (
+          <Row accessible role="heading" justify="space-between" style={styles.month}>
+            <Text variant="label" tone="muted">
+              {formatDate(month, 'monthYear')}
+            </Text>
+            <Text variant="label" tone="muted">
+              {formatMileage(sumDistances(totals.filter((total) => total.month === month)))}
+            </Text>
+          </Row>
+        ) : (
+          <Separator />
+        )}
+        <TripRow entry={entry} />
+      </>
+    );
+  }
+
+  return (
+    <VirtualizedList items={entries} renderRow={renderRow} header={header} separated={false} />
+  );
+}
+
+const styles = StyleSheet.create({ month: { paddingTop: spacing.lg } });

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import { useLocale } from '@/lib/i18n/use-locale';
+import { matchesSearch, MIN_SEARCHABLE_COUNT } from '@/lib/search';
+
+import { Button } from './button';
+import { CheckboxRow } from './checkbox-row';
+import { Dialog } from './dialog';
+import { ErrorNotice } from './error-notice';
+import { List } from './list';
+import type { Option } from './option';
+import { SearchField } from './search-field';
+import { Text } from './text';
+
+// The dialog's list is not virtualized.
+const PAGE_SIZE = 30;
+
+interface MultiSelectDialogProps {
+  title: string;
+  options: Option<string>[];
+  initialValues: string[];
+  loading?: boolean;
+  error?: Error | null;
+  onSave(values: string[]): void;
+  onClose(): void;
+}
+
+export function MultiSelectDialog({
+  title,
+  options,
+  initialValues,
+  loading,
+  error = null,
+  onSave,
+  onClose,
+}: MultiSelectDialogProps) {
+  const { t } = useLocale();
+  const [values, setValues] = useState(initialValues);
+  const [query, setQuery] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const matches = options.filter(({ label, description }) =>
+    matchesSearch([label, description], query),
+  );
+  const matchedValues = matches.map(({ value }) => value);
+
+  function setChecked(changedValues: string[], isChecked: boolean) {
+    const otherValues = values.filter((value) => !changedValues.includes(value));
+    setValues(isChecked ? [...otherValues, ...changedValues] : otherValues);
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label={t('common.done')} loading={loading} onPress={() => onSave(values)} />
+        </>
+      }
+    >
+      {options.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField value={query} onChangeText={setQuery} />
+      )}
+      {matches.length === 0 && <Text tone="muted">{t('common.noMatches')}</Text>}
+      <List>
+        {matches.length > 2 && (
+          <CheckboxRow
+            label={t('common.selectAll')}
+            checked={matchedValues.every((value) => values.includes(value))}
+            onChange={(isChecked) => setChecked(matchedValues, isChecked)}
+          />
+        )}
+        {matches.slice(0, visibleCount).map(({ value, label, description }) => (
+          <CheckboxRow
+            key={value}
+            label={label}
+            description={description}
+            checked={values.includes(value)}
+            onChange={(isChecked) => setChecked([value], isChecked)}
+          />
+        ))}
+      </List>
+      {matches.length > visibleCount && (
+        <Button
+          label={t('common.showMore')}
+          variant="secondary"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Dialog>
+  );
+}

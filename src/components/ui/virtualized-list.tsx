@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme/spacing';
+
+import { Column } from './column';
+import { Separator } from './separator';
+import { useContentStyle } from './use-content-style';
+
+interface VirtualizedListProps<Item> {
+  items: Item[];
+  renderRow(item: Item, index: number): ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  separated?: boolean;
+}
+
+/** A long list that fills a Screen with scrollable={false}. */
+export function VirtualizedList<Item extends { id: string }>({
+  items,
+  renderRow,
+  header,
+  separated = true,
+}: VirtualizedListProps<Item>) {
+  const contentStyle = useContentStyle('form');
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={<Column gap="lg">{header}</Column>}
+      ItemSeparatorComponent={separated ? Separator : undefined}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...contentStyle, paddingTop: spacing.xs, paddingBottom }}
+    />
+  );
+}

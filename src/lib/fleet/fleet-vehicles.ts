@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import { addFleetVehicle } from '@/lib/api/generated';
+import type { Database } from '@/lib/database/database';
+import { cursors } from '@/lib/database/schema/sync';
+import { replaceRows, runTransaction } from '@/lib/database/statements';
+import type { Translate } from '@/lib/i18n/locale';
+import { matchesSearch } from '@/lib/search';
+import { indexById, storeRecords } from '@/lib/sync/record-storage';
+import { requestSync } from '@/lib/sync/sync-store';
+import { getModelName, getVehicleName } from '@/lib/vehicles/names';
+import { useVehicle, useVehicles, type Vehicle } from '@/lib/vehicles/use-vehicles';
+import type { VehicleValues } from '@/lib/vehicles/vehicle-schema';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+export function isFleetVehicle({ role }: Vehicle): boolean {
+  return role !== 'owner';
+}
+
+/** Omits sold vehicles. */
+export function useFleetVehicles(): Vehicle[] {
+  return useVehicles().filter((vehicle) => isFleetVehicle(vehicle) && !vehicle.isSold);
+}
+
+/** Keeps a form open if its vehicle is unassigned, because a late record is still accepted. */
+export function useRetainedVehicle(vehicleId: string): Vehicle | null {
+  const vehicle = useVehicle(vehicleId);
+  const [initialVehicle] = useState(vehicle);
+  return vehicle ?? initialVehicle;
+}
+
+/** Pairs each record with its vehicle, and omits those whose vehicle has left this device. */
+export function useWithVehicles<Item extends { vehicleId: string }>(records: Item[]) {
+  const vehiclesById = indexById(useVehicles());
+  return records.flatMap((record) => {
+    const vehicle = vehiclesById.get(record.vehicleId);
+    return vehicle ? [{ ...record, vehicle }] : [];
+  });
+}
+
+/** "VW Caddy · M BH 101" */
+export function formatModelAndPlate(vehicle: Vehicle): string {
+  return [getModelName(vehicle), vehicle.plate].filter(Boolean).join(' · ');
+}
+
+export function formatVehicleNames(vehicles: Vehicle[], t: Translate): string {
+  return vehicles.length > MAX_LISTED_NAME_COUNT
+    ? t('fleet.vehicleCount', { count: vehicles.length })
+    : vehicles.map(getVehicleName).join(', ');
+}
+
+export function searchVehicles(vehicles: Vehicle[], query: string): Vehicle[] {
+  return vehicles.filter((vehicle) =>
+    matchesSearch([vehicle.nickname, formatModelAndPlate(vehicle)], query),
+  );
+}
+
+export function buildVehicleOption(vehicle: Vehicle) {
+  return {
+    value: vehicle.id,
+    label: getVehicleName(vehicle),
+    description: formatModelAndPlate(vehicle),
+  };
+}
+
+/** Returns the id of the new vehicle, which is on this device at once. */
+export async function createFleetVehicle(
+  database: Database,
+  values: VehicleValues,
+): Promise<string> {
+  const { data: vehicle } = await addFleetVehicle({ body: values });
+  runTransaction(database, () => {
+    storeRecords(database, 'vehicle', [vehicle]);
+    replaceRows(database, cursors, [{ spaceId: vehicle.id, role: 'admin', version: 0 }]);
+  });
+  requestSync();
+  return vehicle.id;
+}

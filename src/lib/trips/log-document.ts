@@ -1,0 +1,117 @@
+import type { ShareableDocument, TableBlock } from '@/lib/documents/document';
+import type { Locale } from '@/lib/i18n/locale';
+import { getModelName, getVehicleName } from '@/lib/vehicles/names';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+
+import { getDistanceKm } from './describe-trip';
+import { buildHistory, formatGap, type HistoryContext } from './history';
+import {
+  groupByDriver,
+  groupByMonth,
+  sumDistances,
+  type TotalGroup,
+  TRIP_PURPOSES,
+  type TripTotal,
+} from './totals';
+import { getUnassignedAt, type LogEntry } from './trip-log';
+
+interface TripLogContent {
+  vehicle: Vehicle;
+  /** Newest first. */
+  entries: LogEntry[];
+  totals: TripTotal[];
+}
+
+function buildTotalsTable(
+  label: string,
+  groups: TotalGroup[],
+  { t, formatMileage }: Locale,
+): TableBlock {
+  const distanceLabels = [
+    ...TRIP_PURPOSES.map((purpose) => t(`trips.purposes.${purpose}`)),
+    t('diary.history.total'),
+  ];
+  return {
+    type: 'table',
+    columns: [
+      { label, content: 'text' },
+      ...distanceLabels.map((text) => ({ label: text, content: 'number' as const })),
+    ],
+    rows: groups.map((group) => [
+      group.label,
+      ...TRIP_PURPOSES.map((purpose) => formatMileage(sumDistances(group.totals, purpose))),
+      formatMileage(sumDistances(group.totals)),
+    ]),
+  };
+}
+
+function formatRemarks(entry: LogEntry, context: HistoryContext): string {
+  const { locale } = context;
+  const unassignedAt = getUnassignedAt(entry);
+  const lines = [
+    ...buildHistory(entry, context).map(({ title, attribution, details }) =>
+      [`${title}: ${attribution}`, ...details].join(' · '),
+    ),
+    entry.gapKm !== 0 && formatGap(entry.gapKm, locale).message,
+    unassignedAt && locale.t('fleet.late.message', { date: locale.formatDate(unassignedAt) }),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+function buildTripTable(entries: LogEntry[], context: HistoryContext): TableBlock {
+  const { t, formatDate, formatNumber, formatMileage } = context.locale;
+  return {
+    type: 'table',
+    columns: [
+      { label: t('trips.fields.date'), content: 'shortText' },
+      { label: t('trips.fields.driver'), content: 'text' },
+      { label: t('trips.trip'), content: 'text' },
+      { label: t('trips.fields.startKm'), content: 'number' },
+      { label: t('trips.fields.endKm'), content: 'number' },
+      { label: t('trips.fields.distance'), content: 'number' },
+    ],
+    rows: entries.map(({ trip }) => [
+      formatDate(trip.date),
+      context.getName(trip.driverId),
+      [t(`trips.purposes.${trip.purpose}`), trip.destination, trip.reason, trip.partner, trip.note]
+        .filter(Boolean)
+        .join(' · '),
+      formatNumber(trip.startKm),
+      formatNumber(trip.endKm),
+      trip.isCancellation ? t('trips.flags.cancelled') : formatMileage(getDistanceKm(trip)),
+    ]),
+    rowNotes: entries.map((entry) => formatRemarks(entry, context)),
+  };
+}
+
+export function buildLogDocument(
+  { vehicle, entries, totals }: TripLogContent,
+  context: HistoryContext,
+): ShareableDocument {
+  const { locale, getName } = context;
+  const { t, formatMileage } = locale;
+  const figures = TRIP_PURPOSES.map((purpose) => ({
+    label: t(`trips.purposes.${purpose}`),
+    value: formatMileage(sumDistances(totals, purpose)),
+  }));
+  // A driver's copy lacks the trips of colleagues, so it names the driver.
+  const driverName = vehicle.role === 'driver' && getName(context.accountId);
+  return {
+    title: `${t('trips.title')} ${vehicle.plate ?? getVehicleName(vehicle)}`,
+    subtitle: [getModelName(vehicle), driverName].filter(Boolean).join(' · '),
+    blocks: [
+      {
+        type: 'figures',
+        items: [
+          { label: t('diary.history.total'), value: formatMileage(sumDistances(totals)) },
+          ...figures,
+        ],
+      },
+      buildTripTable([...entries].reverse(), context),
+      { type: 'heading', text: t('trips.totals.title') },
+      buildTotalsTable(t('trips.totals.month'), groupByMonth(totals, locale).reverse(), locale),
+      buildTotalsTable(t('trips.fields.driver'), groupByDriver(totals, getName), locale),
+      { type: 'notice', text: t('trips.disclaimer') },
+    ],
+  };
+}

@@ -1,0 +1,54 @@
+import type { TripPurpose } from '@/lib/api/generated';
+import type { CalendarMonth } from '@/lib/diary/period';
+import type { GetPersonName } from '@/lib/fleet/people';
+import type { Locale } from '@/lib/i18n/locale';
+import { sumBy } from '@/lib/sum-by';
+
+export const TRIP_PURPOSES = ['business', 'commute', 'private'] as const;
+
+/** The distance that one driver drove for one purpose in one month. */
+export interface TripTotal {
+  driverId: string | null;
+  month: CalendarMonth;
+  purpose: TripPurpose;
+  distanceKm: number;
+}
+
+export interface TotalGroup {
+  label: string;
+  totals: TripTotal[];
+}
+
+export function sumDistances(totals: TripTotal[], purpose?: TripPurpose): number {
+  return sumBy(totals, (total) => (!purpose || total.purpose === purpose ? total.distanceKm : 0));
+}
+
+function groupTotals<Key>(
+  totals: TripTotal[],
+  getKey: (total: TripTotal) => Key,
+  getLabel: (key: Key) => string,
+): TotalGroup[] {
+  const groups = new Map<Key, TotalGroup>();
+  for (const total of totals) {
+    const key = getKey(total);
+    const group = groups.get(key) ?? { label: getLabel(key), totals: [] };
+    group.totals.push(total);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+/** Longest distance first. */
+export function groupByDriver(totals: TripTotal[], getName: GetPersonName): TotalGroup[] {
+  return groupTotals(totals, ({ driverId }) => driverId, getName).sort(
+    (first, second) => sumDistances(second.totals) - sumDistances(first.totals),
+  );
+}
+
+export function groupByMonth(totals: TripTotal[], { formatDate }: Locale): TotalGroup[] {
+  return groupTotals(
+    totals,
+    ({ month }) => month,
+    (month) => formatDate(month, 'monthYear'),
+  );
+}

@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { createAuditPlans, type Credentials } from '@/lib/api/generated';
+
+import { buildRequestOptions, createAccount } from '../support/dev-api';
+import { buildTrip, seedFleet } from '../support/fleet';
+import { renderApp } from '../support/render-app';
+import { seedRecords } from '../support/seed-records';
+
+let accounts: Record<'admin' | 'driver' | 'outsider' | 'subscriber', Credentials>;
+let ids: Record<string, string | undefined>;
+
+beforeAll(async () => {
+  const { admin, driver, vehicleId, memberId } = await seedFleet();
+  const [tripId] = await seedRecords(driver, 'trip', [buildTrip(vehicleId)]);
+  const [damageId] = await seedRecords(driver, 'damage', [
+    {
+      vehicleId,
+      date: '2026-03-02',
+      area: 'rear',
+      description: 'Dent',
+      photoIds: [],
+      isRepaired: false,
+    },
+  ]);
+  const { data: plans } = await createAuditPlans({
+    ...buildRequestOptions(admin),
+    body: {
+      vehicleIds: [vehicleId],
+      title: 'UVV',
+      checklist: ['Brakes'],
+      intervalDays: 365,
+      nextDue: '2026-03-02',
+    },
+  });
+  accounts = {
+    admin,
+    driver,
+    outsider: await createAccount(),
+    subscriber: await createAccount({ plan: 'business' }),
+  };
+  ids = { vehicleId, memberId, tripId, damageId, planId: plans[0]?.id };
+});
+
+it.each([
+  ['outsider', '/fleet', 'All company cars in one place'],
+  ['subscriber', '/fleet', 'Set up your fleet'],
+  ['driver', '/', 'Service 1'],
+  ['driver', '/fleet', 'Your fleet admins'],
+  ['admin', '/fleet', '1 due'],
+  ['admin', '/vehicles/:vehicleId', 'Jonas Weber'],
+  ['admin', '/fleet/members', 'Jonas Weber'],
+  ['admin', '/fleet/members/invite', 'Send invitation'],
+  ['admin', '/fleet/members/:memberId', 'Service 1'],
+  ['admin', '/fleet/trips', 'March 2026'],
+  ['admin', '/fleet/trips/new?vehicleId=:vehicleId', 'Destination'],
+  ['admin', '/fleet/trips/:tripId?vehicleId=:vehicleId', 'History'],
+  ['admin', '/fleet/damages', 'Rear'],
+  ['admin', '/fleet/damages/:damageId', 'Dent'],
+  ['admin', '/fleet/damages/:damageId/edit', 'What happened?'],
+  ['admin', '/fleet/audits', 'Service 1'],
+  ['admin', '/fleet/audits/new', 'Licence check'],
+  ['admin', '/fleet/audits/:planId', 'Every year'],
+  ['admin', '/fleet/audits/:planId/edit', 'One item per line.'],
+  ['admin', '/fleet/audits/:planId/complete', 'Mark the rest as OK'],
+] as const)('renders for %s the route %s', async (accountName, route, expectedText) => {
+  const path = route.replace(/:(\w+)/g, (_match, name: string) => ids[name]!);
+
+  await renderApp(path, accounts[accountName]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

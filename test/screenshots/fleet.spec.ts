@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount } from '../support/dev-api';
+import { buildTrip, createFleetOwner, seedFleet } from '../support/fleet';
+import { choosePhotos } from '../support/photos';
+import { captureSharedFile, fillField, openApp, pressButton, test } from '../support/playwright';
+import { savePdf, saveScreenshot } from '../support/screenshots';
+import { seedRecords } from '../support/seed-records';
+
+/** Presses the button whose name starts with label. */
+async function saveAfterPress(page: Page, label: string, screenshotName: string) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .first()
+    .click();
+  await saveScreenshot(page, `fleet-${screenshotName}`);
+}
+
+async function openDemoFleet(page: Page, email = 'fleet@example.com') {
+  await openApp(page, '/', await createAccount({ email }));
+  await page.getByText('Service 1').waitFor();
+}
+
+test('admin', async ({ page, context, t }) => {
+  await openDemoFleet(page);
+  await saveScreenshot(page, 'fleet-garage');
+  await saveAfterPress(page, 'Service 1', 'vehicle');
+  await pressButton(page, t('common.back'));
+  await saveAfterPress(page, 'Brandl', 'home');
+  await saveAfterPress(page, `.* ${t('fleet.members.title')}$`, 'members');
+  await saveAfterPress(page, 'Lena', 'member-invited');
+  await saveAfterPress(page, t('fleet.members.assignVehicles'), 'assign');
+  await pressButton(page, t('common.done'));
+  await pressButton(page, t('common.back'));
+  await saveAfterPress(page, t('fleet.members.invite'), 'invite');
+  await context.setOffline(true);
+  await fillField(page, t('fleet.members.email'), 'new@example.com');
+  await saveAfterPress(page, t('fleet.members.send'), 'invite-offline');
+});
+
+test('mileage log', async ({ page, t }) => {
+  await openDemoFleet(page);
+  await pressButton(page, /^Brandl/);
+  await saveAfterPress(page, t('trips.title'), 'trips');
+  await page.getByRole('tab', { name: t('trips.totals.drivers') }).click();
+  await saveScreenshot(page, 'fleet-trips-drivers');
+  await page.getByRole('tab', { name: t('fleet.vehicles') }).click();
+  await saveAfterPress(page, 'Service 1', 'log');
+  const file = await captureSharedFile(page, () => pressButton(page, t('fleet.exportPdf')));
+  await savePdf(page, 'fleet-log', String(file.content));
+  await saveAfterPress(page, `.*${t('trips.flags.corrected')}`, 'trip');
+  await saveAfterPress(page, t('trips.cancel.action'), 'trip-cancel');
+});
+
+test('audits', async ({ page, t }) => {
+  await openApp(page, '/fleet/audits', await createAccount({ email: 'fleet@example.com' }));
+  await page.getByText('Service 1').waitFor();
+  await saveScreenshot(page, 'fleet-audits');
+  await saveAfterPress(page, t('audits.add'), 'audit-templates');
+  await saveAfterPress(page, t('audits.templates.driver_check.title'), 'audit-form');
+  await pressButton(page, t('common.back'));
+  await saveAfterPress(page, 'Service 1', 'audit');
+  await pressButton(page, t('audits.complete.action'));
+  await page.getByRole('radio', { name: 'OK' }).first().click();
+  await page
+    .getByRole('radio', { name: t('audits.complete.failed') })
+    .nth(1)
+    .click();
+  await saveScreenshot(page, 'fleet-audit-complete');
+});
+
+test('driver', async ({ page, t }) => {
+  await openDemoFleet(page, 'driver@example.com');
+  await saveScreenshot(page, 'fleet-driver-garage');
+  await saveAfterPress(page, t('trips.log'), 'trip-form');
+  await pressButton(page, t('common.back'));
+  await saveAfterPress(page, 'Brandl', 'driver-home');
+  await saveAfterPress(page, `.*${t('damages.title')}$`, 'damages');
+  await saveAfterPress(page, t('damages.areas.rear'), 'damage');
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('damages.edit'));
+  await choosePhotos(page, t('photoInput.sources.gallery'));
+  await saveScreenshot(page, 'fleet-damage-form');
+});
+
+test('invitation', async ({ page, t }) => {
+  await openApp(page, '/', (await seedFleet({ isAccepted: false })).driver);
+  await page.getByText(t('fleet.invitation.accept'), { exact: true }).waitFor();
+  await saveScreenshot(page, 'fleet-invitation');
+});
+
+for (const [name, plan] of [
+  ['offer', 'free'],
+  ['setup', 'business'],
+] as const) {
+  test(name, async ({ page, t }) => {
+    await openApp(page, '/fleet', await createAccount({ plan }));
+    await page.getByText(t(`fleet.${name}.title`)).waitFor();
+    await saveScreenshot(page, `fleet-${name}`);
+  });
+}
+
+test('load error', async ({ page, t }) => {
+  await page.route('**/fleet', (route) =>
+    route.request().isNavigationRequest() ? route.continue() : route.abort(),
+  );
+  await openApp(page, '/fleet', await createAccount());
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await saveScreenshot(page, 'fleet-error');
+});
+
+test('empty states', async ({ page, t }) => {
+  await openApp(page, '/', await createFleetOwner('business'));
+  await page.getByText(t('fleet.noVehicles.admin.title')).waitFor();
+  await saveScreenshot(page, 'fleet-garage-empty');
+  await pressButton(page, /^Brandl/);
+  for (const name of ['trips', 'damages', 'audits'] as const) {
+    await saveAfterPress(page, t(`${name}.title`), `${name}-empty`);
+    await pressButton(page, t('common.back'));
+  }
+});
+
+test('lapsed plan and late record', async ({ page, t }) => {
+  const fleet = await seedFleet();
+  await fleet.unassignVehicle();
+  await seedRecords(fleet.driver, 'trip', [buildTrip(fleet.vehicleId)]);
+  await openApp(page, '/', await fleet.setPlan('free'));
+  await saveAfterPress(page, 'Brandl', 'lapsed');
+  await saveAfterPress(page, t('trips.title'), 'late');
+});
