@@ -7,13 +7,17 @@ from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store the NUL character.
 NO_NUL_PATTERN = r"^[^\x00]*$"
+MAX_LONG_TEXT_LENGTH = 5000
 
 ShortText = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=100, pattern=NO_NUL_PATTERN),
 ]
 LongText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=5000, pattern=NO_NUL_PATTERN)
+    str,
+    StringConstraints(
+        strip_whitespace=True, max_length=MAX_LONG_TEXT_LENGTH, pattern=NO_NUL_PATTERN
+    ),
 ]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 

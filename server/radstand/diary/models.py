@@ -1,5 +1,6 @@
 import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
@@ -37,6 +38,10 @@ class DiaryEntry(DriverWritableRow):
     fuel_quantity: Mapped[float | None]
     is_full_fill_up: Mapped[bool] = mapped_column(default=False)
     is_previous_fill_up_missed: Mapped[bool] = mapped_column(default=False)
+    # Set by the app for an imported entry.
+    import_id: Mapped[UUID | None]
+    import_file_name: Mapped[str | None]
+    import_key: Mapped[str | None]
 
 
 Index(None, DiaryEntry.vehicle_id, DiaryEntry.mileage_km)

@@ -1,9 +1,10 @@
 from typing import Literal
+from uuid import UUID
 
 from pydantic import Field
 
 from radstand.diary.models import DiaryCategory, FuelUnit
-from radstand.schemas import LongText
+from radstand.schemas import LongText, ShortText
 from radstand.vehicles.schemas import MileageKm
 from radstand.versions.schemas import CalendarDate, DriverWritableRecord, VehicleScopedValues
 
@@ -23,6 +24,9 @@ class DiaryEntryValues(VehicleScopedValues):
     fuel_quantity: float | None = Field(default=None, gt=0, le=MAX_FUEL_QUANTITY)
     is_full_fill_up: bool = False
     is_previous_fill_up_missed: bool = False
+    import_id: UUID | None = None
+    import_file_name: ShortText | None = None
+    import_key: ShortText | None = None
 
 
 class DiaryEntryRecord(DiaryEntryValues, DriverWritableRecord):

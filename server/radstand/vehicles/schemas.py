@@ -7,7 +7,9 @@ from radstand.schemas import LongText, ShortText
 from radstand.vehicles.models import BodyType, CustomFieldType, FuelType, PaintColor
 from radstand.versions.schemas import CalendarDate, RecordValues, SyncedRecord, VehicleScopedValues
 
-MileageKm = Annotated[int, Field(ge=0, le=9_999_999)]
+MAX_MILEAGE_KM = 9_999_999
+
+MileageKm = Annotated[int, Field(ge=0, le=MAX_MILEAGE_KM)]
 
 
 class VehicleValues(RecordValues):

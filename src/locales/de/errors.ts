@@ -17,6 +17,12 @@ export const errors: typeof english = {
   purchase_refunded: 'Dieser Kauf wurde erstattet.',
   already_subscribed: 'Du hast schon ein Abo. Google Play erstattet das zweite nach drei Tagen.',
   store_unavailable: 'Der Store ist gerade nicht erreichbar. Bitte versuche es später erneut.',
+  import_file_too_large:
+    'Die Datei ist zu groß. Möglich sind 10 MB und 200.000 Zeilen. Teile sie auf, zum Beispiel nach Jahren.',
+  import_file_unreadable:
+    'Das ist keine CSV-Datei. Speichere deine Tabelle in Excel oder Numbers zuerst als CSV.',
+  import_header_not_found:
+    'Wir finden keine Spalten für Datum und Betrag. Gib ihnen Überschriften wie „Datum“ und „Betrag“ und speichere die Tabelle als CSV.',
   image_unreadable:
     'Dieses Bild ist beschädigt oder hat ein unbekanntes Format. Wähle ein anderes Foto.',
   image_too_large: 'Dieses Bild ist zu groß. Wähle ein kleineres.',

@@ -18,6 +18,12 @@ export const errors: Record<AppErrorCode, string> = {
   already_subscribed:
     'You already have a subscription. Google Play refunds the second one after three days.',
   store_unavailable: 'The store can’t be reached right now. Please try again later.',
+  import_file_too_large:
+    'The file is too large. The limit is 10 MB and 200,000 lines, so split it, for example by year.',
+  import_file_unreadable:
+    'This isn’t a CSV file. In Excel or Numbers, save your table as CSV first.',
+  import_header_not_found:
+    'We found no columns for the date and the amount. Give them headings such as “Date” and “Amount”, and save the table as CSV.',
   image_unreadable: 'This image is damaged or in a format we can’t read. Choose another photo.',
   image_too_large: 'This image is too large. Choose a smaller one.',
   ai_unavailable: 'The AI service isn’t available right now. Please try again in a moment.',
