@@ -1,3 +1,4 @@
+import type { EntryContent } from '@/lib/diary/entry-content';
 import type { RecordValues } from '@/lib/sync/record-types';
 
 export type EntryOverrides = Partial<RecordValues<'diaryEntry'>>;
@@ -16,6 +17,16 @@ export function buildDiaryEntry(
     note: '',
     isFullFillUp: false,
     isPreviousFillUpMissed: false,
+    ...overrides,
+  };
+}
+
+export function buildEntryContent(overrides: Partial<EntryContent>): EntryContent {
+  return {
+    ...buildDiaryEntry('', {}),
+    mileageKm: null,
+    fuelUnit: null,
+    fuelQuantity: null,
     ...overrides,
   };
 }

@@ -27,7 +27,9 @@ def decode_file(content: bytes) -> list[str]:
         raise InvalidInputError(ErrorCode.IMPORT_FILE_TOO_LARGE, detail)
     # The library's text statistics misjudge tables of numbers with a few umlauts. With a sample of
     # one character, only validity decides, and valid UTF-8 ranks above cp1252.
-    match = from_bytes(content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, preemptive_behaviour=False).best()
+    match = from_bytes(
+        content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, preemptive_behaviour=False
+    ).best()
     if match is None:
         detail = f"file is not text in one of the encodings {ENCODINGS}"
         raise InvalidInputError(ErrorCode.IMPORT_FILE_UNREADABLE, detail)

@@ -75,7 +75,8 @@ def test_fuelio_tank_sets_unit(tank_number, expected_litres):
 
 
 @pytest.mark.parametrize(
-    ("field_name", "expected_value"), [("mileageKm", 1609), ("category", "tyres"), ("amountCents", -8000)]
+    ("field_name", "expected_value"),
+    [("mileageKm", 1609), ("category", "tyres"), ("amountCents", -8000)],
 )
 def test_fuelio_income_row_is_translated(field_name, expected_value):
     preview = preview_lines(*FUELIO_VEHICLE, *FUELIO_COSTS, "Verkauf,2026-02-01,1000,40,80.0,0,1")

@@ -39,7 +39,9 @@ def test_unquoted_decimal_comma_in_comma_separated_file_is_reported(line):
     assert list_error_codes(preview) == ["too_many_cells"]
 
 
-CELL_TEXTS = strategies.sampled_from(["1.2.2026", "5", ""]) | strategies.text("019.,-e/ €(²٣xl", max_size=12)
+CELL_TEXTS = strategies.sampled_from(["1.2.2026", "5", ""]) | strategies.text(
+    "019.,-e/ €(²٣xl", max_size=12
+)
 
 
 @settings(deadline=None)

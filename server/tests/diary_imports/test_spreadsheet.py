@@ -59,7 +59,9 @@ def test_trip_distance_is_not_the_mileage():
 
 
 def test_repeated_header_may_reorder_columns():
-    preview = preview_lines("Datum;Betrag;Tacho", "1.2.25;10;5000", "Datum;Tacho;Betrag", "1.2.26;9000;20")
+    preview = preview_lines(
+        "Datum;Betrag;Tacho", "1.2.25;10;5000", "Datum;Tacho;Betrag", "1.2.26;9000;20"
+    )
 
     assert list_values(preview, "amountCents") == [1000, 2000]
 

@@ -60,7 +60,16 @@ def test_currency_is_assumed_only_if_not_stated(amount, is_assumed):
 
 @pytest.mark.parametrize(
     "date",
-    ["4.3.26", "04.03.2026 16:01", "2026-03-04T23:30:00-08:00", "2026/3/4", "Mi., 4. März 2026", "04-Mar-26", "March 4, 2026", "46085"],
+    [
+        "4.3.26",
+        "04.03.2026 16:01",
+        "2026-03-04T23:30:00-08:00",
+        "2026/3/4",
+        "Mi., 4. März 2026",
+        "04-Mar-26",
+        "March 4, 2026",
+        "46085",
+    ],
 )
 def test_date_notation(date):
     assert list_values(preview_dates(date), "date") == ["2026-03-04"]
@@ -84,7 +93,12 @@ def test_contradicting_rows_leave_date_order_ambiguous():
 
 @pytest.mark.parametrize(
     ("column_name", "mileage", "expected_km"),
-    [("Tacho", "84.200", 84200), ("Odometer (mi)", "1,000", 1609), ("Odo", "10 miles", 16), ("Odo", "0", None)],
+    [
+        ("Tacho", "84.200", 84200),
+        ("Odometer (mi)", "1,000", 1609),
+        ("Odo", "10 miles", 16),
+        ("Odo", "0", None),
+    ],
 )
 def test_mileage_is_converted_to_km(column_name, mileage, expected_km):
     preview = preview_lines(f"Date;Amount;{column_name}", f"2026-02-01;10;{mileage}")

@@ -1,3 +1,6 @@
+import { CsvMenuButton } from '@/components/diary-import/csv-menu-button';
+import { Column } from '@/components/ui/column';
+import { Row } from '@/components/ui/row';
 import type { VehicleTabProps } from '@/components/vehicles/vehicle-screen';
 import { VehicleTabScreen } from '@/components/vehicles/vehicle-tab-screen';
 import { useCostHistory } from '@/lib/diary/use-cost-history';
@@ -13,9 +16,16 @@ export function DiaryTab({ vehicle, tabStrip }: VehicleTabProps) {
       vehicle={vehicle}
       tabStrip={tabStrip}
       scrollable={!history}
-      footer={<AddEntryButton vehicle={vehicle} />}
+      footer={
+        <Row>
+          {history && <CsvMenuButton vehicle={vehicle} />}
+          <Column grow>
+            <AddEntryButton vehicle={vehicle} />
+          </Column>
+        </Row>
+      }
     >
-      {history ? <CostHistoryView history={history} /> : <EmptyDiary />}
+      {history ? <CostHistoryView history={history} /> : <EmptyDiary vehicleId={vehicle.id} />}
     </VehicleTabScreen>
   );
 }

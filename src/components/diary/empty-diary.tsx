@@ -1,11 +1,14 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Download from 'lucide-react-native/icons/download';
 
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
+import { openDiaryImport } from '@/lib/diary-import/navigation';
 import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
 
-export function EmptyDiary() {
+export function EmptyDiary({ vehicleId }: { vehicleId: string }) {
   const { t } = useLocale();
   if (useFirstSyncStatus() === 'pending') return <Skeleton heights={[72, 160, 56, 56]} />;
   return (
@@ -13,6 +16,13 @@ export function EmptyDiary() {
       icon={ChartColumn}
       title={t('diary.empty.title')}
       description={t('diary.empty.description')}
-    />
+    >
+      <Button
+        label={t('diaryImport.menu.import')}
+        icon={Download}
+        variant="secondary"
+        onPress={() => openDiaryImport(vehicleId)}
+      />
+    </EmptyState>
   );
 }

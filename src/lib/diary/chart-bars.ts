@@ -11,7 +11,10 @@ export interface ChartBar {
 }
 
 /** Returns 12 monthly bars that end with range, or one bar a year if range is longer. */
-export function buildChartBars(costs: MonthlyCost[], range: MonthRange): ChartBar[] {
+export function buildChartBars(
+  costs: Pick<MonthlyCost, 'month' | 'category' | 'amountCents'>[],
+  range: MonthRange,
+): ChartBar[] {
   const months = Array.from({ length: BAR_COUNT }, (_, index) =>
     subtractMonths(range.lastMonth, BAR_COUNT - 1 - index),
   );

@@ -8,6 +8,7 @@ export { commonIssues } from './common-issues';
 export { credits } from './credits';
 export { damages } from './damages';
 export { diary } from './diary';
+export { diaryImport } from './diary-import';
 export { errors } from './errors';
 export { fleet } from './fleet';
 export { forms } from './forms';

@@ -9,7 +9,9 @@ from radstand.diary_imports.numbers import split_cell
 from radstand.diary_imports.tables import Column, Field, Row, Table
 
 MIN_COLUMN_COUNT = 2
-PARTIAL_COST_PATTERN = re.compile(r"(?!gesamt|total|netto|net |brutto|gross)\w+(kosten| costs?)\b", re.IGNORECASE)
+PARTIAL_COST_PATTERN = re.compile(
+    r"(?!gesamt|total|netto|net |brutto|gross)\w+(kosten| costs?)\b", re.IGNORECASE
+)
 # The fields with names that can also denote a kind of cost.
 REPLACEABLE_FIELDS = (None, Field.AMOUNT, Field.FUEL_TYPE, Field.LOCATION)
 

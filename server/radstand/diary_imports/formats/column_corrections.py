@@ -20,7 +20,9 @@ def assign_adjacent_currency(table: Table) -> None:
     index = table.columns[Field.AMOUNT].index + 1
     texts = {row.get_text(index).lower() for row in table.rows} - {""}
     if texts and all(UNITS_BY_WORD.get(text) in CURRENCY_UNITS for text in texts):
-        table.columns = {field: column for field, column in table.columns.items() if column.index != index}
+        table.columns = {
+            field: column for field, column in table.columns.items() if column.index != index
+        }
         table.columns[Field.CURRENCY] = Column(index, table.header.get_text(index))
 
 
@@ -50,7 +52,11 @@ def has_only_matches(table: Table, field: Field, pattern: re.Pattern[str]) -> bo
 
 def reassign_unit_price(table: Table) -> None:
     is_price = table.columns[Field.AMOUNT].name.lower().startswith(PRICE_NAMES)
-    if is_price and Field.QUANTITY in table.columns and has_only_matches(table, Field.AMOUNT, UNIT_PRICE_PATTERN):
+    if (
+        is_price
+        and Field.QUANTITY in table.columns
+        and has_only_matches(table, Field.AMOUNT, UNIT_PRICE_PATTERN)
+    ):
         table.columns[Field.UNIT_PRICE] = table.columns.pop(Field.AMOUNT)
 
 

@@ -24,7 +24,10 @@ CREATE TABLE `diary_entries` (
 	`fuelUnit` text,
 	`fuelQuantity` real,
 	`isFullFillUp` integer NOT NULL,
-	`isPreviousFillUpMissed` integer NOT NULL
+	`isPreviousFillUpMissed` integer NOT NULL,
+	`importId` text,
+	`importFileName` text,
+	`importKey` text
 );
 --> statement-breakpoint
 CREATE INDEX `diary_entries_date` ON `diary_entries` (`vehicleId`,`date`,`mileageKm`);--> statement-breakpoint

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: 3c0ce6238e51b7726c3b609368e56a0c684ec98c8a38ae904a268a97ece9e7b1
+  // SQL checksum: c865fe87c8abd752626dbb17fec102cfecf338352b260490f61490a7e1200ab3

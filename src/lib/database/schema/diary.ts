@@ -20,6 +20,11 @@ export const diaryEntries = sqliteTable(
     fuelQuantity: real(),
     isFullFillUp: integer({ mode: 'boolean' }).notNull(),
     isPreviousFillUpMissed: integer({ mode: 'boolean' }).notNull(),
+    /** Shared by the entries of one import; null for an entry that was not imported. */
+    importId: text(),
+    importFileName: text(),
+    /** The duplicate key at the time of the import, which later edits do not change. */
+    importKey: text(),
   },
   (table) => [
     index('diary_entries_date').on(table.vehicleId, table.date, table.mileageKm),

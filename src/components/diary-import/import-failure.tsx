@@ -1,0 +1,27 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import type { AppErrorCode } from '@/lib/api/errors';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+const FILE_ERROR_CODES: AppErrorCode[] = [
+  'import_file_too_large',
+  'import_file_unreadable',
+  'import_header_not_found',
+];
+
+export function ImportFailure({ code, onRetry }: { code: AppErrorCode; onRetry(): void }) {
+  const { t } = useLocale();
+  return (
+    <EmptyState
+      icon={code === 'network' ? WifiOff : FileX}
+      status="warning"
+      title={t('diaryImport.failed')}
+      description={t(`errors.${code}`)}
+    >
+      {!FILE_ERROR_CODES.includes(code) && <Button label={t('common.retry')} onPress={onRetry} />}
+    </EmptyState>
+  );
+}

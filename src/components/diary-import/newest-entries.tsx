@@ -1,0 +1,33 @@
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import type { ImportedEntry } from '@/lib/api/generated';
+import { CATEGORY_DETAILS } from '@/lib/diary/categories';
+import { formatCategory, formatEntryText } from '@/lib/diary/format-entry';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+export function NewestEntries({ entries }: { entries: ImportedEntry[] }) {
+  const locale = useLocale();
+  const { t, formatDate, formatMileage, formatMoney } = locale;
+  return (
+    <Section title={t('diaryImport.preview.newestEntries')} gap="none">
+      <List>
+        {entries.map((entry) => (
+          <ListRow
+            key={`${entry.rowNumber} ${entry.category} ${entry.note}`}
+            icon={CATEGORY_DETAILS[entry.category].icon}
+            title={formatEntryText(entry, locale) || formatCategory(entry, locale)}
+            subtitle={[
+              formatDate(entry.date),
+              entry.mileageKm !== null && formatMileage(entry.mileageKm),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={<Text variant="bodyStrong">{formatMoney(entry.amountCents)}</Text>}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,18 @@
+import { Notice } from '@/components/ui/notice';
+import type { Preview } from '@/lib/diary-import/use-import-preview';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+export function PreviewNotice({ preview }: { preview: Preview }) {
+  const { t } = useLocale();
+  const { entries, newEntries, assumptions, unreadColumnNames } = preview;
+  const duplicateCount = entries.length - newEntries.length;
+  const zeroAmountCount = newEntries.filter((entry) => entry.amountCents === 0).length;
+  const messages = [
+    duplicateCount > 0 && t('diaryImport.preview.duplicates', { count: duplicateCount }),
+    assumptions.includes('currency') && t('diaryImport.preview.currencyAssumed'),
+    zeroAmountCount > 0 && t('diaryImport.preview.zeroAmounts', { count: zeroAmountCount }),
+    unreadColumnNames.length > 0 &&
+      t('diaryImport.preview.unreadColumns', { names: unreadColumnNames.join(', ') }),
+  ].filter(Boolean);
+  return messages.length > 0 && <Notice message={messages.join('\n')} />;
+}

@@ -1,0 +1,43 @@
+import type { EntryContent } from '@/lib/diary/entry-content';
+
+/** Keeps a key within the server's limit of 100 characters. */
+const MAX_KEY_NOTE_LENGTH = 60;
+
+type ExistingEntry = EntryContent & { importKey: string | null };
+
+/** A fill-up with a mileage needs no note to identify it, so it matches across apps. */
+export function buildDuplicateKey({ date, category, amountCents, mileageKm, note }: EntryContent) {
+  const noteCharacters = category === 'fuel' && mileageKm !== null ? [] : [...note];
+  const noteStart = noteCharacters.slice(0, MAX_KEY_NOTE_LENGTH).join('');
+  return [date, noteStart, amountCents, mileageKm].join('|');
+}
+
+/** An edited entry is listed under its original key and under its current one. */
+function indexByKey(entries: ExistingEntry[]): Map<string, ExistingEntry[]> {
+  const entriesByKey = new Map<string, ExistingEntry[]>();
+  for (const entry of entries) {
+    const currentKey = buildDuplicateKey(entry);
+    for (const key of new Set([currentKey, entry.importKey ?? currentKey])) {
+      const group = entriesByKey.get(key) ?? [];
+      group.push(entry);
+      entriesByKey.set(key, group);
+    }
+  }
+  return entriesByKey;
+}
+
+/** Each existing entry matches at most one of fileEntries, so identical rows stay separate. */
+export function findNewEntries<Entry extends EntryContent>(
+  fileEntries: Entry[],
+  existingEntries: ExistingEntry[],
+): Entry[] {
+  const entriesByKey = indexByKey(existingEntries);
+  const matchedEntries = new Set<ExistingEntry>();
+  return fileEntries.filter((fileEntry) => {
+    const candidates = entriesByKey.get(buildDuplicateKey(fileEntry)) ?? [];
+    let match = candidates.pop();
+    while (match && matchedEntries.has(match)) match = candidates.pop();
+    if (match) matchedEntries.add(match);
+    return !match;
+  });
+}

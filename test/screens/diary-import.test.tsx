@@ -1,0 +1,45 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createAccount } from '../support/dev-api';
+import { buildDiaryEntry } from '../support/diary-records';
+import { renderApp } from '../support/render-app';
+import { seedRecords, seedVehicle } from '../support/seed-records';
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({ assets: [{ uri: 'file:///costs.csv', name: 'costs.csv' }] }),
+}));
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('imports a file after asking for its date order', async () => {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials);
+  await renderApp(`/vehicles/${vehicleId}/import`, credentials, {
+    createUploadPart: async () => new Blob(['Date,Amount\n03/04/2026,0\n05/06/2026,']),
+  });
+
+  await pressButton('Choose CSV file');
+  await pressButton(/Day first/);
+  await pressButton('Import 1 entry');
+
+  expect(await screen.findByText('1 entry imported')).toBeOnTheScreen();
+});
+
+it('opens the share sheet with the CSV export', async () => {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials, { nickname: 'Daily' });
+  await seedRecords(credentials, 'diaryEntry', [buildDiaryEntry(vehicleId, { note: 'Clutch' })]);
+  const { sharing } = await renderApp(`/vehicles/${vehicleId}?tab=diary`, credentials);
+
+  await pressButton('CSV');
+  await pressButton(/Export as CSV/);
+
+  await waitFor(() =>
+    expect(sharing.shareTextFile).toHaveBeenCalledWith(
+      'Radstand-Daily.csv',
+      expect.stringContaining('Clutch'),
+    ),
+  );
+});

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import { pressButton } from './playwright';
+
+/** Presses a button that opens the document picker, and selects a file with these lines. */
+export async function pickCsvFile(page: Page, buttonName: string, lines: string[]) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles({
+    name: 'Autokosten.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
+}
+
+export async function selectCsvMenuItem(page: Page, title: string) {
+  await pressButton(page, 'CSV');
+  await page.getByRole('button', { name: title }).click();
+}
