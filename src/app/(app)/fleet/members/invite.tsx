@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import { useFormState, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import { FormVehiclesField } from '@/components/fleet/form-vehicles-field';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
@@ -16,24 +15,12 @@ import { Screen } from '@/components/ui/screen';
 import { type InvitationRequest, inviteMember } from '@/lib/api/generated';
 import { showToast } from '@/lib/feedback/toast-store';
 import { useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
+import { createInvitationSchema, MEMBER_ROLES } from '@/lib/fleet/invitation-form';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
 import { useFleetMutation } from '@/lib/fleet/use-fleet-query';
-import { createEmailSchema, createTextSchema, makeOptional } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
-import type { Locale } from '@/lib/i18n/locale';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useNavigateBackWhen } from '@/lib/navigation';
-
-const ROLES = ['driver', 'admin'] as const;
-
-function createInvitationSchema(locale: Locale) {
-  return z.object({
-    email: createEmailSchema(locale),
-    name: makeOptional(createTextSchema(locale)),
-    role: z.enum(ROLES),
-    vehicleIds: z.array(z.string()),
-  });
-}
 
 export default function InviteScreen() {
   const locale = useLocale();
@@ -91,7 +78,7 @@ export default function InviteScreen() {
         label={t('fleet.members.role')}
         hint={t(`fleet.roleHints.${role}`)}
         variant="segments"
-        options={ROLES.map((value) => ({ value, label: t(`fleet.roles.${value}`) }))}
+        options={MEMBER_ROLES.map((value) => ({ value, label: t(`fleet.roles.${value}`) }))}
       />
       {hasVehicles && <FormVehiclesField control={control} name="vehicleIds" optional />}
       <Notice icon={Mail} message={t('fleet.members.inviteHint')} />
