@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, Switch } from 'react-native';
 
 import { artworkColors } from '@/theme/colors';
@@ -6,20 +7,23 @@ import { spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/use-theme';
 
 import { Column } from './column';
+import { IconPlate } from './icon-plate';
 import { Row } from './row';
 import { Text } from './text';
 
 export interface SwitchRowProps {
   label: string;
   description?: string;
+  icon?: LucideIcon;
   value: boolean;
   onChange(value: boolean): void;
 }
 
-export function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, description, icon, value, onChange }: SwitchRowProps) {
   const colors = useColors();
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" style={[styles.row, icon && styles.rowWithIcon]}>
+      {icon && <IconPlate icon={icon} />}
       <Column grow>
         <Text variant="bodyMedium">{label}</Text>
         {description !== undefined && (
@@ -43,4 +47,5 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.sm },
+  rowWithIcon: { paddingVertical: spacing.md },
 });
