@@ -10,6 +10,8 @@ const environment = z
     MAPBOX_ACCESS_TOKEN: z
       .string('MAPBOX_ACCESS_TOKEN must be set; see .env.example')
       .startsWith('pk.', 'MAPBOX_ACCESS_TOKEN must be a public token, which starts with "pk."'),
+    EAS_PROJECT_ID: z.guid('EAS_PROJECT_ID must be a UUID; see .env.example'),
+    GOOGLE_SERVICES_FILE: z.string().optional(),
   })
   .parse(process.env);
 
@@ -28,6 +30,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     // The server in Germany is the only copy of user data outside the phone.
     allowBackup: false,
     adaptiveIcon: {
@@ -50,6 +53,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -60,6 +64,7 @@ const config: ExpoConfig = {
   extra: {
     apiUrl: environment.API_URL,
     mapboxAccessToken: environment.MAPBOX_ACCESS_TOKEN,
+    eas: { projectId: environment.EAS_PROJECT_ID },
   },
 };
 

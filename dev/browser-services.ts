@@ -10,12 +10,14 @@ import { openBrowserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { createBrowserUploadPart } from './stand-ins/browser-upload-part';
 import { SchematicMapView } from './stand-ins/map/schematic-map-view';
+import { createFakePush } from './stand-ins/fake-push';
 
 export function createBrowserServices(): Services {
   const apiUrl = localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.hostname);
   return {
     apiUrl,
     billing: createBrowserBilling(apiUrl),
+    push: createFakePush(localStorage),
     secureStorage: localStorage,
     databaseFiles: createBrowserDatabaseFiles(),
     DatePicker: BrowserDatePicker,

@@ -1,10 +1,12 @@
 import { expoSdkServices } from '@/services/expo-sdk-services';
+import { deviceSecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 import Constants from 'expo-constants';
 
 import { buildDevApiUrl } from './api-url';
 import { createExpoGoBilling } from './stand-ins/expo-go-billing';
 import { SchematicMapView } from './stand-ins/map/schematic-map-view';
+import { createFakePush } from './stand-ins/fake-push';
 
 /** Keeps every real implementation that Expo Go can run. */
 export function createExpoGoServices(): Services {
@@ -15,5 +17,6 @@ export function createExpoGoServices(): Services {
     apiUrl,
     MapView: SchematicMapView,
     billing: createExpoGoBilling(apiUrl),
+    push: createFakePush(deviceSecureStorage),
   };
 }

@@ -2,6 +2,7 @@ import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
 import { useAutomaticFleetRefresh } from '@/lib/fleet/use-fleet-query';
 import { useSupersededSpotDeletion } from '@/lib/parking/use-spots';
+import { usePushNotifications } from '@/lib/notifications/use-push-notifications';
 import { usePhotoFileSync } from '@/lib/photos/use-photo-file-sync';
 import { usePendingResearchSync } from '@/lib/research/use-pending-research-sync';
 import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
@@ -15,5 +16,6 @@ export function BackgroundTasks() {
   useSupersededSpotDeletion();
   useAutomaticFleetRefresh();
   usePhotoFileSync();
+  usePushNotifications();
   return null;
 }

@@ -7,6 +7,7 @@ import type { DatePickerProps } from './date-picker';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map-view';
 import type { PhotoFiles } from './photo-files';
+import type { Push } from './push';
 import type { SecureStorage } from './secure-storage';
 import type { Sharing } from './sharing';
 import type { LocalFile } from './upload-part';
@@ -15,6 +16,7 @@ import type { LocalFile } from './upload-part';
 export interface Services {
   apiUrl: string;
   billing: Billing;
+  push: Push;
   secureStorage: SecureStorage;
   databaseFiles: DatabaseFiles;
   DatePicker: ComponentType<DatePickerProps>;

@@ -7,6 +7,7 @@ import { createMemoryDatabaseFiles } from './memory-database-files';
 import { createMemoryPhotoFiles } from './memory-photo-files';
 import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
 import { SchematicMapView } from '../../dev/stand-ins/map/schematic-map-view';
+import { createFakePush } from '../../dev/stand-ins/fake-push';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -29,6 +30,7 @@ export function createTestServices(): Services {
       showPaymentSheet: async () => 'Succeed',
     }),
     MapView: SchematicMapView,
+    push: createFakePush(createMemoryStorage()),
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     openPhotoFiles: () => photoFiles,

@@ -17,6 +17,7 @@ export { holidayCheck } from './holiday-check';
 export { invoice } from './invoice';
 export { maintenance } from './maintenance';
 export { parking } from './parking';
+export { notifications } from './notifications';
 export { photoInput } from './photo-input';
 export { photos } from './photos';
 export { price } from './price';
