@@ -8,9 +8,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import Insert, column, func, insert, literal, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from radstand.database import get_current_time
 from radstand.devices.models import NotificationKind
@@ -67,40 +67,44 @@ def log_errors(results: Iterable[expo.PushResult]) -> None:
         logger.warning("Expo reported error_counts=%s", dict(counts))
 
 
-async def lock_existing_ids(
-    session: AsyncSession, id_column: InstrumentedAttribute[UUID], ids: set[UUID]
-) -> set[UUID]:
-    query = select(id_column).where(id_column.in_(ids)).with_for_update(read=True, key_share=True)
-    return set(await session.scalars(query))
+def build_delivery_insert(records: list[dict[str, str | None]]) -> Insert:
+    """Insert records in one statement, except those whose user or vehicle was deleted meanwhile."""
+    columns = [column(item.name, item.type) for item in PushDelivery.__table__.columns]
+    rows = (
+        func.jsonb_to_recordset(literal(records, JSONB))
+        .table_valued(*columns)
+        .render_derived(with_types=True)
+    )
+    insertable_rows = (
+        select(rows)
+        .join(User, User.id == rows.c.user_id)
+        .join(Vehicle, Vehicle.id == rows.c.vehicle_id)
+        .with_for_update(of=[User, Vehicle], read=True, key_share=True)
+    )
+    return insert(PushDelivery).from_select(rows.c.keys(), insertable_rows)
 
 
 async def record_tickets(
     session: AsyncSession, tickets: dict[Notification, expo.PushResult], sent_at: datetime
 ) -> None:
     """A notification whose ticket is an error gets no row, so the next run sends it again."""
-    # An account or a vehicle can be deleted while Expo responds.
-    user_ids = await lock_existing_ids(session, User.id, {item.user_id for item in tickets})
-    vehicle_ids = await lock_existing_ids(
-        session, Vehicle.id, {item.vehicle_id for item in tickets}
-    )
-    rows = [
+    records = [
         {
-            "vehicle_id": item.vehicle_id,
-            "kind": item.kind,
-            "event_key": item.event_key,
-            "push_token": item.push_token,
-            "user_id": item.user_id,
-            "sent_at": sent_at,
+            "vehicle_id": str(notification.vehicle_id),
+            "kind": notification.kind,
+            "event_key": notification.event_key,
+            "push_token": notification.push_token,
+            "user_id": str(notification.user_id),
+            "sent_at": sent_at.isoformat(),
             "ticket_id": ticket.id,
         }
-        for item, ticket in tickets.items()
-        if ticket.status == "ok" and item.user_id in user_ids and item.vehicle_id in vehicle_ids
+        for notification, ticket in tickets.items()
+        if ticket.status == "ok"
     ]
-    if rows:
-        await session.execute(insert(PushDelivery), rows)
+    await session.execute(build_delivery_insert(records))
     unregistered_tokens = [
-        item.push_token
-        for item, ticket in tickets.items()
+        notification.push_token
+        for notification, ticket in tickets.items()
         if ticket.error_code == expo.DEVICE_NOT_REGISTERED
     ]
     if unregistered_tokens:

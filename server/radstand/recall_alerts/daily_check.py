@@ -1,12 +1,12 @@
-"""Checks each unsold vehicle for recalls once per calendar day, and again after a correction."""
+"""Checks each unsold vehicle for recalls once a day, and again after a correction."""
 
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 
 from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
 from sqlalchemy.orm import selectinload
 
 from radstand.database import get_current_time
-from radstand.push.german_time import GERMAN_TIME_ZONE, get_german_date
+from radstand.push.german_time import GERMAN_TIME_ZONE
 from radstand.recall_alerts.models import RecallMonitor
 from radstand.recall_alerts.monitors import (
     MakeModelYear,
@@ -20,6 +20,8 @@ from radstand.recalls.sources import SourceResult
 from radstand.resources import Resources
 from radstand.vehicles.models import Vehicle
 
+# German time, so that the results are recent when the first alerts of the day go out.
+CHECK_HOUR = 7
 PAGE_SIZE = 500
 CAR_COLUMNS = (Vehicle.make, Vehicle.model, Vehicle.year)
 
@@ -27,13 +29,14 @@ ResultsByCar = dict[MakeModelYear, list[SourceResult]]
 
 
 def build_due_filter(now: datetime) -> ColumnElement[bool]:
-    start_of_day = datetime.combine(get_german_date(now), time.min, GERMAN_TIME_ZONE)
+    check_date = (now.astimezone(GERMAN_TIME_ZONE) - timedelta(hours=CHECK_HOUR)).date()
+    due_since = datetime.combine(check_date, time(CHECK_HOUR), GERMAN_TIME_ZONE)
     monitored_car = tuple_(RecallMonitor.make, RecallMonitor.model, RecallMonitor.year)
     return and_(
         ~Vehicle.is_sold,
         or_(
             RecallMonitor.vehicle_id.is_(None),
-            RecallMonitor.attempted_at < start_of_day,
+            RecallMonitor.attempted_at < due_since,
             monitored_car != tuple_(*CAR_COLUMNS),
         ),
     )

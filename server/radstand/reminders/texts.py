@@ -1,4 +1,5 @@
 from datetime import date
+from functools import lru_cache
 
 from babel.dates import format_date
 
@@ -32,6 +33,7 @@ DAY_COUNT_TEMPLATES = {Language.GERMAN: "in {} Tagen", Language.ENGLISH: "in {} 
 DATE_PATTERNS = {Language.GERMAN: "d. MMMM", Language.ENGLISH: "d MMMM"}
 
 
+@lru_cache
 def build_reminder_text(
     kind: NotificationKind, due_date: date, today: date, language: Language
 ) -> PushText:
