@@ -9,8 +9,8 @@ import { browserLocation } from './stand-ins/browser-location';
 import { openBrowserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { createBrowserUploadPart } from './stand-ins/browser-upload-part';
-import { SchematicMapView } from './stand-ins/map/schematic-map-view';
 import { createFakePush } from './stand-ins/fake-push';
+import { SchematicMapView } from './stand-ins/map/schematic-map-view';
 
 export function createBrowserServices(): Services {
   const apiUrl = localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.hostname);

@@ -5,8 +5,8 @@ import Constants from 'expo-constants';
 
 import { buildDevApiUrl } from './api-url';
 import { createExpoGoBilling } from './stand-ins/expo-go-billing';
-import { SchematicMapView } from './stand-ins/map/schematic-map-view';
 import { createFakePush } from './stand-ins/fake-push';
+import { SchematicMapView } from './stand-ins/map/schematic-map-view';
 
 /** Keeps every real implementation that Expo Go can run. */
 export function createExpoGoServices(): Services {

@@ -20,7 +20,7 @@ function createMockPush(permission: PushPermission) {
   } satisfies Push;
 }
 
-beforeEach(() => {
+afterEach(() => {
   usePreferencesStore.setState({ language: 'system' });
 });
 

@@ -6,8 +6,8 @@ import { API_URL } from './addresses';
 import { createMemoryDatabaseFiles } from './memory-database-files';
 import { createMemoryPhotoFiles } from './memory-photo-files';
 import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
-import { SchematicMapView } from '../../dev/stand-ins/map/schematic-map-view';
 import { createFakePush } from '../../dev/stand-ins/fake-push';
+import { SchematicMapView } from '../../dev/stand-ins/map/schematic-map-view';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();

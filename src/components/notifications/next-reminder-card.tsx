@@ -32,7 +32,7 @@ export function NextReminderCard({ settings }: { settings: NotificationSettings 
             {formatDate(reminder.date, 'longDate')}
           </Text>
           <Text variant="label" tone="onArtwork" numberOfLines={2}>
-            {`${t(`notifications.kinds.${reminder.kind}`)} · ${getVehicleName(vehicle)}`}
+            {t(`notifications.next.${reminder.kind}`, { name: getVehicleName(vehicle) })}
           </Text>
         </>
       ) : (

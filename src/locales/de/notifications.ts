@@ -10,12 +10,14 @@ export const notifications: typeof english = {
     'Die Einstellungen gelten für alle deine Geräte. Wir senden zwischen 9 und 20 Uhr deutscher Zeit, immer ohne Kennzeichen und FIN.',
   next: {
     label: 'Nächste Erinnerung',
+    inspection: 'HU für {{name}}',
+    insurance: 'Versicherung für {{name}}',
     none: 'Keine Erinnerung geplant',
     addDate: 'Trag bei einem Fahrzeug ein, wann HU oder Versicherung fällig sind.',
     enable: 'Die Erinnerungen an HU und Versicherung sind ausgeschaltet.',
   },
   denied: {
-    title: 'Auf diesem Gerät aus',
+    title: 'Mitteilungen sind aus',
     message:
       'Erlaube Mitteilungen in den Systemeinstellungen, damit dich Erinnerungen und Rückrufe erreichen.',
     action: 'Einstellungen öffnen',

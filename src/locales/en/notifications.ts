@@ -8,6 +8,8 @@ export const notifications = {
     'These settings apply to all your devices. We send between 9:00 and 20:00 German time, and never include a number plate or VIN.',
   next: {
     label: 'Next reminder',
+    inspection: 'Inspection for {{name}}',
+    insurance: 'Insurance for {{name}}',
     none: 'No reminder planned',
     addDate: 'Add the next inspection or insurance date to a vehicle in your garage.',
     enable: 'Reminders for inspection and insurance are switched off.',
