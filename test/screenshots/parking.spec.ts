@@ -56,6 +56,19 @@ test('no signal', async ({ page, context, t }) => {
   await saveScreenshot(page, 'parking-no-signal');
 });
 
+test('stale fix', async ({ page, context, t }) => {
+  await page.clock.install();
+  await openParking(page);
+  await pressButton(page, t('parking.find'));
+  await expect(page.getByText('240 m')).toBeVisible();
+  await context.setGeolocation(null);
+  await expect(async () => {
+    await page.clock.fastForward('00:40');
+    expect(await page.getByText(t('parking.location.stale.title')).count()).toBeGreaterThan(0);
+  }).toPass();
+  await saveScreenshot(page, 'parking-stale');
+});
+
 test('location denied', async ({ page, context, t }) => {
   await context.clearPermissions();
   await context.grantPermissions([]);

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from radstand.schemas import LongText
+from radstand.schemas import NO_NUL_PATTERN
 from radstand.versions.schemas import RecordValues, SyncedRecord, Timestamp
 
 MAX_NOTE_LENGTH = 200
@@ -14,7 +14,7 @@ class ParkingSpotValues(RecordValues):
     latitude: float | None = Field(default=None, ge=-90, le=90)
     longitude: float | None = Field(default=None, ge=-180, le=180)
     is_approximate: bool = False
-    note: LongText = Field(default="", max_length=MAX_NOTE_LENGTH)
+    note: str = Field(default="", max_length=MAX_NOTE_LENGTH, pattern=NO_NUL_PATTERN)
     saved_at: Timestamp
 
     @model_validator(mode="after")

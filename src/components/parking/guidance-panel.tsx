@@ -12,6 +12,7 @@ import { spacing } from '@/theme/spacing';
 import { Compass } from './compass';
 
 const COMPACT_COMPASS_SIZE = 96;
+const MAX_COMPASS_SIZE = 300;
 const COMPASS_HEIGHT_RATIO = 0.34;
 
 interface GuidancePanelProps {
@@ -27,6 +28,7 @@ export function GuidancePanel({ destination, compact }: GuidancePanelProps) {
   const { height } = useWindowDimensions();
   const { status, fix } = useCurrentLocation();
   const guidance = fix && computeGuidance(fix, destination);
+  const fullCompassSize = Math.min(height * COMPASS_HEIGHT_RATIO, MAX_COMPASS_SIZE);
   const align = compact ? undefined : 'center';
 
   function getCaption() {
@@ -40,7 +42,7 @@ export function GuidancePanel({ destination, compact }: GuidancePanelProps) {
     <View style={compact ? styles.row : styles.column}>
       <Compass
         guidance={guidance}
-        size={compact ? COMPACT_COMPASS_SIZE : height * COMPASS_HEIGHT_RATIO}
+        size={compact ? COMPACT_COMPASS_SIZE : fullCompassSize}
         compact={compact}
       />
       <Column accessible grow={compact}>

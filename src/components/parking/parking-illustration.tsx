@@ -1,17 +1,20 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Backdrop } from '@/components/artwork/backdrop';
+import { VehicleDrawing } from '@/components/artwork/vehicle-drawing';
 import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
+import { getVehicleArtwork, type VehicleAppearance } from '@/lib/vehicles/appearance';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
+import { artworkColors } from '@/theme/colors';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
-import { createThemedStyles } from '@/theme/use-theme';
 
 import { ParkingSign } from './parking-sign';
 
-const GENERIC_VEHICLE = { bodyType: null, paintColor: null };
+const GENERIC_VEHICLE: VehicleAppearance = { bodyType: null, paintColor: 'blue' };
+const HORIZON = 0.76;
 
 interface ParkingIllustrationProps {
   vehicleId: string | null;
@@ -21,36 +24,36 @@ interface ParkingIllustrationProps {
 
 /** The vehicle beside a parking sign, where no map can be shown. */
 export function ParkingIllustration({ vehicleId, title, description }: ParkingIllustrationProps) {
-  const styles = useStyles();
-  const vehicle = useVehicle(vehicleId);
+  const { drawingName, paint, backdrop } = getVehicleArtwork(
+    useVehicle(vehicleId) ?? GENERIC_VEHICLE,
+  );
   return (
-    <Column gap="md" align="center" style={styles.panel}>
-      <Row align="flex-end" aria-hidden>
+    <View style={styles.panel}>
+      <Backdrop color={backdrop} horizon={HORIZON} />
+      <Column style={styles.caption}>
+        <Text role="heading" variant="title" tone="onArtwork">
+          {title}
+        </Text>
+        <Text variant="small" tone="onArtwork">
+          {description}
+        </Text>
+      </Column>
+      <Row align="flex-end" justify="center" gap="none" aria-hidden>
+        <VehicleDrawing name={drawingName} paintColor={paint} style={styles.drawing} />
         <Column align="center">
           <ParkingSign />
           <View style={styles.post} />
         </Column>
-        <VehicleThumbnail vehicle={vehicle ?? GENERIC_VEHICLE} width={200} />
       </Row>
-      <Column gap="xs">
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        <Text variant="small" tone="muted" align="center">
-          {description}
-        </Text>
-      </Column>
-    </Column>
+      <View style={styles.bottomSpacer} />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  panel: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: spacing.lg,
-    borderRadius: radius.base,
-    backgroundColor: colors.fill,
-  },
-  post: { width: 3, height: 48, marginBottom: spacing.xs, backgroundColor: colors.borderStrong },
-}));
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, overflow: 'hidden', padding: spacing.lg, borderRadius: radius.base },
+  caption: { flexGrow: 4 },
+  drawing: { flex: 1, maxWidth: 420 },
+  post: { width: 3, height: 72, marginBottom: spacing.sm, backgroundColor: artworkColors.ink },
+  bottomSpacer: { flexGrow: 1 },
+});

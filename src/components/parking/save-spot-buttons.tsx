@@ -20,7 +20,8 @@ export function SaveSpotButtons({ vehicleId, hasSpot }: SaveSpotButtonsProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const openDialog = () => setIsDialogOpen(true);
   const closeDialog = () => setIsDialogOpen(false);
-  const isFixFresh = status === 'good' || status === 'weak';
+  const needsDialog = !['searching', 'good', 'weak'].includes(status);
+  const hint = t(fix ? 'parking.note.staleHint' : 'parking.note.noFixHint');
 
   function saveSpot(note: string) {
     const values = {
@@ -35,7 +36,7 @@ export function SaveSpotButtons({ vehicleId, hasSpot }: SaveSpotButtonsProps) {
 
   return (
     <>
-      {!hasSpot && (
+      {!hasSpot && !needsDialog && (
         <Button label={t('parking.saveWithNote')} variant="secondary" onPress={openDialog} />
       )}
       <Button
@@ -43,14 +44,12 @@ export function SaveSpotButtons({ vehicleId, hasSpot }: SaveSpotButtonsProps) {
         variant={hasSpot ? 'secondary' : 'primary'}
         grow
         loading={status === 'searching'}
-        onPress={isFixFresh ? () => saveSpot('') : openDialog}
+        onPress={needsDialog ? openDialog : () => saveSpot('')}
       />
       {isDialogOpen && (
         <NoteDialog
           isRequired={!fix}
-          hint={
-            isFixFresh ? undefined : t(fix ? 'parking.note.staleHint' : 'parking.note.noFixHint')
-          }
+          hint={needsDialog || !fix ? hint : undefined}
           onSubmit={saveSpot}
           onClose={closeDialog}
         />

@@ -8,6 +8,8 @@ export type LanguagePreference = Language | 'system';
 
 interface Preferences {
   language: LanguagePreference;
+  /** Null for "No vehicle"; undefined until the user has selected an option. */
+  parkingVehicleId?: string | null;
 }
 
 export const usePreferencesStore = create<Preferences>()(

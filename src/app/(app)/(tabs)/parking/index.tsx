@@ -1,5 +1,4 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useState } from 'react';
 
 import { LocationNotice } from '@/components/parking/location-notice';
 import { OverviewPanel } from '@/components/parking/overview-panel';
@@ -14,15 +13,13 @@ import { VehiclePicker } from '@/components/vehicles/vehicle-picker';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openFindScreen } from '@/lib/parking/navigation';
 import { findSpot } from '@/lib/parking/spots';
+import { selectVehicle, useSelectedVehicleId } from '@/lib/parking/use-selected-vehicle';
 import { useSpots } from '@/lib/parking/use-spots';
-import { useVehicles } from '@/lib/vehicles/use-vehicles';
 
 export default function ParkingOverviewScreen() {
   const { t } = useLocale();
   const spots = useSpots();
-  const firstVehicleId = useVehicles().find(({ isSold }) => !isSold)?.id ?? null;
-  const [selection, setSelection] = useState<{ vehicleId: string | null }>();
-  const { vehicleId } = selection ?? spots[0] ?? { vehicleId: firstVehicleId };
+  const vehicleId = useSelectedVehicleId();
   const spot = findSpot(spots, vehicleId);
   const otherSpots = spots.filter((otherSpot) => otherSpot.vehicleId !== vehicleId);
 
@@ -47,7 +44,7 @@ export default function ParkingOverviewScreen() {
       <VehiclePicker
         vehicleId={vehicleId}
         noneLabel={t('parking.noVehicle')}
-        onChange={(vehicle) => setSelection({ vehicleId: vehicle?.id ?? null })}
+        onChange={(vehicle) => selectVehicle(vehicle?.id ?? null)}
       />
       {spot && <SpotCard spot={spot} />}
       {otherSpots.length > 0 && (
