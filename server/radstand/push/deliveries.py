@@ -6,9 +6,10 @@ from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Insert, column, func, insert, literal, select
+from sqlalchemy import Insert, bindparam, column, func, insert, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -67,11 +68,12 @@ def log_errors(results: Iterable[expo.PushResult]) -> None:
         logger.warning("Expo reported error_counts=%s", dict(counts))
 
 
-def build_delivery_insert(records: list[dict[str, str | None]]) -> Insert:
-    """Insert records in one statement, except those whose user or vehicle was deleted meanwhile."""
+@cache
+def build_delivery_insert() -> Insert:
+    """Insert the records parameter, except rows whose user or vehicle was deleted meanwhile."""
     columns = [column(item.name, item.type) for item in PushDelivery.__table__.columns]
     rows = (
-        func.jsonb_to_recordset(literal(records, JSONB))
+        func.jsonb_to_recordset(bindparam("records", type_=JSONB))
         .table_valued(*columns)
         .render_derived(with_types=True)
     )
@@ -101,7 +103,8 @@ async def record_tickets(
         for notification, ticket in tickets.items()
         if ticket.status == "ok"
     ]
-    await session.execute(build_delivery_insert(records))
+    connection = await session.connection()
+    await connection.execute(build_delivery_insert(), {"records": records})
     unregistered_tokens = [
         notification.push_token
         for notification, ticket in tickets.items()

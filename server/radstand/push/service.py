@@ -9,9 +9,9 @@ from radstand.access.service import select_vehicle_users
 from radstand.auth.models import UserSession
 from radstand.database import get_current_time
 from radstand.devices.models import Device, NotificationKind, NotificationSetting
+from radstand.german_time import is_daytime
 from radstand.push.deliveries import Notification, deliver_batch
 from radstand.push.expo import MAX_MESSAGES_PER_REQUEST
-from radstand.push.german_time import is_daytime
 from radstand.push.models import PushDelivery
 from radstand.push.texts import PushText, format_vehicle_name
 from radstand.resources import Resources

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
 from sqlalchemy.orm import selectinload
 
 from radstand.database import get_current_time
-from radstand.push.german_time import GERMAN_TIME_ZONE
+from radstand.german_time import GERMAN_TIME_ZONE
 from radstand.recall_alerts.models import RecallMonitor
 from radstand.recall_alerts.monitors import (
     MakeModelYear,

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from radstand.push.german_time import get_german_date
+from radstand.german_time import get_german_date
 from radstand.recall_alerts.models import RecallMonitor, VehicleCampaign
 from radstand.recalls.cars import identify_car
 from radstand.recalls.schemas import Recall, RecallSourceStatus

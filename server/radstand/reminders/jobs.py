@@ -4,7 +4,7 @@ from sqlalchemy import Subquery, case, func, select
 
 from radstand.database import get_current_time
 from radstand.devices.models import NotificationKind
-from radstand.push.german_time import get_german_date
+from radstand.german_time import get_german_date
 from radstand.push.service import EventRow, send_notifications
 from radstand.push.texts import PushText
 from radstand.reminders.texts import build_reminder_text

@@ -2,7 +2,7 @@ from datetime import datetime
 
 import time_machine
 
-from radstand.push.german_time import GERMAN_TIME_ZONE
+from radstand.german_time import GERMAN_TIME_ZONE
 from tests.sync.support import Installation, build_change, pull_records
 
 PHONE_TOKEN = "ExponentPushToken[phone]"

@@ -2,7 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from radstand.push.german_time import is_daytime
+from radstand.german_time import is_daytime
 
 
 @pytest.mark.parametrize(
