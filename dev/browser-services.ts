@@ -27,6 +27,8 @@ export function createBrowserServices(): Services {
     sharing: browserSharing,
     openSystemSettings: () => alert('In the preview, use the site settings in the address bar.'),
     openPhotoFiles: openBrowserPhotoFiles,
+    // The browser keeps picked and shared files only in memory.
+    clearCaches: async () => {},
     createUploadPart: createBrowserUploadPart,
   };
 }

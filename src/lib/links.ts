@@ -10,3 +10,7 @@ export function openWebPage(url: string): void {
 export function callPhoneNumber(phoneNumber: string): void {
   openURL(`tel:${phoneNumber}`).catch(showErrorToast);
 }
+
+export function composeEmail(address: string): void {
+  openURL(`mailto:${address}`).catch(showErrorToast);
+}

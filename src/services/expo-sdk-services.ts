@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
 
+import { clearDeviceCaches } from './caches';
 import { deviceCamera } from './camera';
 import { deviceDatabaseFiles } from './database-files';
 import { DeviceDatePicker } from './date-picker';
@@ -20,5 +21,6 @@ export const expoSdkServices = {
   sharing: deviceSharing,
   openSystemSettings: openSettings,
   openPhotoFiles: openDevicePhotoFiles,
+  clearCaches: clearDeviceCaches,
   createUploadPart: createDeviceUploadPart,
 } satisfies Partial<Services>;

@@ -26,6 +26,7 @@ export interface Services {
   sharing: Sharing;
   openSystemSettings(): void;
   openPhotoFiles(accountId: string): PhotoFiles;
+  clearCaches(): Promise<void>;
   createUploadPart(file: LocalFile): Promise<Blob>;
 }
 

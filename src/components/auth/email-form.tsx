@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { FormEmailField } from '@/components/forms/form-email-field';
@@ -10,10 +11,12 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
 import { requestCode } from '@/lib/api/generated';
 import { createEmailSchema } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { spacing } from '@/theme/spacing';
 
 export function EmailForm() {
   const locale = useLocale();
@@ -45,12 +48,21 @@ export function EmailForm() {
         loading={codeRequest.isPending}
         onPress={submitForm}
       />
-      <Row justify="center">
-        <Icon icon={ShieldCheck} tone="muted" size="small" />
-        <Text variant="caption" tone="muted">
-          {t('auth.privacySummary')}
-        </Text>
+      <Row gap="none" justify="center" wrap style={styles.privacy}>
+        <Row>
+          <Icon icon={ShieldCheck} tone="muted" size="small" />
+          <Text variant="caption" tone="muted">
+            {t('auth.privacySummary')}
+          </Text>
+        </Row>
+        <TextLink
+          label={t('privacy.link')}
+          variant="caption"
+          onPress={() => router.push('/privacy')}
+        />
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ privacy: { columnGap: spacing.sm } });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import { Button } from '@/components/ui/button';
@@ -29,6 +30,12 @@ export function StoreActions({ checkout }: { checkout: Checkout }) {
           variant="plain"
           compact
           onPress={() => openStorePage(store, 'terms')}
+        />
+        <Button
+          label={t('privacy.title')}
+          variant="plain"
+          compact
+          onPress={() => router.push('/privacy')}
         />
       </Row>
     </Column>

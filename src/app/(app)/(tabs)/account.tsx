@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
+import Settings from 'lucide-react-native/icons/settings';
 
 import { AccountIdentity } from '@/components/account/account-identity';
 import { SignOutButton } from '@/components/account/sign-out-button';
@@ -27,6 +28,12 @@ export default function AccountScreen() {
         />
         <FleetAccountRow />
         <SyncStatusRow />
+        <ListRow
+          icon={Settings}
+          title={t('settings.title')}
+          subtitle={t('settings.summary')}
+          onPress={() => router.push('/settings')}
+        />
       </List>
       <SignOutButton />
     </>

@@ -1,0 +1,55 @@
+import Share from 'lucide-react-native/icons/share';
+
+import { ExportNotices } from '@/components/settings/export-notices';
+import { ExportSummaryPanel } from '@/components/settings/export-summary-panel';
+import { Button } from '@/components/ui/button';
+import { ErrorState } from '@/components/ui/error-state';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useLocale } from '@/lib/i18n/use-locale';
+import { useDataExport, useExportSummary } from '@/lib/settings/use-data-export';
+
+export default function DataExportScreen() {
+  const { t } = useLocale();
+  const { data: summary, error, refetch } = useExportSummary();
+  const dataExport = useDataExport();
+  const title = t('settings.export.title');
+
+  if (!summary) {
+    return (
+      <Screen title={title}>
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <Skeleton heights={[56, 190, 88]} />
+        )}
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {dataExport.isError && <Notice status="danger" message={t('settings.export.failed')} />}
+      {dataExport.isPending && (
+        <Text variant="small" tone="muted" align="center">
+          {t('settings.export.pending')}
+        </Text>
+      )}
+      <Button
+        label={t('settings.export.action')}
+        icon={Share}
+        loading={dataExport.isPending}
+        onPress={dataExport.mutate}
+      />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <ExportSummaryPanel summary={summary} />
+      <Text tone="muted">{t('settings.export.description')}</Text>
+      <ExportNotices />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { SignOutButton } from '@/components/account/sign-out-button';
+import { AboutSection } from '@/components/settings/about-section';
+import { DataSection } from '@/components/settings/data-section';
+import { GeneralSection } from '@/components/settings/general-section';
+import { Screen } from '@/components/ui/screen';
+import { SplitLayout } from '@/components/ui/split-layout';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+export default function SettingsScreen() {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('settings.title')} width="wide">
+      <SplitLayout
+        primary={
+          <>
+            <GeneralSection />
+            <DataSection />
+          </>
+        }
+        secondary={
+          <>
+            <AboutSection />
+            <SignOutButton />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

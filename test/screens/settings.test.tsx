@@ -1,0 +1,79 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createAccount } from '../support/dev-api';
+import { renderApp } from '../support/render-app';
+import { seedVehicle } from '../support/seed-records';
+
+it.each([
+  ['/settings', 'Device language'],
+  ['/settings/email-code?email=new@example.com', 'Check your inbox'],
+  ['/settings/sources', 'Recalls in Germany'],
+])('renders %s', async (path, expectedText) => {
+  await renderApp(path, await createAccount());
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each(['/privacy', '/imprint'])('names the operator on %s before sign-in', async (path) => {
+  await renderApp(path, null);
+
+  expect(await screen.findByText('Muster Mobil GmbH (sample)')).toBeOnTheScreen();
+});
+
+it('rejects the current address in another case as the new one', async () => {
+  const credentials = await createAccount();
+  await renderApp('/settings/email', credentials);
+
+  await userEvent.paste(
+    await screen.findByLabelText('New e-mail address'),
+    credentials.account.email.toUpperCase(),
+  );
+  await userEvent.press(screen.getByLabelText('Send code'));
+
+  expect(await screen.findByText('This is already your address.')).toBeOnTheScreen();
+});
+
+it('counts the vehicles of the export', async () => {
+  const credentials = await createAccount();
+  await seedVehicle(credentials);
+
+  await renderApp('/settings/export', credentials);
+
+  expect(await screen.findByLabelText('Vehicles: 1')).toBeOnTheScreen();
+});
+
+it('says in the deletion dialog that a subscription must be cancelled in the store', async () => {
+  await renderApp('/settings/delete-account', await createAccount());
+
+  await userEvent.press(await screen.findByLabelText('Delete account'));
+
+  expect(await screen.findByText(/You must cancel it in the App Store/)).toBeOnTheScreen();
+});
+
+it('deletes the photo files and caches with the account', async () => {
+  const credentials = await createAccount();
+  const clearCaches = jest.fn();
+  const services = await renderApp('/settings/delete-account', credentials, { clearCaches });
+  const photoFiles = services.openPhotoFiles(credentials.account.id);
+  await userEvent.press(await screen.findByLabelText('Delete account'));
+  await photoFiles.copyFile('photo-id', 'file:///picked.jpg');
+
+  await userEvent.press(await screen.findByLabelText('Delete for good'));
+  await screen.findByText('Your account has been deleted.');
+
+  expect(await photoFiles.listPhotoIds()).toEqual([]);
+  expect(clearCaches).toHaveBeenCalledTimes(1);
+});
+
+it('offers a fleet owner the fleet export before the deletion', async () => {
+  await renderApp('/settings/delete-account', await createAccount({ email: 'fleet@example.com' }));
+
+  expect(await screen.findByLabelText(/^Trips: [1-9]/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Export fleet data')).toBeOnTheScreen();
+});
+
+it('tells a driver that their records stay with the fleet', async () => {
+  await renderApp('/settings/delete-account', await createAccount({ email: 'driver@example.com' }));
+
+  expect(await screen.findByText(/stay with the fleet, without your name/)).toBeOnTheScreen();
+});
