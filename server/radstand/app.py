@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from starlette.formparsers import MultiPartParser
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from radstand.dashboard_files import DASHBOARD_PATH, DashboardFiles
 from radstand.errors import ErrorResponse, add_error_handlers
 from radstand.mail.mailer import Mailer
 from radstand.resources import open_resources
@@ -42,4 +43,6 @@ def create_app(
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    if settings.dashboard_directory:
+        app.mount(DASHBOARD_PATH, DashboardFiles(directory=settings.dashboard_directory, html=True))
     return app

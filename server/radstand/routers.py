@@ -7,6 +7,8 @@ from radstand.credits.router import router as credits_router
 from radstand.data_export.router import router as data_export_router
 from radstand.devices.router import router as devices_router
 from radstand.diary_imports.router import router as diary_imports_router
+from radstand.fleet_reports.dashboard_router import router as dashboard_router
+from radstand.fleet_reports.router import router as fleet_reports_router
 from radstand.health.router import router as health_router
 from radstand.holiday_checks.router import router as holiday_checks_router
 from radstand.invoices.router import router as invoices_router
@@ -41,6 +43,8 @@ ROUTERS = [
     warning_lights_router,
     common_issues_router,
     holiday_checks_router,
+    fleet_reports_router,
+    dashboard_router,
     sync_router,
     diary_imports_router,
     type_codes_router,

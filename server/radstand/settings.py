@@ -29,6 +29,9 @@ class Settings(BaseSettings):
     # The imprint and the names in the privacy notice: LEGAL__OPERATOR_NAME, LEGAL__ADDRESS etc.
     legal: LegalDetails = LegalDetails()
 
+    # The output of `npm run build:dashboard`. If set, it is served at /dashboard/.
+    dashboard_directory: Path | None = None
+
     # The recall sources, and the time after which one counts as unavailable.
     kba_export_url: HttpUrl = HttpUrl(
         "https://www.kba-online.de/rrdb/buerger/api/rueckruf/export?format=csv&type=cars"

@@ -48,3 +48,19 @@ class Trip(DriverWritableRow):
 
 
 Index(None, Trip.vehicle_id, Trip.end_km, postgresql_where=Trip.is_current.expression)
+Index(None, Trip.date)
+# These two cover the distance totals of the fleet reports, which then read no table row.
+Index(
+    None,
+    Trip.vehicle_id,
+    Trip.date,
+    postgresql_include=["purpose", "start_km", "end_km"],
+    postgresql_where=Trip.is_current.expression,
+)
+Index(
+    None,
+    Trip.driver_id,
+    Trip.date,
+    postgresql_include=["vehicle_id", "start_km", "end_km"],
+    postgresql_where=Trip.is_current.expression,
+)

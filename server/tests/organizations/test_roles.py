@@ -49,6 +49,18 @@ ROUTES = [
     ("PUT /fleet/audit-plans/{plan_id}", AUDIT_PLAN_VALUES, [404, 403, 403, 404, 200]),
     ("DELETE /fleet/audit-plans/{plan_id}", None, [404, 403, 403, 404, 204]),
     ("POST /fleet/audit-plans/{plan_id}/results", COMPLETION, [404, 403, 403, 404, 201]),
+    ("GET /fleet/costs/months", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/costs/vehicles", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/exports/trips", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/overview", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/due-dates?dueBy=2026-03-01", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/vehicles", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/drivers", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/trips", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/damages", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/audit-plans", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/audit-results", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/dashboard/trips/{trip_id}/revisions", None, [404, 403, 403, 404, 200]),
     ("GET /photos/{photo_id}/file", None, [404, 404, 200, 404, 200]),
 ]
 
@@ -106,6 +118,7 @@ async def test_route_status_by_role(fleet, actors, route, body, expected_statuse
         member_id=fleet.member_id,
         invitation_id=await invite_member(fleet.admin, "invitee@example.com"),
         plan_id=await fleet.create_audit_plan(),
+        trip_id=await seed_record(fleet.driver, "trip", fleet.build_values(TRIP_VALUES)),
         photo_id=await seed_uploaded_photo(fleet.admin, fleet.vehicle_id),
     ).split()
     body = body and body | {"vehicleIds": [fleet.vehicle_id]}
@@ -120,7 +133,7 @@ async def test_route_status_by_role(fleet, actors, route, body, expected_statuse
 
 async def test_every_fleet_route_and_sync_require_token(anonymous_client):
     ids = dict.fromkeys(
-        ["vehicle_id", "member_id", "invitation_id", "plan_id", "photo_id"], uuid4()
+        ["vehicle_id", "member_id", "invitation_id", "plan_id", "photo_id", "trip_id"], uuid4()
     )
     routes = ["POST /sync", *(route.format(**ids) for route, *_ in ROUTES)]
 

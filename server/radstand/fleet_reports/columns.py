@@ -1,0 +1,85 @@
+"""SQL expressions that the tables and the exports share."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.orm import Bundle
+
+from radstand.csv_export import RowQuery
+from radstand.diary.models import DiaryEntry
+from radstand.fleet_reports.parameters import DateRange
+from radstand.fleet_reports.schemas import VehicleLabel
+from radstand.organizations.models import IS_CURRENT_ASSIGNMENT, Assignment, Membership
+from radstand.trips.models import Trip
+from radstand.users.models import User
+from radstand.vehicles.models import Vehicle
+
+VEHICLE_LABEL: Bundle[Any] = Bundle(
+    "vehicle", *(getattr(Vehicle, name) for name in VehicleLabel.model_fields)
+)
+MODEL_NAME = Vehicle.make + " " + Vehicle.model
+VEHICLE_NAME = func.coalesce(Vehicle.plate, Vehicle.nickname, MODEL_NAME)
+MEMBER_NAME = func.coalesce(Membership.name, Membership.email)
+# Requires join_author. NULL for a deleted account.
+AUTHOR_NAME = func.coalesce(Membership.name, User.email)
+TRIP_DISTANCE = Trip.end_km - Trip.start_km
+
+ASSIGNED_MEMBERS = (
+    select(MEMBER_NAME)
+    .join_from(Assignment, Membership)
+    .where(Assignment.vehicle_id == Vehicle.id, IS_CURRENT_ASSIGNMENT)
+    .order_by(MEMBER_NAME)
+)
+ASSIGNED_VEHICLES = (
+    select(VEHICLE_NAME)
+    .join_from(Assignment, Vehicle)
+    .where(Assignment.membership_id == Membership.id, IS_CURRENT_ASSIGNMENT)
+    .order_by(VEHICLE_NAME)
+)
+
+
+def join_author(
+    query: RowQuery, organization_id: UUID, user_id: SQLColumnExpression[UUID | None]
+) -> RowQuery:
+    is_author = (Membership.user_id == user_id) & (Membership.organization_id == organization_id)
+    return query.outerjoin(Membership, is_author).outerjoin(User, User.id == user_id)
+
+
+def build_reference_array(
+    name_query: RowQuery, id_column: SQLColumnExpression[UUID]
+) -> ColumnElement[Any]:
+    """Return the rows of name_query as an array of NamedReference objects."""
+    reference = func.jsonb_build_object("id", id_column, "name", name_query.selected_columns[0])
+    return func.array(name_query.with_only_columns(reference).scalar_subquery())
+
+
+def sum_distance(date_range: DateRange, *conditions: ColumnElement[bool]) -> ColumnElement[int]:
+    return (
+        select(func.coalesce(func.sum(TRIP_DISTANCE), 0))
+        .where(Trip.is_current, date_range.includes_date(Trip.date), *conditions)
+        .scalar_subquery()
+    )
+
+
+def sum_vehicle_distance(date_range: DateRange) -> ColumnElement[int]:
+    return sum_distance(date_range, Trip.vehicle_id == Vehicle.id)
+
+
+def sum_member_distance(organization_id: UUID, date_range: DateRange) -> ColumnElement[int]:
+    """Exclude the trips that the member logged for another organization."""
+    vehicle_ids = select(Vehicle.id).where(Vehicle.organization_id == organization_id)
+    return sum_distance(
+        date_range, Trip.driver_id == Membership.user_id, Trip.vehicle_id.in_(vehicle_ids)
+    )
+
+
+def sum_vehicle_costs(
+    date_range: DateRange, *conditions: ColumnElement[bool]
+) -> ColumnElement[int]:
+    return (
+        select(func.coalesce(func.sum(DiaryEntry.amount_cents), 0))
+        .where(DiaryEntry.vehicle_id == Vehicle.id, date_range.includes_date(DiaryEntry.date))
+        .where(*conditions)
+        .scalar_subquery()
+    )

@@ -1,0 +1,52 @@
+"""Case-insensitive substring search."""
+
+import re
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, true
+
+from radstand.fleet_reports.columns import MODEL_NAME
+from radstand.organizations.models import Membership
+from radstand.vehicles.models import Vehicle
+
+PLATE_SEPARATOR_PATTERN = "[ -]"
+
+TextColumn = SQLColumnExpression[str] | SQLColumnExpression[str | None]
+
+
+def match_text(search: str, *columns: TextColumn) -> ColumnElement[bool]:
+    """An empty search matches every row."""
+    phrase = " ".join(search.split())
+    if not phrase:
+        return true()
+    return or_(*(column.icontains(phrase, autoescape=True) for column in columns))
+
+
+def match_vehicle(search: str) -> ColumnElement[bool]:
+    compact_plate = func.regexp_replace(Vehicle.plate, PLATE_SEPARATOR_PATTERN, "", "g")
+    compact_search = re.sub(PLATE_SEPARATOR_PATTERN, "", search) or search
+    return or_(
+        match_text(search, MODEL_NAME, Vehicle.nickname, Vehicle.vin),
+        match_text(compact_search, compact_plate),
+    )
+
+
+def match_member(search: str) -> ColumnElement[bool]:
+    return match_text(search, Membership.name, Membership.email)
+
+
+def match_authored_record(
+    search: str,
+    organization_id: UUID,
+    vehicle_id: SQLColumnExpression[UUID],
+    author_id: SQLColumnExpression[UUID | None],
+    *columns: TextColumn,
+) -> ColumnElement[bool]:
+    """The subqueries compare each vehicle and member once instead of once for each record."""
+    vehicle_ids = select(Vehicle.id).where(Vehicle.organization_id == organization_id)
+    user_ids = select(Membership.user_id).where(Membership.organization_id == organization_id)
+    return or_(
+        vehicle_id.in_(vehicle_ids.where(match_vehicle(search)).correlate(None)),
+        author_id.in_(user_ids.where(match_member(search)).correlate(None)),
+        match_text(search, *columns),
+    )

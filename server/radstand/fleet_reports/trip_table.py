@@ -1,0 +1,87 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from radstand.error_codes import ErrorCode
+from radstand.errors import NotFoundError
+from radstand.fleet_reports import columns
+from radstand.fleet_reports.paging import SortColumns, fetch_page
+from radstand.fleet_reports.parameters import PageQuery, TripQuery
+from radstand.fleet_reports.schemas import TablePage, TripHistoryRow, TripRow
+from radstand.fleet_reports.search import match_authored_record
+from radstand.trips.models import Trip
+from radstand.vehicles.models import Vehicle
+
+SEARCH_TEXT = func.concat_ws("\n", Trip.destination, Trip.reason, Trip.partner, Trip.note)
+SORT_OPTIONS: dict[str, SortColumns] = {
+    "date": [],
+    "vehicle": [columns.VEHICLE_NAME],
+    "driver": [columns.AUTHOR_NAME],
+    "purpose": [Trip.purpose],
+    "distance": [columns.TRIP_DISTANCE],
+}
+
+
+def build_last_revision_condition() -> ColumnElement[bool]:
+    successor = aliased(Trip)
+    successors = select(successor.id).where(
+        successor.original_id == Trip.original_id, successor.revision > Trip.revision
+    )
+    return Trip.is_current | (Trip.is_cancellation & ~successors.exists())
+
+
+def build_gap_column() -> ColumnElement[int | None]:
+    earlier = aliased(Trip)
+    previous_end_km = (
+        select(func.max(earlier.end_km))
+        .where(earlier.vehicle_id == Trip.vehicle_id, earlier.is_current)
+        .where(
+            tuple_(earlier.start_km, earlier.end_km, earlier.id)
+            < tuple_(Trip.start_km, Trip.end_km, Trip.id)
+        )
+        .scalar_subquery()
+    )
+    return case((Trip.is_current, Trip.start_km - previous_end_km))
+
+
+async def list_trips(
+    session: AsyncSession, organization_id: UUID, parameters: TripQuery
+) -> TablePage[TripRow]:
+    """Return the last revision of each trip, including cancellations."""
+    is_match = match_authored_record(
+        parameters.search, organization_id, Trip.vehicle_id, Trip.driver_id, SEARCH_TEXT
+    )
+    query = (
+        select(
+            Trip.__table__,
+            columns.VEHICLE_LABEL,
+            columns.AUTHOR_NAME.label("driver_name"),
+            build_gap_column().label("gap_km"),
+        )
+        .join_from(Trip, Vehicle)
+        .where(Vehicle.organization_id == organization_id, parameters.includes_date(Trip.date))
+        .where(build_last_revision_condition(), is_match)
+    )
+    if parameters.purpose:
+        query = query.where(Trip.purpose == parameters.purpose)
+    query = columns.join_author(query, organization_id, Trip.driver_id)
+    sort_columns = [*SORT_OPTIONS[parameters.sort], Trip.date, Trip.start_km, Trip.id]
+    return await fetch_page(session, TripRow, query, sort_columns, parameters)
+
+
+async def list_trip_revisions(
+    session: AsyncSession, organization_id: UUID, original_id: UUID, page: PageQuery
+) -> TablePage[TripHistoryRow]:
+    query = (
+        select(Trip.__table__, columns.AUTHOR_NAME.label("author_name"))
+        .join_from(Trip, Vehicle)
+        .where(Vehicle.organization_id == organization_id)
+        .where((Trip.id == original_id) | (Trip.original_id == original_id))
+    )
+    query = columns.join_author(query, organization_id, Trip.created_by)
+    revisions = await fetch_page(session, TripHistoryRow, query, [Trip.revision, Trip.id], page)
+    if revisions.total_count == 0:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"trip_id={original_id} does not exist")
+    return revisions
