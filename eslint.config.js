@@ -57,6 +57,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['dashboard/**/*.{ts,tsx}'],
+    settings: { 'import/resolver': { typescript: { project: 'dashboard' } } },
+  },
+  {
     ignores: ['**/*.test.*', 'test/**'],
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],

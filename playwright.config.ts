@@ -1,7 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { execSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
 
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './test/support/addresses';
+import { DESKTOP_OPTIONS } from './test/support/dashboard';
 
 const SCREENSHOT_VARIANTS = [
   { name: 'phone', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light' },
@@ -9,6 +12,16 @@ const SCREENSHOT_VARIANTS = [
   { name: 'small-de', width: 320, height: 640, locale: 'de-DE', colorScheme: 'light' },
   { name: 'tablet', width: 1024, height: 768, locale: 'en-GB', colorScheme: 'light' },
 ] as const;
+
+const DASHBOARD_VARIANTS = [
+  { name: 'desktop', locale: 'en-GB', colorScheme: 'light' },
+  { name: 'desktop-dark-de', locale: 'de-DE', colorScheme: 'dark' },
+] as const;
+const DASHBOARD_SPEC = '**/dashboard.spec.ts';
+const DASHBOARD_DIRECTORY = resolve('dashboard/dist');
+
+// The server requires the directory, also for a run of phone tests without a dashboard build.
+mkdirSync(DASHBOARD_DIRECTORY, { recursive: true });
 
 function findChromiumPath(): string {
   const command = 'command -v chromium || command -v chromium-browser';
@@ -38,13 +51,21 @@ export default defineConfig({
     ...SCREENSHOT_VARIANTS.map(({ name, width, height, locale, colorScheme }) => ({
       name: `screenshots-${name}`,
       testDir: 'test/screenshots',
+      testIgnore: DASHBOARD_SPEC,
       use: { viewport: { width, height }, locale, colorScheme },
+    })),
+    ...DASHBOARD_VARIANTS.map(({ name, locale, colorScheme }) => ({
+      name: `screenshots-${name}`,
+      testDir: 'test/screenshots',
+      testMatch: DASHBOARD_SPEC,
+      use: { ...DESKTOP_OPTIONS, locale, colorScheme },
     })),
   ],
   webServer: [
     {
       command: `.venv/bin/python -m dev --temporary --host 127.0.0.1 --port ${API_PORT}`,
       cwd: 'server',
+      env: { DASHBOARD_DIRECTORY },
       url: `${API_URL}/health`,
       gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
     },

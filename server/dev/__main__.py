@@ -16,7 +16,7 @@ from dev.databases import (
     get_database_url,
     prepare_database,
 )
-from dev.demo.accounts import DEMO_EMAILS, create_demo_accounts
+from dev.demo.accounts import DEMO_EMAILS, FLEET_ADMIN_EMAIL, create_demo_accounts
 from dev.fake_store.router import create_fake_store_router
 from dev.live import apply_live_settings, create_live_transport
 from dev.mailer import ConsoleMailer
@@ -44,6 +44,7 @@ def parse_arguments() -> argparse.Namespace:
 def print_banner(port: int, is_live: bool) -> None:
     lines = [
         f"Radstand API:   http://localhost:{port}",
+        f"Web dashboard:  http://localhost:5173/dashboard/ (as {FLEET_ADMIN_EMAIL})",
         f"Demo accounts:  {', '.join(DEMO_EMAILS)}; any other address signs up",
         "Sign-in codes:  printed here",
         "Push messages:  printed here",

@@ -7,6 +7,7 @@ from collections.abc import AsyncIterator, Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from functools import lru_cache
 from io import StringIO
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -16,7 +17,7 @@ from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 
 from radstand.resources import Resources
 
-BATCH_SIZE = 2000
+BATCH_SIZE = 5000
 TIME_ZONE = ZoneInfo("Europe/Berlin")
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 
@@ -42,6 +43,11 @@ def convert_cents_to_euros(cents: int | None) -> Decimal | None:
     return None if cents is None else Decimal(cents).scaleb(-2)
 
 
+@lru_cache
+def format_date(value: date) -> str:
+    return f"{value:%d.%m.%Y}"
+
+
 def format_cell(value: CsvValue) -> str:
     if value is None:
         return ""
@@ -52,8 +58,9 @@ def format_cell(value: CsvValue) -> str:
     if isinstance(value, Decimal):
         return f"{value:f}".replace(".", ",")
     if isinstance(value, datetime):
-        return f"{value.astimezone(TIME_ZONE):%d.%m.%Y %H:%M}"
-    return f"{value:%d.%m.%Y}"
+        local_time = value.astimezone(TIME_ZONE)
+        return f"{format_date(local_time.date())} {local_time.time().isoformat('minutes')}"
+    return format_date(value)
 
 
 def encode_rows(rows: Iterable[Iterable[CsvValue]]) -> bytes:
@@ -62,25 +69,28 @@ def encode_rows(rows: Iterable[Iterable[CsvValue]]) -> bytes:
     return buffer.getvalue().encode()
 
 
-async def read_batches(resources: Resources, table: CsvTable) -> AsyncIterator[Sequence[ResultRow]]:
+async def read_next_batch(
+    resources: Resources, table: CsvTable, previous_row: ResultRow | None
+) -> Sequence[ResultRow]:
     """Use keyset pagination, so that a slow download holds no database connection."""
     key_columns: list[Label[Any]] = [column.label(None) for column in table.sort_columns]
-    first_query = table.query.add_columns(*key_columns).order_by(*key_columns).limit(BATCH_SIZE)
-    query = first_query
-    while True:
-        async with resources.session_factory() as session:
-            rows = (await session.execute(query)).all()
-        yield rows
-        if len(rows) < BATCH_SIZE:
-            return
-        last_key = tuple(rows[-1][-len(key_columns) :])
-        query = first_query.where(tuple_(*table.sort_columns) > last_key)
+    query = table.query.add_columns(*key_columns).order_by(*key_columns).limit(BATCH_SIZE)
+    if previous_row is not None:
+        previous_key = tuple(previous_row[-len(key_columns) :])
+        query = query.where(tuple_(*table.sort_columns) > previous_key)
+    async with resources.session_factory() as session:
+        return (await session.execute(query)).all()
 
 
 async def stream_csv(resources: Resources, table: CsvTable) -> AsyncIterator[bytes]:
     yield codecs.BOM_UTF8 + encode_rows([table.header])
-    async for rows in read_batches(resources, table):
-        yield await asyncio.to_thread(encode_rows, map(table.build_cells, rows))
+    rows = await read_next_batch(resources, table, previous_row=None)
+    while rows:
+        rows, chunk = await asyncio.gather(
+            read_next_batch(resources, table, previous_row=rows[-1]),
+            asyncio.to_thread(encode_rows, map(table.build_cells, rows)),
+        )
+        yield chunk
 
 
 def create_csv_response(resources: Resources, table: CsvTable, file_name: str) -> CsvResponse:

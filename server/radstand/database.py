@@ -52,5 +52,6 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_pre_ping=True,
         # Statement parameters contain personal data and must not reach a logged exception.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        # JIT compilation takes longer than any of our queries.
+        connect_args={"options": "-c timezone=UTC -c jit=off"},
     )

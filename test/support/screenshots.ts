@@ -9,7 +9,7 @@ function buildOutputPath(fileName: string) {
 }
 
 function measureScrollOverflow() {
-  const scrollViews = [...document.querySelectorAll('div')].filter(
+  const scrollViews = [...document.querySelectorAll('div, main')].filter(
     (element) =>
       getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
   );

@@ -1092,6 +1092,15 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(coalesce(destination, '') || ' ' || coalesce(reason, '') || ' ' || coalesce(partner, '') || ' ' || coalesce(note, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("unassigned_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -1122,8 +1131,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
     op.create_index(op.f("ix_trips_created_by"), "trips", ["created_by"], unique=False)
+    op.create_index(op.f("ix_trips_date"), "trips", ["date"], unique=False)
     op.create_index(op.f("ix_trips_driver_id"), "trips", ["driver_id"], unique=False)
+    op.create_index(
+        op.f("ix_trips_driver_id_date"),
+        "trips",
+        ["driver_id", "date"],
+        unique=False,
+        postgresql_include=["vehicle_id", "start_km", "end_km"],
+        postgresql_where="is_current",
+    )
     op.create_index(op.f("ix_trips_original_id"), "trips", ["original_id"], unique=False)
+    op.create_index(
+        op.f("ix_trips_vehicle_id_date"),
+        "trips",
+        ["vehicle_id", "date"],
+        unique=False,
+        postgresql_include=["purpose", "start_km", "end_km"],
+        postgresql_where="is_current",
+    )
     op.create_index(
         op.f("ix_trips_vehicle_id_end_km"),
         "trips",
@@ -1290,8 +1316,21 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_trips_vehicle_id_end_km"), table_name="trips", postgresql_where="is_current"
     )
+    op.drop_index(
+        op.f("ix_trips_vehicle_id_date"),
+        table_name="trips",
+        postgresql_include=["purpose", "start_km", "end_km"],
+        postgresql_where="is_current",
+    )
     op.drop_index(op.f("ix_trips_original_id"), table_name="trips")
+    op.drop_index(
+        op.f("ix_trips_driver_id_date"),
+        table_name="trips",
+        postgresql_include=["vehicle_id", "start_km", "end_km"],
+        postgresql_where="is_current",
+    )
     op.drop_index(op.f("ix_trips_driver_id"), table_name="trips")
+    op.drop_index(op.f("ix_trips_date"), table_name="trips")
     op.drop_index(op.f("ix_trips_created_by"), table_name="trips")
     op.drop_table("trips")
     op.drop_index(op.f("ix_recall_repairs_vehicle_id_version"), table_name="recall_repairs")

@@ -83,7 +83,7 @@ def build_table_queries(user: User) -> dict[str, Executable]:
         columns = [
             mask_other_users(column, user.id).label(to_camel(column.name))
             for column in table.c
-            if column.name not in SECRET_COLUMNS | SYNC_COLUMNS
+            if column.name not in SECRET_COLUMNS | SYNC_COLUMNS and column.computed is None
         ]
         query = select(*columns).where(or_(*conditions))
         queries[table.name] = query.order_by(table.c.get("created_at"))

@@ -1,5 +1,6 @@
 """SQL expressions that the tables and the exports share."""
 
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
@@ -46,12 +47,10 @@ def join_author(
     return query.outerjoin(Membership, is_author).outerjoin(User, User.id == user_id)
 
 
-def build_reference_array(
-    name_query: RowQuery, id_column: SQLColumnExpression[UUID]
-) -> ColumnElement[Any]:
-    """Return the rows of name_query as an array of NamedReference objects."""
-    reference = func.jsonb_build_object("id", id_column, "name", name_query.selected_columns[0])
-    return func.array(name_query.with_only_columns(reference).scalar_subquery())
+def build_object_array(query: RowQuery, **fields: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    """Return an array with one JSON object for each row of query."""
+    json_object = func.jsonb_build_object(*chain.from_iterable(fields.items()))
+    return func.array(query.with_only_columns(json_object).scalar_subquery())
 
 
 def sum_distance(date_range: DateRange, *conditions: ColumnElement[bool]) -> ColumnElement[int]:

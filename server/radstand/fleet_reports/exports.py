@@ -36,30 +36,25 @@ def build_euro_column(cents: SQLColumnExpression[Any]) -> Label[Any]:
     return func.round(cast(cents, Numeric) / 100, 2).label("cost")
 
 
-def select_member_name(user_id: SQLColumnExpression[UUID | None]) -> RowQuery:
-    return select(columns.MEMBER_NAME).where(
-        Membership.user_id == user_id, Membership.organization_id == Vehicle.organization_id
-    )
-
-
 def select_records(
     model: type[Trip | DiaryEntry | Damage],
     organization_id: UUID,
     date_range: DateRange,
     record_columns: SortColumns,
 ) -> RowQuery:
-    return (
+    query = (
         select(
             model.date,
             Vehicle.plate,
             columns.MODEL_NAME.label("vehicle"),
             *record_columns,
-            select_member_name(model.created_by).label("author"),
+            columns.AUTHOR_NAME.label("author"),
             model.unassigned_at,
         )
         .join_from(model, Vehicle)
         .where(Vehicle.organization_id == organization_id, date_range.includes_date(model.date))
     )
+    return columns.join_author(query, organization_id, model.created_by)
 
 
 def select_vehicles(organization_id: UUID, date_range: DateRange) -> SortedQuery:
@@ -96,9 +91,16 @@ def select_drivers(organization_id: UUID, date_range: DateRange) -> SortedQuery:
 
 def select_trips(organization_id: UUID, date_range: DateRange) -> SortedQuery:
     """Return every revision. Only a valid one has a distance, so that the column can be summed."""
+    driver_name = (
+        select(columns.MEMBER_NAME)
+        .where(Membership.user_id == Trip.driver_id, Membership.organization_id == organization_id)
+        .correlate(Trip)
+        .scalar_subquery()
+    )
+    is_own_trip = Trip.driver_id == Trip.created_by
     status = case((Trip.is_current, "valid"), (Trip.is_cancellation, "cancelled"), else_="replaced")
     record_columns: SortColumns = [
-        select_member_name(Trip.driver_id).label("driver"),
+        case((is_own_trip, columns.AUTHOR_NAME), else_=driver_name).label("driver"),
         Trip.start_km,
         Trip.end_km,
         case((Trip.is_current, columns.TRIP_DISTANCE)).label("distance_km"),
@@ -157,11 +159,12 @@ def build_export_table(
     query, sort_columns = QUERY_BUILDERS[kind](organization_id, date_range)
     labels = get_labels(language)
     column_names = query.selected_columns.keys()
+    enum_indexes = [index for index, name in enumerate(column_names) if name in ENUM_COLUMN_NAMES]
 
     def build_cells(row: ResultRow) -> list[CsvValue]:
-        return [
-            labels[value] if name in ENUM_COLUMN_NAMES and value else value
-            for name, value in zip(column_names, row, strict=False)
-        ]
+        cells = list(row[: len(column_names)])
+        for index in enum_indexes:
+            cells[index] = labels.get(cells[index])
+        return cells
 
     return CsvTable([labels[name] for name in column_names], query, sort_columns, build_cells)

@@ -7,6 +7,7 @@ from radstand.damages.models import Damage
 from radstand.fleet_reports.columns import TRIP_DISTANCE
 from radstand.fleet_reports.costs import sum_monthly_costs
 from radstand.fleet_reports.parameters import DateRange
+from radstand.fleet_reports.recalls import IS_RECALL_CHECKED, OPEN_RECALL_COUNT
 from radstand.fleet_reports.schemas import FleetCounts, FleetOverview, MonthlyDistance
 from radstand.organizations.models import IS_ACTIVE_MEMBER, Membership
 from radstand.trips.models import Trip
@@ -43,13 +44,19 @@ async def count_fleet_records(session: AsyncSession, organization_id: UUID) -> F
     is_unsold_vehicle = (Vehicle.organization_id == organization_id) & ~Vehicle.is_sold
     is_member = (Membership.organization_id == organization_id) & IS_ACTIVE_MEMBER
     open_damages = select().join_from(Damage, Vehicle).where(is_unsold_vehicle, ~Damage.is_repaired)
+    vehicles = select().select_from(Vehicle).where(is_unsold_vehicle)
+    recall_count = func.coalesce(func.sum(OPEN_RECALL_COUNT), 0)
     damage_cost = func.coalesce(func.sum(Damage.cost_cents), 0)
     result = await session.execute(
         select(
-            select(func.count()).where(is_unsold_vehicle).label("vehicle_count"),
+            vehicles.add_columns(func.count()).label("vehicle_count"),
             select(func.count()).where(is_member).label("member_count"),
             open_damages.add_columns(func.count()).label("open_damage_count"),
             open_damages.add_columns(damage_cost).label("open_damage_cost_cents"),
+            vehicles.add_columns(recall_count).label("open_recall_count"),
+            vehicles.add_columns(func.count())
+            .where(~IS_RECALL_CHECKED)
+            .label("unchecked_vehicle_count"),
         )
     )
     return FleetCounts.model_validate(result.one())

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import Field, field_validator, model_validator
 from sqlalchemy import ColumnElement, SQLColumnExpression, between
 
 from radstand.diary.models import DiaryCategory
@@ -37,6 +37,11 @@ class PageQuery(ApiModel):
 class TableQuery(PageQuery):
     search: str = Field(default="", max_length=100, pattern=NO_NUL_PATTERN)
 
+    @field_validator("search")
+    @classmethod
+    def collapse_whitespace(cls, search: str) -> str:
+        return " ".join(search.split())
+
 
 class DueDateQuery(PageQuery):
     due_by: date
@@ -47,7 +52,9 @@ class VehicleCostQuery(PageQuery, DateRange):
 
 
 class VehicleQuery(TableQuery, DateRange):
-    sort: Literal["vehicle", "plate", "mileage", "distance", "cost", "inspection"] = "plate"
+    sort: Literal["vehicle", "plate", "mileage", "distance", "cost", "inspection", "recalls"] = (
+        "plate"
+    )
 
 
 class DriverQuery(TableQuery, DateRange):

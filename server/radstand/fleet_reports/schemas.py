@@ -10,6 +10,8 @@ from radstand.damages.models import DamageArea
 from radstand.diary.models import DiaryCategory
 from radstand.organizations.models import MemberRole, MemberStatus
 from radstand.organizations.schemas import FleetContact
+from radstand.recalls.categories import RecallCategory
+from radstand.recalls.schemas import RecallSource
 from radstand.schemas import ApiModel
 from radstand.trips.models import TripPurpose
 from radstand.vehicles.models import BodyType, PaintColor
@@ -45,6 +47,10 @@ class NamedReference(ApiModel):
     name: str
 
 
+class VehicleReference(NamedReference):
+    plate: str | None
+
+
 class MonthlyCategoryCost(ApiModel):
     month: str = Field(description="YYYY-MM")
     category: DiaryCategory
@@ -63,6 +69,8 @@ class FleetCounts(ApiModel):
     member_count: int
     open_damage_count: int
     open_damage_cost_cents: int
+    open_recall_count: int
+    unchecked_vehicle_count: int = Field(description="Vehicles without a complete recall check.")
 
 
 class FleetOverview(ApiModel):
@@ -86,6 +94,13 @@ class DueDateRow(ApiModel):
     due_date: datetime.date
 
 
+class OpenRecall(ApiModel):
+    campaign_id: str
+    source: RecallSource
+    category: RecallCategory
+    do_not_drive: bool
+
+
 class VehicleCostRow(VehicleScopedTableRow):
     cost_cents: int
     distance_km: int
@@ -95,6 +110,8 @@ class VehicleRow(VehicleCostRow):
     mileage_km: int | None
     inspection_due: datetime.date | None
     drivers: list[NamedReference]
+    open_recalls: list[OpenRecall]
+    is_recall_checked: bool
 
 
 class DriverRow(FleetContact):
@@ -102,7 +119,7 @@ class DriverRow(FleetContact):
     role: MemberRole
     status: MemberStatus
     invited_at: Timestamp
-    vehicles: list[NamedReference]
+    vehicles: list[VehicleReference]
     distance_km: int
 
 
@@ -119,7 +136,8 @@ class TripRevision(ApiModel):
     revision: int
     revision_reason: str | None
     is_cancellation: bool
-    received_at: Timestamp
+    original_id: UUID | None
+    created_at: Timestamp
     unassigned_at: Timestamp | None
 
 
@@ -128,9 +146,8 @@ class TripHistoryRow(TripRevision):
 
 
 class TripRow(TripRevision, VehicleScopedTableRow):
-    original_id: UUID | None
     driver_name: str | None
-    gap_km: int | None = Field(description="Negative for an overlap; null for a first trip.")
+    gap_km: int = Field(description="Negative for an overlap.")
 
 
 class DamageRow(VehicleScopedTableRow):

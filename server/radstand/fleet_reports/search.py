@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, tr
 
 from radstand.fleet_reports.columns import MODEL_NAME
 from radstand.organizations.models import Membership
+from radstand.users.models import User
 from radstand.vehicles.models import Vehicle
 
 PLATE_SEPARATOR_PATTERN = "[ -]"
@@ -16,10 +17,9 @@ TextColumn = SQLColumnExpression[str] | SQLColumnExpression[str | None]
 
 def match_text(search: str, *columns: TextColumn) -> ColumnElement[bool]:
     """An empty search matches every row."""
-    phrase = " ".join(search.split())
-    if not phrase:
+    if not search:
         return true()
-    return or_(*(column.icontains(phrase, autoescape=True) for column in columns))
+    return or_(*(column.icontains(search, autoescape=True) for column in columns))
 
 
 def match_vehicle(search: str) -> ColumnElement[bool]:
@@ -35,18 +35,22 @@ def match_member(search: str) -> ColumnElement[bool]:
     return match_text(search, Membership.name, Membership.email)
 
 
-def match_authored_record(
+def match_vehicle_or_author(
     search: str,
     organization_id: UUID,
     vehicle_id: SQLColumnExpression[UUID],
     author_id: SQLColumnExpression[UUID | None],
-    *columns: TextColumn,
 ) -> ColumnElement[bool]:
     """The subqueries compare each vehicle and member once instead of once for each record."""
     vehicle_ids = select(Vehicle.id).where(Vehicle.organization_id == organization_id)
-    user_ids = select(Membership.user_id).where(Membership.organization_id == organization_id)
+    # The subquery in Membership.email would prevent a parallel scan of the records.
+    user_ids = (
+        select(User.id)
+        .join(Membership)
+        .where(Membership.organization_id == organization_id)
+        .where(match_text(search, Membership.name, User.email))
+    )
     return or_(
         vehicle_id.in_(vehicle_ids.where(match_vehicle(search)).correlate(None)),
-        author_id.in_(user_ids.where(match_member(search)).correlate(None)),
-        match_text(search, *columns),
+        author_id.in_(user_ids.correlate(None)),
     )

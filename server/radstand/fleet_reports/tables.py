@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.audits.models import AuditPlan, AuditResult
 from radstand.damages.models import Damage
-from radstand.fleet_reports import columns
+from radstand.fleet_reports import columns, recalls
 from radstand.fleet_reports.paging import SortColumns, fetch_page, sort_nulls_last
 from radstand.fleet_reports.parameters import (
     AuditPlanQuery,
@@ -23,14 +23,21 @@ from radstand.fleet_reports.schemas import (
     VehicleRow,
 )
 from radstand.fleet_reports.search import (
-    match_authored_record,
     match_member,
     match_text,
     match_vehicle,
+    match_vehicle_or_author,
 )
 from radstand.organizations.models import Membership, MemberStatus
 from radstand.vehicles.mileage import build_highest_mileage_column
 from radstand.vehicles.models import Vehicle
+
+DRIVER_ARRAY = columns.build_object_array(
+    columns.ASSIGNED_MEMBERS, id=Membership.id, name=columns.MEMBER_NAME
+)
+VEHICLE_ARRAY = columns.build_object_array(
+    columns.ASSIGNED_VEHICLES, id=Vehicle.id, name=columns.VEHICLE_NAME, plate=Vehicle.plate
+)
 
 
 async def list_vehicles(
@@ -47,7 +54,9 @@ async def list_vehicles(
         mileage_km.label("mileage_km"),
         distance_km.label("distance_km"),
         cost_cents.label("cost_cents"),
-        columns.build_reference_array(columns.ASSIGNED_MEMBERS, Membership.id).label("drivers"),
+        DRIVER_ARRAY.label("drivers"),
+        recalls.OPEN_RECALL_ARRAY.label("open_recalls"),
+        recalls.IS_RECALL_CHECKED.label("is_recall_checked"),
     ).where(
         Vehicle.organization_id == organization_id,
         match_vehicle(parameters.search) | has_matching_driver,
@@ -58,6 +67,7 @@ async def list_vehicles(
         "mileage": [func.coalesce(mileage_km, 0)],
         "distance": [distance_km],
         "cost": [cost_cents],
+        "recalls": [recalls.OPEN_RECALL_COUNT, ~recalls.IS_RECALL_CHECKED],
         "inspection": sort_nulls_last(Vehicle.inspection_due, parameters),
     }
     sort_columns = [*sort_options[parameters.sort], Vehicle.id]
@@ -73,7 +83,7 @@ async def list_drivers(
         Membership.__table__,
         Membership.email.label("email"),
         distance_km.label("distance_km"),
-        columns.build_reference_array(columns.ASSIGNED_VEHICLES, Vehicle.id).label("vehicles"),
+        VEHICLE_ARRAY.label("vehicles"),
     ).where(
         Membership.organization_id == organization_id,
         Membership.status != MemberStatus.REMOVED,
@@ -92,8 +102,10 @@ async def list_drivers(
 async def list_damages(
     session: AsyncSession, organization_id: UUID, parameters: DamageQuery
 ) -> TablePage[DamageRow]:
-    is_match = match_authored_record(
-        parameters.search, organization_id, Damage.vehicle_id, Damage.created_by, Damage.description
+    search = parameters.search
+    is_match = or_(
+        match_text(search, Damage.description),
+        match_vehicle_or_author(search, organization_id, Damage.vehicle_id, Damage.created_by),
     )
     query = (
         select(Damage.__table__, columns.VEHICLE_LABEL, columns.AUTHOR_NAME.label("reporter_name"))

@@ -10,11 +10,10 @@ from radstand.fleet_reports import columns
 from radstand.fleet_reports.paging import SortColumns, fetch_page
 from radstand.fleet_reports.parameters import PageQuery, TripQuery
 from radstand.fleet_reports.schemas import TablePage, TripHistoryRow, TripRow
-from radstand.fleet_reports.search import match_authored_record
+from radstand.fleet_reports.search import match_vehicle_or_author
 from radstand.trips.models import Trip
 from radstand.vehicles.models import Vehicle
 
-SEARCH_TEXT = func.concat_ws("\n", Trip.destination, Trip.reason, Trip.partner, Trip.note)
 SORT_OPTIONS: dict[str, SortColumns] = {
     "date": [],
     "vehicle": [columns.VEHICLE_NAME],
@@ -29,10 +28,13 @@ def build_last_revision_condition() -> ColumnElement[bool]:
     successors = select(successor.id).where(
         successor.original_id == Trip.original_id, successor.revision > Trip.revision
     )
-    return Trip.is_current | (Trip.is_cancellation & ~successors.exists())
+    final_cancellation_ids = select(Trip.id).where(
+        Trip.original_id.is_not(None), Trip.is_cancellation, ~successors.exists()
+    )
+    return Trip.is_current | Trip.id.in_(final_cancellation_ids.correlate(None))
 
 
-def build_gap_column() -> ColumnElement[int | None]:
+def build_gap_column() -> ColumnElement[int]:
     earlier = aliased(Trip)
     previous_end_km = (
         select(func.max(earlier.end_km))
@@ -43,16 +45,15 @@ def build_gap_column() -> ColumnElement[int | None]:
         )
         .scalar_subquery()
     )
-    return case((Trip.is_current, Trip.start_km - previous_end_km))
+    # An overlap is at most the trip's own distance.
+    covered_km = func.least(func.coalesce(previous_end_km, Trip.start_km), Trip.end_km)
+    return case((Trip.is_current, Trip.start_km - covered_km), else_=0)
 
 
 async def list_trips(
     session: AsyncSession, organization_id: UUID, parameters: TripQuery
 ) -> TablePage[TripRow]:
     """Return the last revision of each trip, including cancellations."""
-    is_match = match_authored_record(
-        parameters.search, organization_id, Trip.vehicle_id, Trip.driver_id, SEARCH_TEXT
-    )
     query = (
         select(
             Trip.__table__,
@@ -62,8 +63,13 @@ async def list_trips(
         )
         .join_from(Trip, Vehicle)
         .where(Vehicle.organization_id == organization_id, parameters.includes_date(Trip.date))
-        .where(build_last_revision_condition(), is_match)
+        .where(build_last_revision_condition())
     )
+    if search := parameters.search:
+        query = query.where(
+            Trip.search_text.contains(search.lower(), autoescape=True)
+            | match_vehicle_or_author(search, organization_id, Trip.vehicle_id, Trip.driver_id)
+        )
     if parameters.purpose:
         query = query.where(Trip.purpose == parameters.purpose)
     query = columns.join_author(query, organization_id, Trip.driver_id)

@@ -2,10 +2,15 @@ import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func
+from sqlalchemy import Computed, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from radstand.versions.models import DriverWritableRow
+
+SEARCH_TEXT_SQL = (
+    "lower(coalesce(destination, '') || ' ' || coalesce(reason, '') || ' ' "
+    "|| coalesce(partner, '') || ' ' || coalesce(note, ''))"
+)
 
 
 class TripPurpose(StrEnum):
@@ -45,11 +50,15 @@ class Trip(DriverWritableRow):
     # Devices derive it, so changing it needs no new version.
     is_current: Mapped[bool] = mapped_column(default=True)
     received_at: Mapped[datetime.datetime] = mapped_column(server_default=func.now())
+    # Stored, because lowering the text of every trip is most of the time of a search.
+    search_text: Mapped[str] = mapped_column(
+        Computed(SEARCH_TEXT_SQL, persisted=True), deferred=True
+    )
 
 
 Index(None, Trip.vehicle_id, Trip.end_km, postgresql_where=Trip.is_current.expression)
 Index(None, Trip.date)
-# These two cover the distance totals of the fleet reports, which then read no table row.
+# The next two let the fleet reports sum distances with index-only scans.
 Index(
     None,
     Trip.vehicle_id,

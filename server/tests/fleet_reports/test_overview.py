@@ -77,6 +77,8 @@ async def test_counts_exclude_sold_vehicles_and_repaired_damages(fleet):
         "memberCount": 2,
         "openDamageCount": 1,
         "openDamageCostCents": 30000,
+        "openRecallCount": 0,
+        "uncheckedVehicleCount": 1,
     }
 
 

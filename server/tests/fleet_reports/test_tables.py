@@ -122,10 +122,10 @@ async def test_driver_row_has_only_own_distance(fleet):
 
 
 async def test_trips_report_gaps_and_overlaps(fleet):
-    for start_km, end_km in [(1000, 1040), (1040, 1100), (1112, 1200), (1195, 1300)]:
+    for start_km, end_km in [(1000, 1040), (1040, 1100), (1112, 1200), (1195, 1300), (1210, 1212)]:
         await add_trip(fleet, startKm=start_km, endKm=end_km)
 
-    assert await get_column(fleet, "trips", "gapKm") == [None, 0, 12, -5]
+    assert await get_column(fleet, "trips", "gapKm") == [0, 0, 12, -5, -2]
 
 
 async def test_cancelled_trip_is_listed_once(fleet):

@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { ImportedEntry } from '@/lib/api/generated';
-import { CATEGORY_DETAILS } from '@/lib/diary/categories';
+import { CATEGORY_ICONS } from '@/lib/diary/category-icons';
 import { formatCategory, formatEntryText } from '@/lib/diary/format-entry';
 import { useLocale } from '@/lib/i18n/use-locale';
 
@@ -16,7 +16,7 @@ export function NewestEntries({ entries }: { entries: ImportedEntry[] }) {
         {entries.map((entry) => (
           <ListRow
             key={`${entry.rowNumber} ${entry.category} ${entry.note}`}
-            icon={CATEGORY_DETAILS[entry.category].icon}
+            icon={CATEGORY_ICONS[entry.category]}
             title={formatEntryText(entry, locale) || formatCategory(entry, locale)}
             subtitle={[
               formatDate(entry.date),

@@ -6,7 +6,8 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { DiaryCategory } from '@/lib/api/generated';
-import { CATEGORY_DETAILS } from '@/lib/diary/categories';
+import { CATEGORY_GROUPS } from '@/lib/diary/categories';
+import { CATEGORY_ICONS } from '@/lib/diary/category-icons';
 import { type CategoryCost, sumAmounts } from '@/lib/diary/cost-summary';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { motion } from '@/theme/motion';
@@ -33,7 +34,7 @@ export function CategorySplit({ categoryCosts, selectedCategory, onSelect }: Cat
   return (
     <Column>
       {categoryCosts.map(({ category, amountCents }) => {
-        const { icon, group } = CATEGORY_DETAILS[category];
+        const group = CATEGORY_GROUPS[category];
         const isSelected = category === selectedCategory;
         const isDimmed = !!selectedCategory && !isSelected;
         const percent = amountCents > 0 ? Math.round((100 * amountCents) / spentCents) : 0;
@@ -45,7 +46,7 @@ export function CategorySplit({ categoryCosts, selectedCategory, onSelect }: Cat
             onPress={() => onSelect(isSelected ? undefined : category)}
             style={styles.row}
           >
-            <Icon icon={icon} tone={isDimmed ? 'muted' : 'default'} />
+            <Icon icon={CATEGORY_ICONS[category]} tone={isDimmed ? 'muted' : 'default'} />
             <Column gap="xs" grow>
               <Row>
                 <Text variant="label" tone={isDimmed ? 'muted' : 'default'}>

@@ -5,7 +5,8 @@ import { FormDateField } from '@/components/forms/form-date-field';
 import { FormSwitchRow } from '@/components/forms/form-switch-row';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { List } from '@/components/ui/list';
-import { CATEGORY_DETAILS, DIARY_CATEGORIES } from '@/lib/diary/categories';
+import { DIARY_CATEGORIES } from '@/lib/diary/categories';
+import { CATEGORY_ICONS } from '@/lib/diary/category-icons';
 import type { EntryForm } from '@/lib/diary/entry-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 
@@ -24,7 +25,7 @@ export function EntryFields({ form, lastMileageKm }: EntryFieldsProps) {
   const categoryOptions = DIARY_CATEGORIES.map((value) => ({
     value,
     label: t(`diary.categories.${value}`),
-    icon: CATEGORY_DETAILS[value].icon,
+    icon: CATEGORY_ICONS[value],
   }));
 
   return (

@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/column';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { DiaryEntry } from '@/lib/database/schema/diary';
-import { CATEGORY_DETAILS } from '@/lib/diary/categories';
+import { CATEGORY_ICONS } from '@/lib/diary/category-icons';
 import { formatCategory, formatEntryText, formatFuelQuantity } from '@/lib/diary/format-entry';
 import { useLocale } from '@/lib/i18n/use-locale';
 
@@ -30,7 +30,7 @@ export function EntryRow({ entry, consumption }: EntryRowProps) {
 
   return (
     <ListRow
-      icon={fuelUnit === 'kwh' ? PlugZap : CATEGORY_DETAILS[entry.category].icon}
+      icon={fuelUnit === 'kwh' ? PlugZap : CATEGORY_ICONS[entry.category]}
       title={firstLine || category}
       titleAccessory={
         entry.unassignedAt !== null && <Badge status="warning" label={t('fleet.late.badge')} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 import { OptionList } from '@/components/ui/option-list';
-import type { Period } from '@/lib/diary/period';
+import { formatPeriod, type Period } from '@/lib/diary/period';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 import { InlineButton } from './inline-button';
@@ -18,10 +18,6 @@ export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps) {
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
 
-  function formatPeriod(period: Period) {
-    return typeof period === 'number' ? String(period) : t(`diary.history.periods.${period}`);
-  }
-
   function selectPeriod(period: Period) {
     setIsOpen(false);
     onChange(period);
@@ -30,14 +26,14 @@ export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps) {
   return (
     <>
       <InlineButton
-        label={formatPeriod(value)}
+        label={formatPeriod(value, t)}
         icon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Dialog title={t('diary.history.period')} onClose={() => setIsOpen(false)}>
           <OptionList
-            options={periods.map((period) => ({ value: period, label: formatPeriod(period) }))}
+            options={periods.map((period) => ({ value: period, label: formatPeriod(period, t) }))}
             value={value}
             onChange={selectPeriod}
           />

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
@@ -24,6 +26,18 @@ export function AdminMenu() {
         title={t('fleet.vehicles')}
         subtitle={t('fleet.vehicleCount', { count: vehicleCount })}
         onPress={openFleetGarage}
+      />
+      <ListRow
+        icon={Wallet}
+        title={t('fleetReports.costs.title')}
+        subtitle={t('fleetReports.costs.summary')}
+        onPress={() => router.push('/fleet/costs')}
+      />
+      <ListRow
+        icon={FileSpreadsheet}
+        title={t('fleetReports.export.title')}
+        subtitle={t('fleetReports.export.summary')}
+        onPress={() => router.push('/fleet/export')}
       />
     </List>
   );

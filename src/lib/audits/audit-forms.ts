@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { AuditTemplate } from '@/lib/api/generated';
+import type { AuditPlanValues, AuditTemplate } from '@/lib/api/generated';
 import type { AuditPlan } from '@/lib/database/schema/fleet';
 import { getToday } from '@/lib/dates/calendar-date';
 import {
@@ -64,7 +64,7 @@ export function buildAuditPlanInput({
   intervalDays,
   nextDue,
   checklist,
-}: AuditPlan): AuditPlanInput {
+}: AuditPlanValues & Pick<AuditPlan, 'vehicleId'>): AuditPlanInput {
   return {
     title,
     vehicleIds: [vehicleId],

@@ -6,7 +6,10 @@ export function formatDamageStatus({ isRepaired }: Pick<Damage, 'isRepaired'>, {
   return t(isRepaired ? 'damages.statuses.repaired' : 'damages.statuses.open');
 }
 
-export function buildDamageFacts(damage: Damage, locale: Locale) {
+export function buildDamageFacts(
+  damage: Pick<Damage, 'date' | 'area' | 'isRepaired' | 'costCents'>,
+  locale: Locale,
+) {
   const { t, formatDate, formatMoney } = locale;
   const { costCents } = damage;
   return [

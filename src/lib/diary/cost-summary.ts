@@ -2,7 +2,7 @@ import type { DiaryCategory } from '@/lib/api/generated';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { sumBy } from '@/lib/sum-by';
 
-import { CATEGORY_DETAILS, COST_GROUPS, type CostGroup } from './categories';
+import { CATEGORY_GROUPS, COST_GROUPS, type CostGroup } from './categories';
 import {
   type CalendarMonth,
   getMonth,
@@ -47,9 +47,7 @@ export function sumByCategory(costs: CategoryCost[]): CategoryCost[] {
 export function sumByGroup(costs: CategoryCost[]): GroupCost[] {
   return COST_GROUPS.map((group) => ({
     group,
-    amountCents: sumAmounts(
-      costs.filter((cost) => CATEGORY_DETAILS[cost.category].group === group),
-    ),
+    amountCents: sumAmounts(costs.filter((cost) => CATEGORY_GROUPS[cost.category] === group)),
   })).filter((cost) => cost.amountCents !== 0);
 }
 

@@ -1,4 +1,5 @@
 import { addCalendarMonths, type CalendarDate } from '@/lib/dates/calendar-date';
+import type { Translate } from '@/lib/i18n/locale';
 
 /** A month as YYYY-MM. */
 export type CalendarMonth = string;
@@ -42,4 +43,8 @@ export function getDefaultPeriod(newestMonth: CalendarMonth, today: CalendarDate
 export function listPeriods(monthsWithEntries: CalendarMonth[]): Period[] {
   const years = [...new Set(monthsWithEntries.map(getYear))].sort((a, b) => b - a);
   return ['last12Months', 'allTime', ...years];
+}
+
+export function formatPeriod(period: Period, t: Translate): string {
+  return typeof period === 'number' ? String(period) : t(`diary.history.periods.${period}`);
 }

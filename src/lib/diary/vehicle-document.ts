@@ -8,7 +8,7 @@ import { getModelName } from '@/lib/vehicles/names';
 import { buildProfileFacts, formatVehicleSummary } from '@/lib/vehicles/profile-facts';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
-import { CATEGORY_DETAILS } from './categories';
+import { CATEGORY_GROUPS } from './categories';
 import { sumAmounts, sumByCategory } from './cost-summary';
 import { formatCategory, formatEntryText } from './format-entry';
 
@@ -20,7 +20,7 @@ interface VehicleHistory {
 }
 
 function isWorkshopEntry(entry: DiaryEntry): boolean {
-  return CATEGORY_DETAILS[entry.category].group === 'workshop';
+  return CATEGORY_GROUPS[entry.category] === 'workshop';
 }
 
 function omitEmptyValues(items: { label: string; value: string | null }[]): LabelledValue[] {

@@ -13,3 +13,13 @@ export function createInvitationSchema(locale: Locale) {
     vehicleIds: z.array(z.string()),
   });
 }
+
+export type InvitationInput = z.input<ReturnType<typeof createInvitationSchema>>;
+export type InvitationValues = z.output<ReturnType<typeof createInvitationSchema>>;
+
+export const EMPTY_INVITATION: InvitationInput = {
+  email: '',
+  name: '',
+  role: 'driver',
+  vehicleIds: [],
+};

@@ -2,15 +2,20 @@ import type { Trip } from '@/lib/database/schema/fleet';
 import type { Locale } from '@/lib/i18n/locale';
 import type { RecordDescription } from '@/lib/sync/record-description';
 
+export type TripDetails = Pick<
+  Trip,
+  'date' | 'purpose' | 'startKm' | 'endKm' | 'destination' | 'reason' | 'partner' | 'note'
+>;
+
 export function getDistanceKm({ startKm, endKm }: Pick<Trip, 'startKm' | 'endKm'>): number {
   return endKm - startKm;
 }
 
-export function getTripTitle(trip: Trip, { t }: Locale): string {
+export function getTripTitle(trip: TripDetails, { t }: Locale): string {
   return trip.destination ?? t(`trips.purposes.${trip.purpose}`);
 }
 
-export function describeTrip(trip: Trip, locale: Locale): RecordDescription {
+export function describeTrip(trip: TripDetails, locale: Locale): RecordDescription {
   const { t, formatDate, formatMileage } = locale;
   return {
     title: `${getTripTitle(trip, locale)} · ${formatMileage(getDistanceKm(trip))}`,

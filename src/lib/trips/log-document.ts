@@ -4,7 +4,8 @@ import { getModelName, getVehicleName } from '@/lib/vehicles/names';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { getDistanceKm } from './describe-trip';
-import { buildHistory, formatGap, type HistoryContext } from './history';
+import { formatGap } from './format-revision';
+import { buildHistory, type HistoryContext } from './history';
 import {
   groupByDriver,
   groupByMonth,

@@ -15,7 +15,11 @@ import { Screen } from '@/components/ui/screen';
 import { type InvitationRequest, inviteMember } from '@/lib/api/generated';
 import { showToast } from '@/lib/feedback/toast-store';
 import { useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
-import { createInvitationSchema, MEMBER_ROLES } from '@/lib/fleet/invitation-form';
+import {
+  createInvitationSchema,
+  EMPTY_INVITATION,
+  MEMBER_ROLES,
+} from '@/lib/fleet/invitation-form';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
 import { useFleetMutation } from '@/lib/fleet/use-fleet-query';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
@@ -27,12 +31,7 @@ export default function InviteScreen() {
   const { t } = locale;
   const fleet = useAdminFleet();
   const hasVehicles = useFleetVehicles().length > 0;
-  const { control, handleSubmit } = useSchemaForm(createInvitationSchema(locale), {
-    email: '',
-    name: '',
-    role: 'driver',
-    vehicleIds: [],
-  });
+  const { control, handleSubmit } = useSchemaForm(createInvitationSchema(locale), EMPTY_INVITATION);
   const { isDirty } = useFormState({ control });
   const role = useWatch({ control, name: 'role' });
   const invitation = useFleetMutation(async (body: InvitationRequest) => {

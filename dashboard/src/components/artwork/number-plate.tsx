@@ -1,0 +1,3 @@
+export function NumberPlate({ plate }: { plate: string }) {
+  return <span className="number-plate">{plate}</span>;
+}

@@ -1,0 +1,11 @@
+@import './fonts.css';
+@import './base.css';
+@import './layout.css';
+@import './artwork.css';
+@import './controls.css';
+@import './forms.css';
+@import './feedback.css';
+@import './panels.css';
+@import './table.css';
+@import './charts.css';
+@import './dialog.css';

@@ -1,0 +1,76 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import Route from 'lucide-react-native/icons/route';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { ActivityIndicator } from 'react-native';
+
+import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
+import { ExportPeriodFields } from '@/components/fleet-reports/export-period-fields';
+import { Icon } from '@/components/ui/icon';
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import type { ExportKind } from '@/lib/api/generated';
+import { useAdminFleet } from '@/lib/fleet/use-fleet';
+import { EXPORT_KINDS, useExportForm } from '@/lib/fleet-reports/export-form';
+import { useShareCsv } from '@/lib/fleet-reports/use-share-csv';
+import { useLocale } from '@/lib/i18n/use-locale';
+
+const ICONS = {
+  trips: Route,
+  costs: Wallet,
+  damages: TriangleAlert,
+  vehicles: CarFront,
+  drivers: Users,
+};
+
+export default function FleetExportScreen() {
+  const locale = useLocale();
+  const { t } = locale;
+  const fleet = useAdminFleet();
+  const { control, handleSubmit } = useExportForm(locale);
+  const share = useShareCsv();
+  const pendingKind = share.isPending ? share.variables.kind : null;
+  if (!fleet) return <MissingFleetScreen />;
+
+  const shareFile = (kind: ExportKind) => {
+    if (!pendingKind) void handleSubmit((range) => share.mutate({ kind, range }))();
+  };
+
+  return (
+    <Screen
+      title={t('fleetReports.export.title')}
+      footer={share.isError && <Notice status="danger" message={t('fleetReports.export.failed')} />}
+    >
+      <ExportPeriodFields control={control} />
+      <Section title={t('fleetReports.export.files')}>
+        <List bordered>
+          {EXPORT_KINDS.map((kind) => (
+            <ListRow
+              key={kind}
+              icon={ICONS[kind]}
+              title={t(`fleetReports.export.kinds.${kind}`)}
+              subtitle={t(`fleetReports.export.contents.${kind}`)}
+              trailing={
+                kind === pendingKind ? (
+                  <ActivityIndicator aria-label={t('common.loading')} />
+                ) : (
+                  <Icon icon={Share} tone="muted" />
+                )
+              }
+              onPress={() => shareFile(kind)}
+            />
+          ))}
+        </List>
+        <Text variant="caption" tone="muted">
+          {t('fleetReports.export.format')}
+        </Text>
+      </Section>
+    </Screen>
+  );
+}
