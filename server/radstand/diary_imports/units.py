@@ -52,7 +52,8 @@ GALLONS_BY_WORD = {
 
 def find_unit(text: str, allowed_units: set[Unit]) -> Unit | None:
     """Return the first of allowed_units that text names."""
-    words = normalize_words(text).split() if text else []
+    lowercase_text = text.lower()
+    words = [lowercase_text] if lowercase_text in UNITS_BY_WORD else normalize_words(text).split()
     unit = next((unit for unit in map(UNITS_BY_WORD.get, words) if unit in allowed_units), None)
     if unit is Unit.GALLON:
         return next((GALLONS_BY_WORD[word] for word in words if word in GALLONS_BY_WORD), unit)

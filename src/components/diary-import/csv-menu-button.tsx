@@ -1,4 +1,3 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -26,7 +25,6 @@ export function CsvMenuButton({ vehicle }: { vehicle: Vehicle }) {
     <>
       <Button
         label={t('diaryImport.menu.button')}
-        icon={ArrowDownUp}
         variant="secondary"
         loading={diaryExport.isPending}
         onPress={() => setIsOpen(true)}

@@ -24,8 +24,14 @@ it('matches the exported row of an entry that was edited after its import', () =
   expect(findNewEntries([editedCarWash], [editedCarWash])).toEqual([]);
 });
 
-it('matches a fill-up with a mileage regardless of its note', () => {
-  const fillUp = { ...carWash, category: 'fuel' as const, mileageKm: 84_000 };
+it('matches a row whose mileage was read in another unit', () => {
+  expect(
+    findNewEntries([{ ...carWash, mileageKm: 1000 }], [{ ...carWash, mileageKm: 1609 }]),
+  ).toEqual([]);
+});
+
+it('matches a fill-up regardless of its note', () => {
+  const fillUp = { ...carWash, category: 'fuel' as const };
 
   expect(findNewEntries([{ ...fillUp, note: 'Aral' }], [fillUp])).toEqual([]);
 });

@@ -5,11 +5,14 @@ const MAX_KEY_NOTE_LENGTH = 60;
 
 type ExistingEntry = EntryContent & { importKey: string | null };
 
-/** A fill-up with a mileage needs no note to identify it, so it matches across apps. */
-export function buildDuplicateKey({ date, category, amountCents, mileageKm, note }: EntryContent) {
-  const noteCharacters = category === 'fuel' && mileageKm !== null ? [] : [...note];
+/**
+ * Omits the mileage, which depends on the unit chosen in the preview, and the note of a fill-up,
+ * which differs between apps.
+ */
+export function buildDuplicateKey({ date, category, amountCents, note }: EntryContent) {
+  const noteCharacters = category === 'fuel' ? [] : [...note];
   const noteStart = noteCharacters.slice(0, MAX_KEY_NOTE_LENGTH).join('');
-  return [date, noteStart, amountCents, mileageKm].join('|');
+  return [date, noteStart, amountCents].join('|');
 }
 
 /** An edited entry is listed under its original key and under its current one. */

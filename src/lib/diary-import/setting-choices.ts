@@ -35,9 +35,21 @@ function describeDate(text: string, order: DateOrder, { formatDate }: Locale): s
   return isValid(date) ? formatDate(date.toISOString(), 'longDate') : undefined;
 }
 
+/** Formats a number such as 1.200 as it reads with the given decimal separator. */
+function describeAmount(
+  text: string,
+  decimalSeparator: string,
+  { formatMoney }: Locale,
+): string | undefined {
+  const digits = text.match(/\d+[.,]\d+/)?.[0];
+  if (!digits) return undefined;
+  const euros = Number(digits.replace(/[.,]/, digits.includes(decimalSeparator) ? '.' : ''));
+  return formatMoney(euros * 100);
+}
+
 export function listChoices(
   name: SettingName,
-  { vehicleNames, example }: ChoiceContext,
+  { vehicleNames, example = '' }: ChoiceContext,
   locale: Locale,
 ): Choice[] {
   const { t } = locale;
@@ -51,12 +63,20 @@ export function listChoices(
       return DATE_ORDERS.map((value) => ({
         value,
         label: t(`diaryImport.settings.dateOrders.${value}`),
-        description: example && describeDate(example, value, locale),
+        description: describeDate(example, value, locale),
       }));
     case 'decimalSeparator':
       return [
-        { value: ',', label: t('diaryImport.settings.decimalComma'), description: '1.234,56' },
-        { value: '.', label: t('diaryImport.settings.decimalPoint'), description: '1,234.56' },
+        {
+          value: ',',
+          label: t('diaryImport.settings.decimalComma'),
+          description: describeAmount(example, ',', locale),
+        },
+        {
+          value: '.',
+          label: t('diaryImport.settings.decimalPoint'),
+          description: describeAmount(example, '.', locale),
+        },
       ];
     case 'category':
       return [

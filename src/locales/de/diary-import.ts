@@ -43,6 +43,7 @@ export const diaryImport: typeof english = {
     duplicates_one: '1 Eintrag steht schon in deinem Tagebuch.',
     duplicates_other: '{{count, number}} Einträge stehen schon in deinem Tagebuch.',
     currencyAssumed: 'Die Datei nennt keine Währung. Wir nehmen Euro an.',
+    unitsAssumed: 'Bitte prüfe die Einheiten: Nicht alle sind angegeben.',
     zeroAmounts_one: '1 Eintrag hat keine Kosten.',
     zeroAmounts_other: '{{count, number}} Einträge haben keine Kosten.',
     unreadColumns: 'Ausgelassene Spalten: {{names}}',

@@ -41,6 +41,7 @@ export const diaryImport = {
     duplicates_one: '1 entry is already in your diary.',
     duplicates_other: '{{count, number}} entries are already in your diary.',
     currencyAssumed: 'The file names no currency, so euros are assumed.',
+    unitsAssumed: 'Please check the units: the file doesn’t state them all.',
     zeroAmounts_one: '1 entry has no cost.',
     zeroAmounts_other: '{{count, number}} entries have no cost.',
     unreadColumns: 'Columns left out: {{names}}',

@@ -22,13 +22,13 @@ def read_tables(lines: list[str]) -> tuple[ImportFormat, list[Table]]:
         return ImportFormat.FUELIO, fuelio.read_tables(read_rows(lines, delimiter))
     if drivvo.is_export(first_rows):
         return ImportFormat.DRIVVO, drivvo.read_tables(read_rows(lines, delimiter))
-    if any(map(spritmonitor.is_header, first_rows)):
-        tables = spreadsheet.read_tables(read_rows(spritmonitor.convert_escapes(lines), delimiter))
-        return ImportFormat.SPRITMONITOR, list(map(spritmonitor.adapt_table, tables))
 
     if not any(map(spreadsheet.is_header, first_rows)):
         detail = "file has no header row that names a date column and an amount column"
         raise InvalidInputError(ErrorCode.IMPORT_HEADER_NOT_FOUND, detail)
+    if any(map(spritmonitor.is_header, first_rows)):
+        tables = spreadsheet.read_tables(read_rows(spritmonitor.convert_escapes(lines), delimiter))
+        return ImportFormat.SPRITMONITOR, list(map(spritmonitor.adapt_table, tables))
     tables = spreadsheet.read_tables(read_rows(lines, delimiter))
     if any(map(lubelogger.is_header, first_rows)):
         return ImportFormat.LUBELOGGER, list(map(lubelogger.adapt_table, tables))

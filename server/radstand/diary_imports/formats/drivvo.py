@@ -44,16 +44,15 @@ def has_date_after_odometer(table: Table) -> bool:
     return date_name.lower().startswith(("dat", "fecha"))
 
 
+def decode_code_units(match: re.Match[str]) -> str:
+    return bytes.fromhex(match[0].replace("%u", "")).decode("utf-16-be", errors="replace")
+
+
 def decode_escapes(row: Row) -> Row:
-    """Decode the web export's %uXXXX escapes, which are UTF-16 code units."""
-
-    def decode_match(match: re.Match[str]) -> str:
-        return bytes.fromhex(match[0].replace("%u", "")).decode("utf-16-be", errors="replace")
-
-    cells = [
-        ESCAPES_PATTERN.sub(decode_match, text) if "%u" in text else text for text in row.cells
-    ]
-    return Row(row.number, cells)
+    """Decode the web export's %uXXXX escapes."""
+    if "%u" not in "".join(row.cells):
+        return row
+    return Row(row.number, [ESCAPES_PATTERN.sub(decode_code_units, text) for text in row.cells])
 
 
 def assign_columns(table: Table, first_index: int, fields: list[Field]) -> Table:

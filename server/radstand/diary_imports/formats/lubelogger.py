@@ -15,7 +15,7 @@ def is_header(row: Row) -> bool:
 
 
 def adapt_table(table: Table) -> Table:
-    if has_column_names(table.header, [ELECTRIC_NAMES]):
+    if has_column_names(table.header, [ELECTRIC_NAMES]) and Field.QUANTITY in table.columns:
         table.columns[Field.QUANTITY] = replace(table.columns[Field.QUANTITY], unit=Unit.KWH)
     if has_column_names(table.header, [FUEL_NAMES]):
         return replace(table, is_fuel_log=True, has_ungrouped_amounts=True)
