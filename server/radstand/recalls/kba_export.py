@@ -1,8 +1,7 @@
-"""Downloads and validates the KBA export, a CSV file of all German vehicle recalls."""
+"""Downloads and indexes the KBA export, a CSV file of all German vehicle recalls."""
 
 import asyncio
 import csv
-import io
 import logging
 import re
 from collections import Counter, defaultdict
@@ -10,6 +9,7 @@ from functools import cached_property
 
 import httpx
 
+from radstand.recalls.kba_csv import parse_kba_rows
 from radstand.recalls.kba_rows import KbaColumn, KbaRow, parse_models, parse_url
 from radstand.recalls.sources import (
     SOURCE_ERRORS,
@@ -20,8 +20,6 @@ from radstand.recalls.sources import (
 from radstand.resources import Resources
 from radstand.vehicle_names.makes import find_make
 from radstand.vehicle_names.words import format_name, normalize_name
-
-MONITORING_VALUES = ["überwacht", "nicht überwacht", "in Untersuchung", "N/A"]
 
 logger = logging.getLogger(__name__)
 
@@ -68,32 +66,16 @@ async def download_kba_export(resources: Resources) -> KbaExport | None:
             status_code, body = await download_body(resources.http_client, url)
         if status_code != httpx.codes.OK:
             raise InvalidResponseError(f"The response has {status_code=}")
-        return await asyncio.to_thread(parse_kba_export, body.decode("utf-8-sig"))
+        # One invalid byte must not fail the export; another encoding fails the header check.
+        text = body.decode("utf-8-sig", errors="replace")
+        return await asyncio.to_thread(parse_kba_export, text)
     except (*SOURCE_ERRORS, csv.Error) as error:
         logger.warning("The KBA export is unavailable: %s: %s", type(error).__name__, error)
         return None
 
 
 def parse_kba_export(text: str) -> KbaExport:
-    reader = csv.reader(io.StringIO(text, newline=""), delimiter=";")
-    header = [name.strip() for name in next(reader, [])]
-    records = [record for record in reader if record]
-    validate_export(header, records)
-    column_indexes = {name: index for index, name in enumerate(header)}
-    return group_by_make([KbaRow(column_indexes, record) for record in records])
-
-
-def validate_export(header: list[str], records: list[list[str]]) -> None:
-    if missing_columns := [column.value for column in KbaColumn if column not in header]:
-        raise InvalidResponseError(f"The header has {missing_columns=}")
-    if not records:
-        raise InvalidResponseError("The export has row_count=0")
-    for row_index, record in enumerate(records):
-        if len(record) != len(header):
-            raise InvalidResponseError(f"{row_index=} has cell_count={len(record)}")
-    last_cell = records[-1][-1]
-    if last_cell and any(value[:-1].startswith(last_cell) for value in MONITORING_VALUES):
-        raise InvalidResponseError(f"The export ends within {last_cell=}")
+    return group_by_make(parse_kba_rows(text))
 
 
 def group_by_column(rows: list[KbaRow], column: KbaColumn) -> dict[str, list[KbaRow]]:

@@ -21,6 +21,7 @@ def parse_recall(**cells):
         pytest.param(serialize_export([]), id="header only"),
         pytest.param(EXPORT.replace(b";Modell;", b";Handelsname;"), id="changed header"),
         pytest.param(EXPORT[:-40], id="truncated row"),
+        pytest.param(EXPORT + b"123", id="truncated first cell"),
         pytest.param(EXPORT[:-5], id="truncated last cell"),
         pytest.param(EXPORT.decode().encode("latin-1"), id="other encoding"),
     ],
@@ -36,6 +37,12 @@ async def test_body_shorter_than_content_length_is_a_failure(resources, stand_in
     stand_ins["kba"].build_response = lambda request: response
 
     assert await fetch_kba_export(resources) is None
+
+
+async def test_invalid_byte_in_a_cell_is_accepted(resources, stand_ins):
+    stand_ins["kba"].body = EXPORT.replace(b"GOLF", b"GOLF, K\xc4FER")
+
+    assert list(await fetch_kba_export(resources)) == ["VW"]
 
 
 async def test_byte_order_mark_is_accepted(resources, stand_ins):
