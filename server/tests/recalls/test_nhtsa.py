@@ -20,6 +20,8 @@ GOLF = identify_car("VW", "Golf GTI", 2018)
         ("Mercedes", "GLC", "GLC350E"),
         ("Honda", "Jazz", "FIT"),
         ("Toyota", "RAV 4", "RAV4 HYBRID"),
+        ("Lexus", "NX 300h", "NX300"),
+        ("Subaru", "Crosstrek", "CROSSTREK HYBRID"),
         ("Buick", "Encore Premium", "ENCORE"),
     ],
 )
