@@ -61,7 +61,7 @@ RELATED_FAMILIES = {
         (r"Grand California", ["Crafter"]),
         (r"CC", ["Passat"]),
         (r"Käfer", ["Beetle"]),
-        (r"T\d", ["Transporter", "Multivan", "Caravelle", "California"]),
+        (r"T\d|Transporter", ["Transporter", "Multivan", "Caravelle", "California"]),
         (r"Transporter|Multivan|Caravelle|California", ["Transporter", "T4", "T5", "T6", "T7"]),
     ],
 }

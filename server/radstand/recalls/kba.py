@@ -7,7 +7,7 @@ from radstand.recalls.name_matching import match_model_names, suggest_models
 from radstand.recalls.schemas import Recall, RecallMatch, RecallSource, RecallSourceStatus
 from radstand.recalls.sources import SourceResult
 from radstand.vehicle_names.families import find_model_family, split_model_words
-from radstand.vehicle_names.makes import MAKES, Make
+from radstand.vehicle_names.makes import MAKES
 from radstand.vehicle_names.words import find_similar_names, normalize_name
 
 # Model cells that leave open which models are affected; "U. W." means "and others".
@@ -21,7 +21,7 @@ def search_kba_export(export: KbaExport | None, car: Car) -> SourceResult:
         return SourceResult(RecallSource.KBA, RecallSourceStatus.UNAVAILABLE)
     kba_make = export.get("".join(car.make_words))
     rows_by_model = dict(kba_make.rows_by_model) if kba_make else {}
-    for name, rows in find_related_make_rows(export, car.make).items():
+    for name, rows in find_related_make_rows(export, car).items():
         rows_by_model[name] = rows_by_model.get(name, []) + rows
     matches = match_model_names(car, rows_by_model)
     unspecified_matches = match_unspecified_models(car, rows_by_model)
@@ -40,12 +40,13 @@ def search_kba_export(export: KbaExport | None, car: Car) -> SourceResult:
     return SourceResult(RecallSource.KBA, status, recalls, suggestions, manufacturer_url)
 
 
-def find_related_make_rows(export: KbaExport, make: Make | None) -> RowsByModel:
-    """Return the rows of a parent or sister make that can name a model of make: SEAT BORN."""
+def find_related_make_rows(export: KbaExport, car: Car) -> RowsByModel:
+    """Return the rows of a parent or sister make that can name the car: SEAT BORN."""
+    make = car.make
     related_make = find_related_make(make) if make else None
     if make is None or related_make is None or normalize_name(related_make.name) not in export:
         return {}
-    shared_keys = {"", *(normalize_name(model) for model in make.models)}
+    shared_keys = {"", *car.model_words[:1], *map(normalize_name, make.models)}
     return {
         name: rows
         for name, rows in export[normalize_name(related_make.name)].rows_by_model.items()

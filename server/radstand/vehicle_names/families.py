@@ -3,22 +3,35 @@
 import re
 from functools import cache, lru_cache
 
-from radstand.vehicle_names.makes import MAKES_BY_KEY, Make
-from radstand.vehicle_names.model_aliases import DESIGNATION_PATTERNS, MODEL_ALIASES, MODEL_CODES
+from radstand.vehicle_names.makes import MAKES_BY_KEY, Make, find_make
+from radstand.vehicle_names.model_aliases import (
+    DEFAULT_MODELS,
+    DESIGNATION_PATTERNS,
+    MODEL_ALIASES,
+    MODEL_CODES,
+)
 from radstand.vehicle_names.words import find_leading_key, format_name, normalize_name, split_words
 
-DISPLACEMENT_PATTERN = re.compile(r"(?<=\s)\d[.,]\d+")
+# "T 6.1" is a generation of the VW van.
+DISPLACEMENT_PATTERN = re.compile(r"(?<=\s)(?<!\b[Tt]\s)\d[.,]\d+")
+# Typed without a space before or after the model: CROSSPOLO, ECORSA; GOLFVII, ASTRAJ, FIESTAST.
+UNSPACED_PREFIX_PATTERN = re.compile(r"^(CROSS|GRAND|NEW|E)(?=[A-Z]{4})")
+UNSPACED_SUFFIX_PATTERN = re.compile(
+    r"(?<=[A-Z]{4})([IVX]+|[A-Z]\d?|MK\d|GT[IDE]?|RS|ST|[CK]OMBI|CABRIO|TURNIER|VARIANT)$"
+)
 MAX_MAKE_WORD_COUNT = 3
 
 
 @lru_cache(maxsize=4096)
 def find_model_family(make: Make, model: str) -> str | None:
     """Return the catalog's name for model, ignoring generation, body style, engine and trim."""
+    if make.name in DEFAULT_MODELS and find_make(model) == make:
+        return DEFAULT_MODELS[make.name]
     words = split_model_words(make, model)
     for family, codes in MODEL_CODES.get(make.name, {}).items():
         if find_leading_key(words, codes.split()):
             return match_family(make, words[1:]) or family
-    return match_family(make, words)
+    return match_family(make, words) or match_unspaced_family(make, words)
 
 
 def format_model_name(make: Make | None, model: str) -> str:
@@ -44,14 +57,33 @@ def split_model_words(make: Make | None, model: str) -> list[str]:
 
 
 def match_family(make: Make, words: list[str]) -> str | None:
+    """Return the first family that words name, by an engine designation or by its name."""
     families_by_key = index_families(make)
-    for pattern, template in DESIGNATION_PATTERNS.get(make.name, []):
-        if match := re.search(pattern, " ".join(words)):
-            return families_by_key[normalize_name(match.expand(template))]
-    for start_index in range(len(words)):
-        key = find_leading_key(words[start_index:], families_by_key)
-        if key and (start_index == 0 or is_distinctive_key(key)):
+    for index in range(len(words)):
+        if family := match_designation(make, words, index):
+            return families_by_key[normalize_name(family)]
+        key = find_leading_key(words[index:], families_by_key)
+        if key and (index == 0 or is_distinctive_key(key)):
             return families_by_key[key]
+    return None
+
+
+def match_designation(make: Make, words: list[str], start_index: int) -> str | None:
+    # The 800 of "F 800" belongs to the letter before it.
+    if start_index > 0 and not is_distinctive_key(words[start_index - 1]):
+        return None
+    for pattern, template in DESIGNATION_PATTERNS.get(make.name, []):
+        match = re.search(pattern, " ".join(words[start_index:]))
+        if match and (start_index == 0 or is_distinctive_key(match[0])):
+            return match.expand(template)
+    return None
+
+
+def match_unspaced_family(make: Make, words: list[str]) -> str | None:
+    first_word = "".join(words[:1]).removeprefix(normalize_name(make.name))
+    for affix_pattern in (UNSPACED_PREFIX_PATTERN, UNSPACED_SUFFIX_PATTERN):
+        if family := match_family(make, [affix_pattern.sub("", first_word), *words[1:]]):
+            return family
     return None
 
 
