@@ -11,6 +11,7 @@ from radstand.listings.quantities import parse_mileage_km, parse_power_kw, parse
 from radstand.listings.schemas import Listing
 from radstand.listings.vocabulary import (
     is_buy_request,
+    is_lease_transfer,
     mentions_damage,
     parse_fuel_type,
     parse_gearbox,
@@ -86,6 +87,7 @@ def is_cash_price(price: Decimal, draft: ListingDraft) -> bool:
     return (
         MIN_PRICE <= price <= MAX_PRICE
         and not is_monthly_rate(price, draft)
+        and not is_lease_transfer(draft.title)
         and not is_other_price_in_text(price, draft.title)
     )
 

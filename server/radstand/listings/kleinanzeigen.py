@@ -12,7 +12,7 @@ from radstand.listings.errors import NotForSaleError
 from radstand.listings.quantities import parse_display_number, parse_json_number
 from radstand.listings.titles import split_title
 
-DELETED_FLAG_PATTERN = re.compile(r"showDeletedVeil\"?\s*:\s*true")
+NOT_FOR_SALE_FLAG_PATTERN = re.compile(r"(showDeletedVeil|adExpired|isWantedAdType)\"?\s*:\s*true")
 # Such as "Weitere BMW", which the portal lists for a model outside its catalogue.
 CATCH_ALL_NAME_PATTERN = re.compile(r"^(Weitere|Andere|Sonstige)\b.*")
 
@@ -83,6 +83,6 @@ def read_astro_layout(document: HtmlElement) -> ListingDraft | None:
 
 
 def read_kleinanzeigen_page(document: HtmlElement) -> ListingDraft | None:
-    if any(map(DELETED_FLAG_PATTERN.search, document.xpath("//script/text()"))):
-        raise NotForSaleError("The listing has showDeletedVeil=true")
+    if match := NOT_FOR_SALE_FLAG_PATTERN.search("".join(document.xpath("//script/text()"))):
+        raise NotForSaleError(f"The listing has {match[1]}=true")
     return read_astro_layout(document) or read_classic_layout(document)

@@ -5,15 +5,18 @@ from dataclasses import dataclass
 
 import httpx
 
-from radstand.listings.portals import PORTAL_BY_HOST, Portal
+from radstand.listings.portals import Portal, find_portal
 from radstand.listings.schemas import LinkInspection, LinkStatus
 
+# Letters, digits and ASCII punctuation except <, > and "; no emoji or invisible marks.
+URL_CHARACTER = r"[\w!#-/:;=?@\[\]{|}~]"
 # A host without a scheme needs a path, so that "gesehen auf mobile.de" is not a link.
+SCHEMELESS_HOST = r"(?<![\w.@/-])(?:[a-z0-9-]{1,63}\.){1,4}[a-z]{2,10}"
 LINK_PATTERN = re.compile(
-    r"https?://[^\s<>\"]+|(?<![\w.@/-])(?:[a-z0-9-]{1,63}\.){1,4}[a-z]{2,10}/[^\s<>\"]*",
+    rf"(?:https?://|{SCHEMELESS_HOST}/){URL_CHARACTER}*",
     re.IGNORECASE,
 )
-TRAILING_PUNCTUATION = ".,;:!?)]}'“”»«…*"
+TRAILING_PUNCTUATION = ".,;:!?)]}'*"
 TRACKING_PREFIXES = ("utm_", "fbclid=", "gclid=")
 MAX_LINK_COUNT = 20
 
@@ -44,12 +47,13 @@ def normalize_url(link_text: str) -> httpx.URL:
 def parse_link(link_text: str) -> Link:
     try:
         url = normalize_url(link_text)
-        portal = PORTAL_BY_HOST.get(url.host)
+        portal = find_portal(url.host)
     except (httpx.InvalidURL, ValueError):
         return Link(link_text, None, None)
-    detail_pattern = portal.detail_pattern if portal else None
-    match = re.search(detail_pattern, url.path, re.IGNORECASE) if detail_pattern else None
-    return Link(str(url), portal, match[1].lower() if match else None)
+    if portal is None:
+        return Link(str(url), None, None)
+    parameter_id = url.params.get(portal.id_parameter) if portal.id_parameter else None
+    return Link(str(url), portal, portal.find_listing_id(url.path) or parameter_id or None)
 
 
 def find_link(text: str) -> Link | None:

@@ -13,10 +13,9 @@ IRRELEVANT_ELEMENTS_XPATH = "//nav | //footer | //noscript | //template | //sele
 
 
 def is_other_listing(href: str, link: Link) -> bool:
-    detail_pattern = link.portal.detail_pattern if link.portal else None
     path = re.sub(r"^(https?:)?//[^/]+|[?#].*", "", href)
-    match = re.search(detail_pattern, path, re.IGNORECASE) if detail_pattern else None
-    return match is not None and match[1].lower() != link.listing_id
+    listing_id = link.portal.find_listing_id(path) if link.portal else None
+    return listing_id not in (None, link.listing_id)
 
 
 def find_card(anchor: HtmlElement) -> HtmlElement:

@@ -1,5 +1,6 @@
 """The listing portals. Only the hosts of READABLE_PORTALS are ever fetched."""
 
+import re
 from dataclasses import dataclass
 
 
@@ -12,10 +13,16 @@ class Portal:
     detail_pattern: str | None = None
     currency: str = "EUR"
     extra_hosts: tuple[str, ...] = ()
+    # The query parameter that holds the id in a short link, which redirects to the detail path.
+    id_parameter: str | None = None
 
     @property
     def hosts(self) -> tuple[str, ...]:
         return (self.domain, f"www.{self.domain}", *self.extra_hosts)
+
+    def find_listing_id(self, path: str) -> str | None:
+        match = re.search(self.detail_pattern, path, re.IGNORECASE) if self.detail_pattern else None
+        return match[1].lower() if match else None
 
 
 AUTOSCOUT24 = "AutoScout24"
@@ -48,7 +55,13 @@ READABLE_PORTALS = (
         r"^/s-anzeige/(?:[^/]+/)?(\d+)(?:-216(?:-\d+)?)?/?$",
         extra_hosts=("m.kleinanzeigen.de", "ebay-kleinanzeigen.de", "www.ebay-kleinanzeigen.de"),
     ),
-    Portal(WILLHABEN, "willhaben.at", "AT", r"/gebrauchtwagen/d/auto/(?:[^/]*-)?(\d+)/?$"),
+    Portal(
+        WILLHABEN,
+        "willhaben.at",
+        "AT",
+        r"/gebrauchtwagen/d/auto/(?:[^/]*-)?(\d+)/?$",
+        id_parameter="adId",
+    ),
     Portal("Autohero", "autohero.com", None, rf"/id/{UUID}"),
     Portal("pkw.de", "pkw.de", "DE", r"/fahrzeuge/details/(\w+)", extra_hosts=("suche.pkw.de",)),
     Portal("AutoUncle", "autouncle.de", "DE", AUTOUNCLE_PATH),
@@ -78,14 +91,9 @@ READABLE_PORTALS = (
 )
 
 REFUSING_PORTALS = (
-    Portal(
-        "mobile.de",
-        "mobile.de",
-        "DE",
-        extra_hosts=("suchen.mobile.de", "m.mobile.de", "link.mobile.de", "home.mobile.de"),
-    ),
+    Portal("mobile.de", "mobile.de", "DE"),
     Portal("AutoScout24.ch", "autoscout24.ch", "CH", currency="CHF"),
-    Portal("Facebook", "facebook.com", None, extra_hosts=("m.facebook.com",)),
+    Portal("Facebook", "facebook.com", None),
     Portal("tutti.ch", "tutti.ch", "CH", currency="CHF"),
     Portal("Ricardo", "ricardo.ch", "CH", currency="CHF"),
     Portal("Comparis", "comparis.ch", "CH", currency="CHF"),
@@ -96,7 +104,13 @@ REFUSING_PORTALS = (
     Portal("coches.net", "coches.net", "ES"),
 )
 
-PORTAL_BY_HOST = {
-    host: portal for portal in READABLE_PORTALS + REFUSING_PORTALS for host in portal.hosts
-}
-READABLE_HOSTS = frozenset(host for portal in READABLE_PORTALS for host in portal.hosts)
+PORTAL_BY_HOST = {host: portal for portal in READABLE_PORTALS for host in portal.hosts}
+READABLE_HOSTS = frozenset(PORTAL_BY_HOST)
+
+
+def find_portal(host: str) -> Portal | None:
+    """A refusing portal is never fetched, so any of its subdomains identifies it."""
+    refusing_portals = (
+        portal for portal in REFUSING_PORTALS if f".{host}".endswith(f".{portal.domain}")
+    )
+    return PORTAL_BY_HOST.get(host) or next(refusing_portals, None)

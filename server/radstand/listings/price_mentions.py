@@ -3,44 +3,61 @@
 import re
 from decimal import Decimal
 
-from radstand.listings.quantities import NUMBER, convert_number_match
+from radstand.listings.quantities import AMOUNT_PATTERN, convert_amount_match
 
-CONTEXT_LENGTH = 40
+CONTEXT_LENGTH = 50
 CURRENCY = r"(?:€|euro?|chf|pln|zł|kr)"
+VAT = r"(?:gesetzl\w*\.? )?(?:\d+ ?% ?)?(?:mwst|mehrwertsteuer|ust|vat|btw)"
+GROSS = rf"brutto|inkl\.? {VAT}\.?"
+NET = rf"netto|net\b|(?:zzgl|zuzüglich|exkl|excl|ohne|plus|\+)\.? ?{VAT}"
 RATE = r"mtl|monatl\w*|(?:/ ?|pro |im |per |a |par )(?:mon\w*|maand|mois)|p\. ?m\b"
-NET = r"netto|net\b|(?:zzgl|exkl|excl|ohne|plus|\+)\.? ?(?:\d+ ?% ?)?(?:mwst|ust|vat|btw)"
 OTHER_PRICE_LABEL = (
-    r"netto\w*|export\w*|neupreis|np|uvp|upe|listenpreis|statt|vorher|anzahlung|sonderzahlung"
-    r"|\w*rate|leasing|finanzierung\w*|financiado|mtl|monatl\w*|monthly"
+    rf"netto\w*\)?|preis (?:{NET})\.?|export\w*|neupreis|np\.?|uvp|upe|listenpreis|statt|vorher"
+    r"|anzahlung|sonderzahlung|restwert|\w*rate|leasing|finanzierung\w*|financiado|mtl\.?"
+    r"|monatl\w*\.?|monthly"
 )
-AMOUNT_PATTERN = re.compile(rf"{NUMBER}(?P<thousands> ?(?:k|tsd)\b)?", re.IGNORECASE)
-# A label that follows another amount belongs to that amount: "9.999 € netto 11.899 €".
+FILLER_WORDS = r"(?:(?:ab|nur|von|from|war|beträgt|liegt bei|lag bei|ca\.?) *)*"
+SMALL_AMOUNT = r"\d{2,3}(?![.,]?\d{3})"
+
 LABEL_BEFORE_PATTERN = re.compile(
-    rf"(?:(?<![€\d] )\b(?:{OTHER_PRICE_LABEL})\.?|\b(?:(?:{OTHER_PRICE_LABEL})\.?:|statt))"
-    rf" *(?:(?:ab|nur|von|from) *)?{CURRENCY}? *\Z",
-    re.IGNORECASE,
+    rf"\b(?P<label>(?:{OTHER_PRICE_LABEL}):?) *{FILLER_WORDS}{CURRENCY}? *\Z", re.IGNORECASE
 )
-# A label that precedes another amount belongs to that amount: "16.950 € mtl. 149 €".
 LABEL_AFTER_PATTERN = re.compile(
-    rf"[.,\- ]*{CURRENCY}? *(?:\((?!\w+\.? \d+[.,]?\d{{3}}))?"
-    rf"(?:(?:{RATE})\b(?![.: ]*(?:ab )?\d{{2,3}}(?![.,]?\d{{3}}))"
-    rf"|(?:{NET})\b(?!:))| ?km\b(?![-:])",
+    rf"[.,\- ]*{CURRENCY}?[* ]*(?:(?:{GROSS}) )?"
+    # Parentheses that hold an amount of their own label that amount: "11.900 € (netto 10.000 €)".
+    r"(?:\((?!\w+\.? \d+[.,]?\d{3}))?"
+    # A rate label before a small amount belongs to that amount: "16.950 € mtl. 149 €".
+    rf"(?:(?:{RATE})\b(?![.: ]*(?:rate:? )?{FILLER_WORDS}{SMALL_AMOUNT})|(?:{NET})\b(?!:))",
     re.IGNORECASE,
 )
+DISTANCE_UNIT_PATTERN = re.compile(r" ?(?:km|kilometer)\b(?![-:])", re.IGNORECASE)
+AMOUNT_OR_NEGATION_PATTERN = re.compile(r"(?:[€\d]|\bkeine?) \Z", re.IGNORECASE)
 RATE_OFFER_PATTERN = re.compile(rf"leasing|\babo\b|\brate\b|{RATE}", re.IGNORECASE)
+
+
+def ends_with_label(text: str) -> bool:
+    match = LABEL_BEFORE_PATTERN.search(text)
+    if match is None:
+        return False
+    if match["label"].lower().endswith((":", "statt")):
+        return True
+    # In "9.999 € netto 11.899 €" and "kein Export 11.899 €", the label is not that of 11.899.
+    return not AMOUNT_OR_NEGATION_PATTERN.search(text[: match.start()])
 
 
 def is_labelled_as_other_price(match: re.Match[str]) -> bool:
     text_before = match.string[max(0, match.start() - CONTEXT_LENGTH) : match.start()]
     text_after = match.string[match.end() : match.end() + CONTEXT_LENGTH]
-    return bool(LABEL_BEFORE_PATTERN.search(text_before) or LABEL_AFTER_PATTERN.match(text_after))
+    return ends_with_label(text_before) or bool(
+        LABEL_AFTER_PATTERN.match(text_after) or DISTANCE_UNIT_PATTERN.match(text_after)
+    )
 
 
 def find_mentions(amount: Decimal, text: str) -> list[re.Match[str]]:
     return [
         match
         for match in AMOUNT_PATTERN.finditer(re.sub(r"[^\S\n]", " ", text))
-        if int(convert_number_match(match) * (1000 if match["thousands"] else 1)) == int(amount)
+        if int(convert_amount_match(match)) == int(amount)
     ]
 
 

@@ -12,6 +12,10 @@ NUMBER = (
     r"(?:(?P=separator)\d{3})?(?![.,'’]?\d{3})|\d{1,9})(?:[.,](?P<fraction>\d{1,2}))?(?!\d)"
 )
 NUMBER_PATTERN = re.compile(NUMBER)
+# Sellers abbreviate thousands: "12,5k", "12 Tsd.", "98 tkm", "98.xxx km".
+AMOUNT_PATTERN = re.compile(
+    rf"{NUMBER}(?P<thousands> ?(?:k|tsd|tausend)\b| ?t(?=km|€)|\.?xxx)?", re.IGNORECASE
+)
 JSON_DECIMAL_PATTERN = re.compile(r"\d{1,9}(\.\d+)?")
 GROUPED_INTEGER_PATTERN = re.compile(r"\d{1,3}\.\d{3}")
 YEAR_PATTERN = re.compile(r"(?<!\d)((?:19|20)\d\d)(?:[01]\d)?(?!\d)")
@@ -24,6 +28,12 @@ HORSEPOWER_PATTERN = re.compile(rf"{NUMBER}\s*(?:(?i:ps|b?hp|cv|ch|pk|hk|cp|n12)
 def convert_number_match(match: re.Match[str]) -> Decimal:
     digits = re.sub(r"\D", "", match["integer"])
     return Decimal(f"{digits}.{match['fraction'] or 0}")
+
+
+def convert_amount_match(match: re.Match[str]) -> Decimal:
+    number = convert_number_match(match)
+    # "98.000 tkm" is a common way to write 98,000 km.
+    return number * 1000 if match["thousands"] and number < 1000 else number
 
 
 def parse_display_number(text: str) -> Decimal | None:
@@ -46,9 +56,10 @@ def parse_year(text: str) -> int | None:
 
 def parse_mileage_km(text: str) -> int | None:
     """A number without a unit is in kilometres."""
-    distance = parse_display_number(text)
-    if distance is None:
+    match = AMOUNT_PATTERN.search(text)
+    if match is None:
         return None
+    distance = convert_amount_match(match)
     unit = MILEAGE_UNIT_PATTERN.search(text.lower())
     return round(distance * KM_PER_UNIT[unit[1]] if unit else distance)
 

@@ -32,11 +32,15 @@ CURRENCY_PATTERNS = {
 # Portals file a mild hybrid under its combustion fuel.
 MILD_HYBRID_PATTERN = re.compile(r"mild[ -]?hybrid", re.IGNORECASE)
 DAMAGE_PATTERN = re.compile(
-    r"schaden\b|\bbeschädigt|\bdefekt|\bunfall(wagen|fahrzeug|auto)?\b(?![ -]?frei)|bastler"
-    r"|schlacht|ersatzteil|teile(träger|spender)|nicht fahr(bereit|tauglich)|\bdamaged\b",
+    r"sch[aä]den\b|\bbeschädigt|defekt|kaputt|verunfallt|\bdamaged\b"
+    r"|\bunfall(wagen|fahrzeug|auto)?\b(?![ -]?frei|- (und|&))"
+    r"|bastler|schlacht|ersatzteil|teile(träger|spender)"
+    r"|nicht fahr(bereit|tauglich)|springt nicht an|läuft nicht",
     re.IGNORECASE,
 )
-NEGATED_WORD_PATTERN = re.compile(r"\b(kein\w*|ohne|not?)\s+\w+", re.IGNORECASE)
+# The optional word is an adjective: "keine bekannten Schäden".
+NEGATED_WORD_PATTERN = re.compile(r"\b(kein\w*|ohne|not?)\s+(\w+[tr]en?\s+)?\w+", re.IGNORECASE)
+LEASE_TRANSFER_PATTERN = re.compile(r"leasing\w*[ -]?(zur )?(ü|ue)bernahme", re.IGNORECASE)
 BUY_REQUEST_PATTERN = re.compile(
     r"^\W*((ich|wir) )?(suchen?|kaufen?)\b|\bgesucht?\b|^\W*(auto)?ankauf\b", re.IGNORECASE
 )
@@ -65,3 +69,7 @@ def mentions_damage(text: str) -> bool:
 
 def is_buy_request(title: str) -> bool:
     return bool(BUY_REQUEST_PATTERN.search(title))
+
+
+def is_lease_transfer(title: str) -> bool:
+    return bool(LEASE_TRANSFER_PATTERN.search(title))

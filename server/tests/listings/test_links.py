@@ -58,6 +58,8 @@ def test_each_of_the_37_readable_portals_recognizes_its_detail_link():
     [
         f"Schau mal, was ich gefunden habe: {LISTING_URL}.",
         f"Golf ({LISTING_URL})",
+        f"\u200e{LISTING_URL}\u200e",
+        f"{LISTING_URL}👍",
         f"{LISTING_URL}?utm_source=share&utm_medium=app#photos",
         "www.kleinanzeigen.de/s-anzeige/golf/123456-216-99",
         "HTTP://WWW.Kleinanzeigen.de/s-anzeige/golf/123456-216-99",
@@ -73,6 +75,8 @@ def test_find_link_extracts_the_clean_url_from_share_text(text):
     [
         ("https://suchen.mobile.de/fahrzeuge/details.html?id=123456789", "refused"),
         ("https://link.mobile.de/aB3x", "refused"),
+        ("https://de-de.facebook.com/marketplace/item/1/", "refused"),
+        ("https://www.willhaben.at/iad/object?adId=123456", "readable"),
         ("https://www.autoscout24.de/lst/bmw/320", "not_a_listing"),
         ("https://www.kleinanzeigen.de/s-anzeige/felgen/123456-223-99", "not_a_listing"),
         ("https://www.kleinanzeigen.de.example.com/s-anzeige/golf/1-216-9", "unknown_portal"),

@@ -93,8 +93,9 @@ def test_vb_without_an_amount_is_unreadable():
     assert parse_listing(KLEINANZEIGEN_URL, KLEINANZEIGEN_PAGE.replace("12.000 € ", "")) is None
 
 
-def test_a_deleted_kleinanzeigen_listing_is_unreadable():
-    html = f"<script>init({{showDeletedVeil: true}})</script>{KLEINANZEIGEN_PAGE}"
+@pytest.mark.parametrize("flag", ["showDeletedVeil", "adExpired", "isWantedAdType"])
+def test_a_kleinanzeigen_page_flagged_as_not_for_sale_is_unreadable(flag):
+    html = f"<script>init({{{flag}: true}})</script>{KLEINANZEIGEN_PAGE}"
 
     assert parse_listing(KLEINANZEIGEN_URL, html) is None
 
@@ -103,7 +104,8 @@ def test_a_deleted_kleinanzeigen_listing_is_unreadable():
     "car",
     [
         pytest.param(SampleCar(price_euros=1), id="placeholder"),
-        pytest.param(SampleCar(price_euros=299, version="Leasingübernahme"), id="leasing rate"),
+        pytest.param(SampleCar(price_euros=299, version="Leasing"), id="leasing rate"),
+        pytest.param(SampleCar(price_euros=3000, version="Leasingübernahme"), id="lease transfer"),
         pytest.param(SampleCar(version="12.000 € netto"), id="net price"),
         pytest.param(SampleCar(version="gesucht"), id="buy request"),
     ],

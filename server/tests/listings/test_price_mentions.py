@@ -22,6 +22,9 @@ from radstand.listings.price_mentions import is_cash_price_in_text
         "11.900 € mtl. 149 €",
         "11.900 € Finanzierung möglich",
         "Finanzierung\n11.900 €",
+        "11.900 € Monatliche Rate ab 149 €",
+        "Kein Export. 11.900 € VB",
+        "kein Leasing 11.900 €",
         "statt 12.900 € nur 11.900 €",
     ],
 )
@@ -43,6 +46,10 @@ def test_accepts_a_cash_price(text):
         (10000, "10.000,- € zzgl. 19 % MwSt."),
         (6700, "Preis: Export 6.700 €"),
         (12900, "11.900 € statt 12.900 €"),
+        (10000, "Preis (netto): 10.000 €"),
+        (10000, "10.000 € zzgl. gesetzl. MwSt."),
+        (1890, "1.890 € inkl. MwSt. pro Monat"),
+        (1890, "Die Rate beträgt 1.890 €"),
         (31000, "Neupreis: 31.000 €"),
     ],
 )

@@ -43,7 +43,15 @@ def test_parse_year(text):
 
 @pytest.mark.parametrize(
     ("text", "expected_km"),
-    [("70.000 km", 70000), ("136 278 KMT", 136278), ("12 500 mil", 125000), ("1000 SMI", 1609)],
+    [
+        ("70.000 km", 70000),
+        ("136 278 KMT", 136278),
+        ("12 500 mil", 125000),
+        ("1000 SMI", 1609),
+        ("98 tkm", 98000),
+        ("98.000 tkm", 98000),
+        ("198.xxx km", 198000),
+    ],
 )
 def test_parse_mileage_km(text, expected_km):
     assert parse_mileage_km(text) == expected_km
