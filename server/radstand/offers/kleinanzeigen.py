@@ -4,7 +4,7 @@ from lxml.html import HtmlElement
 
 from radstand.listings.documents import get_text_lines, parse_html, select_text
 from radstand.listings.draft import ListingDraft
-from radstand.listings.quantities import parse_display_number
+from radstand.listings.quantities import KW_PER_PS, parse_display_number
 from radstand.listings.schemas import Gearbox
 from radstand.offers.cards import build_offer
 from radstand.offers.model_names import build_slug
@@ -14,6 +14,7 @@ from radstand.vehicle_names.makes import split_make
 from radstand.vehicles.models import FuelType
 
 ORIGIN = "https://www.kleinanzeigen.de"
+TITLE_POWER_PATTERN = re.compile(r"\b\d{2,3} ?(?:ps|kw)\b", re.IGNORECASE)
 FUEL_FILTERS: dict[FuelType | None, str] = {
     FuelType.PETROL: "benzin",
     FuelType.DIESEL: "diesel",
@@ -32,6 +33,7 @@ def build_search_url(query: OfferQuery) -> str:
         "fuel_s": FUEL_FILTERS.get(query.fuel_type),
         "km_i": "%2C".join(map(str, query.mileages_km or [])),
         "marke_s": build_slug(query.make).replace("-", "_"),
+        "power_i": "%2C".join(str(round(kw / KW_PER_PS)) for kw in query.powers_kw or []),
         "schaden_s": "nein",
         "shift_s": GEARBOX_FILTERS.get(query.gearbox),
     }
@@ -59,6 +61,7 @@ def read_card(card: HtmlElement, query: OfferQuery) -> Offer | None:
         title=title,
         first_registration=find_line(r"EZ (\d\d/)?\d{4}", lines),
         mileage=find_line(r"[\d.]+ km", lines),
+        power=" ".join(TITLE_POWER_PATTERN.findall(title)),
         # A card shows neither fuel nor gearbox; the search has filtered by them.
         fuel=FUEL_FILTERS.get(query.fuel_type, ""),
         gearbox=GEARBOX_FILTERS.get(query.gearbox, ""),

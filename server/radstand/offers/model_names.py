@@ -10,17 +10,35 @@ from radstand.vehicle_names.families import find_model_family, split_model_words
 from radstand.vehicle_names.makes import Make, find_make
 from radstand.vehicle_names.words import find_leading_key, normalize_name, split_words
 
-# Portals list these makes by engine designation: 320 and C 220, not 3er and C-Klasse.
+# Numbers of a title that are not an engine: 184 PS, 150 000 km, a 360° camera.
+OTHER_NUMBER_PATTERN = re.compile(r"\b(?:\d+(?: \d{3} ?KM| ?(?:PS|KW|CV|HP|T?KM))\b|360)")
+# Portals list these models by designation: 320, C 220 and T6 Multivan, not 3er, C-Klasse and T6.
 DESIGNATION_PATTERNS = {
-    "BMW": r"\b([1-8]\d\d)(?!\d| ?(?:PS|KW|\d{3}))",
-    "Mercedes-Benz": r"\b([ABCEGRSV]|ML|[CGS]L[A-Z]?|EQ[A-Z]) ?(\d\d0?)(?!\d)",
+    "BMW": r"\b([1-8]\d\d)(?!\d| \d{3})",
+    "Mercedes-Benz": r"\b([ABCEGRSV]|ML|[CGS]L[A-Z]?|EQ[A-Z])(?: KLASSE)? ?(\d\d0?)(?!\d)",
+    "VW": r"\b(T[3-7])(?: [12])? (MULTIVAN|CALIFORNIA|CARAVELLE|TRANSPORTER|KOMBI)\b",
 }
 
 
 def find_designation(make: Make, model: str) -> str | None:
     pattern = DESIGNATION_PATTERNS.get(make.name)
-    match = re.search(pattern, " ".join(split_model_words(make, model))) if pattern else None
-    return " ".join(match.groups()) if match else None
+    text = OTHER_NUMBER_PATTERN.sub("", " ".join(split_model_words(make, model)))
+    match = re.search(pattern, text) if pattern else None
+    if match is None:
+        return None
+    designation = " ".join(match.groups())
+    is_same_family = find_model_family(make, designation) == find_model_family(make, model)
+    return designation if is_same_family else None
+
+
+def select_specific_name(make: Make, listing: Listing) -> str:
+    """Prefer a title that refines the model: "C 63" for C-Klasse, or "Golf Plus" for Golf."""
+    family = find_model_family(make, listing.model)
+    title_family = find_model_family(make, listing.title)
+    is_refined = family is not None and f"{title_family} ".startswith(f"{family} ")
+    return (
+        listing.title if is_refined and not find_designation(make, listing.model) else listing.model
+    )
 
 
 def get_search_names(listing: Listing) -> tuple[str, str]:
@@ -31,8 +49,8 @@ def get_search_names(listing: Listing) -> tuple[str, str]:
     # AutoScout24's own names are finer than the catalog's families: Cooper SE, Golf Variant.
     if listing.portal_name == AUTOSCOUT24:
         return make.full_name, listing.model
-    model = find_designation(make, listing.model) or find_model_family(make, listing.model)
-    return make.full_name, model or listing.model
+    model = select_specific_name(make, listing)
+    return make.full_name, find_designation(make, model) or find_model_family(make, model) or model
 
 
 def build_slug(name: str) -> str:

@@ -58,7 +58,13 @@ def build_queries(listing: Listing) -> list[OfferQuery]:
         model,
         years=build_range(year, min_margin=2),
         mileages_km=build_range(listing.mileage_km, min_margin=40_000, margin_share=0.5),
+        powers_kw=build_range(listing.power_kw, min_margin=0, margin_share=0.3),
         fuel_type=listing.fuel_type,
     )
-    widest_query = OfferQuery(make, model, years=build_range(year, MAX_YEAR_DIFFERENCE))
+    widest_query = OfferQuery(
+        make,
+        model,
+        years=build_range(year, MAX_YEAR_DIFFERENCE),
+        fuel_type=FuelType.ELECTRIC if listing.fuel_type is FuelType.ELECTRIC else None,
+    )
     return list(dict.fromkeys([narrow_query, wider_query, widest_query]))

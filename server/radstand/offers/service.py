@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable
 
 from radstand.listings.links import parse_link
 from radstand.listings.schemas import Listing
-from radstand.offers.model_names import is_same_model
+from radstand.offers.model_names import get_search_names, is_same_model
 from radstand.offers.queries import (
     MAX_YEAR_DIFFERENCE,
     OfferQuery,
@@ -13,6 +13,7 @@ from radstand.offers.queries import (
     get_comparison_year,
 )
 from radstand.offers.schemas import Offer
+from radstand.vehicles.models import FuelType
 
 SUFFICIENT_OFFER_COUNT = 8
 # 9,999 and 22,222 euros are real prices.
@@ -21,13 +22,20 @@ PLACEHOLDER_EUROS_PATTERN = re.compile(r"1{3,}|123|1234|12345|123456|1234567|9{6
 FetchOffers = Callable[[OfferQuery], Awaitable[list[Offer]]]
 
 
+def is_same_powertrain(listing: Listing, offer: Offer) -> bool:
+    """An e-Golf and a petrol Golf share a name, but not a market."""
+    fuel_types = {listing.fuel_type, offer.fuel_type} - {None}
+    return FuelType.ELECTRIC not in fuel_types or len(fuel_types) == 1
+
+
 def is_comparable(listing: Listing, offer: Offer) -> bool:
     year = get_comparison_year(listing)
     return (
         not offer.is_damaged
         and not PLACEHOLDER_EUROS_PATTERN.fullmatch(str(offer.price_cents // 100))
         and (year is None or abs(offer.year - year) <= MAX_YEAR_DIFFERENCE)
-        and is_same_model(listing.make, listing.model, offer.make, offer.model)
+        and is_same_powertrain(listing, offer)
+        and is_same_model(*get_search_names(listing), offer.make, offer.model)
     )
 
 

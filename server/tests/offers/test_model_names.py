@@ -19,12 +19,31 @@ def test_search_names_follow_the_portals_spelling(make, model, expected_names):
 
 
 @pytest.mark.parametrize(
+    ("make", "model", "title", "expected_model"),
+    [
+        ("VW", "Golf", "VW Golf Sportsvan 1.4", "Golf Sportsvan"),
+        ("Mercedes", "C-Klasse", "Mercedes C 63 AMG", "C 63"),
+        ("BMW", "X5", "BMW X5 nur 850 € Steuer", "X5"),
+        ("BMW", "3er", "BMW 3er 360° Kamera 306 PS 325.000 km", "3er"),
+        ("VW", "Golf", "Tausche gegen Polo", "Golf"),
+    ],
+)
+def test_title_refines_but_never_replaces_the_model(make, model, title, expected_model):
+    _, search_model = get_search_names(build_golf_listing(make=make, model=model, title=title))
+
+    assert search_model == expected_model
+
+
+@pytest.mark.parametrize(
     ("names", "expected_result"),
     [
         (("VW", "Golf", "Volkswagen", "Schöner Golf VII 1.4"), True),
         (("BMW", "320", "BMW", "BMW E90 320i Automatik"), True),
         (("Austin-Healey", "3000", "Austin Healey", "Austin Healey 3000 MK III"), True),
+        (("BMW", "320", "BMW", "Verkaufe BMW 320d Touring"), True),
         (("BMW", "320", "BMW", "BMW 335i"), False),
+        (("Mercedes", "C 220", "Mercedes", "Mercedes C-Klasse 63 AMG"), False),
+        (("VW", "T6 Multivan", "VW", "VW T6 Transporter Kasten"), False),
         (("VW", "Golf", "VW", "Golf Plus"), False),
         (("Mazda", "3", "BMW", "3"), False),
     ],

@@ -15,6 +15,7 @@ from tests.offers.support import LISTING_URL, build_golf_listing, build_golf_off
         pytest.param(build_golf_offer(11_111), id="repeated digit"),
         pytest.param(build_golf_offer(123_456), id="ascending digits"),
         pytest.param(build_golf_offer(model="Polo"), id="other model"),
+        pytest.param(build_golf_offer(fuel_type="electric"), id="electric version"),
         pytest.param(build_golf_offer(year=2009), id="other generation"),
     ],
 )
@@ -27,6 +28,12 @@ def test_filter_keeps_one_of_two_adverts_for_the_same_car():
     duplicate = build_golf_offer(portal_name="AutoScout24")
 
     assert filter_offers(build_golf_listing(), [offer, duplicate]) == [offer]
+
+
+def test_filter_uses_the_model_that_the_title_refines():
+    offers = [build_golf_offer(9000), build_golf_offer(model="Golf Sportsvan")]
+
+    assert filter_offers(build_golf_listing(title="VW Golf Sportsvan"), offers) == offers[1:]
 
 
 async def test_search_stops_after_a_page_with_enough_offers():

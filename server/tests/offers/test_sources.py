@@ -23,7 +23,7 @@ def test_kleinanzeigen_url_filters_by_facts_and_not_by_price():
     assert kleinanzeigen.build_search_url(QUERY) == (
         "https://www.kleinanzeigen.de/s-autos/volkswagen/golf/k0c216+autos.ez_i:2016%2C2018"
         "+autos.fuel_s:benzin+autos.km_i:56000%2C104000+autos.marke_s:volkswagen"
-        "+autos.schaden_s:nein+autos.shift_s:manuell"
+        "+autos.power_i:116%2C156+autos.schaden_s:nein+autos.shift_s:manuell"
     )
 
 
@@ -32,6 +32,14 @@ def test_autoscout24_card_gives_price_year_mileage_and_power():
 
     facts = (offer.price_cents, offer.year, offer.mileage_km, offer.power_kw)
     assert facts == (1_200_000, 2017, 84_200, 92)
+
+
+def test_kleinanzeigen_card_reads_the_power_from_the_title():
+    html = render_kleinanzeigen_results([SampleCar(version="7 300 PS")])
+
+    [offer] = kleinanzeigen.parse_result_page(html, QUERY)
+
+    assert offer.power_kw == 221
 
 
 def test_kleinanzeigen_card_ignores_the_former_price():
@@ -64,7 +72,11 @@ def test_kleinanzeigen_skips_an_unusable_card(old_text, new_text):
         ("Schlachter", True),
         ("Motorschaden", True),
         ("UNFALL", True),
+        ("Getriebedefekt", True),
+        ("springt nicht an", True),
         ("unfallfrei", False),
+        ("unfall- und schadenfrei", False),
+        ("keine bekannten Schäden", False),
         ("kein Unfall", False),
     ],
 )
