@@ -8,15 +8,22 @@ from babel.numbers import format_currency, format_decimal
 
 from radstand.language import Language
 from radstand.listings.schemas import Listing
+from radstand.price.schemas import PriceVerdict
 from radstand.price.texts import PRICE_TEXTS
 from radstand.price.valuation import (
     Valuation,
     compute_quartiles_cents,
     has_large_adjustments,
     has_missing_facts,
+    has_other_engines,
     has_wide_spread,
 )
-from radstand.price.verdict import compute_fair_range, round_down_offer
+from radstand.price.verdict import (
+    FAIR_MARGIN_PERCENT,
+    classify_price,
+    compute_fair_range,
+    round_down_offer,
+)
 
 CURRENCY_FORMATS = {Language.ENGLISH: "¤#,##0", Language.GERMAN: "#,##0\u00a0¤"}
 MIN_NOTABLE_MILEAGE_DIFFERENCE_KM = 10_000
@@ -57,11 +64,18 @@ class PriceExplainer:
         market = market_template.format(price=self.format_price(self.market_price_cents))
         template = texts.above_market if percent > 0 else texts.below_market
         position = (template if percent else texts.at_market).format(
-            percent=abs(percent), market=market
+            percent=self.format_percent(abs(percent)), market=market
         )
         fair_range = compute_fair_range(self.market_price_cents)
         limits = self.format_range(texts.fair_range, fair_range.min_cents, fair_range.max_cents)
         return f"{position} {limits}"
+
+    def format_percent(self, percent: int) -> str:
+        """A price just outside the fair range rounds to a percentage that counts as fair."""
+        verdict = classify_price(self.listing.asking_price_cents, self.market_price_cents)
+        if percent == FAIR_MARGIN_PERCENT and verdict is not PriceVerdict.FAIR:
+            return self.texts.just_over.format(percent=percent)
+        return str(percent)
 
     def format_range(self, template: str, min_cents: int, max_cents: int) -> str:
         return template.format(
@@ -84,7 +98,7 @@ class PriceExplainer:
         ]
         if mileage_paragraph := self.describe_mileage():
             paragraphs.append(mileage_paragraph)
-        if has_large_adjustments(self.offers):
+        if has_large_adjustments(self.offers) or has_other_engines(self.listing, self.offers):
             paragraphs.append(texts.large_adjustments)
         if self.listing.country not in (None, "DE"):
             paragraphs.append(texts.foreign_market)

@@ -8,6 +8,7 @@ class PriceTexts:
     above_market: str
     below_market: str
     at_market: str
+    just_over: str
     median: str
     estimate: str
     fair_range: str
@@ -33,6 +34,7 @@ ENGLISH_TEXTS = PriceTexts(
     above_market="The asking price is {percent}\u00a0% above {market}.",
     below_market="The asking price is {percent}\u00a0% below {market}.",
     at_market="The asking price matches {market}.",
+    just_over="just over {percent}",
     median="the median of {price}",
     estimate="the AI’s estimate of {price}",
     fair_range="From {minimum} to {maximum} counts as fair.",
@@ -70,6 +72,7 @@ GERMAN_TEXTS = PriceTexts(
     above_market="Der Preis liegt {percent}\u00a0% über {market}.",
     below_market="Der Preis liegt {percent}\u00a0% unter {market}.",
     at_market="Der Preis entspricht {market}.",
+    just_over="gut {percent}",
     median="dem Median von {price}",
     estimate="der KI-Schätzung von {price}",
     fair_range="Als fair gelten {minimum} bis {maximum}.",

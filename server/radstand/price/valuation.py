@@ -135,6 +135,12 @@ def has_large_adjustments(offers: list[ComparableOffer]) -> bool:
     return statistics.median(adjustments) > MAX_CONFIDENT_ADJUSTMENT
 
 
+def has_other_engines(car: CarFacts, offers: list[ComparableOffer]) -> bool:
+    """Tell whether most offers have another or an unknown fuel, for which nothing is adjusted."""
+    other_count = sum(offer.fuel_type != car.fuel_type for offer in offers)
+    return car.fuel_type is not None and other_count > len(offers) / 2
+
+
 def has_missing_facts(car: CarFacts) -> bool:
     return get_comparison_year(car) is None or car.mileage_km is None
 
@@ -145,4 +151,5 @@ def has_low_confidence(car: CarFacts, valuation: Valuation) -> bool:
         or has_missing_facts(car)
         or has_wide_spread(valuation.offers)
         or has_large_adjustments(valuation.offers)
+        or has_other_engines(car, valuation.offers)
     )

@@ -52,6 +52,7 @@ def test_only_the_nearest_offers_count():
         pytest.param(CAR, build_offers([9000, 9500, 10_000, 10_500, 11_000]), False, id="narrow"),
         pytest.param(CAR, build_offers([6000, 8000, 10_000, 12_000, 14_000]), True, id="wide"),
         pytest.param(CAR, build_offers([10_000] * 5, year=2012), True, id="distant offers"),
+        pytest.param(CAR, build_offers([10_000] * 5, fuel_type=None), True, id="unknown engines"),
         pytest.param(build_golf_listing(year=None), build_offers([10_000] * 5), True, id="no year"),
     ],
 )

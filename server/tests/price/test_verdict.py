@@ -2,7 +2,12 @@ import pytest
 from hypothesis import given, settings
 from hypothesis.strategies import integers
 
-from radstand.price.verdict import classify_price, is_suspiciously_cheap, suggest_negotiation
+from radstand.price.verdict import (
+    classify_price,
+    compute_fair_range,
+    is_suspiciously_cheap,
+    suggest_negotiation,
+)
 
 PRICES_CENTS = integers(10_000, 1_000_000_000)
 
@@ -22,6 +27,10 @@ def test_a_price_below_three_quarters_is_suspicious(asking_price_cents, expected
     assert is_suspiciously_cheap(asking_price_cents, 1_000_000) is expected_result
 
 
+def test_fair_range_is_rounded_inwards_to_whole_euros():
+    assert dict(compute_fair_range(1_000_700)) == {"min_cents": 900_700, "max_cents": 1_100_700}
+
+
 def test_negotiation_for_an_expensive_car_aims_at_the_market_price():
     negotiation = suggest_negotiation(1_200_000, 1_000_000)
 
@@ -32,7 +41,7 @@ def test_negotiation_for_an_expensive_car_aims_at_the_market_price():
     }
 
 
-@settings(database=None, deadline=None)
+@settings(derandomize=True, deadline=None)
 @given(PRICES_CENTS, PRICES_CENTS)
 def test_negotiation_ascends_and_never_exceeds_the_asking_price(asking_cents, market_cents):
     negotiation = suggest_negotiation(asking_cents, market_cents)
