@@ -13,8 +13,9 @@ DELIMITER = ";"
 MAX_MALFORMED_ROW_COUNT = 400
 MONITORING_VALUES = ["überwacht", "nicht überwacht", "in Untersuchung", "N/A"]
 OTHER_MODELS = "U. W."
+REFERENCE_CELL_PATTERN = re.compile(r'("?)\d+R?\1;')
 IDENTIFYING_CELLS_PATTERN = re.compile(
-    r';"?(?P<date>\d{4}-\d\d-\d\d)"?;(?P<make>[^;]+);?(?P<models>[^;]*);?(?P<title>[^;]*)'
+    r';(?P<date>\d{4}-\d\d-\d\d);(?P<make>[^;]+);?(?P<models>[^;]*);?(?P<title>[^;]*)'
 )
 PRODUCTION_DATE = r"(?:\d\d\.\d\d\.)?(?:19|20)\d\d"
 PERIOD_CELLS_PATTERN = re.compile(rf";({PRODUCTION_DATE});({PRODUCTION_DATE});")
@@ -42,7 +43,7 @@ def group_lines_by_row(lines: list[str], column_count: int) -> list[list[str]]:
     line_groups: list[list[str]] = []
     for line in lines:
         has_all_cells = line.count(DELIMITER) >= column_count - 1
-        if has_all_cells or not line_groups or IDENTIFYING_CELLS_PATTERN.search(line):
+        if has_all_cells or not line_groups or REFERENCE_CELL_PATTERN.match(line):
             line_groups.append([])
         line_groups[-1].append(line)
     return line_groups

@@ -49,6 +49,12 @@ def test_malformed_row_keeps_its_production_period(export_text):
     assert find_campaign_ids(export_text, "VW", "Polo", year=2010) == []
 
 
+def test_quoted_line_break_before_the_make_does_not_start_a_row():
+    rows = [build_kba_row(reference="1"), build_kba_row(reference="2", manufacturer_code="12\n13")]
+
+    assert find_campaign_ids(serialize_export(rows).decode(), "VW", "Golf") == ["1", "2"]
+
+
 def test_export_with_hundreds_of_malformed_rows_is_rejected():
     export_text = EXPORT.replace("\n", "\n" + "9;AB;2020-01-01;VW;GOLF\n" * 401, 1)
 
