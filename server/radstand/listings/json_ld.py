@@ -57,7 +57,10 @@ def count_distinct_texts(nodes: list[Node], path: str) -> int:
 def find_vehicle_node(document: HtmlElement) -> Node | None:
     """Merge the nodes of a page that describes one car twice, as a Product and as a Car."""
     scripts = document.xpath("//script[@type='application/ld+json']/text()")
-    nodes = find_product_nodes([lowercase_keys(parse_json(script)) for script in scripts])
+    try:
+        nodes = find_product_nodes([lowercase_keys(parse_json(script)) for script in scripts])
+    except RecursionError:
+        return None
     vehicle_nodes = [node for node in nodes if get_types(node) & VEHICLE_TYPES]
     has_several_cars = (
         any(node != vehicle_nodes[0] for node in vehicle_nodes)

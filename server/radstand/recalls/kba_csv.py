@@ -15,7 +15,7 @@ MONITORING_VALUES = ["überwacht", "nicht überwacht", "in Untersuchung", "N/A"]
 OTHER_MODELS = "U. W."
 REFERENCE_CELL_PATTERN = re.compile(r'("?)\d+R?\1;')
 IDENTIFYING_CELLS_PATTERN = re.compile(
-    r';(?P<date>\d{4}-\d\d-\d\d);(?P<make>[^;]+);?(?P<models>[^;]*);?(?P<title>[^;]*)'
+    r";(?P<date>\d{4}-\d\d-\d\d);(?P<make>[^;]+);?(?P<models>[^;]*);?(?P<title>[^;]*)"
 )
 PRODUCTION_DATE = r"(?:\d\d\.\d\d\.)?(?:19|20)\d\d"
 PERIOD_CELLS_PATTERN = re.compile(rf";({PRODUCTION_DATE});({PRODUCTION_DATE});")

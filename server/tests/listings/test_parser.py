@@ -148,6 +148,7 @@ def test_open_graph_without_a_labelled_cash_price_is_unreadable(price_text):
         pytest.param("", id="empty"),
         pytest.param("\x00\ud800", id="binary"),
         pytest.param("<h1>Zugriff verweigert</h1>", id="bot protection"),
+        pytest.param(pages.render_json_ld(0).replace("0", "[" * 600 + "]" * 600), id="deep JSON"),
         pytest.param(AUTOSCOUT24_PAGE[:200], id="truncated"),
         pytest.param(pages.render_next_page({"listingDetails": [1]}), id="changed structure"),
         pytest.param(pages.render_autoscout24_results([SAMPLE_CAR]), id="result page"),
