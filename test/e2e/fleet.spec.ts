@@ -142,7 +142,7 @@ test('a damage reported offline reaches the admin’s PDF with its photo', async
   await page.getByRole('radio', { name: 'Rear' }).click();
   await fillField(page, 'What happened?', 'Reversed into a bollard');
   await choosePhotos(page, 'Gallery');
-  await page.getByText('1 of 8').waitFor();
+  await page.getByText('1 of up to 8 photos').waitFor();
   await pressButton(page, 'Save');
   await page.getByText('Damage saved').waitFor();
   await context.setOffline(false);

@@ -54,7 +54,7 @@ test('mileage log', async ({ page, t }) => {
 
 test('audits', async ({ page, t }) => {
   await openApp(page, '/fleet/audits', await createAccount({ email: 'fleet@example.com' }));
-  await page.getByText('Service 1').waitFor();
+  await page.getByRole('button', { name: /^Service 1/ }).waitFor();
   await saveScreenshot(page, 'fleet-audits');
   await saveAfterPress(page, t('audits.add'), 'audit-templates');
   await saveAfterPress(page, t('audits.templates.driver_check.title'), 'audit-form');

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Column } from '@/components/ui/column';
 import { Notice } from '@/components/ui/notice';
-import { Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { parseDecimal } from '@/lib/forms/parse-decimal';
@@ -25,7 +24,7 @@ export function OdometerFields({ control, lastMileageKm }: OdometerFieldsProps) 
   const endKm = parseDecimal(endText, 0, language);
   const distanceKm = startKm === null || endKm === null ? 0 : Math.max(endKm - startKm, 0);
   return (
-    <Panel gap="md">
+    <Column gap="md">
       <Row gap="md" align="flex-start">
         <Column grow>
           <FormTextField
@@ -67,6 +66,6 @@ export function OdometerFields({ control, lastMileageKm }: OdometerFieldsProps) 
       {distanceKm > LONG_TRIP_KM && (
         <Notice status="warning" message={t('trips.form.longDistance')} />
       )}
-    </Panel>
+    </Column>
   );
 }

@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/row';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
-import { VirtualizedList } from '@/components/ui/virtualized-list';
+import { type ListFrameProps, VirtualizedList } from '@/components/ui/virtualized-list';
 import { getMonth, type MonthRange } from '@/lib/diary/period';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useTripLog } from '@/lib/trips/queries';
@@ -15,14 +14,13 @@ import { spacing } from '@/theme/spacing';
 
 import { TripRow } from './trip-row';
 
-interface TripListProps {
+interface TripListProps extends ListFrameProps {
   vehicle: Vehicle;
   range: MonthRange;
   totals: TripTotal[];
-  header: ReactNode;
 }
 
-export function TripList({ vehicle, range, totals, header }: TripListProps) {
+export function TripList({ vehicle, range, totals, ...frameProps }: TripListProps) {
   const { formatDate, formatMileage } = useLocale();
   const entries = filterByMonths(useTripLog(vehicle), range);
 
@@ -49,7 +47,7 @@ export function TripList({ vehicle, range, totals, header }: TripListProps) {
   }
 
   return (
-    <VirtualizedList items={entries} renderRow={renderRow} header={header} separated={false} />
+    <VirtualizedList items={entries} renderRow={renderRow} {...frameProps} separated={false} />
   );
 }
 

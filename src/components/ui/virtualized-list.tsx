@@ -8,11 +8,16 @@ import { Column } from './column';
 import { Separator } from './separator';
 import { useContentStyle } from './use-content-style';
 
-interface VirtualizedListProps<Item> {
-  items: Item[];
-  renderRow(item: Item, index: number): ReactElement;
+export interface ListFrameProps {
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** False inside a column that already has side padding. */
+  padded?: boolean;
+}
+
+interface VirtualizedListProps<Item> extends ListFrameProps {
+  items: Item[];
+  renderRow(item: Item, index: number): ReactElement;
   separated?: boolean;
 }
 
@@ -21,6 +26,7 @@ export function VirtualizedList<Item extends { id: string }>({
   items,
   renderRow,
   header,
+  padded = true,
   separated = true,
 }: VirtualizedListProps<Item>) {
   const contentStyle = useContentStyle('form');
@@ -35,7 +41,7 @@ export function VirtualizedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...contentStyle, paddingTop: spacing.xs, paddingBottom }}
+      contentContainerStyle={{ ...(padded && contentStyle), paddingTop: spacing.xs, paddingBottom }}
     />
   );
 }

@@ -14,8 +14,8 @@ import type { VehicleValues } from '@/lib/vehicles/vehicle-schema';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-export function isFleetVehicle({ role }: Vehicle): boolean {
-  return role !== 'owner';
+export function isFleetVehicle({ organizationId }: Vehicle): boolean {
+  return organizationId !== null;
 }
 
 /** Omits sold vehicles. */

@@ -95,11 +95,14 @@ export function buildLogDocument(
     label: t(`trips.purposes.${purpose}`),
     value: formatMileage(sumDistances(totals, purpose)),
   }));
+  const dates = [entries.at(-1), entries[0]].flatMap((entry) =>
+    entry ? locale.formatDate(entry.trip.date) : [],
+  );
   // A driver's copy lacks the trips of colleagues, so it names the driver.
   const driverName = vehicle.role === 'driver' && getName(context.accountId);
   return {
     title: `${t('trips.title')} ${vehicle.plate ?? getVehicleName(vehicle)}`,
-    subtitle: [getModelName(vehicle), driverName].filter(Boolean).join(' · '),
+    subtitle: [getModelName(vehicle), dates.join(' – '), driverName].filter(Boolean).join(' · '),
     blocks: [
       {
         type: 'figures',

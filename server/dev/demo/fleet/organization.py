@@ -20,7 +20,7 @@ VEHICLES = [
     ("Pool", "VW", "Golf", 2020, 54_100, BodyType.HATCHBACK, PaintColor.RED),
     ("Service 2", "Ford", "Transit Custom", 2022, 47_900, BodyType.VAN, PaintColor.ORANGE),
     ("Sales", "Škoda", "Superb Combi", 2023, 39_250, BodyType.ESTATE, PaintColor.BLUE),
-    ("Site manager", "VW", "Tiguan", 2022, 58_700, BodyType.SUV, PaintColor.GREEN),
+    ("Projects", "VW", "Tiguan", 2022, 58_700, BodyType.SUV, PaintColor.GREEN),
     ("Management", "BMW", "520d", 2024, 21_300, BodyType.SEDAN, PaintColor.BLACK),
 ]
 
