@@ -42,9 +42,11 @@ test('mileage log', async ({ page, t }) => {
   await openDemoFleet(page);
   await pressButton(page, /^Brandl/);
   await saveAfterPress(page, t('trips.title'), 'trips');
-  await page.getByRole('tab', { name: t('trips.totals.drivers') }).click();
+  // A tab on a phone, and a heading on a tablet.
+  await page.getByText(t('trips.totals.drivers'), { exact: true }).last().click();
   await saveScreenshot(page, 'fleet-trips-drivers');
-  await page.getByRole('tab', { name: t('fleet.vehicles') }).click();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('trips.title'));
   await saveAfterPress(page, 'Service 1', 'log');
   const file = await captureSharedFile(page, () => pressButton(page, t('fleet.exportPdf')));
   await savePdf(page, 'fleet-log', String(file.content));

@@ -1,6 +1,7 @@
 import pytest
 
 from radstand.type_codes.jobs import import_type_codes
+from tests.organizations.support import join_fleet
 from tests.research.support import build_photo, get_ledger_deltas, post_analysis
 from tests.sync.support import seed_vehicle
 
@@ -87,3 +88,13 @@ async def test_vehicle_limit_is_checked_before_the_charge(client):
 
     assert response.json()["code"] == "vehicle_limit_reached"
     assert await get_ledger_deltas(client) == [10]
+
+
+async def test_vehicle_limit_does_not_block_scan_of_fleet_admin(client, fleet):
+    await join_fleet(fleet.admin, client, role="admin")
+    for _ in range(3):
+        await seed_vehicle(client)
+
+    response = await post_scan(client, addsVehicle=True)
+
+    assert response.status_code == 200

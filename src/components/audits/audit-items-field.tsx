@@ -39,7 +39,7 @@ export function AuditItemsField({
     <Field label={t('audits.form.checklist')} error={fieldState.error?.message}>
       {items.map(({ label, isPassed }, index) => (
         <Row key={index}>
-          <Text variant="label" grow>
+          <Text variant="label" tone={isPassed === false ? 'danger' : 'default'} grow>
             {label}
           </Text>
           <View style={styles.switch}>

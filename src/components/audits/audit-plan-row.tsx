@@ -5,20 +5,18 @@ import { ListRow } from '@/components/ui/list-row';
 import { getAuditStatus } from '@/lib/audits/audit-status';
 import type { VehicleAuditPlan } from '@/lib/audits/use-audits';
 import { useToday } from '@/lib/dates/use-today';
-import { useLocale } from '@/lib/i18n/use-locale';
 import { getVehicleName } from '@/lib/vehicles/names';
 
 import { getAuditIcon } from './template-icons';
 
 export function AuditPlanRow({ plan }: { plan: VehicleAuditPlan }) {
-  const { formatDate } = useLocale();
   const status = getAuditStatus(plan, useToday());
   return (
     <ListRow
       icon={getAuditIcon(plan.template)}
       title={getVehicleName(plan.vehicle)}
       titleAccessory={<DueBadge status={status} />}
-      subtitle={`${plan.title} · ${formatDate(plan.nextDue, 'dayMonth')}`}
+      subtitle={plan.title}
       onPress={() => router.push(`/fleet/audits/${plan.id}`)}
     />
   );

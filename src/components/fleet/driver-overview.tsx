@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { Avatar } from '@/components/ui/avatar';
+import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -22,9 +23,11 @@ export function DriverOverview({ admins }: { admins: FleetContact[] }) {
         {vehicles.length === 0 && (
           <Text tone="muted">{t('fleet.noVehicles.driver.description')}</Text>
         )}
-        {vehicles.map((vehicle) => (
-          <DriverVehicleCard key={vehicle.id} vehicle={vehicle} />
-        ))}
+        <Column gap="xl">
+          {vehicles.map((vehicle) => (
+            <DriverVehicleCard key={vehicle.id} vehicle={vehicle} />
+          ))}
+        </Column>
       </Section>
       <Section title={t('fleet.home.admins')} gap="none">
         <List>

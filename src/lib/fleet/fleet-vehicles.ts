@@ -41,7 +41,9 @@ export function useWithVehicles<Item extends { vehicleId: string }>(records: Ite
 
 /** "VW Caddy · M BH 101" */
 export function formatModelAndPlate(vehicle: Vehicle): string {
-  return [getModelName(vehicle), vehicle.plate].filter(Boolean).join(' · ');
+  return [getModelName(vehicle), vehicle.plate?.replace(/ /g, '\u00a0')]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function formatVehicleNames(vehicles: Vehicle[], t: Translate): string {

@@ -26,7 +26,7 @@ export const trips: typeof english = {
   form: {
     recent: 'Letzte Ziele',
     destinationPlaceholder: 'Straße, Hausnummer und Ort',
-    detourPlaceholder: 'Die Route, falls es ein Umweg war',
+    detourPlaceholder: 'Route bei einem Umweg',
     privateHint: 'Bei einer Privatfahrt wird nur die Strecke festgehalten.',
     endBeforeStart: 'Der Endstand darf nicht unter dem Start liegen.',
     gap: 'Der letzte Stand ist {{reading}}. So entsteht eine Lücke von {{distance}}.',
