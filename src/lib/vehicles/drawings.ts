@@ -5,6 +5,7 @@ import sedan from '../../../assets/vehicles/sedan.svg';
 import suv from '../../../assets/vehicles/suv.svg';
 import van from '../../../assets/vehicles/van.svg';
 
+// react-native-svg reads a gradient offset without its leading zero, such as ".5", as 0.
 const DRAWINGS = { coupe, estate, hatchback, sedan, suv, van };
 const TEMPLATE_PAINT_COLOR = '#2f5fa8';
 
