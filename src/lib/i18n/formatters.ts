@@ -4,6 +4,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type Language, LANGUAGE_TAGS } from './language';
+import { roundHalfUp } from './round-half-up';
 
 const DATE_LOCALES = { de, en: enGB };
 
@@ -46,12 +47,15 @@ export function createFormatters(language: Language): Formatters {
     return numberFormat;
   }
 
+  function formatValue(value: number, fractionDigits: number, currency?: string): string {
+    return getNumberFormat(fractionDigits, currency).format(roundHalfUp(value, fractionDigits));
+  }
+
   return {
-    formatNumber: (value, fractionDigits = 0) => getNumberFormat(fractionDigits).format(value),
-    formatMoney: (cents, currency = 'EUR') => getNumberFormat(2, currency).format(cents / 100),
-    formatRoundedMoney: (cents, currency = 'EUR') =>
-      getNumberFormat(0, currency).format(cents / 100),
-    formatMileage: (kilometers) => `${getNumberFormat(0).format(kilometers)}\u00a0km`,
+    formatNumber: (value, fractionDigits = 0) => formatValue(value, fractionDigits),
+    formatMoney: (cents, currency = 'EUR') => formatValue(cents / 100, 2, currency),
+    formatRoundedMoney: (cents, currency = 'EUR') => formatValue(cents / 100, 0, currency),
+    formatMileage: (kilometers) => `${formatValue(kilometers, 0)}\u00a0km`,
     formatDate: (isoDate, style = 'date') =>
       format(parseISO(isoDate), DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] }),
   };
