@@ -1,18 +1,31 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useNetworkState } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+function reportNetworkState({ isConnected = true }: NetworkState): void {
+  onlineManager.setOnline(isConnected);
+}
+
+function refreshNetworkState(): void {
+  void getNetworkStateAsync().then(reportNetworkState);
+}
+
+function reportAppState(appState: AppStateStatus): void {
+  focusManager.setFocused(appState !== 'background');
+  // Android blocks the network of a background app, and expo-network misses the end of the block.
+  if (appState === 'active') refreshNetworkState();
+}
 
 /** Tells react-query when the app reconnects or returns to the foreground. */
 export function useConnectivityTracking(): void {
-  const isOnline = useNetworkState().isConnected ?? true;
-  useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
-
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState !== 'background'),
-    );
-    return () => subscription.remove();
+    refreshNetworkState();
+    const subscriptions = [
+      addNetworkStateListener(reportNetworkState),
+      AppState.addEventListener('change', reportAppState),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 }
 

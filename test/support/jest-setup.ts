@@ -6,5 +6,8 @@ axios.defaults.headers.common.Connection = 'close';
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: () => ({ remove: () => {} }),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
