@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     backgroundColor: artworkColors.plateBlue,
   },
   country: { fontSize: 9 },
-  characters: { paddingHorizontal: 5, color: artworkColors.ink, fontSize: 17, lineHeight: 22 },
+  characters: { paddingHorizontal: 5, paddingVertical: 1, color: artworkColors.ink, fontSize: 17 },
 });

@@ -16,9 +16,13 @@ import { spacing } from '@/theme/spacing';
 
 import { VehicleBadge } from './vehicle-badge';
 
+// React Native ignores minimumFontScale, so a longer name would shrink until it is unreadable.
+const MAX_FITTED_NAME_LENGTH = 16;
+
 export function VehicleTile({ vehicle, layout }: { vehicle: Vehicle; layout: PictureLayout }) {
   const { formatMileage } = useLocale();
   const { inspectionDue, plate, highestMileageKm } = vehicle;
+  const name = vehicle.nickname ?? vehicle.model;
   return (
     <Touchable onPress={() => openVehicle(vehicle.id)} style={styles.tile}>
       <VehiclePicture
@@ -32,12 +36,11 @@ export function VehicleTile({ vehicle, layout }: { vehicle: Vehicle; layout: Pic
               variant="figure"
               tone="onArtwork"
               numberOfLines={1}
-              adjustsFontSizeToFit
-              minimumFontScale={0.7}
+              adjustsFontSizeToFit={name.length <= MAX_FITTED_NAME_LENGTH}
               maxFontSizeMultiplier={1.3}
               style={styles.name}
             >
-              {vehicle.nickname ?? vehicle.model}
+              {name}
             </Text>
             <Text variant="caption" tone="onArtwork" maxFontSizeMultiplier={1.3}>
               {vehicle.year}
@@ -66,5 +69,5 @@ export function VehicleTile({ vehicle, layout }: { vehicle: Vehicle; layout: Pic
 
 const styles = StyleSheet.create({
   tile: { gap: spacing.sm },
-  name: { fontSize: 22, lineHeight: 26, letterSpacing: 0.5, textTransform: 'uppercase' },
+  name: { fontSize: 22, letterSpacing: 0.5, textTransform: 'uppercase' },
 });
