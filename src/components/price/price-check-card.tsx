@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Backdrop } from '@/components/artwork/backdrop';
 import { VehicleDrawing } from '@/components/artwork/vehicle-drawing';
+import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -27,33 +28,36 @@ export function PriceCheckCard() {
         paintColor={artworkColors.silverPaint}
         style={[styles.vehicle, isTablet && styles.tabletVehicle]}
       />
-      <Text variant="title" tone="onArtwork">
-        {t('price.card.title')}
-      </Text>
-      <Text variant="small" tone="onArtwork">
-        {t('price.card.description')}
-      </Text>
-      <Row style={styles.pill}>
-        <BadgeEuro color={artworkColors.ink} size={iconSizes.medium} />
-        <Text variant="bodyStrong" style={styles.pillLabel}>
-          {t('research.kinds.price')}
+      <Column style={styles.content}>
+        <Text variant="title" tone="onArtwork">
+          {t('price.card.title')}
         </Text>
-      </Row>
+        <Text variant="small" tone="onArtwork">
+          {t('price.card.description')}
+        </Text>
+        <Row style={styles.pill}>
+          <BadgeEuro color={artworkColors.ink} size={iconSizes.medium} />
+          <Text variant="bodyStrong" style={styles.pillLabel}>
+            {t('research.kinds.price')}
+          </Text>
+        </Row>
+      </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 188, padding: spacing.lg, borderRadius: radius.base, overflow: 'hidden' },
+  card: { minHeight: 188, borderRadius: radius.base, overflow: 'hidden' },
+  // On the card itself, padding would reduce the base of the vehicle's percentages.
+  content: { padding: spacing.lg },
   vehicle: {
     position: 'absolute',
     right: '-30%',
     bottom: spacing.sm,
     width: '80%',
-    maxWidth: 400,
     transform: [{ scaleX: -1 }],
   },
-  tabletVehicle: { right: spacing.xl },
+  tabletVehicle: { right: spacing.xl, width: 400 },
   pill: {
     alignSelf: 'flex-start',
     marginTop: spacing.lg,
