@@ -1,9 +1,9 @@
-import { PortalHost } from '@rn-primitives/portal';
 import { Stack } from 'expo-router';
 
 import { BackgroundTasks } from '@/components/background-tasks';
 import { QueryProvider } from '@/components/query-provider';
 import { DatabaseProvider } from '@/components/sync/database-provider';
+import { DialogHost } from '@/components/ui/dialog-host';
 import { useSessionStore } from '@/lib/auth/session-store';
 import { AccountContext } from '@/lib/auth/use-account';
 
@@ -20,8 +20,9 @@ export default function SignedInLayout() {
       <AccountContext value={account}>
         <DatabaseProvider>
           <BackgroundTasks />
-          <Stack screenOptions={{ headerShown: false }} />
-          <PortalHost />
+          <DialogHost>
+            <Stack screenOptions={{ headerShown: false }} />
+          </DialogHost>
         </DatabaseProvider>
       </AccountContext>
     </QueryProvider>

@@ -1,7 +1,8 @@
 import * as DialogPrimitive from '@rn-primitives/dialog';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useId, useLayoutEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { sizes } from '@/theme/sizes';
 import { spacing } from '@/theme/spacing';
 import { createThemedStyles, useIsTablet } from '@/theme/use-theme';
 
+import { registerOpenDialog } from './dialog-host';
 import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
@@ -25,7 +27,7 @@ interface DialogProps {
 
 /**
  * Open while it is rendered: at the bottom of a phone, centered on a tablet. Its content mounts
- * under the signed-in layout's PortalHost, so a screen's own contexts do not reach it.
+ * under the signed-in layout's DialogHost, so a screen's own contexts do not reach it.
  */
 export function Dialog({ title, onClose, children, footer }: DialogProps) {
   const { t } = useLocale();
@@ -35,11 +37,26 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.md;
   const maxHeight = useWindowDimensions().height - paddingBottom - insets.top - spacing.xl;
   const justifyContent = useIsTablet() ? 'center' : 'flex-end';
+  // The host lists dialogs without keys, so one would inherit its predecessor's back handler.
+  const portalKey = useId();
+  const isScreenFocused = useIsFocused();
 
+  // Runs before the content mounts, so a field with autoFocus still opens the keyboard.
+  useLayoutEffect(() => {
+    if (!isScreenFocused) return;
+    Keyboard.dismiss();
+    return registerOpenDialog();
+  }, [isScreenFocused]);
+
+  // A notification or a link can open another screen, which the dialog would cover.
+  if (!isScreenFocused) return null;
   return (
     <DialogPrimitive.Root open onOpenChange={() => onClose()} style={styles.anchor}>
       <DialogPrimitive.Portal>
-        <View style={StyleSheet.flatten([styles.container, { paddingBottom, justifyContent }])}>
+        <View
+          key={portalKey}
+          style={StyleSheet.flatten([styles.container, { paddingBottom, justifyContent }])}
+        >
           <DialogPrimitive.Overlay style={styles.scrim} />
           <DialogPrimitive.Content
             // The default claims every touch, which keeps the ScrollView from scrolling.
