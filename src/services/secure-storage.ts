@@ -6,8 +6,11 @@ export interface SecureStorage {
   removeItem(key: string): void;
 }
 
+// By default, iOS refuses access while the phone is locked and restores items onto another phone.
+const WRITE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 export const deviceSecureStorage: SecureStorage = {
   getItem: SecureStore.getItem,
-  setItem: SecureStore.setItem,
+  setItem: (key, value) => SecureStore.setItem(key, value, WRITE_OPTIONS),
   removeItem: SecureStore.deleteItemAsync,
 };
