@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 import { buildDevApiUrl } from './api-url';
 import { createExpoGoBilling } from './stand-ins/expo-go-billing';
 import { createFakePush } from './stand-ins/fake-push';
+import { expoGoSharing } from './stand-ins/expo-go-sharing';
 import { SchematicMapView } from './stand-ins/map/schematic-map-view';
 
 /** Keeps every real implementation that Expo Go can run. */
@@ -16,6 +17,7 @@ export function createExpoGoServices(): Services {
     ...expoSdkServices,
     apiUrl,
     MapView: SchematicMapView,
+    sharing: expoGoSharing,
     billing: createExpoGoBilling(apiUrl),
     push: createFakePush(deviceSecureStorage),
   };

@@ -12,10 +12,14 @@ export interface Sharing {
 }
 
 // In points. iOS takes the margins from this option, Android from the document's @page rule.
-const A4_PAGE = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 45, left: 45 } };
+export const A4_PAGE = {
+  width: 595,
+  height: 842,
+  margins: { top: 45, right: 45, bottom: 45, left: 45 },
+};
 
 /** Removes the previously shared file, which the receiving app may read after the sheet closes. */
-function prepareSharedFile(fileName: string): File {
+export function prepareSharedFile(fileName: string): File {
   const directory = new Directory(Paths.cache, 'shared');
   if (directory.exists) directory.delete();
   directory.create();
