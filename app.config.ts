@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
+import englishPermissions from './assets/permissions/en.json';
+
 const BRAND_COLOR = '#1b2a45';
 const APPLICATION_ID = 'de.radstand.app';
 
@@ -21,18 +23,27 @@ const config: ExpoConfig = {
   scheme: 'radstand',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  // In landscape, a phone's keyboard leaves no room for a form. An iPad still rotates.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The App Store requires the motion text, because expo-location links Core Motion.
+    infoPlist: englishPermissions.ios,
   },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     // The server in Germany is the only copy of user data outside the phone.
     allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays: up to Android 9, expo-image-picker requires it for the camera.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       backgroundColor: BRAND_COLOR,
       foregroundImage: './assets/icon-foreground.png',
@@ -42,7 +53,7 @@ const config: ExpoConfig = {
   locales: { de: './assets/permissions/de.json', en: './assets/permissions/en.json' },
   plugins: [
     '@rnmapbox/maps',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     [
@@ -50,7 +61,6 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
