@@ -50,7 +50,7 @@ export function FleetGarage({ organization, vehicles }: FleetGarageProps) {
       <VehicleGrid vehicles={matches}>
         {header}
         {vehicles.length >= MIN_SEARCHABLE_COUNT && (
-          <SearchField value={query} onChangeText={setQuery} />
+          <SearchField initialQuery={query} onSearch={setQuery} />
         )}
         {matches.length === 0 && <Text tone="muted">{t('common.noMatches')}</Text>}
       </VehicleGrid>

@@ -38,7 +38,7 @@ export function VehicleChoiceButton({ label, vehicleId, pathname }: VehicleChoic
       {isDialogOpen && (
         <Dialog title={label} onClose={() => setIsDialogOpen(false)}>
           {vehicles.length >= MIN_SEARCHABLE_COUNT && (
-            <SearchField value={query} onChangeText={setQuery} />
+            <SearchField initialQuery={query} onSearch={setQuery} />
           )}
           <OptionList
             options={searchVehicles(vehicles, query).map(buildVehicleOption)}

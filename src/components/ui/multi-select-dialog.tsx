@@ -60,7 +60,7 @@ export function MultiSelectDialog({
       }
     >
       {options.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField value={query} onChangeText={setQuery} />
+        <SearchField initialQuery={query} onSearch={setQuery} />
       )}
       {matches.length === 0 && <Text tone="muted">{t('common.noMatches')}</Text>}
       <List>

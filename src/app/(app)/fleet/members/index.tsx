@@ -35,7 +35,7 @@ export default function MembersScreen() {
           <>
             <LapsedNotice />
             {fleet.members.length >= MIN_SEARCHABLE_COUNT && (
-              <SearchField value={query} onChangeText={setQuery} />
+              <SearchField initialQuery={query} onSearch={setQuery} />
             )}
             {matches.length === 0 && <Text tone="muted">{t('common.noMatches')}</Text>}
           </>
