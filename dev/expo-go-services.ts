@@ -5,8 +5,8 @@ import Constants from 'expo-constants';
 
 import { buildDevApiUrl } from './api-url';
 import { createExpoGoBilling } from './stand-ins/expo-go-billing';
-import { createFakePush } from './stand-ins/fake-push';
 import { expoGoSharing } from './stand-ins/expo-go-sharing';
+import { createFakePush } from './stand-ins/fake-push';
 import { SchematicMapView } from './stand-ins/map/schematic-map-view';
 
 /** Keeps every real implementation that Expo Go can run. */

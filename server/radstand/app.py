@@ -2,10 +2,11 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import httpx
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from starlette.formparsers import MultiPartParser
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from radstand.caching import forbid_caching
 from radstand.dashboard_files import DASHBOARD_PATH, DashboardFiles
 from radstand.errors import ErrorResponse, add_error_handlers
 from radstand.mail.mailer import Mailer
@@ -32,6 +33,7 @@ def create_app(
         title="Radstand",
         version="1.0.0",
         lifespan=manage_resources,
+        dependencies=[Depends(forbid_caching)],
         # The generated client takes its function names from the operation ids.
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},

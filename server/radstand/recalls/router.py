@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 
 from radstand.auth.dependencies import CurrentUser
 from radstand.rate_limits.service import RateLimit, enforce_rate_limit
@@ -20,8 +20,6 @@ async def check_recalls(
     query: Annotated[RecallQuery, Query()],
     user: CurrentUser,
     resources: AppResources,
-    response: Response,
 ) -> RecallCheck:
     await enforce_rate_limit(resources, RECALL_CHECKS_PER_USER, str(user.id))
-    response.headers["Cache-Control"] = "no-store"
     return await check_car(resources, identify_car(query.make, query.model, query.year))
