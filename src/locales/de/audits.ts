@@ -13,13 +13,7 @@ export const audits: typeof english = {
     title: 'Prüfpläne gibt es mit Business Pro',
     description: 'Wiederkehrende Checklisten je Fahrzeug, mit Terminen und allen Ergebnissen.',
   },
-  levels: { overdue: 'Überfällig', soon: 'Bald fällig', later: 'Später' },
   due: {
-    today: 'Heute fällig',
-    in_one: 'Morgen fällig',
-    in_other: 'Fällig in {{count}} Tagen',
-    overdue_one: '1 Tag überfällig',
-    overdue_other: '{{count}} Tage überfällig',
     tileOverdue: 'Prüfung überfällig',
     tileDate: 'Prüfung {{date}}',
   },

@@ -13,7 +13,6 @@ export const trips: typeof english = {
     driver: 'Fahrer',
     startKm: 'Start',
     endKm: 'Ende',
-    odometer: 'Kilometerstand',
     distance: 'Strecke',
     purpose: 'Art der Fahrt',
     destination: 'Ziel',

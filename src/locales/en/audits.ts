@@ -13,13 +13,7 @@ export const audits = {
     description:
       'Recurring checklists for each vehicle, with due dates and a record of each result.',
   },
-  levels: { overdue: 'Overdue', soon: 'Due soon', later: 'Later' },
   due: {
-    today: 'Due today',
-    in_one: 'Due tomorrow',
-    in_other: 'Due in {{count}} days',
-    overdue_one: '1 day overdue',
-    overdue_other: '{{count}} days overdue',
     tileOverdue: 'Audit overdue',
     tileDate: 'Audit {{date}}',
   },

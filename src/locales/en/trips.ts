@@ -11,7 +11,6 @@ export const trips = {
     driver: 'Driver',
     startKm: 'Start',
     endKm: 'End',
-    odometer: 'Odometer',
     distance: 'Distance',
     purpose: 'Purpose',
     destination: 'Destination',
