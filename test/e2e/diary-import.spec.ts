@@ -111,6 +111,18 @@ test('a file can be imported again after an undo', async ({ page }) => {
   await expect.poll(() => pullRecords(credentials, 'diaryEntry')).toHaveLength(2);
 });
 
+test('an import of 5,000 rows can be undone after a visit to the diary', async ({ page }) => {
+  await openPreview(page, ['Datum;Betrag', ...Array<string>(5000).fill('15.01.2026;10,00')]);
+  await pressButton(page, 'Import 5,000 entries');
+  await pressButton(page, 'Show diary');
+  await selectCsvMenuItem(page, 'Import history');
+
+  await pressButton(page, 'Undo import');
+  await pressButton(page, 'Remove 5,000 entries');
+
+  await expect(page.getByText('Import undone')).toBeVisible();
+});
+
 test('undoing an import from another device keeps the other entries', async ({ page }) => {
   const importedEntry = { importId: crypto.randomUUID(), importFileName: 'fuelio.csv' };
   const entries = [importedEntry, importedEntry, { amountCents: 4200 }];

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
@@ -38,6 +39,7 @@ function renderItem({ item }: { item: EntryListItem }) {
 
 export function EntryList({ history, header, contentStyle }: EntryListProps) {
   const { t } = useLocale();
+  const isFocused = useIsFocused();
   const { items, loadNextPage } = useEntryList(history);
   const { vehicleId, category } = history;
 
@@ -47,7 +49,8 @@ export function EntryList({ history, header, contentStyle }: EntryListProps) {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      onEndReached={loadNextPage}
+      // A covered screen can have no height, and would then reach the end after every page.
+      onEndReached={isFocused ? loadNextPage : undefined}
       // By default, an entry that is added at the top would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
