@@ -10,4 +10,12 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: () => ({ remove: () => {} }),
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm: string, text: string) => hash(algorithm, text),
+    randomUUID,
+  };
+});

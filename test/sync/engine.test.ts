@@ -1,7 +1,6 @@
 import { deleteAccountDatabase } from '@/lib/database/database';
 import { runTransaction } from '@/lib/database/statements';
 import { createRecord, createRecords, deleteRecords } from '@/lib/sync/records';
-import { runSync } from '@/lib/sync/run-sync';
 
 import { createDevice, createSyncedDevices } from './test-device';
 import { createAccount } from '../support/dev-api';
@@ -16,6 +15,15 @@ it('delivers a new record to a second device', async () => {
   await tablet.runSync();
 
   expect(tablet.getCustomFields()).toMatchObject([{ value: '5W-30', syncState: 'synced' }]);
+});
+
+it('sends no cursors when neither side has changes', async () => {
+  const { phone } = await createSyncedDevices();
+  const sendRequest = jest.fn(phone.sendRequest);
+
+  await phone.runSync({ sendRequest });
+
+  expect(sendRequest).not.toHaveBeenCalled();
 });
 
 it('removes a deleted vehicle and its records from a second device', async () => {
@@ -49,7 +57,7 @@ it('pushes an edit that was made while a sync was in flight', async () => {
     return phone.sendRequest(request);
   });
 
-  await runSync(phone.database, sendRequest);
+  await phone.runSync({ sendRequest });
 
   expect(await pullRecords(credentials, 'vehicle')).toMatchObject([{ nickname: 'Second' }]);
 });

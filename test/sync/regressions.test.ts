@@ -5,7 +5,6 @@ import migrations from '@/lib/database/migrations/migrations';
 import { sumAmounts } from '@/lib/diary/cost-summary';
 import { readAllEntries } from '@/lib/diary/queries';
 import { createRecord, createRecords } from '@/lib/sync/records';
-import { runSync } from '@/lib/sync/run-sync';
 
 import { createDevice, createSyncedDevices } from './test-device';
 import { buildRequestOptions, createAccount } from '../support/dev-api';
@@ -50,7 +49,7 @@ describe('entries added offline on two devices, with HTTP 500 on the first sync'
     createRecord(phone.database, 'diaryEntry', buildDiaryEntry(vehicleId, { amountCents: 4000 }));
     createRecord(tablet.database, 'diaryEntry', buildDiaryEntry(vehicleId, { amountCents: 2500 }));
     const sendRequest = jest.fn().mockRejectedValue(new Error('HTTP 500'));
-    await expect(runSync(phone.database, sendRequest)).rejects.toThrow('HTTP 500');
+    await expect(phone.runSync({ sendRequest })).rejects.toThrow('HTTP 500');
     return { vehicleId, phone, tablet };
   }
 

@@ -1,6 +1,5 @@
 import { createRecord, deleteRecords, updateRecord } from '@/lib/sync/records';
 import { discardChanges, readRejectionGroups } from '@/lib/sync/rejections';
-import { runSync } from '@/lib/sync/run-sync';
 
 import { createDevice, createSyncedDevices } from './test-device';
 import { createAccount } from '../support/dev-api';
@@ -48,10 +47,12 @@ it('pulls the records of a vehicle again after its deletion was rejected', async
   phone.addCustomField(vehicleId, '5W-30');
   await phone.runSync();
   deleteRecords(phone.database, 'vehicle', [vehicleId]);
-  await runSync(phone.database, async (request) => ({
-    ...(await phone.sendRequest({ ...request, changes: [] })),
-    results: [{ status: 'rejected', rejectionReason: 'not_permitted' }],
-  }));
+  await phone.runSync({
+    sendRequest: async (request) => ({
+      ...(await phone.sendRequest({ ...request, changes: [] })),
+      results: [{ status: 'rejected', rejectionReason: 'not_permitted' }],
+    }),
+  });
 
   await phone.runSync();
 

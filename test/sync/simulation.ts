@@ -2,7 +2,6 @@
 import type { Credentials, SyncRequest } from '@/lib/api/generated';
 import { readConflicts, resolveConflict } from '@/lib/sync/conflicts';
 import { createRecord, deleteRecords, updateRecord } from '@/lib/sync/records';
-import { runSync } from '@/lib/sync/run-sync';
 
 import { createDevice, runAtTime, type TestDevice } from './test-device';
 import { createAccount } from '../support/dev-api';
@@ -118,16 +117,17 @@ export async function runFaultySync(
 ) {
   const device = simulation.devices[deviceIndex]!;
   const [remainingFaults, remainingWrites] = [[...faults], [...concurrentWrites]];
+  async function sendRequest(request: SyncRequest) {
+    const fault = remainingFaults.shift();
+    if (fault === 'delayedRequest') simulation.delayedRequests.push(request);
+    if (fault === 'serverError' || fault === 'delayedRequest') throw new InjectedFaultError();
+    const response = await device.sendRequest(request);
+    for (const write of remainingWrites.splice(0)) applyWrite(simulation, deviceIndex, write);
+    if (fault === 'lostResponse') throw new InjectedFaultError();
+    return response;
+  }
   try {
-    await runSync(device.database, async (request) => {
-      const fault = remainingFaults.shift();
-      if (fault === 'delayedRequest') simulation.delayedRequests.push(request);
-      if (fault === 'serverError' || fault === 'delayedRequest') throw new InjectedFaultError();
-      const response = await device.sendRequest(request);
-      for (const write of remainingWrites.splice(0)) applyWrite(simulation, deviceIndex, write);
-      if (fault === 'lostResponse') throw new InjectedFaultError();
-      return response;
-    });
+    await device.runSync({ sendRequest });
   } catch (error) {
     if (!(error instanceof InjectedFaultError)) throw error;
   }

@@ -1,10 +1,10 @@
-import { type Credentials, syncRecords } from '@/lib/api/generated';
+import { type Credentials, getSyncDigest, syncRecords } from '@/lib/api/generated';
 import { openAccountDatabase } from '@/lib/database/database';
 import { conflicts, pendingChanges } from '@/lib/database/schema/sync';
 import { customFields, vehicles } from '@/lib/database/schema/vehicles';
 import type { RecordValues } from '@/lib/sync/record-types';
 import { createRecord, updateRecord } from '@/lib/sync/records';
-import { runSync, type SendSyncRequest } from '@/lib/sync/run-sync';
+import { runSync, type SyncTransport } from '@/lib/sync/run-sync';
 
 import { buildRequestOptions, createAccount } from '../support/dev-api';
 import { createMemoryDatabaseFiles } from '../support/memory-database-files';
@@ -25,20 +25,26 @@ export function runAtTime(timeMs: number, operation: () => void) {
 /** The app's sync engine on its own database, connected to the test server. */
 export async function createDevice(credentials: Credentials, files = createMemoryDatabaseFiles()) {
   const database = await openAccountDatabase(files, credentials.account.id);
-  const sendRequest: SendSyncRequest = async (body) =>
+  const fetchCursorDigest = async () =>
+    (await getSyncDigest(buildRequestOptions(credentials))).data.cursorDigest;
+  const sendRequest: SyncTransport['sendRequest'] = async (body) =>
     (await syncRecords({ ...buildRequestOptions(credentials), body })).data;
+  const runDeviceSync = (overrides: Partial<SyncTransport> = {}) =>
+    runSync(database, { fetchCursorDigest, sendRequest, ...overrides });
   const getVehicles = () => database.select().from(vehicles).orderBy(vehicles.nickname).all();
 
   return {
     files,
     database,
     sendRequest,
-    runSync: () => runSync(database, sendRequest),
+    runSync: runDeviceSync,
     runSyncWithLostResponse: () =>
       expect(
-        runSync(database, async (request) => {
-          await sendRequest(request);
-          throw new Error('The response was lost');
+        runDeviceSync({
+          async sendRequest(request) {
+            await sendRequest(request);
+            throw new Error('The response was lost');
+          },
         }),
       ).rejects.toThrow('The response was lost'),
     getVehicles,

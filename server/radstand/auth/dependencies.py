@@ -18,7 +18,8 @@ async def get_current_user_session(header: BearerHeader, resources: AppResources
     if header is None:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "Authorization header is missing")
     session_id = decode_session_id(resources.settings, header.credentials)
-    async with resources.session_factory() as session:
+    # begin() commits; a rollback would make psycopg discard the connection's prepared statements.
+    async with resources.session_factory.begin() as session:
         user_session = await session.get(UserSession, session_id)
     if user_session is None:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, f"session_id={session_id} is revoked")

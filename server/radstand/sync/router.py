@@ -1,11 +1,20 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from radstand.auth.dependencies import CurrentUser
-from radstand.resources import AppResources
-from radstand.sync.schemas import SyncRequest, SyncResponse
+from radstand.resources import AppResources, DatabaseSession
+from radstand.sync.schemas import SyncDigest, SyncRequest, SyncResponse
 from radstand.sync.service import exchange_changes
+from radstand.sync.spaces import compute_cursor_digest
 
 router = APIRouter(tags=["sync"])
+
+
+@router.get("/sync")
+async def get_sync_digest(
+    response: Response, user: CurrentUser, session: DatabaseSession
+) -> SyncDigest:
+    response.headers["Cache-Control"] = "no-store"
+    return SyncDigest(cursor_digest=await compute_cursor_digest(session, user.id))
 
 
 @router.post("/sync")

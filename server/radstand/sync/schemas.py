@@ -37,6 +37,13 @@ class SyncCursor(ApiModel):
     version: SafeInteger
 
 
+class SyncDigest(ApiModel):
+    cursor_digest: str = Field(
+        description="The hexadecimal SHA-256 of the latest cursors, each as spaceId:role:version, "
+        "sorted and joined with commas."
+    )
+
+
 class RecordKey(ApiModel):
     type: ShortText
     id: UUID

@@ -32,7 +32,7 @@ async def commit_push(resources: Resources, user: User, request: SyncRequest) ->
 
 async def exchange_changes(resources: Resources, user: User, request: SyncRequest) -> SyncResponse:
     outcome = await commit_push(resources, user, request)
-    async with resources.session_factory() as session:
+    async with resources.session_factory.begin() as session:
         page = await pull_page(session, user.id, request.cursors)
     return SyncResponse(
         results=outcome.results,

@@ -1,16 +1,18 @@
 from dataclasses import dataclass
 from datetime import datetime
+from hashlib import sha256
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, literal, select, union_all
+from sqlalchemy import Subquery, Uuid, bindparam, func, literal, select, union_all
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.access.service import (
     AccessRole,
     find_lapsed_vehicle_ids,
     select_recent_unassignments,
-    select_vehicle_roles,
+    select_vehicle_users,
 )
 from radstand.sync.changes import ChangeRejectedError, ValidChange
 from radstand.sync.schemas import RejectionReason
@@ -33,25 +35,53 @@ class LockedSpace:
     is_plan_lapsed: bool = False
 
 
+def select_spaces() -> Subquery:
+    """Return (space_id, role, version) for each space that the parameter user_id can access."""
+    user_id = bindparam("user_id", type_=Uuid)
+    users = select_vehicle_users()
+    roles = union_all(
+        select(user_id.label("space_id"), literal(AccessRole.OWNER.value).label("role")),
+        select(users.c.vehicle_id, users.c.role).where(users.c.user_id == user_id),
+    ).subquery()
+    return (
+        select(roles, func.coalesce(VersionCounter.version, 0).label("version"))
+        .outerjoin_from(roles, VersionCounter, VersionCounter.space_id == roles.c.space_id)
+        .subquery()
+    )
+
+
+# Building these statements takes longer than running them, so they are built once.
+SPACES = select_spaces()
+SELECT_SPACES = select(SPACES).order_by(SPACES.c.version, SPACES.c.space_id)
+SELECT_ROLES = select(SPACES.c.space_id, SPACES.c.role).where(
+    SPACES.c.space_id.in_(bindparam("space_ids"))
+)
+SELECT_CURSOR_TEXT = select(
+    func.string_agg(
+        func.concat_ws(":", SPACES.c.space_id, SPACES.c.role, SPACES.c.version),
+        aggregate_order_by(literal(","), SPACES.c.space_id),
+    )
+)
+
+
 async def list_spaces(session: AsyncSession, user_id: UUID) -> list[Space]:
     """Return the spaces that user_id can access, smallest first."""
-    spaces = union_all(
-        select(literal(user_id).label("space_id"), literal(AccessRole.OWNER.value).label("role")),
-        select(select_vehicle_roles(user_id)),
-    ).subquery()
-    rows = await session.execute(
-        select(spaces, func.coalesce(VersionCounter.version, 0).label("version"))
-        .outerjoin_from(spaces, VersionCounter, VersionCounter.space_id == spaces.c.space_id)
-        .order_by("version", spaces.c.space_id)
-    )
+    rows = await session.execute(SELECT_SPACES, {"user_id": user_id})
     return [Space(space_id, AccessRole(role), version) for space_id, role, version in rows]
+
+
+async def compute_cursor_digest(session: AsyncSession, user_id: UUID) -> str:
+    """Must hash the same text as computeCursorDigest in the app."""
+    result = await session.execute(SELECT_CURSOR_TEXT, {"user_id": user_id})
+    return sha256(result.scalar_one().encode()).hexdigest()
 
 
 async def lock_spaces(
     session: AsyncSession, user_id: UUID, space_ids: set[UUID]
 ) -> dict[UUID, LockedSpace]:
     """Lock those of space_ids to which user_id can push."""
-    roles = {space.id: space.role for space in await list_spaces(session, user_id)}
+    rows = await session.execute(SELECT_ROLES, {"user_id": user_id, "space_ids": list(space_ids)})
+    roles = {space_id: AccessRole(role) for space_id, role in rows}
     rows = await session.execute(select(select_recent_unassignments(user_id)))
     unassignments = {
         row.vehicle_id: row.unassigned_at for row in rows if row.vehicle_id not in roles

@@ -1,24 +1,28 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { syncRecords } from '@/lib/api/generated';
+import { getSyncDigest, syncRecords } from '@/lib/api/generated';
 import { useSessionStore } from '@/lib/auth/session-store';
 import { type Database, useDatabase } from '@/lib/database/database';
 
-import { runSync } from './run-sync';
+import { runSync, type SyncTransport } from './run-sync';
 import { createSyncScheduler } from './scheduler';
 import { useSyncStore } from './sync-store';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
+function createTransport(signal: AbortSignal): SyncTransport {
+  const options = { signal, timeout: REQUEST_TIMEOUT_MS };
+  return {
+    fetchCursorDigest: async () => (await getSyncDigest(options)).data.cursorDigest,
+    sendRequest: async (body) => (await syncRecords({ ...options, body })).data,
+  };
+}
+
 function startAutomaticSync(database: Database): () => void {
   const { requestSync, stopScheduler } = createSyncScheduler({
     // The signal ends a run on sign-out, before it could use the token of another account.
-    runSync: (signal) =>
-      runSync(database, async (body) => {
-        const response = await syncRecords({ body, signal, timeout: REQUEST_TIMEOUT_MS });
-        return response.data;
-      }),
+    runSync: (signal) => runSync(database, createTransport(signal)),
     isOnline: () => onlineManager.isOnline(),
     onActivityChange: (activity) => useSyncStore.setState(activity),
   });
