@@ -1,5 +1,7 @@
 """The production API: uvicorn radstand.main:app"""
 
+import gc
+
 import httpx
 
 from radstand.app import create_app
@@ -12,3 +14,5 @@ settings = Settings()
 # Slow AI calls must not exhaust a connection limit that recall checks also depend on.
 http_transport = httpx.AsyncHTTPTransport(limits=httpx.Limits(max_connections=None))
 app = create_app(settings, http_transport, SmtpMailer(settings.smtp_url))
+# A full collection blocks all requests, so it must not scan the modules, schemas and routes.
+gc.freeze()
