@@ -10,7 +10,6 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: () => ({ remove: () => {} }),
 }));
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
 jest.mock('expo-crypto', () => {
   const { hash, randomUUID } = jest.requireActual('node:crypto');
   return {
