@@ -84,13 +84,10 @@ async def read_next_batch(
 
 async def stream_csv(resources: Resources, table: CsvTable) -> AsyncIterator[bytes]:
     yield codecs.BOM_UTF8 + encode_rows([table.header])
-    rows = await read_next_batch(resources, table, previous_row=None)
-    while rows:
-        rows, chunk = await asyncio.gather(
-            read_next_batch(resources, table, previous_row=rows[-1]),
-            asyncio.to_thread(encode_rows, map(table.build_cells, rows)),
-        )
-        yield chunk
+    previous_row = None
+    while rows := await read_next_batch(resources, table, previous_row):
+        yield await asyncio.to_thread(encode_rows, map(table.build_cells, rows))
+        previous_row = rows[-1]
 
 
 def create_csv_response(resources: Resources, table: CsvTable, file_name: str) -> CsvResponse:
