@@ -14,6 +14,6 @@ export default defineConfig({
   server: {
     port: 5173,
     strictPort: true,
-    proxy: { '^/(auth|fleet|photos)': 'http://127.0.0.1:8000' },
+    proxy: { '^/(auth|fleet|legal|photos)': 'http://127.0.0.1:8000' },
   },
 });

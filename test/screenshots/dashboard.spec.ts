@@ -26,6 +26,8 @@ test('dashboard sign-in', async ({ page, t }) => {
   await pressButton(page, t('auth.code.confirm'));
   await expect(page.getByRole('alert')).toBeVisible();
   await saveLoadedScreen(page, 'wrong-code');
+  await pressButton(page, t('dashboard.legal.title'));
+  await saveLoadedScreen(page, 'legal');
 });
 
 test('dashboard plan gate', async ({ page, t }) => {

@@ -120,3 +120,5 @@
     padding-left: 2.25rem;
   }
 }
+
+.text-link { min-height: var(--space-xl); color: var(--color-text-muted); font-size: 0.75rem; text-decoration: underline; }

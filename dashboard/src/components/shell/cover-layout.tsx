@@ -5,6 +5,7 @@ import { Icon } from '~/components/ui/icon';
 import { useLocale } from '~/lib/preferences';
 
 import { LanguageSwitch } from './language-switch';
+import { LegalLink } from './legal-link';
 
 export function CoverLayout({ children }: { children: ReactNode }) {
   const { t } = useLocale();
@@ -18,10 +19,10 @@ export function CoverLayout({ children }: { children: ReactNode }) {
       <main>
         <LanguageSwitch />
         <div className="stack">{children}</div>
-        <small className="row">
+        <footer className="row"><small className="row">
           <Icon name="shield-check" />
           {t('auth.privacySummary')}
-        </small>
+        </small><LegalLink /></footer>
       </main>
     </div>
   );

@@ -16,6 +16,7 @@ import { VehiclesPage } from '~/pages/vehicles-page';
 
 import { AccountRow } from './account-row';
 import { LanguageSwitch } from './language-switch';
+import { LegalLink } from './legal-link';
 import { PAGE_ICONS } from './page-icons';
 
 const PAGES: Record<PageName, ComponentType> = {
@@ -54,6 +55,7 @@ export function Workspace({ organizationName, email }: WorkspaceProps) {
         </nav>
         <LanguageSwitch />
         <AccountRow email={email} />
+<LegalLink />
       </aside>
       <main key={`${pageName}?${parameters}`}>
         <div className="page stack">
