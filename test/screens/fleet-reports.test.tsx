@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { getToken } from '@/lib/auth/session-store';
 import { getToday } from '@/lib/dates/calendar-date';
 
 import { API_URL } from '../support/addresses';
@@ -37,7 +38,7 @@ it('shares the trip CSV', async () => {
     'Radstand-Trips.csv',
     `${API_URL}/fleet/exports/trips`,
     {
-      Authorization: `Bearer ${admin.token}`,
+      Authorization: `Bearer ${getToken()}`,
       'Accept-Language': 'en',
     },
   );

@@ -121,4 +121,9 @@
   }
 }
 
-.text-link { min-height: var(--space-xl); color: var(--color-text-muted); font-size: 0.75rem; text-decoration: underline; }
+.text-link {
+  min-height: var(--space-xl);
+  color: var(--color-text-muted);
+  font-size: 0.75rem;
+  text-decoration: underline;
+}

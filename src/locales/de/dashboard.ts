@@ -3,7 +3,11 @@ import type { dashboard as english } from '../en/dashboard';
 export const dashboard: typeof english = {
   tagline: 'Fahrzeuge, Fahrer und Kosten.\nDein ganzer Fuhrpark auf einen Blick.',
   language: 'Sprache',
-  legal: { title: 'Impressum und Datenschutz', browserStorage: 'Dieser Browser speichert nur deine Anmeldung und deine Sprache. Die vollständige Datenschutzerklärung mit deinen Rechten steht in der Radstand-App.' },
+  legal: {
+    title: 'Impressum und Datenschutz',
+    browserStorage:
+      'Dieser Browser speichert nur deine Anmeldung und deine Sprache. Die vollständige Datenschutzerklärung mit deinen Rechten steht in der Radstand-App.',
+  },
   signIn: {
     title: 'Beim Fuhrpark anmelden',
     description:

@@ -1,7 +1,11 @@
 export const dashboard = {
   tagline: 'Vehicles, drivers and costs.\nYour whole fleet on one screen.',
   language: 'Language',
-  legal: { title: 'Imprint and privacy', browserStorage: 'This browser stores only your sign-in and your language. The full privacy notice, with your rights, is in the Radstand app.' },
+  legal: {
+    title: 'Imprint and privacy',
+    browserStorage:
+      'This browser stores only your sign-in and your language. The full privacy notice, with your rights, is in the Radstand app.',
+  },
   signIn: {
     title: 'Sign in to your fleet',
     description: 'Use the same address as in the Radstand app. We’ll send you a 6-digit code.',

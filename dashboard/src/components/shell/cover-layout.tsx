@@ -19,10 +19,13 @@ export function CoverLayout({ children }: { children: ReactNode }) {
       <main>
         <LanguageSwitch />
         <div className="stack">{children}</div>
-        <footer className="row"><small className="row">
-          <Icon name="shield-check" />
-          {t('auth.privacySummary')}
-        </small><LegalLink /></footer>
+        <footer className="row">
+          <small className="row">
+            <Icon name="shield-check" />
+            {t('auth.privacySummary')}
+          </small>
+          <LegalLink />
+        </footer>
       </main>
     </div>
   );

@@ -4,7 +4,14 @@ import { FactList } from '~/components/ui/fact-list';
 import { QueryView } from '~/components/ui/query-view';
 import { useLocale } from '~/lib/preferences';
 
-const FIELDS = ['representative', 'registerEntry', 'vatId', 'phone', 'email', 'dataProtectionOfficer'] as const;
+const FIELDS = [
+  'representative',
+  'registerEntry',
+  'vatId',
+  'phone',
+  'email',
+  'dataProtectionOfficer',
+] as const;
 const DATA_CATEGORIES = ['account', 'fleet', 'connection'] as const;
 
 export function LegalDialog({ onClose }: { onClose(): void }) {
@@ -19,7 +26,12 @@ export function LegalDialog({ onClose }: { onClose(): void }) {
               <h3>{details.operatorName}</h3>
               <p className="user-text">{details.address ?? t('legal.notConfigured')}</p>
             </div>
-            <FactList facts={FIELDS.map((field) => ({ label: t(`legal.fields.${field}`), value: details[field] }))} />
+            <FactList
+              facts={FIELDS.map((field) => ({
+                label: t(`legal.fields.${field}`),
+                value: details[field],
+              }))}
+            />
           </>
         )}
       </QueryView>

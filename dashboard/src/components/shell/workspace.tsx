@@ -55,7 +55,7 @@ export function Workspace({ organizationName, email }: WorkspaceProps) {
         </nav>
         <LanguageSwitch />
         <AccountRow email={email} />
-<LegalLink />
+        <LegalLink />
       </aside>
       <main key={`${pageName}?${parameters}`}>
         <div className="page stack">
