@@ -1,6 +1,6 @@
 import { type CalendarDate, countDaysBetween } from '@/lib/dates/calendar-date';
+import { MAX_PLAUSIBLE_INCREASE_KM } from '@/lib/vehicles/mileage-update';
 
-const MAX_PLAUSIBLE_JUMP_KM = 10_000;
 const MAX_PLAUSIBLE_KM_PER_DAY = 150;
 
 export interface MileageReading {
@@ -34,12 +34,12 @@ export function findMileageWarning(
     return { kind: 'aboveNext', mileageKm, knownReading: next };
   if (!current || (previous && next)) return null;
 
-  if (mileageKm > current.mileageKm + MAX_PLAUSIBLE_JUMP_KM) {
+  if (mileageKm > current.mileageKm + MAX_PLAUSIBLE_INCREASE_KM) {
     return { kind: 'aboveCurrent', mileageKm, knownReading: current };
   }
   const elapsedDays = countDaysBetween(date, current.date);
   const maxDrivenSinceKm =
-    elapsedDays > 0 ? MAX_PLAUSIBLE_JUMP_KM + elapsedDays * MAX_PLAUSIBLE_KM_PER_DAY : 0;
+    elapsedDays > 0 ? MAX_PLAUSIBLE_INCREASE_KM + elapsedDays * MAX_PLAUSIBLE_KM_PER_DAY : 0;
   if (mileageKm < current.mileageKm - maxDrivenSinceKm) {
     return { kind: 'belowCurrent', mileageKm, knownReading: current };
   }

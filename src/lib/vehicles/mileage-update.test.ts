@@ -3,6 +3,8 @@ import { classifyMileageUpdate, getMinMileageKm } from './mileage-update';
 it.each([
   [84_000, 84_500, 'plausible'],
   [null, 845_000, 'plausible'],
+  [84_000, 94_000, 'plausible'],
+  [84_000, 94_001, 'muchHigher'],
   [84_000, 845_000, 'muchHigher'],
   [845_000, 84_500, 'lower'],
 ])('classifies an update from %p to %p as %s', (currentKm, enteredKm, expectedKind) => {

@@ -1,6 +1,6 @@
 import type { Vehicle } from './use-vehicles';
 
-const MAX_PLAUSIBLE_INCREASE_KM = 50_000;
+export const MAX_PLAUSIBLE_INCREASE_KM = 10_000;
 
 type MileageReadings = Pick<Vehicle, 'mileageKm' | 'highestMileageKm'>;
 
