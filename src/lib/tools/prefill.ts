@@ -19,7 +19,11 @@ import { VEHICLE_TAX_DEFAULTS } from './taxes/vehicle-tax-form';
 const RECENT_INTERVAL_COUNT = 10;
 
 /** What the garage and the diary know about a vehicle. */
-export interface VehicleFacts extends Pick<Vehicle, 'year' | 'engine' | 'inspectionDue'> {
+export interface VehicleFacts extends Pick<
+  Vehicle,
+  'year' | 'engine' | 'fuelType' | 'inspectionDue'
+> {
+  /** As the vehicle tax classifies it: LPG and CNG are petrol, and hydrogen is electric. */
   energyType: EnergyType | null;
   fuelIntervals: FuelInterval[];
 }
@@ -27,10 +31,16 @@ export interface VehicleFacts extends Pick<Vehicle, 'year' | 'engine' | 'inspect
 export interface Prefill<Changes> {
   changes: Changes;
   /** Selects the text that tells the user what has been filled in. */
-  scope: 'nothing' | 'drive' | 'consumption' | 'registration' | 'inspection';
+  scope: 'nothing' | 'unsupportedFuel' | 'drive' | 'consumption' | 'registration' | 'inspection';
 }
 
 const EMPTY_PREFILL = { changes: {}, scope: 'nothing' } as const;
+const UNSUPPORTED_FUEL_PREFILL = { changes: {}, scope: 'unsupportedFuel' } as const;
+
+/** The energy calculators have no unit, price or CO2 factor for these fuels. */
+function hasUnsupportedFuel({ fuelType }: VehicleFacts): boolean {
+  return fuelType === 'lpg' || fuelType === 'cng' || fuelType === 'hydrogen';
+}
 
 function getEnergyType({ fuelType }: Vehicle): EnergyType | null {
   if (fuelType === null || fuelType === 'diesel') return fuelType;
@@ -76,6 +86,7 @@ function formatConsumption({ fuelIntervals }: VehicleFacts, locale: Locale): str
 }
 
 export function prefillEnergy(facts: VehicleFacts, energy: EnergyValues, locale: Locale) {
+  if (hasUnsupportedFuel(facts)) return UNSUPPORTED_FUEL_PREFILL;
   const type = facts.energyType ?? 'petrol';
   const consumption = formatConsumption(facts, locale);
   if (consumption === null) {
@@ -87,7 +98,9 @@ export function prefillEnergy(facts: VehicleFacts, energy: EnergyValues, locale:
   return { changes, scope: 'consumption' } as const;
 }
 
-export function prefillMeasurement({ energyType, fuelIntervals }: VehicleFacts, locale: Locale) {
+export function prefillMeasurement(facts: VehicleFacts, locale: Locale) {
+  if (hasUnsupportedFuel(facts)) return UNSUPPORTED_FUEL_PREFILL;
+  const { energyType, fuelIntervals } = facts;
   if (fuelIntervals.length === 0) {
     return energyType ? ({ changes: { energyType }, scope: 'drive' } as const) : EMPTY_PREFILL;
   }
@@ -107,6 +120,7 @@ export function prefillComparedCar<Car>(
   cars: { electric: Car; combustion: Car },
   locale: Locale,
 ): Prefill<Partial<typeof cars>> {
+  if (hasUnsupportedFuel(facts)) return UNSUPPORTED_FUEL_PREFILL;
   const consumption = formatConsumption(facts, locale);
   if (consumption === null) return EMPTY_PREFILL;
   const drive = facts.energyType === 'electric' ? 'electric' : 'combustion';

@@ -32,6 +32,8 @@ export const shared: typeof english = {
   prefill: {
     label: 'Aus deiner Garage übernehmen',
     nothing: 'Für dieses Fahrzeug ist nichts Passendes gespeichert.',
+    unsupportedFuel:
+      'Dieser Rechner kennt nur Benzin, Diesel und Strom. Es wurde nichts übernommen.',
     drive: 'Der Antrieb ist übernommen. Für den Verbrauch musst du zweimal Volltanken eintragen.',
     consumption: 'Der Verbrauch stammt aus deinen letzten Tankeinträgen.',
     registration:

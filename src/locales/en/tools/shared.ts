@@ -30,6 +30,8 @@ export const shared = {
   prefill: {
     label: 'Fill in from your garage',
     nothing: 'This vehicle has no saved details that fit here.',
+    unsupportedFuel:
+      'This calculator covers petrol, diesel and electricity, so nothing was filled in.',
     drive: 'The drive is filled in. The consumption needs two full fill-ups in the diary.',
     consumption: 'The consumption comes from the latest fill-ups in your diary.',
     registration: 'Check the drive, date and displacement against your papers, and add the rest.',
