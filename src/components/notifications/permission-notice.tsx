@@ -1,6 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -9,10 +8,12 @@ import {
   usePushPermission,
   usePushPermissionRequest,
 } from '@/lib/notifications/use-push-permission';
+import { useServices } from '@/services/services';
 
 /** Shows nothing while notifications are allowed. */
 export function PermissionNotice() {
   const { t } = useLocale();
+  const { openSystemSettings } = useServices();
   const permission = usePushPermission();
   const requestPermission = usePushPermissionRequest();
   if (permission === undefined || permission === 'granted') return null;
@@ -28,7 +29,7 @@ export function PermissionNotice() {
       <Button
         label={t(`notifications.${permission}.action`)}
         compact
-        onPress={() => (isDenied ? Linking.openSettings() : requestPermission())}
+        onPress={isDenied ? openSystemSettings : requestPermission}
       />
     </Notice>
   );

@@ -34,7 +34,7 @@ export function RejectionCard({ group }: { group: RejectionGroup }) {
           label={t('garage.limit.showPlans')}
           variant="secondary"
           compact
-          onPress={() => router.push('/credits')}
+          onPress={() => router.push('/credits?plan=personal_pro')}
         />
       ) : (
         <RejectionActions group={group} />

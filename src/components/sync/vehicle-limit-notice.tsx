@@ -19,7 +19,11 @@ export function VehicleLimitNotice({ vehicleId }: { vehicleId: string }) {
         limit: FREE_VEHICLE_LIMIT,
       })}
     >
-      <Button label={t('garage.limit.showPlans')} compact onPress={() => router.push('/credits')} />
+      <Button
+        label={t('garage.limit.showPlans')}
+        compact
+        onPress={() => router.push('/credits?plan=personal_pro')}
+      />
     </Notice>
   );
 }
