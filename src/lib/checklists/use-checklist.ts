@@ -32,9 +32,10 @@ function runWrite(write: () => void): void {
   }
 }
 
-/** The stored ticks and notes of one checklist. */
-export function useChecklist(checklistId: string): Checklist {
+/** With vehicleId, the entries are separate for that vehicle and are deleted with it. */
+export function useChecklist(name: string, vehicleId: string | null = null): Checklist {
   const database = useDatabase();
+  const checklistId = vehicleId ? `${name}:${vehicleId}` : name;
   const entries = useLocalQuery({
     key: ['checklist', checklistId],
     tables: [checklistEntries],
@@ -47,7 +48,9 @@ export function useChecklist(checklistId: string): Checklist {
     updateEntry: (itemId, changes) =>
       runWrite(() => {
         const entry = readEntries(database, checklistId)[itemId] ?? { isChecked: false, note: '' };
-        replaceRows(database, checklistEntries, [{ ...entry, ...changes, checklistId, itemId }]);
+        replaceRows(database, checklistEntries, [
+          { ...entry, ...changes, checklistId, itemId, vehicleId },
+        ]);
       }),
     clearEntries: () =>
       runWrite(() =>

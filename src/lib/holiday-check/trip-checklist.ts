@@ -11,7 +11,7 @@ const SECTIONS = [
 /** The ticks belong to the vehicle, so that a repeated check keeps them. */
 export function useTripChecklist(vehicleId: string | null) {
   const { t } = useLocale();
-  const checklist = useChecklist(`holiday:${vehicleId}`);
+  const checklist = useChecklist('holiday', vehicleId);
   const sections: ChecklistSection[] = SECTIONS.map(({ name, itemIds }) => ({
     title: t(`holidayCheck.checklist.sections.${name}`),
     items: itemIds.map((id) => ({ id, label: t(`holidayCheck.checklist.items.${id}`) })),

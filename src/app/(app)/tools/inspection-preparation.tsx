@@ -10,18 +10,17 @@ import { buildChecklistSections } from '@/lib/tools/checklist-sections';
 import { getModelName } from '@/lib/vehicles/names';
 import { useVehicles } from '@/lib/vehicles/use-vehicles';
 
-const GENERAL_CHECKLIST_ID = 'inspection';
+const CHECKLIST_NAME = 'inspection';
 
 export default function InspectionPreparationScreen() {
   const locale = useLocale();
   const { t } = locale;
   const vehicles = useVehicles().filter(({ isSold }) => !isSold);
   // A list that was begun without a vehicle stays the one that opens.
-  const hasGeneralEntries = Object.keys(useChecklist(GENERAL_CHECKLIST_ID).entries).length > 0;
+  const hasGeneralEntries = Object.keys(useChecklist(CHECKLIST_NAME).entries).length > 0;
   const [vehicleId, setVehicleId] = useState(hasGeneralEntries ? undefined : vehicles[0]?.id);
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
-  const checklistId = vehicle ? `inspection:${vehicle.id}` : GENERAL_CHECKLIST_ID;
-  const checklist = useChecklist(checklistId);
+  const checklist = useChecklist(CHECKLIST_NAME, vehicle?.id);
 
   return (
     <ChecklistScreen

@@ -1,6 +1,7 @@
 CREATE TABLE `checklist_entries` (
 	`checklistId` text NOT NULL,
 	`itemId` text NOT NULL,
+	`vehicleId` text,
 	`isChecked` integer NOT NULL,
 	`note` text NOT NULL,
 	PRIMARY KEY(`checklistId`, `itemId`)

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: c865fe87c8abd752626dbb17fec102cfecf338352b260490f61490a7e1200ab3
+  // SQL checksum: d63bdc85c32328d81ebbc4d4e690c53d246b6b4c2c2c5e2993a7e6e6dba584c3

@@ -6,6 +6,8 @@ export const checklistEntries = sqliteTable(
   {
     checklistId: text().notNull(),
     itemId: text().notNull(),
+    /** Null for a checklist without a vehicle. */
+    vehicleId: text(),
     isChecked: integer({ mode: 'boolean' }).notNull(),
     note: text().notNull(),
   },
