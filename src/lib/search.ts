@@ -1,11 +1,10 @@
+import { removeDiacritics } from './remove-diacritics';
+
 /** A shorter list needs no search field. */
 export const MIN_SEARCHABLE_COUNT = 9;
 
 function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]|[\s-]/g, '');
+  return removeDiacritics(text.toLowerCase()).replace(/[\s-]/g, '');
 }
 
 /** Ignores case, accents, spaces and hyphens, so "m-bh101" finds "M BH 101". */

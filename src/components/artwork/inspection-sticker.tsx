@@ -2,8 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
-import type { CalendarDate } from '@/lib/dates/calendar-date';
-import { getStickerColorName, MONTH_NUMBERS } from '@/lib/vehicles/inspection';
+import { MONTH_NUMBERS, type CalendarDate } from '@/lib/dates/calendar-date';
+import { getStickerColorName } from '@/lib/vehicles/inspection';
 import { artworkColors, stickerColors } from '@/theme/colors';
 import { fontFamilies } from '@/theme/typography';
 

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
 import type { ParkingSpot } from '@/lib/database/schema/parking';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useNoteUpdate } from '@/lib/parking/use-spots';
+import { useRecordUpdate } from '@/lib/sync/use-record-mutations';
 
 import { NoteDialog } from './note-dialog';
 import { SpotRow } from './spot-row';
@@ -14,7 +14,7 @@ import { SpotRow } from './spot-row';
 export function SpotCard({ spot }: { spot: ParkingSpot }) {
   const { t } = useLocale();
   const [isEditing, setIsEditing] = useState(false);
-  const noteUpdate = useNoteUpdate(spot);
+  const noteUpdate = useRecordUpdate('parkingSpot', spot);
   const closeDialog = () => setIsEditing(false);
   return (
     <>
@@ -30,7 +30,7 @@ export function SpotCard({ spot }: { spot: ParkingSpot }) {
         <NoteDialog
           initialNote={spot.note}
           isRequired={spot.latitude === null}
-          onSubmit={(note) => noteUpdate.mutate(note, { onSuccess: closeDialog })}
+          onSubmit={(note) => noteUpdate.mutate({ note }, { onSuccess: closeDialog })}
           onClose={closeDialog}
         />
       )}

@@ -9,10 +9,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useDeletePhoto } from '@/lib/photos/use-photo-mutations';
 import type { Photo } from '@/lib/photos/use-photos';
+import { useRecordDeletion, useRecordUpdate } from '@/lib/sync/use-record-mutations';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
-import { useUpdateVehicle } from '@/lib/vehicles/use-vehicle-mutations';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { PhotoPager } from './photo-pager';
@@ -28,8 +27,8 @@ export function PhotoViewer({ vehicle, photos, initialIndex }: PhotoViewerProps)
   const { t, formatDate } = useLocale();
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const [photoIdToDelete, setPhotoIdToDelete] = useState<string | null>(null);
-  const updateVehicle = useUpdateVehicle(vehicle);
-  const deletePhoto = useDeletePhoto();
+  const { mutate: updateVehicle } = useRecordUpdate('vehicle', vehicle);
+  const { mutate: deletePhoto } = useRecordDeletion('photo');
   const index = Math.max(0, Math.min(scrolledIndex, photos.length - 1));
   const photo = photos[index]!;
   const isCover = photo.id === vehicle.coverPhotoId;

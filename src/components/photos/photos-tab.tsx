@@ -10,7 +10,7 @@ import type { VehicleTabProps } from '@/components/vehicles/vehicle-screen';
 import { VehicleTabScreen } from '@/components/vehicles/vehicle-tab-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { MAX_PHOTOS_PER_VEHICLE } from '@/lib/photos/local-photos';
-import { useAddVehiclePhotos } from '@/lib/photos/use-photo-mutations';
+import { useAddVehiclePhotos } from '@/lib/photos/use-add-vehicle-photos';
 import { usePhotos } from '@/lib/photos/use-photos';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
 import { spacing } from '@/theme/spacing';

@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { useDatabase } from '@/lib/database/database';
-import { playSuccessHaptic } from '@/lib/feedback/haptics';
+import { useLocalWrite } from '@/lib/database/use-local-write';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { toggleRepairMark } from '@/lib/recalls/repairs';
 
@@ -23,23 +21,22 @@ export function RepairMarkButton({
   onSaved,
 }: RepairMarkButtonProps) {
   const { t } = useLocale();
-  const database = useDatabase();
-  const toggleMark = useMutation({
-    mutationFn: async () => toggleRepairMark(database, vehicleId, campaignId),
-    onSuccess: () => {
-      playSuccessHaptic();
-      onSaved();
-    },
-  });
+  const write = useLocalWrite();
+
+  function toggleMark() {
+    write.mutate((database) => toggleRepairMark(database, vehicleId, campaignId), {
+      onSuccess: onSaved,
+    });
+  }
   return (
     <>
-      <ErrorNotice error={toggleMark.error} />
+      <ErrorNotice error={write.error} />
       <Button
         label={t(isRepaired ? 'recalls.repair.unmark' : 'recalls.repair.mark')}
         icon={isRepaired ? Undo2 : Check}
         variant={isRepaired ? 'secondary' : 'primary'}
-        disabled={toggleMark.isPending}
-        onPress={toggleMark.mutate}
+        disabled={write.isPending}
+        onPress={toggleMark}
       />
     </>
   );

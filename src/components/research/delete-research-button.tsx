@@ -3,20 +3,17 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { useDatabase } from '@/lib/database/database';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { navigateBack } from '@/lib/navigation';
-import { deleteRecords } from '@/lib/sync/records';
+import { useRecordDeletion } from '@/lib/sync/use-record-mutations';
 
 export function DeleteResearchButton({ researchId }: { researchId: string }) {
   const { t } = useLocale();
-  const database = useDatabase();
+  const deletion = useRecordDeletion('research');
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteResearch() {
     setIsConfirming(false);
-    deleteRecords(database, 'research', [researchId]);
-    navigateBack();
+    deletion.mutate(researchId);
   }
 
   return (

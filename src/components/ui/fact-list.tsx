@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
+import type { OptionalLabelledValue } from '@/lib/documents/document';
 import { spacing } from '@/theme/spacing';
 
 import { Icon } from './icon';
@@ -9,9 +10,7 @@ import { Row } from './row';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface Fact {
-  label: string;
-  value: string | null | undefined;
+interface Fact extends OptionalLabelledValue {
   onPress?(): void;
 }
 

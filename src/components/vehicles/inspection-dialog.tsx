@@ -10,10 +10,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { TileGrid } from '@/components/ui/tile-grid';
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { MONTH_NUMBERS, type CalendarDate } from '@/lib/dates/calendar-date';
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { getInspectionDueDate, MONTH_NUMBERS } from '@/lib/vehicles/inspection';
+import { getInspectionDueDate } from '@/lib/vehicles/inspection';
 
 import { PictureOption } from './picture-option';
 

@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/notice';
 import { createMileageSchema } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useRecordUpdate } from '@/lib/sync/use-record-mutations';
 import { classifyMileageUpdate, getMinMileageKm } from '@/lib/vehicles/mileage-update';
-import { useUpdateVehicle } from '@/lib/vehicles/use-vehicle-mutations';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 /** An implausible reading is saved on the second press, after a warning. */
@@ -26,7 +26,7 @@ export function MileageDialog({ vehicle, onClose }: { vehicle: Vehicle; onClose(
   const inputText = useWatch({ control: form.control, name: 'mileageKm' });
   const [warning, setWarning] = useState<{ inputText: string; message: string } | null>(null);
   const isWarningShown = warning?.inputText === inputText;
-  const updateVehicle = useUpdateVehicle(vehicle);
+  const { mutate: updateVehicle } = useRecordUpdate('vehicle', vehicle);
 
   const submitForm = form.handleSubmit(({ mileageKm }) => {
     const updateKind = classifyMileageUpdate(currentKm, mileageKm);

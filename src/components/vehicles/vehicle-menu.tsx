@@ -14,9 +14,9 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { moveVehicleToFleet } from '@/lib/api/generated';
 import { useEditableOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useRecordDeletion, useRecordUpdate } from '@/lib/sync/use-record-mutations';
 import { getVehicleName } from '@/lib/vehicles/names';
 import { openVehicleEditor } from '@/lib/vehicles/navigation';
-import { useDeleteVehicle, useUpdateVehicle } from '@/lib/vehicles/use-vehicle-mutations';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 import { FREE_VEHICLE_LIMIT, useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
 
@@ -28,8 +28,8 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useLocale();
   const [dialogName, setDialogName] = useState<DialogName | null>(null);
   const isLimitReached = useIsVehicleLimitReached() && vehicle.role === 'owner';
-  const updateVehicle = useUpdateVehicle(vehicle);
-  const deleteVehicle = useDeleteVehicle(vehicle.id);
+  const { mutate: updateVehicle } = useRecordUpdate('vehicle', vehicle);
+  const { mutate: deleteVehicle } = useRecordDeletion('vehicle');
   const organization = useEditableOrganization();
   // The server can move only a vehicle that has synced.
   const canMove = organization !== null && vehicle.ownerId !== null;
@@ -107,7 +107,7 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
           description={t('profile.delete.description')}
           confirmLabel={t('common.delete')}
           destructive
-          onConfirm={deleteVehicle}
+          onConfirm={() => deleteVehicle(vehicle.id)}
           onClose={closeDialog}
         >
           <LogDeletionNotice vehicle={vehicle} />

@@ -1,5 +1,6 @@
 import type { DiaryEntry } from '@/lib/database/schema/diary';
-import type { DocumentBlock, LabelledValue, ShareableDocument } from '@/lib/documents/document';
+import { omitEmptyValues } from '@/lib/documents/blocks';
+import type { DocumentBlock, ShareableDocument } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
 import { getVehicleArtwork } from '@/lib/vehicles/appearance';
 import type { CustomFieldValues } from '@/lib/vehicles/custom-fields';
@@ -21,10 +22,6 @@ interface VehicleHistory {
 
 function isWorkshopEntry(entry: DiaryEntry): boolean {
   return CATEGORY_GROUPS[entry.category] === 'workshop';
-}
-
-function omitEmptyValues(items: { label: string; value: string | null }[]): LabelledValue[] {
-  return items.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
 }
 
 function buildFigures({ vehicle, entries }: VehicleHistory, locale: Locale): DocumentBlock {

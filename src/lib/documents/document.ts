@@ -12,7 +12,12 @@ export interface LabelledValue {
   value: string;
 }
 
-export interface TableColumn {
+export interface OptionalLabelledValue {
+  label: string;
+  value: string | null | undefined;
+}
+
+interface TableColumn {
   label: string;
   /** A number is right-aligned; a number and a short text do not wrap. */
   content: 'text' | 'shortText' | 'number';

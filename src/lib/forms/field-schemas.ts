@@ -58,8 +58,8 @@ export function createNumberSchema(locale: Locale, { min, max, fractionDigits = 
     .pipe(z.number(syntaxError).min(min, rangeError).max(max, rangeError));
 }
 
-export function createAmountCentsSchema(locale: Locale, minEuros = 0) {
-  const range = { min: minEuros, max: MAX_AMOUNT_EUROS, fractionDigits: 2 };
+export function createAmountCentsSchema(locale: Locale, minEuros = 0, maxEuros = MAX_AMOUNT_EUROS) {
+  const range = { min: minEuros, max: maxEuros, fractionDigits: 2 };
   return createNumberSchema(locale, range).transform((euros) => Math.round(euros * 100));
 }
 

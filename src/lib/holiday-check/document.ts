@@ -1,10 +1,10 @@
 import type { HolidayCheckResult, RecallCheck } from '@/lib/api/generated';
 import { buildIssueBlocks, formatModelFacts } from '@/lib/common-issues/presentation';
+import { buildListSection } from '@/lib/documents/blocks';
 import type { DocumentBlock, ShareableDocument } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
 import { formatDueLimits } from '@/lib/maintenance/format-due';
 import { buildRecallDocument } from '@/lib/recalls/recall-document';
-import { buildListSection } from '@/lib/research/document-blocks';
 
 import type { DueTask } from './use-due-tasks';
 import { getHolidayVerdict } from './verdict';

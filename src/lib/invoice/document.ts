@@ -1,7 +1,7 @@
 import type { InvoiceResult } from '@/lib/api/generated';
+import { buildListSection } from '@/lib/documents/blocks';
 import type { DocumentBlock, LabelledValue, ShareableDocument } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
-import { buildListSection } from '@/lib/research/document-blocks';
 import { formatCostRange } from '@/lib/research/format-cost-range';
 
 import { explainRating, formatInvoiceFacts, formatSumCheck } from './presentation';

@@ -1,10 +1,11 @@
 import type { MaintenanceItem } from '@/lib/database/schema/maintenance';
+import { DAYS_PER_YEAR } from '@/lib/dates/calendar-date';
 import type { MileageReading } from '@/lib/diary/mileage-plausibility';
 import type { Locale } from '@/lib/i18n/locale';
+import { formatShortDueDate } from '@/lib/vehicles/due-dates';
 
 import { type DueLimits, type DueStatus, getDueStatus } from './due-status';
 
-const DAYS_PER_YEAR = 365;
 const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 const MAX_DAYS_SHOWN = 60;
 const MAX_MONTHS_SHOWN = 23;
@@ -59,12 +60,13 @@ export function formatCompletion(
 export function formatTileLabel(
   { title, dueDate }: MaintenanceItem,
   { unit, remaining }: DueStatus,
-  { t, formatDate, formatMileage }: Locale,
+  locale: Locale,
 ): string {
+  const { t, formatMileage } = locale;
   if (remaining < 0) return t('maintenance.tile.overdue', { title });
   if (remaining === 0) return t('maintenance.tile.due', { title });
   if (unit === 'days' && dueDate) {
-    return `${title} ${formatDate(dueDate, remaining < DAYS_PER_YEAR ? 'dayMonth' : 'shortMonthYear')}`;
+    return `${title} ${formatShortDueDate(dueDate, remaining, locale)}`;
   }
   return t('maintenance.tile.inDistance', { title, distance: formatMileage(remaining) });
 }

@@ -1,8 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
-
 import type { NotificationSettings } from '@/lib/api/generated';
-import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
+import { addCalendarDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 // The server sends the reminders; its lead times are in radstand/reminders/jobs.py.
@@ -24,7 +21,7 @@ function listReminders(vehicle: DueDates): Reminder[] {
     return LEAD_TIMES_DAYS.map((dayCount) => ({
       vehicleId: vehicle.id,
       kind,
-      date: toCalendarDate(subDays(parseISO(dueDate), dayCount)),
+      date: addCalendarDays(dueDate, -dayCount),
     }));
   });
 }

@@ -7,7 +7,6 @@ import { useLocalQuery } from '@/lib/database/use-local-query';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showErrorToast, showUndoToast } from '@/lib/feedback/toast-store';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { updateRecord } from '@/lib/sync/records';
 
 import { deleteSupersededSpots, readSpots, replaceSpot, type SpotValues } from './spots';
 
@@ -35,15 +34,6 @@ export function useSpotReplacement(vehicleId: string | null) {
         restoreSpot(previousSpot),
       );
     },
-    onError: showErrorToast,
-  });
-}
-
-export function useNoteUpdate(spot: ParkingSpot) {
-  const database = useDatabase();
-  return useMutation({
-    mutationFn: async (note: string) => updateRecord(database, 'parkingSpot', spot, { note }),
-    onSuccess: playSuccessHaptic,
     onError: showErrorToast,
   });
 }

@@ -5,10 +5,9 @@ import { correctListing, type ListingCorrection } from '@/lib/api/generated';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast-store';
 import {
+  createAmountCentsSchema,
   createMileageSchema,
-  createNumberSchema,
   makeOptional,
-  MAX_AMOUNT_EUROS,
 } from '@/lib/forms/field-schemas';
 import type { Locale } from '@/lib/i18n/locale';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -17,16 +16,14 @@ import { createMakeModelYearSchema } from '@/lib/vehicle-names/make-model-year';
 
 import { formatVerdict } from './presentation';
 
-// The server enforces the same range.
-const PRICE_RANGE = { min: 100, max: MAX_AMOUNT_EUROS, fractionDigits: 2 };
+// The server enforces the same limit.
+const MIN_PRICE_EUROS = 100;
 // A correction can repeat the search and the AI call.
 const CORRECTION_TIMEOUT_MS = 50_000;
 
 export function createCorrectionSchema(locale: Locale) {
   return z.object({
-    askingPriceCents: createNumberSchema(locale, PRICE_RANGE).transform((price) =>
-      Math.round(price * 100),
-    ),
+    askingPriceCents: createAmountCentsSchema(locale, MIN_PRICE_EUROS),
     year: makeOptional(createMakeModelYearSchema(locale).shape.year),
     mileageKm: makeOptional(createMileageSchema(locale)),
   });

@@ -1,8 +1,5 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Recall } from '@/lib/api/generated';
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { countDaysBetween, type CalendarDate } from '@/lib/dates/calendar-date';
 import type { Locale } from '@/lib/i18n/locale';
 
 const MAX_NEW_RECALL_AGE_DAYS = 90;
@@ -26,7 +23,7 @@ export function getPublicationDate(recall: Recall): CalendarDate | null {
 
 export function isNewRecall({ date }: Recall, today: CalendarDate): boolean {
   if (!date) return false;
-  return differenceInCalendarDays(parseISO(today), parseISO(date)) <= MAX_NEW_RECALL_AGE_DAYS;
+  return countDaysBetween(date, today) <= MAX_NEW_RECALL_AGE_DAYS;
 }
 
 type PeriodBound = string | number | null | undefined;

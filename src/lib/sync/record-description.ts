@@ -1,14 +1,10 @@
+import type { OptionalLabelledValue } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
-
-interface DescribedField {
-  label: string;
-  value: string | null | undefined;
-}
 
 /** A record in the user's words. The fields cover every value that the user can edit. */
 export interface RecordDescription {
   title: string;
-  fields: DescribedField[];
+  fields: OptionalLabelledValue[];
 }
 
 export interface FieldDifference {

@@ -20,6 +20,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Locale } from '@/lib/i18n/locale';
+import { removeDiacritics } from '@/lib/remove-diacritics';
 
 export const TOOL_GROUPS = ['costs', 'fines', 'travel', 'checklists', 'technical'] as const;
 
@@ -50,11 +51,8 @@ export type ToolId = (typeof TOOLS)[number]['id'];
 
 /** Makes "Bußgeld" equal "bussgeld", and "Österreich" equal "Oesterreich" and "osterreich". */
 function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .replaceAll('ß', 'ss')
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u00ad]/g, '')
+  return removeDiacritics(text.toLowerCase())
+    .replaceAll('\u00ad', '')
     .replace(/([aou])e/g, '$1');
 }
 

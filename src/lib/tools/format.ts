@@ -1,5 +1,5 @@
+import { MONTH_NUMBERS } from '@/lib/dates/calendar-date';
 import type { Locale } from '@/lib/i18n/locale';
-import { MONTH_NUMBERS } from '@/lib/vehicles/inspection';
 
 export function formatQuantity(locale: Locale, value: number, unit: string, fractionDigits = 0) {
   return `${locale.formatNumber(value, fractionDigits)}\u00a0${unit}`;

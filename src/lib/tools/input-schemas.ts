@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { CalendarDate } from '@/lib/dates/calendar-date';
-import { createNumberSchema } from '@/lib/forms/field-schemas';
+import { createAmountCentsSchema, createNumberSchema } from '@/lib/forms/field-schemas';
 import type { Locale } from '@/lib/i18n/locale';
 
 const LATEST_DATE = '2050-12-31';
@@ -18,18 +18,12 @@ export function createBoundedDateSchema({ t, formatDate }: Locale, earliestDate:
     );
 }
 
-function createCentsSchema(locale: Locale, min: number, max: number) {
-  return createNumberSchema(locale, { min, max, fractionDigits: 2 }).transform((euros) =>
-    Math.round(euros * 100),
-  );
-}
-
 export function createPriceCentsSchema(locale: Locale, minEuros = 1) {
-  return createCentsSchema(locale, minEuros, MAX_VEHICLE_PRICE_EUROS);
+  return createAmountCentsSchema(locale, minEuros, MAX_VEHICLE_PRICE_EUROS);
 }
 
 export function createAnnualCentsSchema(locale: Locale) {
-  return createCentsSchema(locale, 0, MAX_ANNUAL_COST_EUROS);
+  return createAmountCentsSchema(locale, 0, MAX_ANNUAL_COST_EUROS);
 }
 
 export function createSpeedSchema(locale: Locale) {

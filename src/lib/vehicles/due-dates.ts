@@ -1,14 +1,13 @@
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type CalendarDate, countDaysBetween } from '@/lib/dates/calendar-date';
+import { countDaysBetween, DAYS_PER_YEAR, type CalendarDate } from '@/lib/dates/calendar-date';
 import type { Locale } from '@/lib/i18n/locale';
 import type { Status } from '@/theme/colors';
 
 import type { Vehicle } from './use-vehicles';
 
 const INSURANCE_WARNING_DAYS = 30;
-const DAYS_PER_YEAR = 365;
 const URGENCY_ORDER = ['overdue', 'soon', 'later'] as const;
 
 export type Urgency = (typeof URGENCY_ORDER)[number];
@@ -31,6 +30,15 @@ export function getInspectionUrgency(dueDate: CalendarDate, today: CalendarDate)
   return dueDate < today ? 'overdue' : 'later';
 }
 
+/** For example "1 Mar", or "Mar 2029" if remainingDays is a year or more. */
+export function formatShortDueDate(
+  dueDate: CalendarDate,
+  remainingDays: number,
+  { formatDate }: Locale,
+): string {
+  return formatDate(dueDate, remainingDays < DAYS_PER_YEAR ? 'dayMonth' : 'shortMonthYear');
+}
+
 function buildInspectionItem(dueDate: CalendarDate, today: CalendarDate, locale: Locale): DueItem {
   const urgency = getInspectionUrgency(dueDate, today);
   const date = locale.formatDate(dueDate, 'shortMonthYear');
@@ -42,7 +50,7 @@ function buildInsuranceItem(dueDate: CalendarDate, today: CalendarDate, locale: 
   if (dayCount < 0) {
     return { label: locale.t('garage.insuranceOverdue'), urgency: 'overdue', dueDate };
   }
-  const date = locale.formatDate(dueDate, dayCount < DAYS_PER_YEAR ? 'dayMonth' : 'shortMonthYear');
+  const date = formatShortDueDate(dueDate, dayCount, locale);
   const urgency = dayCount <= INSURANCE_WARNING_DAYS ? 'soon' : 'later';
   return { label: locale.t('garage.insuranceDue', { date }), urgency, dueDate };
 }

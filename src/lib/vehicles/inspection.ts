@@ -2,8 +2,6 @@ import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
 
-export const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
-
 // The cycle starts in each year that is divisible by 6.
 const STICKER_COLOR_NAMES = ['brown', 'pink', 'green', 'orange', 'blue', 'yellow'] as const;
 

@@ -1,14 +1,10 @@
+import type { OptionalLabelledValue } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
 
 import { type CustomFieldValues, formatCustomFieldValue } from './custom-fields';
 import type { Vehicle } from './use-vehicles';
 
 const PS_PER_KW = 1.35962;
-
-interface Fact {
-  label: string;
-  value: string | null;
-}
 
 export function formatPower(powerKw: number): string {
   return `${powerKw}\u00a0kW\u00a0(${Math.round(powerKw * PS_PER_KW)}\u00a0PS)`;
@@ -22,7 +18,10 @@ export function formatVehicleSummary({ year, fuelType, powerKw }: Vehicle, { t }
 }
 
 /** The facts that are not part of the model name, the summary or the vehicle's picture. */
-export function buildDetailFacts(vehicle: Vehicle, { t, formatDate }: Locale): Fact[] {
+export function buildDetailFacts(
+  vehicle: Vehicle,
+  { t, formatDate }: Locale,
+): OptionalLabelledValue[] {
   const { hsn, tsn, vin, insuranceDue, bodyType, paintColor } = vehicle;
   return [
     { label: t('typeCodes.pair'), value: (hsn ?? tsn) && `${hsn ?? '–'} / ${tsn ?? '–'}` },
@@ -47,7 +46,7 @@ export function buildProfileFacts(
   vehicle: Vehicle,
   customFields: CustomFieldValues[],
   locale: Locale,
-): Fact[] {
+): OptionalLabelledValue[] {
   const { t, formatDate, formatMileage } = locale;
   const { highestMileageKm, fuelType, powerKw, inspectionDue } = vehicle;
   return [

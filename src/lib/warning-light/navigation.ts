@@ -1,8 +1,7 @@
-import { addDays } from 'date-fns/addDays';
 import { router } from 'expo-router';
 
 import type { WarningLight, WarningUrgency } from '@/lib/api/generated';
-import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { addCalendarDays, getToday } from '@/lib/dates/calendar-date';
 
 const DAYS_UNTIL_DUE: Record<WarningUrgency, number> = {
   stop_now: 0,
@@ -11,6 +10,6 @@ const DAYS_UNTIL_DUE: Record<WarningUrgency, number> = {
 };
 
 export function openMaintenanceForm(vehicleId: string, light: WarningLight): void {
-  const dueDate = toCalendarDate(addDays(new Date(), DAYS_UNTIL_DUE[light.urgency]));
+  const dueDate = addCalendarDays(getToday(), DAYS_UNTIL_DUE[light.urgency]);
   router.push({ pathname: '/maintenance/new', params: { vehicleId, title: light.name, dueDate } });
 }

@@ -11,9 +11,9 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useRecordUpdate } from '@/lib/sync/use-record-mutations';
 import { getInspectionUrgency, URGENCY_STATUSES } from '@/lib/vehicles/due-dates';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
-import { useUpdateVehicle } from '@/lib/vehicles/use-vehicle-mutations';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 import { spacing } from '@/theme/spacing';
 
@@ -22,7 +22,7 @@ import { InspectionDialog } from '../inspection-dialog';
 export function InspectionPanel({ vehicle }: { vehicle: Vehicle }) {
   const { t, formatDate } = useLocale();
   const today = useToday();
-  const updateVehicle = useUpdateVehicle(vehicle);
+  const { mutate: updateVehicle } = useRecordUpdate('vehicle', vehicle);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const dueDate = vehicle.inspectionDue;
   const urgency = dueDate ? getInspectionUrgency(dueDate, today) : 'later';

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
+import { DAYS_PER_YEAR, toCalendarDate, type CalendarDate } from '@/lib/dates/calendar-date';
 import { sumBy } from '@/lib/sum-by';
 
 import * as rates from './vehicle-tax-rates';
@@ -8,7 +8,6 @@ import { sumMarginalBands } from '../bands';
 
 // 29 February never counts towards a season.
 const DAYS_PER_MONTH = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
-const DAYS_PER_YEAR = 365;
 
 interface CombustionCar {
   kind: 'petrol' | 'diesel';

@@ -1,7 +1,7 @@
-import { addCalendarMonths, type CalendarDate } from '@/lib/dates/calendar-date';
+import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@/lib/dates/calendar-date';
 import { sumBy } from '@/lib/sum-by';
 
-import { countJourneyDays, getAnnualVignette, type Journey, shiftDate } from './journey';
+import { countJourneyDays, getAnnualVignette, type Journey } from './journey';
 import type { RateSource } from '../rate-source';
 
 export const AUSTRIAN_VEHICLES = ['car', 'motorcycle'] as const;
@@ -75,7 +75,7 @@ export function getVignetteLastDay(type: VignetteType, firstDay: CalendarDate): 
     case 'day':
       return firstDay;
     case 'days10':
-      return shiftDate(firstDay, 9);
+      return addCalendarDays(firstDay, 9);
     case 'months2':
       return addCalendarMonths(firstDay, 2);
     case 'year':
@@ -97,7 +97,7 @@ function listMotorwayDays(journey: AustrianJourney): CalendarDate[] {
   const { outboundDate, returnDate, drivesDaily } = journey;
   if (!drivesDaily) return [outboundDate, returnDate ?? outboundDate];
   const length = countJourneyDays(journey);
-  return Array.from({ length }, (_, index) => shiftDate(outboundDate, index));
+  return Array.from({ length }, (_, index) => addCalendarDays(outboundDate, index));
 }
 
 /** Works backwards: the best plan from a day is one vignette plus the best plan after its end. */

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { addCalendarDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import { createNumberSchema } from '@/lib/forms/field-schemas';
 import type { Locale } from '@/lib/i18n/locale';
 
 import { AUSTRIAN_SECTIONS, AUSTRIAN_VEHICLES } from './austria';
 import { ITALIAN_CLASSES, ITALIAN_OPERATORS } from './italy';
-import { countJourneyDays, type Journey, shiftDate } from './journey';
+import { countJourneyDays, type Journey } from './journey';
 import { buildCrossFieldError, createBoundedDateSchema } from '../input-schemas';
 
 const EARLIEST_TARIFF_DATE = '2025-12-01';
 const MAX_JOURNEY_DAYS = 731;
 
 export function buildJourneyDefaults(today: CalendarDate): Journey {
-  return { outboundDate: today, returnDate: shiftDate(today, 7) };
+  return { outboundDate: today, returnDate: addCalendarDays(today, 7) };
 }
 
 function createJourneySchema(locale: Locale) {

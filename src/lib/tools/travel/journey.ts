@@ -1,16 +1,11 @@
-import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/lib/dates/calendar-date';
+import { countDaysBetween, type CalendarDate } from '@/lib/dates/calendar-date';
 
 export interface Journey {
   outboundDate: CalendarDate;
   /** Null for a one-way journey. */
   returnDate: CalendarDate | null;
-}
-
-export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
 }
 
 /** Counts both the first and the last day. */

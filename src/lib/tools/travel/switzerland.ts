@@ -1,4 +1,6 @@
-import { countJourneyDays, getAnnualVignette, type Journey, shiftDate } from './journey';
+import { addCalendarDays } from '@/lib/dates/calendar-date';
+
+import { countJourneyDays, getAnnualVignette, type Journey } from './journey';
 import type { RateSource } from '../rate-source';
 
 const VIGNETTE_SOURCE: RateSource = {
@@ -24,7 +26,7 @@ function listVignettes({ outboundDate, returnDate }: Journey) {
   let vignette = getAnnualVignette(outboundDate);
   const vignettes = [vignette];
   while (returnDate !== null && vignette.lastDay < returnDate) {
-    vignette = getAnnualVignette(shiftDate(vignette.lastDay, 1));
+    vignette = getAnnualVignette(addCalendarDays(vignette.lastDay, 1));
     vignettes.push(vignette);
   }
   return vignettes;

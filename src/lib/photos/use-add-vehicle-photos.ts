@@ -2,10 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useDatabase } from '@/lib/database/database';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
-import { showErrorToast, showToast } from '@/lib/feedback/toast-store';
+import { showToast } from '@/lib/feedback/toast-store';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { navigateBack } from '@/lib/navigation';
-import { deleteRecords } from '@/lib/sync/records';
 import { useServices } from '@/services/services';
 import type { LocalFile } from '@/services/upload-part';
 
@@ -26,15 +24,5 @@ export function useAddVehiclePhotos(vehicleId: string): (pickedFiles: LocalFile[
     },
     onSuccess: playSuccessHaptic,
     onError: () => showToast(t('photos.saveFailed'), 'danger'),
-  }).mutate;
-}
-
-/** The returned function also leaves the viewer. */
-export function useDeletePhoto(): (photoId: string) => void {
-  const database = useDatabase();
-  return useMutation({
-    mutationFn: async (photoId: string) => deleteRecords(database, 'photo', [photoId]),
-    onSuccess: navigateBack,
-    onError: showErrorToast,
   }).mutate;
 }
