@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
 
+import { ChartLegend } from '@/components/ui/chart-legend';
 import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -74,16 +75,13 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
           </View>
         ))}
       </Row>
-      <Row gap="xs" wrap style={styles.legend}>
-        {groupCosts.map(({ group, amountCents }) => (
-          <Row key={group}>
-            <View style={[styles.legendDot, { backgroundColor: groupColors[group] }]} />
-            <Text variant="caption" tone="muted">
-              {t(`diary.history.groups.${group}`)} {formatMoney(amountCents)}
-            </Text>
-          </Row>
-        ))}
-      </Row>
+      <ChartLegend
+        colors={groupCosts.map(({ group }) => groupColors[group])}
+        labels={groupCosts.map(
+          ({ group, amountCents }) =>
+            `${t(`diary.history.groups.${group}`)} ${formatMoney(amountCents)}`,
+        )}
+      />
     </Column>
   );
 }
@@ -93,6 +91,4 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'column-reverse', gap: SEGMENT_GAP, height: MAX_BAR_HEIGHT + spacing.sm },
   segment: { minHeight: MIN_SEGMENT_HEIGHT, borderRadius: radius.badge },
   empty: { backgroundColor: colors.fill },
-  legend: { columnGap: spacing.lg },
-  legendDot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.full },
 }));

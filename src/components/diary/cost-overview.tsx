@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 
 import { Column } from '@/components/ui/column';
+import { InlineButton } from '@/components/ui/inline-button';
 import { Row } from '@/components/ui/row';
 import { sumByCategory, sumByGroup } from '@/lib/diary/cost-summary';
 import { updateDiaryFilter } from '@/lib/diary/filter-store';
@@ -13,7 +14,6 @@ import { useIsTablet } from '@/theme/use-theme';
 import { CategorySplit } from './category-split';
 import { CostChart } from './cost-chart';
 import { CostFigures } from './cost-figures';
-import { InlineButton } from './inline-button';
 import { PeriodPicker } from './period-picker';
 
 /** A phone switches between the chart and the categories; a tablet shows both. */

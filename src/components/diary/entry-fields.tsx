@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { FormChoiceField } from '@/components/forms/form-choice-field';
 import { FormDateField } from '@/components/forms/form-date-field';
+import { FormMileageField } from '@/components/forms/form-mileage-field';
 import { FormSwitchRow } from '@/components/forms/form-switch-row';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { List } from '@/components/ui/list';
@@ -11,7 +12,6 @@ import type { EntryForm } from '@/lib/diary/entry-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 import { FuelFields } from './fuel-fields';
-import { MileageField } from './mileage-field';
 
 interface EntryFieldsProps {
   form: EntryForm;
@@ -48,7 +48,7 @@ export function EntryFields({ form, lastMileageKm }: EntryFieldsProps) {
           inputMode="decimal"
         />
       )}
-      <MileageField
+      <FormMileageField
         control={control}
         name="mileageKm"
         label={t('diary.form.mileage')}

@@ -1,12 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
-import { Dialog } from '@/components/ui/dialog';
-import { OptionList } from '@/components/ui/option-list';
+import { InlineButton } from '@/components/ui/inline-button';
+import { OptionDialog } from '@/components/ui/option-dialog';
 import { formatPeriod, type Period } from '@/lib/diary/period';
 import { useLocale } from '@/lib/i18n/use-locale';
-
-import { InlineButton } from './inline-button';
 
 interface PeriodPickerProps {
   periods: Period[];
@@ -18,11 +16,6 @@ export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps) {
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectPeriod(period: Period) {
-    setIsOpen(false);
-    onChange(period);
-  }
-
   return (
     <>
       <InlineButton
@@ -31,13 +24,13 @@ export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title={t('diary.history.period')} onClose={() => setIsOpen(false)}>
-          <OptionList
-            options={periods.map((period) => ({ value: period, label: formatPeriod(period, t) }))}
-            value={value}
-            onChange={selectPeriod}
-          />
-        </Dialog>
+        <OptionDialog
+          title={t('diary.history.period')}
+          options={periods.map((period) => ({ value: period, label: formatPeriod(period, t) }))}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { MileageField } from '@/components/diary/mileage-field';
 import { FormDateField } from '@/components/forms/form-date-field';
+import { FormMileageField } from '@/components/forms/form-mileage-field';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
@@ -66,7 +66,7 @@ export function CompletionFormScreen({ vehicle, selection }: CompletionFormScree
         items={items}
       />
       <FormDateField control={control} name="date" label={t('diary.form.date')} />
-      <MileageField
+      <FormMileageField
         control={control}
         name="mileageKm"
         label={t('diary.form.mileage')}

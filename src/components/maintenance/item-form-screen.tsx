@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useFormState } from 'react-hook-form';
 
-import { MileageField } from '@/components/diary/mileage-field';
 import { FormDateField } from '@/components/forms/form-date-field';
+import { FormMileageField } from '@/components/forms/form-mileage-field';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { RecordFormScreen } from '@/components/forms/record-form-screen';
 import { Button } from '@/components/ui/button';
@@ -79,7 +79,7 @@ export function ItemFormScreen({ vehicle, original, draft = {} }: ItemFormScreen
             hint={t('maintenance.form.dueHint')}
             optional
           />
-          <MileageField
+          <FormMileageField
             control={control}
             name="dueKm"
             label={t('maintenance.form.dueKm')}

@@ -3,10 +3,9 @@ import { useState } from 'react';
 
 import { useLocale } from '@/lib/i18n/use-locale';
 
-import { Dialog } from './dialog';
 import { Field, type FieldProps } from './field';
 import type { OptionValue, SelectionProps } from './option';
-import { OptionList } from './option-list';
+import { OptionDialog } from './option-dialog';
 import { PickerButton } from './picker-button';
 
 /** Selects one of many options, or of options with long labels, in a dialog. */
@@ -18,11 +17,6 @@ export function SelectField<Value extends OptionValue>({
 }: FieldProps & SelectionProps<Value>) {
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectOption(selectedValue: Value) {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
 
   return (
     <Field {...fieldProps}>
@@ -36,9 +30,13 @@ export function SelectField<Value extends OptionValue>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title={fieldProps.label} onClose={() => setIsOpen(false)}>
-          <OptionList options={options} value={value} onChange={selectOption} />
-        </Dialog>
+        <OptionDialog
+          title={fieldProps.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );

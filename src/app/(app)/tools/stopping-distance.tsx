@@ -1,9 +1,10 @@
 import { Breakdown } from '@/components/tools/breakdown';
 import { BreakdownRow } from '@/components/tools/breakdown-row';
-import { Legend } from '@/components/tools/charts/legend';
+import { useSeriesColors } from '@/components/tools/charts/use-series-colors';
 import { NumberField } from '@/components/tools/number-field';
 import { StoppingLane } from '@/components/tools/technical/stopping-lane';
 import { ToolScreen } from '@/components/tools/tool-screen';
+import { ChartLegend } from '@/components/ui/chart-legend';
 import { Column } from '@/components/ui/column';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatQuantity } from '@/lib/tools/format';
@@ -22,6 +23,7 @@ const MIN_LANE_METERS = 55;
 export default function StoppingDistanceScreen() {
   const locale = useLocale();
   const { t } = locale;
+  const seriesColors = useSeriesColors();
   const { control, input, isValid } = useToolForm(createStoppingSchema(locale), { speedKmh: '50' });
   const distance = calculateStoppingDistance(input.speedKmh);
   const { reactionMeters, normal, emergency } = distance;
@@ -46,7 +48,10 @@ export default function StoppingDistanceScreen() {
               laneMeters={Math.max(normal.totalMeters, MIN_LANE_METERS)}
             />
           ))}
-          <Legend labels={[t('tools.stopping.reaction'), t('tools.stopping.braking')]} />
+          <ChartLegend
+            colors={seriesColors}
+            labels={[t('tools.stopping.reaction'), t('tools.stopping.braking')]}
+          />
         </Column>
       }
       details={

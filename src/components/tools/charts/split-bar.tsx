@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ChartLegend } from '@/components/ui/chart-legend';
 import { Column } from '@/components/ui/column';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
-import { Legend } from './legend';
 import { useSeriesColors } from './use-series-colors';
 
 /** The shares of a total. The breakdown states the same amounts as text. */
@@ -23,7 +23,7 @@ export function SplitBar({ parts }: { parts: { label: string; value: number }[] 
             ),
         )}
       </View>
-      <Legend labels={parts.map((part) => part.label)} />
+      <ChartLegend colors={seriesColors} labels={parts.map((part) => part.label)} />
     </Column>
   );
 }

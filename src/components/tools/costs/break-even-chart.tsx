@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import Svg, { Circle, Line } from 'react-native-svg';
 
+import { ChartLegend } from '@/components/ui/chart-legend';
 import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -8,7 +9,6 @@ import { useLocale } from '@/lib/i18n/use-locale';
 import { COMPARED_DRIVES, type ComparisonResult } from '@/lib/tools/costs/electric-comparison';
 import { useColors } from '@/theme/use-theme';
 
-import { Legend } from '../charts/legend';
 import { useSeriesColors } from '../charts/use-series-colors';
 
 const HEIGHT = 120;
@@ -41,7 +41,10 @@ export function BreakEvenChart({ comparison, yearCount }: BreakEvenChartProps) {
 
   return (
     <Column aria-hidden gap="xs">
-      <Legend labels={COMPARED_DRIVES.map((drive) => t(`tools.comparison.${drive}.car`))} />
+      <ChartLegend
+        colors={seriesColors}
+        labels={COMPARED_DRIVES.map((drive) => t(`tools.comparison.${drive}.car`))}
+      />
       <Svg width="100%" height={HEIGHT}>
         <Line x2="100%" y1={HEIGHT - 1} y2={HEIGHT - 1} stroke={colors.border} />
         {COMPARED_DRIVES.map((drive, index) => (

@@ -1,20 +1,21 @@
 import type { FieldValues } from 'react-hook-form';
 
-import type { ControlledProps } from '@/components/forms/controlled-props';
-import { FormTextField } from '@/components/forms/form-text-field';
 import { useLocale } from '@/lib/i18n/use-locale';
 
-interface MileageFieldProps {
+import type { ControlledProps } from './controlled-props';
+import { FormTextField } from './form-text-field';
+
+interface FormMileageFieldProps {
   label: string;
   optional?: boolean;
   /** Shown below the field, for orientation. */
   lastMileageKm: number | null;
 }
 
-export function MileageField<Values extends FieldValues, Output>({
+export function FormMileageField<Values extends FieldValues, Output>({
   lastMileageKm,
   ...props
-}: ControlledProps<Values, Output> & MileageFieldProps) {
+}: ControlledProps<Values, Output> & FormMileageFieldProps) {
   const { t, formatMileage } = useLocale();
   const hint = lastMileageKm
     ? t('diary.form.mileageHint', { mileage: formatMileage(lastMileageKm) })

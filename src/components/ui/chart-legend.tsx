@@ -1,19 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/row';
-import { Text } from '@/components/ui/text';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
-import { useSeriesColors } from './use-series-colors';
+import { Row } from './row';
+import { Text } from './text';
 
-export function Legend({ labels }: { labels: string[] }) {
-  const seriesColors = useSeriesColors();
+interface ChartLegendProps {
+  labels: string[];
+  /** In the order of labels. */
+  colors: string[];
+}
+
+export function ChartLegend({ labels, colors }: ChartLegendProps) {
   return (
     <Row gap="xs" wrap>
       {labels.map((label, index) => (
         <Row key={label} style={styles.entry}>
-          <View style={[styles.marker, { backgroundColor: seriesColors[index] }]} />
+          <View style={[styles.marker, { backgroundColor: colors[index] }]} />
           <Text variant="caption" tone="muted">
             {label}
           </Text>

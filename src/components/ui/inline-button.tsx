@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { sizes } from '@/theme/sizes';
 import { spacing } from '@/theme/spacing';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface InlineButtonProps {
   label: string;
