@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { createAccount } from '../support/dev-api';
 import { buildDiaryEntry } from '../support/diary-records';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { seedRecords, seedVehicle } from '../support/seed-records';
 
 async function renderVehicleTab(tab: string) {
@@ -18,14 +19,14 @@ it('shows an edited amount in the cost history', async () => {
   await userEvent.press(await screen.findByText('Clutch'));
 
   fireEvent.changeText(screen.getByLabelText('Amount'), '1.249,50');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByLabelText('Total: €1,249.50')).toBeOnTheScreen();
 });
 
 it('calculates the quantity from the unit price and the amount', async () => {
   await renderVehicleTab('diary');
-  await userEvent.press(await screen.findByRole('button', { name: 'Add entry' }));
+  await pressButton('Add entry');
 
   await userEvent.type(screen.getByLabelText('Unit price'), '1,75');
   await userEvent.type(screen.getByLabelText('Amount'), '70');
@@ -36,7 +37,7 @@ it('calculates the quantity from the unit price and the amount', async () => {
 it('opens the share sheet with the vehicle PDF', async () => {
   const { sharing } = await renderVehicleTab('profile');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Export PDF' }));
+  await pressButton('Export PDF');
 
   await waitFor(() =>
     expect(sharing.sharePdf).toHaveBeenCalledWith(

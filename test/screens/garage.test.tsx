@@ -5,11 +5,8 @@ import { openVehicleForm } from '@/lib/vehicles/vehicle-draft';
 import { createAccount } from '../support/dev-api';
 import { renderApp } from '../support/render-app';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
+import { pressButton } from '../support/screen-actions';
 import { GOLF_VALUES, seedRecords, seedVehicle } from '../support/seed-records';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function enterTypeCode(hsn: string, tsn: string) {
   await renderApp('/vehicles/new?method=type-code', await createAccount());

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAccount } from '../support/dev-api';
 import { buildMaintenanceItem } from '../support/diary-records';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { seedRecords, seedVehicle } from '../support/seed-records';
 
 async function renderMaintenanceTab() {
@@ -12,10 +13,6 @@ async function renderMaintenanceTab() {
     buildMaintenanceItem(vehicleId, { dueKm: 90_000 }),
   ]);
   await renderApp(`/vehicles/${vehicleId}?tab=maintenance`, credentials);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('asks for a due date or mileage', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { clearCredentials, storeCredentials } from '@/lib/auth/session-store';
 import { usePreferencesStore } from '@/lib/preferences/preferences-store';
@@ -7,6 +7,7 @@ import type { Push, PushPermission } from '@/services/push';
 import { createAccount } from '../support/dev-api';
 import { NOTIFICATION_SETTINGS_PATH } from '../support/notifications';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { seedVehicle } from '../support/seed-records';
 
 function createMockPush(permission: PushPermission) {
@@ -37,7 +38,7 @@ it('links to the system settings when permission is denied', async () => {
   const openSystemSettings = jest.fn();
   await renderApp(NOTIFICATION_SETTINGS_PATH, await createAccount(), { push, openSystemSettings });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton('Open settings');
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { SchematicMapView } from '../../dev/stand-ins/map/schematic-map-view';
 import { createAccount } from '../support/dev-api';
 import { buildSpotValues, USER_POSITION } from '../support/parking';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { seedRecords } from '../support/seed-records';
 
 async function renderParking(access: LocationAccess = 'granted', accuracyMeters = 5) {
@@ -32,10 +33,6 @@ async function renderParking(access: LocationAccess = 'granted', accuracyMeters 
   await renderApp('/parking', credentials, { location, openSystemSettings });
   await screen.findByText('Level 2');
   return { activeSensors, openSystemSettings };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => focusManager.setFocused(undefined));

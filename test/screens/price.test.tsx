@@ -1,16 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
 import { renderApp } from '../support/render-app';
 import { MOBILE_DE_LINK, SAMPLE_LINKS } from '../support/sample-links';
+import { pressButton } from '../support/screen-actions';
 
 async function enterLink(link: string) {
   await renderApp('/price', await createAccount());
   fireEvent.changeText(await screen.findByLabelText('Listing link'), link);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function checkLink(link: string) {

@@ -6,14 +6,15 @@ import { client } from '@/lib/api/generated/client.gen';
 import { createAccount } from '../support/dev-api';
 import { GOLF_RESULT_PATH } from '../support/recalls';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 
 it('checks a car that is chosen from the suggestions', async () => {
   await renderApp('/recalls', await createAccount());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Škoda' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Octavia' }));
+  await pressButton('Škoda');
+  await pressButton('Octavia');
   fireEvent.changeText(screen.getByLabelText('Year'), '2015');
-  await userEvent.press(screen.getByRole('button', { name: 'Check recalls' }));
+  await pressButton('Check recalls');
 
   expect(await screen.findByText('2 recalls found')).toBeOnTheScreen();
 });

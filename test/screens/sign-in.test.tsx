@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { revokeSession } from '@/lib/api/generated';
 
@@ -9,10 +9,11 @@ import {
   getLatestCode,
 } from '../support/dev-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 
 async function submitEmail(email: string) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
 it('shows a field error for an invalid address', async () => {

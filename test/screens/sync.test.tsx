@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { deleteRecords } from '@/lib/sync/records';
 
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { pullRecords } from '../support/seed-records';
 import { createSyncedDevices } from '../sync/test-device';
 
@@ -13,7 +14,7 @@ it('syncs the version that the user keeps in a conflict', async () => {
   phone.editVehicle({ paintColor: 'blue' });
   await renderApp('/sync', credentials, { databaseFiles: phone.files });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Keep the other' }));
+  await pressButton('Keep the other');
 
   await screen.findByRole('heading', { name: 'Up to date' });
   expect(await pullRecords(credentials, 'vehicle')).toMatchObject([{ paintColor: 'red' }]);
@@ -36,8 +37,8 @@ describe('a rejected change', () => {
   });
 
   it('is discarded after a confirmation', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Discard for good' }));
+    await pressButton('Discard');
+    await pressButton('Discard for good');
 
     expect(await screen.findByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();
   });

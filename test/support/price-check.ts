@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/lib/i18n/locale';
 
+import { startPaidAnalysis } from './analyses';
 import { createAccount } from './dev-api';
-import { fillField, openApp, pressButton } from './playwright';
+import { fillField, openApp } from './playwright';
 
 export async function openPriceCheck(page: Page, t: Translate) {
   await openApp(page, '/research', await createAccount());
@@ -11,8 +12,7 @@ export async function openPriceCheck(page: Page, t: Translate) {
 }
 
 export async function submitPriceCheck(page: Page, t: Translate) {
-  await pressButton(page, t('research.paidAction', { action: t('price.input.submit') }));
-  await pressButton(page, t('research.confirmation.confirm'));
+  await startPaidAnalysis(page, t('price.input.submit'), t);
 }
 
 export async function checkLink(page: Page, t: Translate, link: string) {

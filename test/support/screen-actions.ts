@@ -1,0 +1,6 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+/** Waits until the button is enabled. */
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
