@@ -26,7 +26,7 @@ from dev.stand_ins.portals.stand_in import SAMPLE_LINKS
 from dev.stand_ins.registry import create_stand_ins
 from dev.stand_ins.transport import StandInTransport
 from radstand.app import create_app
-from radstand.logging_config import configure_logging
+from radstand.logging_config import LOG_FORMAT
 from radstand.resources import open_resources
 from radstand.scheduler import create_scheduler
 from radstand.settings import Settings
@@ -82,7 +82,8 @@ async def run_server(settings: Settings, arguments: argparse.Namespace) -> None:
 
 def main() -> None:
     arguments = parse_arguments()
-    configure_logging()
+    logging.basicConfig(format=LOG_FORMAT)
+    logging.getLogger("radstand").setLevel(logging.INFO)
     logging.getLogger("dev").setLevel(logging.INFO)
     if arguments.temporary:
         with create_temporary_database() as database_url, TemporaryDirectory() as photo_directory:

@@ -30,6 +30,7 @@ def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
         ai_base_url="https://ai.example.com/v1",
         ai_api_key="development-only-key",
         ai_model="stand-in",
+        app_store_accept_sandbox=True,
         app_store_root_certificate=DEV_SIGNER.root_certificate,
         google_play_service_account=build_service_account(),
         photo_directory=photo_directory,

@@ -6,6 +6,8 @@ class ErrorCode(StrEnum):
 
     INVALID_REQUEST = auto()
     NOT_FOUND = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    UNEXPECTED = auto()
     RATE_LIMITED = auto()
     DATABASE_UNAVAILABLE = auto()
     INSUFFICIENT_CREDITS = auto()

@@ -19,7 +19,16 @@ LongText = Annotated[
         strip_whitespace=True, max_length=MAX_LONG_TEXT_LENGTH, pattern=NO_NUL_PATTERN
     ),
 ]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+
+def normalize_email(email: str) -> str:
+    # The email package would decode it in the To header, which changes the recipient.
+    if "=?" in email:
+        raise ValueError("email contains an RFC 2047 encoded word")
+    return email.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class ApiModel(BaseModel):

@@ -49,11 +49,13 @@ class Settings(BaseSettings):
     # The numeric Apple ID from App Store Connect. If set, production notifications must carry it.
     app_store_app_id: int | None = None
     # App Review and TestFlight buy in Apple's sandbox, without paying.
-    app_store_accept_sandbox: bool = True
+    app_store_accept_sandbox: bool = False
     # The root of Apple's signing chain, as base64 of DER.
     app_store_root_certificate: str = APPLE_ROOT_CERTIFICATE
     # The content of the service account's JSON key file. Google Play purchases require it.
     google_play_service_account: ServiceAccount | None = None
+    # The Play Console's licence testers buy without paying.
+    google_play_accept_test_purchases: bool = False
 
     @field_validator("offer_sources", mode="before")
     @classmethod

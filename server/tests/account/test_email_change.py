@@ -1,6 +1,6 @@
 import pytest
 
-from tests.billing.support import get_error
+from tests.support import get_error
 
 NEW_EMAIL = "new@example.com"
 

@@ -154,3 +154,11 @@ async def test_mail_follows_accept_language(
     await request_code(anonymous_client)
 
     assert mailer.messages[0]["Subject"] == expected_subject
+
+
+async def test_address_with_encoded_word_is_rejected(anonymous_client):
+    body = {"email": "=?utf-8?q?anna?=@example.com"}
+
+    response = await anonymous_client.post("/auth/code", json=body)
+
+    assert response.status_code == 422

@@ -12,10 +12,6 @@ def get_relative_time(**offset):
     return get_current_time() + timedelta(**offset)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 async def get_balance(client):
     return (await client.get("/credits")).json()["balance"]
 

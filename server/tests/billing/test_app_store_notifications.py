@@ -8,7 +8,6 @@ from tests.billing.support import (
     build_next_period,
     buy_from_apple,
     get_balance,
-    get_error,
     get_plan,
     get_relative_time,
     get_renewal_plan,
@@ -16,6 +15,7 @@ from tests.billing.support import (
     post_signed_notification,
     post_transaction,
 )
+from tests.support import get_error
 
 TEST_NOTIFICATION = {"notificationType": "TEST", "signedDate": 1_790_000_000_000}
 

@@ -12,12 +12,12 @@ from tests.billing.support import (
     build_next_period,
     buy_from_apple,
     get_balance,
-    get_error,
     get_plan,
     get_relative_time,
     post_receipt,
     post_transaction,
 )
+from tests.support import get_error
 
 DEFAULT_ROOT = Settings.model_fields["app_store_root_certificate"].default
 

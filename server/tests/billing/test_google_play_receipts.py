@@ -7,12 +7,12 @@ from tests.billing.support import (
     buy_from_apple,
     buy_from_google,
     get_balance,
-    get_error,
     get_plan,
     get_relative_time,
     get_renewal_plan,
     post_receipt,
 )
+from tests.support import get_error
 
 
 @pytest.fixture
@@ -123,3 +123,27 @@ async def test_subscription_in_second_store_is_refused_unacknowledged(client, go
 
     assert get_error(response) == (409, "already_subscribed")
     assert google_play.purchases[token]["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_PENDING"
+
+
+@pytest.mark.parametrize(
+    ("product_id", "test_fields"),
+    [
+        ("credits_5", {"testPurchaseContext": {"fopType": "TEST"}}),
+        ("business_monthly", {"testPurchase": {}}),
+    ],
+)
+async def test_unpaid_test_purchase_is_rejected(client, google_play, product_id, test_fields):
+    token = google_play.create_purchase(product_id, client.account.id, **test_fields)
+
+    response = await post_receipt(client, "google_play", token, product_id)
+
+    assert get_error(response) == (422, "invalid_receipt")
+
+
+async def test_unpaid_test_purchase_is_credited_when_enabled(client, google_play, settings):
+    settings.google_play_accept_test_purchases = True
+    token = google_play.create_purchase("credits_5", client.account.id, testPurchaseContext={})
+
+    await post_receipt(client, "google_play", token)
+
+    assert await get_balance(client) == 15

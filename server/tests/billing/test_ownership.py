@@ -6,12 +6,12 @@ from tests.billing.support import (
     buy_from_google,
     delete_user,
     get_balance,
-    get_error,
     get_plan,
     post_notification,
     post_receipt,
     post_transaction,
 )
+from tests.support import get_error
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ import { errors } from '@/locales/en/errors';
 
 import type { ErrorCode, ErrorResponse } from './generated';
 
-export type AppErrorCode = ErrorCode | 'network' | 'payload_too_large' | 'unexpected';
+export type AppErrorCode = ErrorCode | 'network';
 
 export function getErrorCode(error: unknown): AppErrorCode {
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return 'unexpected';

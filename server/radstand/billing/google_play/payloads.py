@@ -27,6 +27,7 @@ class ProductPurchase(ApiModel):
     state: str = Field(validation_alias=AliasPath("purchaseStateContext", "purchaseState"))
     product_line_item: list[ProductLineItem] = Field(min_length=1)
     buyer_id: UUID | None = Field(default=None, validation_alias=ACCOUNT_ID_KEY)
+    test_purchase_context: dict[str, object] | None = None
 
 
 class SubscriptionLineItem(ApiModel):
@@ -46,6 +47,8 @@ class SubscriptionPurchase(ApiModel):
     acknowledgement_state: str
     line_items: list[SubscriptionLineItem]
     linked_purchase_token: str | None = None
+    # An empty object marks a test purchase.
+    test_purchase: dict[str, object] | None = None
     buyer_id: UUID | None = Field(
         default=None,
         validation_alias=AliasChoices(

@@ -22,8 +22,14 @@ ACTIVE_STATES = {
 }
 
 
+def check_test_purchase(client: GooglePlayClient, test_context: dict[str, object] | None) -> None:
+    if test_context is not None and not client.resources.settings.google_play_accept_test_purchases:
+        raise InvalidReceiptError("A test purchase requires GOOGLE_PLAY_ACCEPT_TEST_PURCHASES=true")
+
+
 async def fetch_pack(client: GooglePlayClient, token: str) -> VerifiedPurchase:
     payload = await client.fetch_payload(f"productsv2/tokens/{token}", ProductPurchase)
+    check_test_purchase(client, payload.test_purchase_context)
     if payload.state != "PURCHASED":
         is_cancelled = payload.state == "CANCELLED"
         code = ErrorCode.PURCHASE_REFUNDED if is_cancelled else ErrorCode.PURCHASE_PENDING
@@ -51,6 +57,7 @@ def get_renewal_plan(item: SubscriptionLineItem) -> Plan | None:
 async def fetch_subscription(client: GooglePlayClient, token: str) -> VerifiedPurchase:
     requested_at = get_current_time()
     payload = await client.fetch_payload(f"subscriptionsv2/tokens/{token}", SubscriptionPurchase)
+    check_test_purchase(client, payload.test_purchase)
     state = payload.subscription_state
     if state == "SUBSCRIPTION_STATE_PENDING":
         raise ConflictError(ErrorCode.PURCHASE_PENDING, f"The subscription has state={state}")
