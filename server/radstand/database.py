@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 5
 
 
 def get_current_time() -> datetime:
@@ -53,5 +54,5 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         # Statement parameters contain personal data and must not reach a logged exception.
         hide_parameters=True,
         # JIT compilation takes longer than any of our queries.
-        connect_args={"options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC -c jit=off"},
     )

@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, ConfigDict, Field, PlainSerializer
+from pydantic import AfterValidator, AwareDatetime, ConfigDict, Field, PlainSerializer
 
 from radstand.database import get_current_time
 from radstand.schemas import ApiModel
@@ -16,6 +16,8 @@ def format_timestamp(timestamp: datetime) -> str:
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
+    # PostgreSQL rejects a UTC offset of 16 hours or more.
+    AfterValidator(lambda timestamp: timestamp.astimezone(UTC)),
     PlainSerializer(format_timestamp, when_used="json"),
 ]
 CalendarDate = Annotated[date, Field(ge=date(1886, 1, 1), lt=date(2200, 1, 1))]
