@@ -9,7 +9,7 @@ from radstand.caching import forbid_caching
 from radstand.dashboard_files import DASHBOARD_PATH, DashboardFiles
 from radstand.body_limit import MAX_BODY_BYTES, BodyLimitMiddleware
 from radstand.error_handlers import ErrorResponse, add_error_handlers
-from radstand.mail.mailer import Mailer
+from radstand.mailer import Mailer
 from radstand.resources import open_resources
 from radstand.routers import ROUTERS
 from radstand.settings import Settings

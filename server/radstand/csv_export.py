@@ -10,15 +10,14 @@ from decimal import Decimal
 from functools import lru_cache
 from io import StringIO
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 
+from radstand.german_time import GERMAN_TIME_ZONE
 from radstand.resources import Resources
 
 BATCH_SIZE = 5000
-TIME_ZONE = ZoneInfo("Europe/Berlin")
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 CsvValue = str | int | Decimal | date | datetime | None
@@ -58,7 +57,7 @@ def format_cell(value: CsvValue) -> str:
     if isinstance(value, Decimal):
         return f"{value:f}".replace(".", ",")
     if isinstance(value, datetime):
-        local_time = value.astimezone(TIME_ZONE)
+        local_time = value.astimezone(GERMAN_TIME_ZONE)
         return f"{format_date(local_time.date())} {local_time.time().isoformat('minutes')}"
     return format_date(value)
 

@@ -6,7 +6,7 @@ import httpx
 
 from radstand.app import create_app
 from radstand.logging_config import configure_logging
-from radstand.mail.mailer import SmtpMailer
+from radstand.mailer import SmtpMailer
 from radstand.settings import Settings
 
 configure_logging()

@@ -11,7 +11,7 @@ from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from radstand.database import create_database_engine
-from radstand.mail.mailer import Mailer
+from radstand.mailer import Mailer
 from radstand.settings import Settings
 
 USER_AGENT = "Radstand/1.0"

@@ -19,7 +19,7 @@ from radstand.organizations.router import router as organizations_router
 from radstand.photos.router import router as photos_router
 from radstand.price.router import router as price_router
 from radstand.recalls.router import router as recalls_router
-from radstand.research.router import router as research_router
+from radstand.research_records.router import router as research_router
 from radstand.sync.router import router as sync_router
 from radstand.type_codes.router import router as type_codes_router
 from radstand.vehicle_scans.router import router as vehicle_scans_router

@@ -4,8 +4,8 @@ from typing import Annotated, Literal
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
-from radstand.billing.configuration import APPLE_ROOT_CERTIFICATE, ServiceAccount
-from radstand.legal.schemas import LegalDetails
+from radstand.legal_settings import LegalDetails
+from radstand.store_settings import APPLE_ROOT_CERTIFICATE, ServiceAccount
 
 OfferSource = Literal["autoscout24", "kleinanzeigen"]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]

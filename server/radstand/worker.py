@@ -5,7 +5,7 @@ import asyncio
 import httpx
 
 from radstand.logging_config import configure_logging
-from radstand.mail.mailer import SmtpMailer
+from radstand.mailer import SmtpMailer
 from radstand.resources import open_resources
 from radstand.scheduler import create_scheduler
 from radstand.settings import Settings

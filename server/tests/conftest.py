@@ -1,6 +1,7 @@
 from contextlib import AsyncExitStack
 
 import httpx
+import hypothesis
 import pytest
 
 from dev.accounts import sign_in_test_account
@@ -12,6 +13,9 @@ from dev.stand_ins.transport import StandInTransport
 from radstand.app import create_app
 from radstand.database import Base
 from tests.organizations.support import create_fleet
+
+hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")

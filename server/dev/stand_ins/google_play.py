@@ -11,9 +11,9 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 from dev.stand_ins.app_store import PERIOD_DURATION, convert_to_milliseconds
 from dev.stand_ins.base import StandIn
 from radstand.billing.catalog import get_product
-from radstand.billing.configuration import ServiceAccount
 from radstand.billing.google_play.client import TOKEN_URL
 from radstand.database import get_current_time
+from radstand.store_settings import ServiceAccount
 
 PURCHASES_PATH = "/androidpublisher/v3/applications/de.radstand.app/purchases/"
 ACCESS_TOKEN = "sample-access-token"

@@ -14,11 +14,12 @@ from radstand.credits.models import LedgerEntry, LedgerReason
 from radstand.error_codes import ErrorCode
 from radstand.errors import ConflictError, ForbiddenError
 from radstand.resources import Resources
+from radstand.transactions import acquire_advisory_lock
 
 
 async def lock_billing(session: AsyncSession) -> None:
     """Serialize billing writes. A row lock cannot: a purchase may have no row and no user yet."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("billing"))))
+    await acquire_advisory_lock(session, "billing")
 
 
 async def find_transaction(

@@ -1,13 +1,12 @@
 from enum import StrEnum, auto
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import model_validator
 
 from radstand.research.models import ResearchKind
 from radstand.research.schemas import AnalysisForm, CostRange, ModelFacts, ResearchState
 from radstand.schemas import ApiModel, ShortText
-
-ModelYear = Annotated[int, Field(ge=1886, le=2100)]
+from radstand.vehicles.schemas import ModelYear
 
 
 class CommonIssuesForm(AnalysisForm):

@@ -7,7 +7,7 @@ from radstand.holiday_checks.schemas import HolidayCheckForm, HolidayCheckResear
 from radstand.holiday_checks.service import run_holiday_check
 from radstand.language import RequestLanguage
 from radstand.rate_limits.service import enforce_rate_limit
-from radstand.recalls.router import RECALL_CHECKS_PER_USER
+from radstand.recalls.service import RECALL_CHECKS_PER_USER
 from radstand.resources import AppResources
 
 router = APIRouter(tags=["analyses"])

@@ -6,6 +6,7 @@ from radstand.ai.prompt import Prompt
 from radstand.ai.schemas import AiDate, AiName, AiReply, AiText, AiTextList, EstimatedEuros
 from radstand.diary.models import DiaryCategory
 from radstand.invoices.schemas import InvoiceLineType, WorkshopType
+from radstand.vehicles.schemas import MileageKm
 
 INSTRUCTIONS = """\
 You audit car repair bills in Germany. The photos should be the pages of one workshop invoice or \
@@ -66,7 +67,7 @@ class InvoiceReply(AiReply):
     category: DiaryCategory
     workshop_type: WorkshopType
     vehicle_make: AiName
-    mileage_km: Annotated[int, Field(ge=0, le=9_999_999)] | None
+    mileage_km: MileageKm | None
     line_prices_include_vat: bool
     work_units_per_hour: Annotated[int, Field(ge=0, le=100)] | None
     lines: list[LineReply] = Field(max_length=100)

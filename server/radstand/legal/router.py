@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from radstand.legal.schemas import LegalDetails
+from radstand.legal_settings import LegalDetails
 from radstand.resources import AppResources
 
 router = APIRouter(tags=["legal"])

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import Executable, Row, Subquery, exists, func, select
+from sqlalchemy import Executable, Row, Subquery, exists, select
 
 from radstand.access.service import select_vehicle_users
 from radstand.auth.models import UserSession
@@ -15,6 +15,7 @@ from radstand.push.expo import MAX_MESSAGES_PER_REQUEST
 from radstand.push.models import PushDelivery
 from radstand.push.texts import PushText, format_vehicle_name
 from radstand.resources import Resources
+from radstand.transactions import acquire_advisory_lock
 from radstand.vehicles.models import Vehicle
 
 # The columns of an event, and the language of the receiving device.
@@ -73,7 +74,7 @@ async def send_notifications(
         return
     async with resources.session_factory.begin() as session:
         # A single sender prevents duplicates and keeps Expo's rate limit, which is per project.
-        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("push"))))
+        await acquire_advisory_lock(session, "push")
         connection = await session.connection()
         async with connection.stream(select_unsent_notifications(kind, events)) as result:
             async for rows in result.partitions(MAX_MESSAGES_PER_REQUEST):

@@ -2,7 +2,7 @@
 
 from datetime import datetime, time, timedelta
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, or_, select, tuple_
 from sqlalchemy.orm import selectinload
 
 from radstand.database import get_current_time
@@ -18,6 +18,7 @@ from radstand.recalls.cars import identify_car
 from radstand.recalls.service import check_cars
 from radstand.recalls.sources import SourceResult
 from radstand.resources import Resources
+from radstand.transactions import acquire_advisory_lock
 from radstand.vehicles.models import Vehicle
 
 # German time, so that the results are recent when the first alerts of the day go out.
@@ -71,7 +72,7 @@ async def store_results(resources: Resources, results_by_car: ResultsByCar, now:
 async def check_vehicle_recalls(resources: Resources) -> None:
     async with resources.session_factory.begin() as session:
         # A second worker waits here, and then finds no vehicle that is due.
-        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("recall_alerts"))))
+        await acquire_advisory_lock(session, "recall_alerts")
         now = get_current_time()
         rows = await session.execute(
             select(*CAR_COLUMNS).outerjoin(RecallMonitor).where(build_due_filter(now)).distinct()

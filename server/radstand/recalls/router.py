@@ -1,16 +1,13 @@
-from datetime import timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Query
 
 from radstand.auth.dependencies import CurrentUser
-from radstand.rate_limits.service import RateLimit, enforce_rate_limit
+from radstand.rate_limits.service import enforce_rate_limit
 from radstand.recalls.cars import identify_car
 from radstand.recalls.schemas import RecallCheck, RecallQuery
-from radstand.recalls.service import check_car
+from radstand.recalls.service import RECALL_CHECKS_PER_USER, check_car
 from radstand.resources import AppResources
-
-RECALL_CHECKS_PER_USER = RateLimit("recall_checks_per_user", 120, timedelta(minutes=10))
 
 router = APIRouter(tags=["recalls"])
 

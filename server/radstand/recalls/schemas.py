@@ -5,6 +5,7 @@ from pydantic import Field
 
 from radstand.recalls.categories import RecallCategory
 from radstand.schemas import ApiModel, ShortText
+from radstand.vehicles.schemas import ModelYear
 from radstand.versions.schemas import SyncedRecord, VehicleScopedValues
 
 
@@ -29,7 +30,7 @@ class RecallMatch(StrEnum):
 class RecallQuery(ApiModel):
     make: ShortText
     model: ShortText
-    year: int = Field(ge=1886, le=2100)
+    year: ModelYear
 
 
 class Recall(ApiModel):

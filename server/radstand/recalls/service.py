@@ -1,10 +1,11 @@
 import asyncio
 from collections.abc import Iterable
-from datetime import date
+from datetime import date, timedelta
 
 from radstand.database import get_current_time
 from radstand.error_codes import ErrorCode
 from radstand.errors import ServiceUnavailableError
+from radstand.rate_limits.service import RateLimit
 from radstand.recalls.cars import Car
 from radstand.recalls.kba import search_kba_export
 from radstand.recalls.kba_export import fetch_kba_export
@@ -14,6 +15,9 @@ from radstand.recalls.sources import SourceResult
 from radstand.resources import Resources
 
 MAX_CONCURRENT_NHTSA_LOOKUPS = 5
+RECALL_CHECKS_PER_USER = RateLimit(
+    "recall_checks_per_user", max_requests=120, window=timedelta(minutes=10)
+)
 
 
 async def check_cars(resources: Resources, cars: Iterable[Car]) -> dict[Car, list[SourceResult]]:

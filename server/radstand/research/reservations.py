@@ -1,7 +1,6 @@
 """The two transactions of an analysis: reserve its credit, then keep or refund it."""
 
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
@@ -17,7 +16,7 @@ from radstand.research.models import Research, ResearchStatus
 from radstand.research.service import find_own_research, lock_own_research
 from radstand.resources import Resources
 from radstand.schemas import ApiModel
-from radstand.users.models import User
+from radstand.users.service import lock_user
 from radstand.versions.models import Tombstone
 from radstand.versions.service import save_rows
 
@@ -30,10 +29,6 @@ def build_ledger_entry(research: Research, reason: LedgerReason) -> LedgerEntry:
     return LedgerEntry(
         user_id=research.user_id, delta=delta, reason=reason, reference_id=str(research.id)
     )
-
-
-async def lock_user(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 
 async def charge_credits(session: AsyncSession, research: Research) -> None:

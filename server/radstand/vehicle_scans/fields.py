@@ -10,8 +10,8 @@ from radstand.vehicle_names.makes import find_make
 from radstand.vehicle_names.words import format_name
 from radstand.vehicle_scans.prompt import ScanReply
 from radstand.vehicle_scans.schemas import ScanField
+from radstand.vehicles.schemas import FIRST_MODEL_YEAR
 
-FIRST_MODEL_YEAR = 1886
 MAX_POWER_KW = 1500
 MAX_INSPECTION_INTERVAL_YEARS = 3
 VIN_LENGTH = 17

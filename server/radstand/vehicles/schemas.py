@@ -7,8 +7,11 @@ from radstand.schemas import LongText, ShortText
 from radstand.vehicles.models import BodyType, CustomFieldType, FuelType, PaintColor
 from radstand.versions.schemas import CalendarDate, RecordValues, SyncedRecord, VehicleScopedValues
 
+FIRST_MODEL_YEAR = 1886
+LAST_MODEL_YEAR = 2199
 MAX_MILEAGE_KM = 9_999_999
 
+ModelYear = Annotated[int, Field(ge=FIRST_MODEL_YEAR, le=LAST_MODEL_YEAR)]
 MileageKm = Annotated[int, Field(ge=0, le=MAX_MILEAGE_KM)]
 
 
@@ -16,7 +19,7 @@ class VehicleValues(RecordValues):
     nickname: ShortText | None = None
     make: ShortText
     model: ShortText
-    year: int = Field(ge=1886, le=2199)
+    year: ModelYear
     engine: ShortText | None = None
     hsn: str | None = Field(default=None, pattern=r"^[0-9]{4}$")
     tsn: str | None = Field(default=None, pattern=r"^[0-9A-Z]{3}$")

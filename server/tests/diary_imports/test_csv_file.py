@@ -44,7 +44,6 @@ CELL_TEXTS = strategies.sampled_from(["1.2.2026", "5", ""]) | strategies.text(
 )
 
 
-@settings(deadline=None)
 @given(strategies.lists(CELL_TEXTS, min_size=5, max_size=5))
 def test_every_row_yields_one_entry_or_one_error(cells):
     preview = preview_lines("Notiz;Datum;Betrag;Tacho;Liter;Voll", ";".join(["A3", *cells]))

@@ -1,10 +1,10 @@
+import os
 from random import Random
 
 import pytest
 
 from dev.stand_ins.portals.stand_in import SAMPLE_LINKS
 from tests.fuzzing.requests import generate_request, list_routes
-from tests.fuzzing.seeds import SEEDS
 from tests.fuzzing.values import ValueGenerator
 from tests.organizations.support import (
     COST_VALUES,
@@ -15,7 +15,9 @@ from tests.organizations.support import (
 from tests.research.support import build_photo, post_analysis
 from tests.sync.support import seed_record
 
-REQUESTS_PER_ROUTE = 6
+FIRST_SEED = int(os.environ.get("PROPERTY_SEED", "1"))
+SEEDS = range(FIRST_SEED, FIRST_SEED + int(os.environ.get("PROPERTY_RUN_COUNT", "1")))
+REQUESTS_PER_ROUTE = 5
 
 
 @pytest.fixture

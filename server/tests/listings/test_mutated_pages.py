@@ -34,7 +34,6 @@ def mutate_page(html, data):
         ("autouncle.de/de/d/1", lambda car: pages.render_json_ld(pages.build_json_ld_car(car))),
     ],
 )
-@settings(derandomize=True, deadline=None)
 @given(data=st.data())
 def test_mutated_detail_page_gives_printable_names_or_none(url, render_page, data):
     listing = parse_listing(url, mutate_page(render_page(SAMPLE_CAR), data))
@@ -49,7 +48,6 @@ def test_mutated_detail_page_gives_printable_names_or_none(url, render_page, dat
         (kleinanzeigen, pages.render_kleinanzeigen_results),
     ],
 )
-@settings(derandomize=True, deadline=None)
 @given(data=st.data())
 def test_mutated_result_page_gives_only_plausible_prices(source, render_page, data):
     html = mutate_page(render_page([SAMPLE_CAR]), data)

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis.strategies import integers
 
 from radstand.price.verdict import (
@@ -41,7 +41,6 @@ def test_negotiation_for_an_expensive_car_aims_at_the_market_price():
     }
 
 
-@settings(derandomize=True, deadline=None)
 @given(PRICES_CENTS, PRICES_CENTS)
 def test_negotiation_ascends_and_never_exceeds_the_asking_price(asking_cents, market_cents):
     negotiation = suggest_negotiation(asking_cents, market_cents)

@@ -62,7 +62,6 @@ def test_export_with_hundreds_of_malformed_rows_is_rejected():
         parse_kba_export(export_text)
 
 
-@settings(derandomize=True, deadline=None)
 @given(st.integers(0, len(EXPORT)), st.integers(0, 40), st.text(';"\r\n\x00ü0-'))
 def test_mutated_export_is_parsed_or_rejected(start_index, removed_length, inserted_text):
     export_text = EXPORT[:start_index] + inserted_text + EXPORT[start_index + removed_length :]

@@ -3,8 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from radstand.auth.dependencies import CurrentUser
-from radstand.research.records import ResearchRecord
 from radstand.research.service import get_own_research
+from radstand.research_records.schemas import ResearchRecord
 from radstand.resources import DatabaseSession
 
 router = APIRouter(tags=["research"])
