@@ -8,6 +8,7 @@ from starlette.formparsers import MultiPartParser
 from radstand.caching import forbid_caching
 from radstand.dashboard_files import DASHBOARD_PATH, DashboardFiles
 from radstand.body_limit import MAX_BODY_BYTES, BodyLimitMiddleware
+from radstand.dashboard_files import DASHBOARD_PATH, DashboardFiles
 from radstand.error_handlers import ErrorResponse, add_error_handlers
 from radstand.mailer import Mailer
 from radstand.resources import open_resources

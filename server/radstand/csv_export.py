@@ -9,11 +9,10 @@ from datetime import date, datetime
 from decimal import Decimal
 from functools import lru_cache
 from io import StringIO
-from typing import Any
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 
+from radstand.batches import BatchQuery, ResultRow, RowQuery, SortColumns
 from radstand.german_time import GERMAN_TIME_ZONE
 from radstand.resources import Resources
 
@@ -21,16 +20,13 @@ BATCH_SIZE = 5000
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 CsvValue = str | int | Decimal | date | datetime | None
-ResultRow = Row[*tuple[Any, ...]]
-RowQuery = Select[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)
 class CsvTable:
     header: Sequence[str]
     query: RowQuery
-    # Ascending. No column may be NULL, and together they must be unique.
-    sort_columns: Sequence[SQLColumnExpression[Any]]
+    sort_columns: SortColumns
     build_cells: Callable[[ResultRow], Iterable[CsvValue]]
 
 
@@ -68,25 +64,11 @@ def encode_rows(rows: Iterable[Iterable[CsvValue]]) -> bytes:
     return buffer.getvalue().encode()
 
 
-async def read_next_batch(
-    resources: Resources, table: CsvTable, previous_row: ResultRow | None
-) -> Sequence[ResultRow]:
-    """Use keyset pagination, so that a slow download holds no database connection."""
-    key_columns: list[Label[Any]] = [column.label(None) for column in table.sort_columns]
-    query = table.query.add_columns(*key_columns).order_by(*key_columns).limit(BATCH_SIZE)
-    if previous_row is not None:
-        previous_key = tuple(previous_row[-len(key_columns) :])
-        query = query.where(tuple_(*table.sort_columns) > previous_key)
-    async with resources.session_factory() as session:
-        return (await session.execute(query)).all()
-
-
 async def stream_csv(resources: Resources, table: CsvTable) -> AsyncIterator[bytes]:
     yield codecs.BOM_UTF8 + encode_rows([table.header])
-    previous_row = None
-    while rows := await read_next_batch(resources, table, previous_row):
+    batch_query = BatchQuery(table.query, table.sort_columns, BATCH_SIZE)
+    async for rows in batch_query.read_batches(resources):
         yield await asyncio.to_thread(encode_rows, map(table.build_cells, rows))
-        previous_row = rows[-1]
 
 
 def create_csv_response(resources: Resources, table: CsvTable, file_name: str) -> CsvResponse:

@@ -54,5 +54,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         # Statement parameters contain personal data and must not reach a logged exception.
         hide_parameters=True,
         # JIT compilation takes longer than any of our queries.
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": "-c timezone=UTC -c jit=off",
+        },
     )

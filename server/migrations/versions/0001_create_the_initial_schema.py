@@ -201,6 +201,8 @@ def upgrade() -> None:
             sa.Enum(
                 "invalid_request",
                 "not_found",
+                "payload_too_large",
+                "unexpected",
                 "rate_limited",
                 "database_unavailable",
                 "insufficient_credits",

@@ -1,8 +1,19 @@
-from collections.abc import Iterator
+import asyncio
+from collections.abc import AsyncIterator
 from contextlib import suppress
 from pathlib import Path
 from zipfile import ZIP_DEFLATED, ZipFile
-from zlib import Z_DEFAULT_COMPRESSION, Z_NO_COMPRESSION
+from zlib import Z_NO_COMPRESSION
+
+from pydantic_core import to_json
+
+from radstand.batches import BatchQuery
+from radstand.data_export.queries import build_table_queries
+from radstand.data_export.service import list_photo_paths
+from radstand.data_export.texts import README_TEXTS
+from radstand.language import Language
+from radstand.resources import Resources
+from radstand.users.models import User
 
 
 class ChunkBuffer:
@@ -27,15 +38,42 @@ class ChunkBuffer:
         return content
 
 
-def generate_zip(paths_by_name: dict[str, Path]) -> Iterator[bytes]:
-    """Yield a ZIP archive, holding one compressed file in memory at a time."""
+async def stream_json_array(resources: Resources, batch_query: BatchQuery) -> AsyncIterator[bytes]:
+    column_names = batch_query.query.selected_columns.keys()
+    separator = b""
+    yield b"["
+    async for rows in batch_query.read_batches(resources):
+        # zip drops the trailing sort columns, which can be secret.
+        records = (dict(zip(column_names, row, strict=False)) for row in rows)
+        yield separator + b",\n".join(to_json(record, indent=2) for record in records)
+        separator = b",\n"
+    yield b"]\n"
+
+
+async def add_photo_file(archive: ZipFile, path: Path) -> None:
+    # The user can delete a photo during the download.
+    with suppress(FileNotFoundError):
+        content = await asyncio.to_thread(path.read_bytes)
+        name = f"photos/{path.parent.name}/{path.name}"
+        # Not ZIP_STORED: Android's ZipInputStream rejects a stored entry of a streamed archive.
+        archive.writestr(name, content, compresslevel=Z_NO_COMPRESSION)
+
+
+async def stream_archive(
+    resources: Resources, user: User, language: Language
+) -> AsyncIterator[bytes]:
+    """Yield each part once it is read: Android aborts a download after 10 s without data."""
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
-        for name, path in paths_by_name.items():
-            # Not ZIP_STORED: Android's ZipInputStream rejects a stored entry of a streamed archive.
-            level = Z_NO_COMPRESSION if path.suffix == ".jpg" else Z_DEFAULT_COMPRESSION
-            # The user can delete a photo during the download.
-            with suppress(FileNotFoundError):
-                archive.write(path, name, compresslevel=level)
+        archive.writestr("README.txt", README_TEXTS[language])
+        for table_name, batch_query in build_table_queries(user).items():
+            with archive.open(f"data/{table_name}.json", "w") as file:
+                async for chunk in stream_json_array(resources, batch_query):
+                    file.write(chunk)
+                    yield buffer.pop_bytes()
+        async with resources.session_factory() as session:
+            photo_paths = await list_photo_paths(session, resources.settings, user)
+        for path in photo_paths:
+            await add_photo_file(archive, path)
             yield buffer.pop_bytes()
     yield buffer.pop_bytes()

@@ -4,13 +4,15 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Column, ColumnElement, Executable, Table, and_, any_, case, func, or_, select
+from sqlalchemy import Column, ColumnElement, Table, and_, any_, case, func, or_, select
 
+from radstand.batches import BatchQuery
 from radstand.database import Base
 from radstand.organizations.invitations import IS_INVITED
 from radstand.organizations.models import Membership, Organization
 from radstand.users.models import User
 
+BATCH_SIZE = 1000
 OMITTED_TABLES = {"verification_codes", "version_counters", "tombstones"}
 SECRET_COLUMNS = {
     "push_token",
@@ -73,9 +75,9 @@ def mask_other_users(column: Column[Any], user_id: UUID) -> ColumnElement[Any]:
     return case((column == user_id, column)) if is_user_reference(column) else column
 
 
-def build_table_queries(user: User) -> dict[str, Executable]:
+def build_table_queries(user: User) -> dict[str, BatchQuery]:
     """Return the query for each exported table by its name. Column labels are camelCase."""
-    queries: dict[str, Executable] = {}
+    queries: dict[str, BatchQuery] = {}
     for table in Base.metadata.sorted_tables:
         conditions = build_row_conditions(table, user)
         if not conditions or table.name in OMITTED_TABLES:
@@ -86,5 +88,6 @@ def build_table_queries(user: User) -> dict[str, Executable]:
             if column.name not in SECRET_COLUMNS | SYNC_COLUMNS and column.computed is None
         ]
         query = select(*columns).where(or_(*conditions))
-        queries[table.name] = query.order_by(table.c.get("created_at"))
+        time_columns = [table.c.created_at] if "created_at" in table.c else []
+        queries[table.name] = BatchQuery(query, [*time_columns, *table.primary_key], BATCH_SIZE)
     return queries

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.orm import Bundle
 
-from radstand.csv_export import RowQuery
+from radstand.batches import RowQuery
 from radstand.diary.models import DiaryEntry
 from radstand.fleet_reports.parameters import DateRange
 from radstand.fleet_reports.schemas import VehicleLabel

@@ -5,7 +5,7 @@ from sqlalchemy import SQLColumnExpression, func, literal, null, select, union_a
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.audits.models import AuditPlan
-from radstand.csv_export import RowQuery
+from radstand.batches import RowQuery
 from radstand.fleet_reports.columns import VEHICLE_LABEL
 from radstand.fleet_reports.paging import fetch_page
 from radstand.fleet_reports.parameters import DueDateQuery

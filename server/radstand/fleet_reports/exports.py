@@ -6,12 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import Label, Numeric, SQLColumnExpression, Text, case, cast, func, select
 
-from radstand.csv_export import CsvTable, CsvValue, ResultRow, RowQuery
+from radstand.batches import ResultRow, RowQuery, SortColumns
+from radstand.csv_export import CsvTable, CsvValue
 from radstand.damages.models import Damage
 from radstand.diary.models import DiaryEntry
 from radstand.fleet_reports import columns
 from radstand.fleet_reports.export_texts import get_labels
-from radstand.fleet_reports.paging import SortColumns
 from radstand.fleet_reports.parameters import DateRange
 from radstand.language import Language
 from radstand.organizations.models import Membership

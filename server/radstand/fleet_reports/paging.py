@@ -1,14 +1,11 @@
-from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import SQLColumnExpression, asc, desc, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from radstand.csv_export import RowQuery
+from radstand.batches import RowQuery, SortColumns
 from radstand.fleet_reports.parameters import PageQuery
 from radstand.fleet_reports.schemas import RowT, TablePage
-
-SortColumns = Sequence[SQLColumnExpression[Any]]
 
 
 def sort_nulls_last(column: SQLColumnExpression[Any], page: PageQuery) -> SortColumns:

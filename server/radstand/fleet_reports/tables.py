@@ -4,9 +4,10 @@ from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.audits.models import AuditPlan, AuditResult
+from radstand.batches import SortColumns
 from radstand.damages.models import Damage
 from radstand.fleet_reports import columns, recalls
-from radstand.fleet_reports.paging import SortColumns, fetch_page, sort_nulls_last
+from radstand.fleet_reports.paging import fetch_page, sort_nulls_last
 from radstand.fleet_reports.parameters import (
     AuditPlanQuery,
     AuditResultQuery,

@@ -4,10 +4,11 @@ from sqlalchemy import ColumnElement, case, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from radstand.batches import SortColumns
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError
 from radstand.fleet_reports import columns
-from radstand.fleet_reports.paging import SortColumns, fetch_page
+from radstand.fleet_reports.paging import fetch_page
 from radstand.fleet_reports.parameters import PageQuery, TripQuery
 from radstand.fleet_reports.schemas import TablePage, TripHistoryRow, TripRow
 from radstand.fleet_reports.search import match_vehicle_or_author

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings, strategies
+from hypothesis import given, strategies
 
 from radstand.diary_imports.csv_file import decode_file
 from tests.diary_imports.support import list_error_codes, list_values, preview_lines
