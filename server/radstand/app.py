@@ -5,9 +5,8 @@ import httpx
 from fastapi import Depends, FastAPI
 from starlette.formparsers import MultiPartParser
 
-from radstand.caching import forbid_caching
-from radstand.dashboard_files import DASHBOARD_PATH, DashboardFiles
 from radstand.body_limit import MAX_BODY_BYTES, BodyLimitMiddleware
+from radstand.caching import forbid_caching
 from radstand.dashboard_files import DASHBOARD_PATH, DashboardFiles
 from radstand.error_handlers import ErrorResponse, add_error_handlers
 from radstand.mailer import Mailer
