@@ -1,6 +1,6 @@
 """Reads a large result by keyset pagination, so a slow download holds no database connection."""
 
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Sequence
 from typing import Any, NamedTuple
 
 from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_

@@ -1,4 +1,8 @@
+from dataclasses import replace
+
 import pytest
+
+from radstand.diary_imports import router
 
 
 async def post_file(client, content, **fields):
@@ -43,3 +47,14 @@ async def test_preview_requires_sign_in(anonymous_client):
     response = await post_file(anonymous_client, b"Datum;Betrag")
 
     assert response.status_code == 401
+
+
+async def test_previews_are_rate_limited(client, monkeypatch):
+    monkeypatch.setattr(
+        router, "PREVIEWS_PER_USER", replace(router.PREVIEWS_PER_USER, max_requests=1)
+    )
+    await post_file(client, b"Datum;Betrag")
+
+    response = await post_file(client, b"Datum;Betrag")
+
+    assert response.status_code == 429
