@@ -28,7 +28,6 @@ export function VehicleGrid({ vehicles, children }: { vehicles: Vehicle[]; child
   const paddingBottom = useTabBarInset();
   return (
     <FlashList
-      key={columnCount}
       data={[...vehicles].sort((first, second) => Number(first.isSold) - Number(second.isSold))}
       numColumns={columnCount}
       keyExtractor={(vehicle) => vehicle.id}
@@ -45,6 +44,7 @@ export function VehicleGrid({ vehicles, children }: { vehicles: Vehicle[]; child
         ) : null
       }
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={false}
       onRefresh={requestSync}
