@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import type { Status } from '@/theme/colors';
 import { radius } from '@/theme/radius';
@@ -36,6 +36,12 @@ interface NoticeProps {
 export function Notice({ message, title, status = 'neutral', icon, children }: NoticeProps) {
   const colors = useColors();
   const tone = status === 'neutral' ? 'default' : status;
+
+  // VoiceOver and TalkBack do not announce a view for its alert role.
+  useEffect(() => {
+    if (status === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [message, status]);
+
   return (
     <Column
       gap="md"
