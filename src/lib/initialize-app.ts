@@ -12,6 +12,8 @@ export async function initializeApp(services: Services): Promise<void> {
     getLanguage: () => getCurrentLocale().language,
     onInvalidToken: clearCredentials,
   });
+  // The system can end the app before a screen has discarded its photos.
+  void services.clearCaches();
   setStoreStorage(services.secureStorage);
   await useSessionStore.persist.rehydrate();
   await usePreferencesStore.persist.rehydrate();

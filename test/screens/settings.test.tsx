@@ -57,6 +57,7 @@ it('deletes the photo files and caches with the account', async () => {
   const photoFiles = services.openPhotoFiles(credentials.account.id);
   await userEvent.press(await screen.findByLabelText('Delete account'));
   await photoFiles.copyFile('photo-id', 'file:///picked.jpg');
+  clearCaches.mockClear();
 
   await userEvent.press(await screen.findByLabelText('Delete for good'));
   await screen.findByText('Your account has been deleted.');

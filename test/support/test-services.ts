@@ -34,6 +34,7 @@ export function createTestServices(): Services {
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     openPhotoFiles: () => photoFiles,
+    clearCaches: jest.fn(),
     sharing: {
       shareText: jest.fn(),
       sharePdf: jest.fn(),

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { AnalysisScreen } from '@/components/research/analysis-screen';
 import { PhotoPrivacyNote } from '@/components/research/photo-privacy-note';
@@ -9,17 +8,17 @@ import { scanVehicle } from '@/lib/api/generated';
 import { multipartOptions } from '@/lib/api/multipart';
 import { useAddsToFleet } from '@/lib/fleet/garage-scope';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
 import { openResult, useAnalysis } from '@/lib/research/use-analysis';
 import { openScannedVehicleForm, retainDocumentPhoto } from '@/lib/vehicle-scan/document-photo';
 import { FREE_VEHICLE_LIMIT, useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
-import type { LocalFile } from '@/services/upload-part';
 
 export default function VehicleScanScreen() {
   const { t } = useLocale();
   const addsVehicle = useLocalSearchParams<{ purpose?: string }>().purpose === 'add-vehicle';
   const addsToFleet = useAddsToFleet();
   const isLimitReached = useIsVehicleLimitReached() && !addsToFleet;
-  const [photos, setPhotos] = useState<LocalFile[]>([]);
+  const [photos, setPhotos] = usePickedPhotos();
   const analysis = useAnalysis<{ addsVehicle: boolean }>({
     kind: 'scan',
     send: (body) => scanVehicle({ body, ...multipartOptions }),

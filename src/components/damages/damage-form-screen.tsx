@@ -23,9 +23,9 @@ import { showToast } from '@/lib/feedback/toast-store';
 import { formatModelAndPlate } from '@/lib/fleet/fleet-vehicles';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
 import { getIds } from '@/lib/sync/record-storage';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
-import type { LocalFile } from '@/services/upload-part';
 
 import { DamageDiagram } from './damage-diagram';
 import { DamagePhotos } from './damage-photos';
@@ -34,7 +34,7 @@ export function DamageFormScreen({ vehicle, damage }: { vehicle: Vehicle; damage
   const locale = useLocale();
   const { t } = locale;
   const [original] = useState(damage);
-  const [newFiles, setNewFiles] = useState<LocalFile[]>([]);
+  const [newFiles, setNewFiles] = usePickedPhotos();
   const keptPhotos = useDamagePhotos(vehicle.id, damage?.photoIds ?? []);
   const write = useSaveDamage(vehicle.id, original);
   const { control, handleSubmit } = useSchemaForm(

@@ -14,10 +14,10 @@ import { type EntryForm, fillEntryInput } from '@/lib/diary/entry-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildEntryDraft } from '@/lib/invoice/entry-draft';
 import { useInvoiceAnalysis } from '@/lib/invoice/use-invoice-analysis';
+import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
 import { getSyncedVehicleId } from '@/lib/research/synced-vehicle';
 import { usePaidAction } from '@/lib/research/use-paid-action';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
-import type { LocalFile } from '@/services/upload-part';
 
 /** Fills the diary form from photos of an invoice or a fuel receipt. */
 export function ReceiptScan({ vehicle, form }: { vehicle: Vehicle; form: EntryForm }) {
@@ -26,7 +26,7 @@ export function ReceiptScan({ vehicle, form }: { vehicle: Vehicle; form: EntryFo
   const isOnline = useIsOnline();
   const runPaidAction = usePaidAction();
   const [isOpen, setIsOpen] = useState(false);
-  const [photos, setPhotos] = useState<LocalFile[]>([]);
+  const [photos, setPhotos] = usePickedPhotos();
   const [currency, setCurrency] = useState<string | null>(null);
   const analysis = useInvoiceAnalysis(({ kind, result }) => {
     if (kind !== 'invoice' || !result) return;

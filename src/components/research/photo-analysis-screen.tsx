@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { PhotoInput } from '@/components/photo-input/photo-input';
 import { VehiclePicker } from '@/components/vehicles/vehicle-picker';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
 import { getSyncedVehicleId } from '@/lib/research/synced-vehicle';
 import type { Analysis } from '@/lib/research/use-analysis';
 import { useVehicle, useVehicles } from '@/lib/vehicles/use-vehicles';
-import type { LocalFile } from '@/services/upload-part';
 
 import { AnalysisScreen } from './analysis-screen';
 import { PhotoPrivacyNote } from './photo-privacy-note';
@@ -27,7 +27,7 @@ export function PhotoAnalysisScreen({
   children,
 }: PhotoAnalysisScreenProps) {
   const { t } = useLocale();
-  const [photos, setPhotos] = useState<LocalFile[]>([]);
+  const [photos, setPhotos] = usePickedPhotos();
   const [selectedId, setSelectedId] = useState<string | null | undefined>(initialVehicleId);
   const unsoldVehicles = useVehicles().filter(({ isSold }) => !isSold);
   const defaultId = unsoldVehicles.length === 1 ? unsoldVehicles[0]?.id : null;

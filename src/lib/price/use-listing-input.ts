@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { LocalFile } from '@/services/upload-part';
+import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
 
 import { useLinkInspection } from './use-link-inspection';
 
@@ -18,7 +18,7 @@ export function useListingInput() {
   const [source, setSource] = useState<ListingSource>('link');
   const [linkText, setLinkText] = useState('');
   const [advertText, setAdvertText] = useState('');
-  const [photos, setPhotos] = useState<LocalFile[]>([]);
+  const [photos, setPhotos] = usePickedPhotos();
   const inspection = useLinkInspection(linkText.trim());
 
   const needsPhotos =

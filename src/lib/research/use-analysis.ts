@@ -9,6 +9,7 @@ import { CREDITS_QUERY_KEY } from '@/lib/credits/use-credits';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast-store';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { claimPhotos, releasePhotos } from '@/lib/photo-input/use-picked-photos';
 import { requestSync } from '@/lib/sync/sync-store';
 import { useServices } from '@/services/services';
 import type { LocalFile } from '@/services/upload-part';
@@ -86,6 +87,7 @@ export function useAnalysis<Fields extends object>({
     mutationFn: async (input: AnalysisInput<Fields>) => {
       const researchId = researchIdByInput.get(JSON.stringify(input)) ?? randomUUID();
       researchIdByInput.set(JSON.stringify(input), researchId);
+      claimPhotos(input.photos);
       const photos = await Promise.all(input.photos.map(createUploadPart));
       return waitForResult(researchId, send({ ...input.fields, researchId, photos }));
     },
@@ -100,8 +102,13 @@ export function useAnalysis<Fields extends object>({
     onError: (error, input) => {
       const { code, wasRefunded } = toAnalysisFailure(error);
       if (wasRefunded) researchIdByInput.delete(JSON.stringify(input));
-      if (!isScreenOpen.current) showToast(t(`errors.${code}`), 'danger');
-      else if (code === 'insufficient_credits') router.push('/credits');
+      if (isScreenOpen.current) {
+        releasePhotos(input.photos);
+        if (code === 'insufficient_credits') router.push('/credits');
+      } else {
+        for (const photo of input.photos) camera.discardPhoto(photo.uri);
+        showToast(t(`errors.${code}`), 'danger');
+      }
     },
     onSettled: () => {
       requestSync();
