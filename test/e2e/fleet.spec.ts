@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createAccount, generateEmail, getMails } from '../support/dev-api';
+import { addFleetVehicle } from '@/lib/api/generated';
+
+import { buildRequestOptions, createAccount, generateEmail, getMails } from '../support/dev-api';
 import { buildTrip, createFleetOwner, seedFleet } from '../support/fleet';
 import { choosePhotos } from '../support/photos';
 import {
@@ -29,6 +31,19 @@ test('acceptance 11: a driver has no invite or CSV export button', async ({ page
 
   await expect(page.getByRole('button', { name: 'Log trip' })).toBeVisible();
   await expect(page.getByRole('button', { name: /invite|csv|export/i })).toHaveCount(0);
+});
+
+test('the search keeps the focus when one vehicle is left', async ({ page }) => {
+  const owner = await createFleetOwner();
+  for (const model of ['Crafter', ...Array<string>(8).fill('Golf')]) {
+    await addFleetVehicle({ ...buildRequestOptions(owner), body: { make: 'VW', model, year: 2021 } });
+  }
+  await openApp(page, '/', owner);
+
+  await fillField(page, 'Search', 'Cra');
+
+  await expect(page.getByRole('button', { name: /VW Golf/ })).toHaveCount(0);
+  await expect(page.getByRole('textbox', { name: 'Search' })).toBeFocused();
 });
 
 test('a subscriber creates a fleet and adds a vehicle to it', async ({ page }) => {
