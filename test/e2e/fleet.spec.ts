@@ -36,7 +36,10 @@ test('acceptance 11: a driver has no invite or CSV export button', async ({ page
 test('the search keeps the focus when one vehicle is left', async ({ page }) => {
   const owner = await createFleetOwner();
   for (const model of ['Crafter', ...Array<string>(8).fill('Golf')]) {
-    await addFleetVehicle({ ...buildRequestOptions(owner), body: { make: 'VW', model, year: 2021 } });
+    await addFleetVehicle({
+      ...buildRequestOptions(owner),
+      body: { make: 'VW', model, year: 2021 },
+    });
   }
   await openApp(page, '/', owner);
 
