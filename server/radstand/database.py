@@ -3,8 +3,8 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 POOL_SIZE = 10
@@ -59,3 +59,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "options": "-c timezone=UTC -c jit=off",
         },
     )
+
+
+async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
+    """The lock lasts until the transaction ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))

@@ -5,13 +5,13 @@ import logging
 from fastapi import FastAPI, Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from radstand.database import POOL_SIZE
 from radstand.error_codes import ErrorCode
 from radstand.errors import ApiError
+from radstand.logging_config import describe_error
 from radstand.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -29,13 +29,6 @@ class ErrorResponse(ApiModel):
 
 def build_error_response(status_code: int, code: ErrorCode, detail: str) -> JSONResponse:
     return JSONResponse(ErrorResponse(code=code, detail=detail).model_dump(), status_code)
-
-
-def report_unavailable_database(detail: str) -> JSONResponse:
-    logger.warning(detail)
-    return build_error_response(
-        status.HTTP_503_SERVICE_UNAVAILABLE, ErrorCode.DATABASE_UNAVAILABLE, detail
-    )
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -60,13 +53,14 @@ def add_error_handlers(app: FastAPI) -> None:
         return response
 
     @app.exception_handler(OperationalError)
-    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
-        error_name = type(error.orig).__name__
-        return report_unavailable_database(f"The database operation failed with {error_name}")
-
     @app.exception_handler(PoolTimeoutError)
-    async def handle_pool_timeout(_: Request, _error: PoolTimeoutError) -> JSONResponse:
-        return report_unavailable_database(f"All pool_size={POOL_SIZE} connections are in use")
+    async def handle_database_error(_: Request, error: SQLAlchemyError) -> JSONResponse:
+        cause = error.orig if isinstance(error, OperationalError) and error.orig else error
+        detail = f"The database operation failed with {type(cause).__name__}"
+        logger.warning("%s: %s", detail, describe_error(cause))
+        return build_error_response(
+            status.HTTP_503_SERVICE_UNAVAILABLE, ErrorCode.DATABASE_UNAVAILABLE, detail
+        )
 
     # Starlette raises the error again after this response, and uvicorn logs it.
     @app.exception_handler(Exception)

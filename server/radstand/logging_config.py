@@ -3,6 +3,7 @@ import logging.config
 import traceback
 from typing import Any
 
+import httpx
 import psycopg
 from pydantic import ValidationError
 
@@ -13,6 +14,9 @@ def describe_error(error: BaseException) -> str:
     """Omit a library's message: PostgreSQL's quotes the row, and Pydantic's quotes the input."""
     if type(error).__module__.startswith("radstand."):
         return str(error)
+    if isinstance(error, psycopg.OperationalError) and error.sqlstate is None:
+        # A connection failure, whose message names only the host, database and role.
+        return " ".join(str(error).split())
     if isinstance(error, psycopg.Error):
         fields = error.diag
         return (
@@ -22,6 +26,10 @@ def describe_error(error: BaseException) -> str:
     if isinstance(error, ValidationError):
         first_error = error.errors()[0]
         return f"model={error.title} field={first_error['loc']} type={first_error['type']}"
+    if isinstance(error, httpx.HTTPStatusError):
+        return f"host={error.request.url.host} status_code={error.response.status_code}"
+    if isinstance(error, OSError):
+        return f"errno={error.errno}"
     return "message omitted"
 
 

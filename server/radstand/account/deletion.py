@@ -1,8 +1,7 @@
 from sqlalchemy import delete, select
 
 from radstand.auth.models import VerificationCode
-from radstand.organizations.invitations import IS_INVITED
-from radstand.organizations.models import Membership, Organization
+from radstand.organizations.models import IS_INVITED, Membership, Organization
 from radstand.photos.files import delete_vehicle_files
 from radstand.resources import Resources
 from radstand.users.models import User

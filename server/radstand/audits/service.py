@@ -34,14 +34,20 @@ async def lock_plan(session: AsyncSession, organization_id: UUID, plan_id: UUID)
 async def create_plans(
     session: AsyncSession, organization_id: UUID, user_id: UUID, request: AuditPlanRequest
 ) -> list[AuditPlan]:
+    """A vehicle that has an equal plan gets no second one, so the request can be repeated."""
     await check_fleet_vehicles(session, organization_id, request.vehicle_ids)
+    await lock_counters(session, request.vehicle_ids)
     columns = request.model_dump(by_alias=False, exclude={"vehicle_ids"})
-    plans = [
+    query = select(AuditPlan).where(AuditPlan.vehicle_id.in_(request.vehicle_ids))
+    equal_plans = await session.scalars(query.filter_by(**columns))
+    plans_by_vehicle_id = {plan.vehicle_id: plan for plan in equal_plans}
+    new_plans = [
         AuditPlan(vehicle_id=vehicle_id, created_by=user_id, **columns)
         for vehicle_id in dict.fromkeys(request.vehicle_ids)
+        if vehicle_id not in plans_by_vehicle_id
     ]
-    await save_rows(session, plans)
-    return plans
+    await save_rows(session, new_plans)
+    return [*plans_by_vehicle_id.values(), *new_plans]
 
 
 async def update_plan(session: AsyncSession, plan: AuditPlan, values: AuditPlanValues) -> None:

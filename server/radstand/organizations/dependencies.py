@@ -1,45 +1,20 @@
 """The role and plan checks of the fleet routes. None of them keeps a database connection."""
 
-from dataclasses import dataclass
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.auth.dependencies import CurrentUser
 from radstand.error_codes import ErrorCode
 from radstand.errors import ForbiddenError, NotFoundError
+from radstand.organizations.access import FleetAccess, find_fleet_access
 from radstand.organizations.models import (
     FLEET_PLANS,
-    IS_ACTIVE_MEMBER,
     MemberRole,
-    Membership,
     Organization,
 )
 from radstand.resources import AppResources
 from radstand.users.models import Plan
-
-
-@dataclass(frozen=True)
-class FleetAccess:
-    organization: Organization
-    membership: Membership
-
-    @property
-    def can_add_vehicles(self) -> bool:
-        return self.membership.role is MemberRole.ADMIN and self.organization.plan in FLEET_PLANS
-
-
-async def find_fleet_access(session: AsyncSession, user_id: UUID) -> FleetAccess | None:
-    result = await session.execute(
-        select(Organization, Membership)
-        .join_from(Organization, Membership)
-        .where(Membership.user_id == user_id, IS_ACTIVE_MEMBER)
-    )
-    row = result.one_or_none()
-    return FleetAccess(*row) if row else None
 
 
 async def require_member(user: CurrentUser, resources: AppResources) -> FleetAccess:

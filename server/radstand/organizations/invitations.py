@@ -10,7 +10,13 @@ from radstand.errors import ApiError, ConflictError, NotFoundError
 from radstand.language import Language
 from radstand.mail.service import send_mail
 from radstand.organizations.assignments import assign_vehicles
-from radstand.organizations.models import Assignment, Membership, MemberStatus, Organization
+from radstand.organizations.models import (
+    IS_INVITED,
+    Assignment,
+    Membership,
+    MemberStatus,
+    Organization,
+)
 from radstand.organizations.schemas import InvitationRequest, ReceivedInvitation
 from radstand.organizations.service import check_has_no_organization
 from radstand.organizations.texts import build_invitation_mail
@@ -21,8 +27,6 @@ from radstand.users.models import User
 MAILS_PER_OWNER = RateLimit("invitations_per_owner", max_requests=500, window=timedelta(days=1))
 MAILS_PER_INVITEE = RateLimit("invitations_per_invitee", max_requests=5, window=timedelta(days=1))
 MAX_LISTED_INVITATIONS = 10
-
-IS_INVITED = Membership.status == MemberStatus.INVITED
 
 
 async def lock_invitation(

@@ -72,5 +72,6 @@ async def remove_member(session: AsyncSession, organization: Organization, membe
     if member.status is MemberStatus.INVITED:
         await session.delete(member)
     else:
+        member.invite_email = member.email
         member.status = MemberStatus.REMOVED
         await end_assignments(session, Assignment.membership_id == member.id)

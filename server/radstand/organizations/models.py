@@ -48,14 +48,19 @@ class Membership(Base):
     # None until the invitation is accepted.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     role: Mapped[MemberRole]
-    status: Mapped[MemberStatus]
+    status: Mapped[MemberStatus] = mapped_column()
     name: Mapped[str | None] = mapped_column()
+    # For a removed member, the address at the time of removal.
     invite_email: Mapped[str] = mapped_column(index=True)
     invited_at: Mapped[CreationTime]
 
+    # An organization must not learn an address that a member has chosen after leaving it.
     email: Mapped[str] = column_property(
         func.coalesce(
-            select(User.email).where(User.id == user_id).correlate_except(User).scalar_subquery(),
+            select(User.email)
+            .where(User.id == user_id, status != MemberStatus.REMOVED)
+            .correlate_except(User)
+            .scalar_subquery(),
             invite_email,
         )
     )
@@ -74,6 +79,7 @@ class Assignment(Base):
     ended_at: Mapped[datetime | None]
 
 
+IS_INVITED = Membership.status == MemberStatus.INVITED
 IS_ACTIVE_MEMBER = Membership.status == MemberStatus.ACTIVE
 IS_CURRENT_ASSIGNMENT = Assignment.ended_at.is_(None)
 

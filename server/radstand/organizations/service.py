@@ -7,7 +7,7 @@ from radstand.damages.models import Damage
 from radstand.diary.models import DiaryEntry
 from radstand.error_codes import ErrorCode
 from radstand.errors import ConflictError, ForbiddenError
-from radstand.organizations.dependencies import find_fleet_access
+from radstand.organizations.access import find_fleet_access
 from radstand.organizations.models import (
     FLEET_PLANS,
     IS_ACTIVE_MEMBER,
@@ -21,6 +21,7 @@ from radstand.photos.files import delete_vehicle_files
 from radstand.resources import Resources
 from radstand.trips.models import Trip
 from radstand.users.models import User
+from radstand.users.service import lock_user
 from radstand.vehicles.models import Vehicle
 from radstand.versions.models import VehicleScopedRow
 
@@ -50,7 +51,7 @@ async def find_organization(session: AsyncSession, user_id: UUID) -> FleetOrgani
 
 async def check_has_no_organization(session: AsyncSession, user_id: UUID) -> None:
     """Lock the user's row until commit, so that two requests cannot both join an organization."""
-    await session.get(User, user_id, with_for_update={"key_share": True})
+    await lock_user(session, user_id)
     if await find_fleet_access(session, user_id):
         raise ConflictError(ErrorCode.ALREADY_IN_FLEET, f"user_id={user_id} has an organization")
 

@@ -7,7 +7,7 @@ from sqlalchemy import Executable, Row, Subquery, exists, select
 
 from radstand.access.service import select_vehicle_users
 from radstand.auth.models import UserSession
-from radstand.database import get_current_time
+from radstand.database import acquire_advisory_lock, get_current_time
 from radstand.devices.models import Device, NotificationKind, NotificationSetting
 from radstand.german_time import is_daytime
 from radstand.push.deliveries import Notification, deliver_batch
@@ -15,7 +15,6 @@ from radstand.push.expo import MAX_MESSAGES_PER_REQUEST
 from radstand.push.models import PushDelivery
 from radstand.push.texts import PushText, format_vehicle_name
 from radstand.resources import Resources
-from radstand.transactions import acquire_advisory_lock
 from radstand.vehicles.models import Vehicle
 
 # The columns of an event, and the language of the receiving device.

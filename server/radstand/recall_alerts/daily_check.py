@@ -5,7 +5,7 @@ from datetime import datetime, time, timedelta
 from sqlalchemy import ColumnElement, and_, or_, select, tuple_
 from sqlalchemy.orm import selectinload
 
-from radstand.database import get_current_time
+from radstand.database import acquire_advisory_lock, get_current_time
 from radstand.german_time import GERMAN_TIME_ZONE
 from radstand.recall_alerts.models import RecallMonitor
 from radstand.recall_alerts.monitors import (
@@ -18,7 +18,6 @@ from radstand.recalls.cars import identify_car
 from radstand.recalls.service import check_cars
 from radstand.recalls.sources import SourceResult
 from radstand.resources import Resources
-from radstand.transactions import acquire_advisory_lock
 from radstand.vehicles.models import Vehicle
 
 # German time, so that the results are recent when the first alerts of the day go out.

@@ -9,19 +9,19 @@ from radstand.push.texts import PushText
 
 TEMPLATES = {
     (NotificationKind.INSPECTION, Language.GERMAN): PushText(
-        title="HU {when} fällig",
+        title="HU {relative_day} fällig",
         body="Die HU-Plakette gilt noch bis zum {date}. Hast du schon einen Termin?",
     ),
     (NotificationKind.INSPECTION, Language.ENGLISH): PushText(
-        title="Inspection due {when}",
+        title="Inspection due {relative_day}",
         body="The inspection sticker is valid until {date}. Have you booked an appointment?",
     ),
     (NotificationKind.INSURANCE, Language.GERMAN): PushText(
-        title="Versicherung {when} fällig",
+        title="Versicherung {relative_day} fällig",
         body="Die Kfz-Versicherung ist am {date} fällig.",
     ),
     (NotificationKind.INSURANCE, Language.ENGLISH): PushText(
-        title="Insurance due {when}",
+        title="Insurance due {relative_day}",
         body="The car insurance is due on {date}.",
     ),
 }
@@ -39,6 +39,10 @@ def build_reminder_text(
 ) -> PushText:
     template = TEMPLATES[kind, language]
     day_count = (due_date - today).days
-    when = DAY_NAMES[language].get(day_count) or DAY_COUNT_TEMPLATES[language].format(day_count)
+    relative_day = DAY_NAMES[language].get(day_count) or DAY_COUNT_TEMPLATES[language].format(
+        day_count
+    )
     formatted_date = format_date(due_date, DATE_PATTERNS[language], locale=language.value)
-    return PushText(template.title.format(when=when), template.body.format(date=formatted_date))
+    return PushText(
+        template.title.format(relative_day=relative_day), template.body.format(date=formatted_date)
+    )

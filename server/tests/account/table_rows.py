@@ -42,7 +42,11 @@ async def seed_user_tables(resources, account):
         for table in list_user_tables():
             if table.name == "users":
                 continue
-            row = {column.name: build_column_value(column, account.email) for column in table.c}
+            row = {
+                column.name: build_column_value(column, account.email)
+                for column in table.c
+                if column.computed is None
+            }
             for key in table.foreign_keys:
                 row[key.parent.name] = rows[key.column.table.name][key.column.name]
             rows[table.name] = row | REQUIRED_VALUES.get(table.name, {})

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support import get_error
+from tests.support import build_wrong_code, get_error
 
 NEW_EMAIL = "new@example.com"
 
@@ -20,10 +20,6 @@ async def change_email(client, mailer, email=NEW_EMAIL):
 
 async def get_email(client):
     return (await client.post("/auth/renew")).json()["account"]["email"]
-
-
-def build_wrong_code(code):
-    return "000001" if code == "000000" else "000000"
 
 
 async def test_change_stores_the_new_address_in_lower_case(client, mailer):

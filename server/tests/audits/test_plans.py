@@ -76,3 +76,7 @@ async def test_deletion_removes_only_plan_from_devices(fleet, plan_id):
 
     page = await Installation(fleet.admin).sync_changes()
     assert page["deletions"] == [{"type": "auditPlan", "id": plan_id}]
+
+
+async def test_repeated_creation_returns_the_first_plan(fleet, plan_id):
+    assert await fleet.create_audit_plan() == plan_id

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from radstand.auth.jobs import delete_expired_credentials
 from radstand.auth.models import VerificationCode
 from radstand.database import get_current_time
+from tests.support import build_wrong_code
 
 EMAIL = "anna@example.com"
 
@@ -18,10 +19,6 @@ async def request_code(client, email=EMAIL):
 
 async def verify_code(client, code, email=EMAIL):
     return await client.post("/auth/verify", json={"email": email, "code": code})
-
-
-def build_wrong_code(code):
-    return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
 @pytest.fixture

@@ -1,11 +1,8 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
-
 from dev.stand_ins.app_store import build_transaction, sign_notification
 from dev.stand_ins.app_store_signer import DEV_SIGNER
 from radstand.database import get_current_time
-from radstand.users.models import User
 
 
 def get_relative_time(**offset):
@@ -63,8 +60,3 @@ async def buy_from_google(client, google_play, product_id, **overrides):
     token = google_play.create_purchase(product_id, client.account.id, **overrides)
     (await post_receipt(client, "google_play", token, product_id)).raise_for_status()
     return token
-
-
-async def delete_user(resources, client):
-    async with resources.session_factory.begin() as session:
-        await session.execute(delete(User).where(User.id == client.account.id))

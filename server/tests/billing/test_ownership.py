@@ -4,14 +4,13 @@ from tests.billing.support import (
     build_next_period,
     buy_from_apple,
     buy_from_google,
-    delete_user,
     get_balance,
     get_plan,
     post_notification,
     post_receipt,
     post_transaction,
 )
-from tests.support import get_error
+from tests.support import delete_user, get_error
 
 
 @pytest.fixture

@@ -1,17 +1,18 @@
 import pytest
 
-from tests.sync.support import Installation, build_change, pull_records, seed_record, seed_vehicle
+from tests.sync.support import (
+    Installation,
+    build_change,
+    get_mileage_km,
+    pull_records,
+    seed_record,
+    seed_vehicle,
+)
 
 
 def build_entry(vehicle_id, **overrides):
     values = {"category": "repair", "date": "2027-03-01", "amountCents": 12000}
     return {"vehicleId": vehicle_id, **values, **overrides}
-
-
-async def get_mileage_km(client, vehicle_id):
-    page = await Installation(client).sync_changes()
-    mileages = {mileage["vehicleId"]: mileage["highestMileageKm"] for mileage in page["mileages"]}
-    return mileages[vehicle_id]
 
 
 async def test_fill_up_reaches_another_device_unchanged(client):

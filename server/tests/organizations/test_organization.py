@@ -1,8 +1,9 @@
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from radstand.access.service import select_vehicle_users
-from radstand.users.models import Plan, User
+from radstand.users.models import Plan
 from tests.organizations.support import TRIP_VALUES, join_fleet, set_plan
+from tests.support import delete_user
 from tests.sync.support import (
     GOLF_VALUES,
     Installation,
@@ -11,11 +12,6 @@ from tests.sync.support import (
     seed_record,
     seed_vehicle,
 )
-
-
-async def delete_user(resources, client):
-    async with resources.session_factory.begin() as session:
-        await session.execute(delete(User).where(User.id == client.account.id))
 
 
 async def test_organization_requires_business_plan(client):

@@ -121,6 +121,13 @@ async def test_uses_the_ai_estimate_without_offers(client, settings):
 
     assert (result["basis"], result["verdict"]) == ("ai_estimate", "too_expensive")
     assert (result["medianPriceCents"], result["offers"]) == (None, [])
+
+
+async def test_reasoning_does_not_call_the_ai_estimate_a_median(client, settings):
+    settings.offer_sources = []
+
+    result = await fetch_result(client)
+
     assert "median" not in " ".join(result["reasoning"])
 
 

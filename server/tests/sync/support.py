@@ -62,3 +62,9 @@ async def pull_records(client, record_type):
         records += page["records"][record_type]
         if not page["hasMore"]:
             return records
+
+
+async def get_mileage_km(client, vehicle_id):
+    page = await Installation(client).sync_changes()
+    mileages = {mileage["vehicleId"]: mileage["highestMileageKm"] for mileage in page["mileages"]}
+    return mileages[vehicle_id]

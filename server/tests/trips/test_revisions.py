@@ -1,16 +1,11 @@
 import pytest
 
 from tests.organizations.support import COST_VALUES, TRIP_VALUES
-from tests.sync.support import Installation, build_change, pull_records, seed_record
+from tests.sync.support import Installation, build_change, get_mileage_km, pull_records, seed_record
 
 
 async def seed_trip(fleet, client, **overrides):
     return await seed_record(client, "trip", fleet.build_values(TRIP_VALUES, **overrides))
-
-
-async def get_mileage_km(client):
-    page = await Installation(client).sync_changes()
-    return page["mileages"][0]["highestMileageKm"]
 
 
 @pytest.mark.parametrize(
@@ -34,13 +29,13 @@ async def test_trip_cannot_be_edited(fleet):
 async def test_driver_receives_mileage_of_hidden_trip(fleet):
     await seed_trip(fleet, fleet.admin)
 
-    assert await get_mileage_km(fleet.driver) == 1040
+    assert await get_mileage_km(fleet.driver, fleet.vehicle_id) == 1040
 
 
 async def test_driver_receives_mileage_of_hidden_entry(fleet):
     await seed_record(fleet.admin, "diaryEntry", fleet.build_values(COST_VALUES, mileageKm=91_000))
 
-    assert await get_mileage_km(fleet.driver) == 91_000
+    assert await get_mileage_km(fleet.driver, fleet.vehicle_id) == 91_000
 
 
 async def test_correction_in_same_push_lowers_mileage(fleet):
@@ -49,7 +44,7 @@ async def test_correction_in_same_push_lowers_mileage(fleet):
 
     await Installation(fleet.driver).sync_changes(original, correction)
 
-    assert await get_mileage_km(fleet.driver) == 1040
+    assert await get_mileage_km(fleet.driver, fleet.vehicle_id) == 1040
 
 
 async def test_cancelled_trip_does_not_count_toward_mileage(fleet):
@@ -57,7 +52,7 @@ async def test_cancelled_trip_does_not_count_toward_mileage(fleet):
 
     await seed_trip(fleet, fleet.driver, originalId=trip_id, isCancellation=True)
 
-    assert await get_mileage_km(fleet.driver) is None
+    assert await get_mileage_km(fleet.driver, fleet.vehicle_id) is None
 
 
 async def test_driver_receives_every_revision_of_own_trip(fleet):
