@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PhotoGuide } from '@/components/photo-input/photo-guide';
+import { AnalysisDrawing } from '@/components/research/analysis-drawing';
 import { PhotoAnalysisScreen } from '@/components/research/photo-analysis-screen';
-import { DashboardDrawing } from '@/components/warning-light/dashboard-drawing';
 import { checkWarningLight } from '@/lib/api/generated';
 import { multipartOptions } from '@/lib/api/multipart';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -25,7 +25,7 @@ export default function WarningLightScreen() {
         title={t('warningLight.guide.title')}
         description={t('warningLight.guide.description')}
       >
-        <DashboardDrawing symbol="engine" color="yellow" />
+        <AnalysisDrawing kind="warning_light" />
       </PhotoGuide>
     </PhotoAnalysisScreen>
   );

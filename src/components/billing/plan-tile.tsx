@@ -28,12 +28,12 @@ interface PlanTileProps {
 export function PlanTile({ offer, isSelected, onPress }: PlanTileProps) {
   const { t } = useLocale();
   const styles = useStyles();
-  const { drawing, paintColor, backdropColor } = PLAN_ARTWORK[offer.plan];
+  const { drawingName, paint, backdrop } = PLAN_ARTWORK[offer.plan];
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.tile}>
       <View style={styles.picture}>
-        <Backdrop color={backdropColor} horizon={0.84} />
-        <VehicleDrawing name={drawing} paintColor={paintColor} style={styles.vehicle} />
+        <Backdrop color={backdrop} horizon={0.84} />
+        <VehicleDrawing name={drawingName} paintColor={paint} style={styles.vehicle} />
         {isSelected && (
           <View aria-hidden style={styles.checkMark}>
             <Check color={artworkColors.ink} size={iconSizes.small} />

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 
+import { AnalysisOutline } from '@/components/research/analysis-outline';
 import { AnalysisScreen } from '@/components/research/analysis-screen';
 import { VehicleBanner } from '@/components/research/vehicle-banner';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import {
   useCommonIssuesAnalysis,
   useRecentCommonIssues,
@@ -35,7 +35,7 @@ export function VehicleIssuesScreen({ vehicle }: { vehicle: Vehicle }) {
         title={getModelName(vehicle)}
         subtitle={formatVehicleSummary(vehicle, locale)}
       />
-      <Text>{t('commonIssues.description')}</Text>
+      <AnalysisOutline kind="common_issues" />
       {!engine && !vehicle.powerKw && <Notice message={t('commonIssues.engineMissing')} />}
       {recentResearch && (
         <List bordered>

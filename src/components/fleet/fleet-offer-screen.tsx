@@ -5,6 +5,7 @@ import Route from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 
+import { VehicleGroupBanner } from '@/components/artwork/vehicle-group-banner';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
@@ -15,7 +16,6 @@ import { Text } from '@/components/ui/text';
 import { useAccount } from '@/lib/auth/use-account';
 import { useLocale } from '@/lib/i18n/use-locale';
 
-import { FleetBanner } from './fleet-banner';
 import { InvitationCards } from './invitation-cards';
 
 const FEATURES = [
@@ -44,11 +44,11 @@ export function FleetOfferScreen() {
         primary={
           <>
             <InvitationCards />
-            <FleetBanner title={t('fleet.offer.title')}>
+            <VehicleGroupBanner title={t('fleet.offer.title')}>
               <Text variant="small" tone="onArtwork">
                 {t('fleet.offer.description')}
               </Text>
-            </FleetBanner>
+            </VehicleGroupBanner>
           </>
         }
         secondary={

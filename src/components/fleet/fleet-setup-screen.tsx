@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { VehicleGroupBanner } from '@/components/artwork/vehicle-group-banner';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -11,7 +12,6 @@ import { createRequiredTextSchema } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 
-import { FleetBanner } from './fleet-banner';
 import { InvitationCards } from './invitation-cards';
 
 export function FleetSetupScreen() {
@@ -35,11 +35,11 @@ export function FleetSetupScreen() {
       }
     >
       <InvitationCards />
-      <FleetBanner title={t('fleet.setup.title')}>
+      <VehicleGroupBanner title={t('fleet.setup.title')}>
         <Text variant="small" tone="onArtwork">
           {t('fleet.setup.description')}
         </Text>
-      </FleetBanner>
+      </VehicleGroupBanner>
       <FormTextField
         control={form.control}
         name="name"

@@ -1,3 +1,4 @@
+import { VehicleGroupBanner } from '@/components/artwork/vehicle-group-banner';
 import { KeyFigure } from '@/components/ui/key-figure';
 import { Row } from '@/components/ui/row';
 import type { FleetOrganization } from '@/lib/api/generated';
@@ -9,8 +10,6 @@ import { useLocale } from '@/lib/i18n/use-locale';
 import { useTripTotals } from '@/lib/trips/queries';
 import { sumDistances } from '@/lib/trips/totals';
 
-import { FleetBanner } from './fleet-banner';
-
 export function FleetSummary({ organization }: { organization: FleetOrganization }) {
   const { t, formatNumber, formatMileage } = useLocale();
   const vehicleCount = useFleetVehicles().length;
@@ -18,7 +17,7 @@ export function FleetSummary({ organization }: { organization: FleetOrganization
   const month = getMonth(useToday());
   const totals = useTripTotals({ firstMonth: month, lastMonth: month });
   return (
-    <FleetBanner title={organization.name}>
+    <VehicleGroupBanner title={organization.name}>
       <Row gap="xl" wrap>
         <KeyFigure
           label={t('fleet.vehicles')}
@@ -38,6 +37,6 @@ export function FleetSummary({ organization }: { organization: FleetOrganization
           tone="onArtwork"
         />
       </Row>
-    </FleetBanner>
+    </VehicleGroupBanner>
   );
 }

@@ -1,53 +1,37 @@
-import { Circle, G, Line, Text } from 'react-native-svg';
+import { Circle, G, Line } from 'react-native-svg';
 
-import type { PriceCheckResult } from '@/lib/api/generated';
-import { useLocale } from '@/lib/i18n/use-locale';
+import type { Listing } from '@/lib/api/generated';
 import { type ChartLayout, PLOT_INSETS } from '@/lib/price/chart-layout';
-import { getVerdictStatus } from '@/lib/price/presentation';
-import { spacing } from '@/theme/spacing';
-import { fontFamilies, typography } from '@/theme/typography';
-import { useColors } from '@/theme/use-theme';
 
 const DOT_RADIUS = 5.5;
 const HALO_RADIUS = 10;
-const LABEL_OFFSET = 14;
-const LABEL_WIDTH = 88;
 
 interface CheckedCarMarkerProps {
-  result: PriceCheckResult;
+  listing: Listing;
   layout: ChartLayout;
+  color: string;
 }
 
-/** A dot, or a line at the asking price if the mileage is unknown. The label has an outline. */
-export function CheckedCarMarker({ result, layout }: CheckedCarMarkerProps) {
-  const { t } = useLocale();
-  const colors = useColors();
-  const { listing, verdict } = result;
-  const color = verdict === 'fair' ? colors.text : colors[getVerdictStatus(result)].solid;
-  const x = listing.mileageKm === null ? layout.width : layout.getX(listing.mileageKm);
-  const isLabelOnLeft = x > layout.width - LABEL_WIDTH;
-  const labelProps = {
-    x: isLabelOnLeft ? x - LABEL_OFFSET : x + LABEL_OFFSET,
-    y: -spacing.xs,
-    textAnchor: isLabelOnLeft ? 'end' : 'start',
-    fontFamily: fontFamilies.semibold,
-    fontSize: typography.caption.fontSize,
-    fill: colors.text,
-  } as const;
+/** A dot, or a line at the asking price if the mileage is unknown. */
+export function CheckedCarMarker({ listing, layout, color }: CheckedCarMarkerProps) {
+  const y = layout.getY(listing.askingPriceCents);
+  if (listing.mileageKm === null) {
+    return (
+      <Line
+        x1={PLOT_INSETS.left}
+        x2={layout.width}
+        y1={y}
+        y2={y}
+        stroke={color}
+        strokeWidth={2}
+        strokeDasharray="4 4"
+      />
+    );
+  }
   return (
-    <G transform={`translate(0 ${layout.getY(listing.askingPriceCents)})`}>
-      {listing.mileageKm === null ? (
-        <Line x1={PLOT_INSETS.left} x2={x} stroke={color} strokeWidth={2} strokeDasharray="4 4" />
-      ) : (
-        <>
-          <Circle cx={x} r={HALO_RADIUS} fill={color} opacity={0.25} />
-          <Circle cx={x} r={DOT_RADIUS} fill={color} />
-        </>
-      )}
-      <Text {...labelProps} stroke={colors.page} strokeWidth={spacing.xs} strokeLinejoin="round">
-        {t('price.comparison.thisCar')}
-      </Text>
-      <Text {...labelProps}>{t('price.comparison.thisCar')}</Text>
+    <G transform={`translate(${layout.getX(listing.mileageKm)} ${y})`} fill={color}>
+      <Circle r={HALO_RADIUS} opacity={0.25} />
+      <Circle r={DOT_RADIUS} />
     </G>
   );
 }

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ChartLegend } from '@/components/ui/chart-legend';
 import { Dialog } from '@/components/ui/dialog';
 import { Icon } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
@@ -11,8 +12,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { PriceCheckResult } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { getVerdictStatus } from '@/lib/price/presentation';
 import { sizes } from '@/theme/sizes';
 import { spacing } from '@/theme/spacing';
+import { useColors } from '@/theme/use-theme';
 
 import { OfferChart } from './offer-chart';
 import { OfferRow } from './offer-row';
@@ -24,9 +27,12 @@ interface MarketComparisonProps {
 
 export function MarketComparison({ result, checkedAt }: MarketComparisonProps) {
   const { t, formatDate } = useLocale();
+  const colors = useColors();
   const [selectedUrl, setSelectedUrl] = useState<string>();
   const [isListOpen, setIsListOpen] = useState(false);
   const selectedOffer = result.offers.find((offer) => offer.url === selectedUrl);
+  const markerColor =
+    result.verdict === 'fair' ? colors.text : colors[getVerdictStatus(result)].solid;
   return (
     <Panel gap="xs" style={styles.panel}>
       <Row justify="space-between">
@@ -40,8 +46,12 @@ export function MarketComparison({ result, checkedAt }: MarketComparisonProps) {
           <Icon icon={ChevronRight} tone="muted" size="small" />
         </Touchable>
       </Row>
+      <ChartLegend
+        labels={[t('price.comparison.thisCar'), t('price.comparison.listTitle')]} colors={[markerColor, colors.neutral.solid]}
+      />
       <OfferChart
         result={result}
+        markerColor={markerColor}
         selectedOffer={selectedOffer}
         onSelect={(offer) => setSelectedUrl(offer?.url)}
       />

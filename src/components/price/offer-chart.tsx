@@ -16,12 +16,13 @@ const SELECTED_DOT_RADIUS = 7;
 
 interface OfferChartProps {
   result: PriceCheckResult;
+  markerColor: string;
   selectedOffer: ComparableOffer | undefined;
   onSelect(offer: ComparableOffer | undefined): void;
 }
 
 /** Price over mileage. The dots are too close for touch targets, so a tap selects the nearest. */
-export function OfferChart({ result, selectedOffer, onSelect }: OfferChartProps) {
+export function OfferChart({ result, markerColor, selectedOffer, onSelect }: OfferChartProps) {
   const { t, formatRoundedMoney } = useLocale();
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -57,7 +58,7 @@ export function OfferChart({ result, selectedOffer, onSelect }: OfferChartProps)
             fill={offer === selectedOffer ? colors.info.solid : colors.neutral.solid}
           />
         ))}
-        <CheckedCarMarker result={result} layout={layout} />
+        <CheckedCarMarker listing={listing} layout={layout} color={markerColor} />
       </Svg>
     </View>
   );

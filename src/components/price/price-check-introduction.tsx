@@ -1,11 +1,7 @@
-import ChartScatter from 'lucide-react-native/icons/chart-scatter';
-import Handshake from 'lucide-react-native/icons/handshake';
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { StyleSheet } from 'react-native';
 
+import { AnalysisOutline } from '@/components/research/analysis-outline';
 import { Column } from '@/components/ui/column';
-import { List } from '@/components/ui/list';
-import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -30,11 +26,7 @@ export function PriceCheckIntroduction() {
         </Column>
         <AdvertDrawing />
       </Row>
-      <List>
-        <ListRow icon={ChartScatter} title={t('price.input.benefits.verdict')} />
-        <ListRow icon={Handshake} title={t('price.input.benefits.negotiation')} />
-        <ListRow icon={MessageCircleQuestionMark} title={t('price.input.benefits.questions')} />
-      </List>
+      <AnalysisOutline kind="price" />
     </Column>
   );
 }

@@ -25,7 +25,13 @@ export function RecallReport({ car, vehicleId, check, isFetching, onRetry }: Rec
   const openRecalls = useOpenRecalls(check.recalls, vehicleId);
   const overview = (
     <>
-      <RecallVerdict car={car} check={check} openRecalls={openRecalls} isFetching={isFetching} />
+      <RecallVerdict
+        car={car}
+        vehicleId={vehicleId}
+        check={check}
+        openRecalls={openRecalls}
+        isFetching={isFetching}
+      />
       <RecallWarnings recalls={openRecalls} />
       <SourceStatuses check={check} />
       <UnavailableSourceNotice check={check} isFetching={isFetching} onRetry={onRetry} />

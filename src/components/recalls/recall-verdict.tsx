@@ -15,10 +15,13 @@ import { useLocale } from '@/lib/i18n/use-locale';
 import { formatRecallVerdict, getRecallVerdict } from '@/lib/recalls/verdict';
 import { formatMakeModelYear, type MakeModelYear } from '@/lib/vehicle-names/make-model-year';
 
+import { AllClearCard } from './all-clear-card';
+
 const JUST_NOW_MS = 60_000;
 
 interface RecallVerdictProps {
   car: MakeModelYear;
+  vehicleId: string | undefined;
   check: RecallCheck;
   openRecalls: Recall[];
   isFetching: boolean;
@@ -32,7 +35,13 @@ function selectAppearance(check: RecallCheck) {
   return { icon: ShieldAlert, status: isUrgent ? 'danger' : 'warning' } as const;
 }
 
-export function RecallVerdict({ car, check, openRecalls, isFetching }: RecallVerdictProps) {
+export function RecallVerdict({
+  car,
+  vehicleId,
+  check,
+  openRecalls,
+  isFetching,
+}: RecallVerdictProps) {
   const locale = useLocale();
   const { t, formatDate } = locale;
   const ageMs = useCurrentTime(JUST_NOW_MS).getTime() - Date.parse(check.checkedAt);
@@ -42,16 +51,22 @@ export function RecallVerdict({ car, check, openRecalls, isFetching }: RecallVer
       : t('recalls.checkedAt', { time: formatDate(check.checkedAt, 'dateTime') });
   const count = check.recalls.length;
   const repairedCount = count - openRecalls.length;
+  const title = formatRecallVerdict(check, locale);
+  const subtitle = `${formatMakeModelYear(car)} · ${isFetching ? t('recalls.checking') : checkTime}`;
   useEffect(() => playSuccessHaptic(), []);
+  if (getRecallVerdict(check) === 'clear') {
+    return <AllClearCard vehicleId={vehicleId} title={title} subtitle={subtitle} />;
+  }
+
   return (
     <Row gap="lg">
       <IconPlate size="large" {...selectAppearance({ ...check, recalls: openRecalls })} />
       <Column gap="xs" grow>
         <Text role="heading" aria-live="polite" variant="title">
-          {formatRecallVerdict(check, locale)}
+          {title}
         </Text>
         <Text variant="small" tone="muted">
-          {formatMakeModelYear(car)} · {isFetching ? t('recalls.checking') : checkTime}
+          {subtitle}
         </Text>
         {repairedCount > 0 && (
           <Badge status="success" label={t('recalls.repair.progress', { repairedCount, count })} />

@@ -1,10 +1,17 @@
+import { PhotoGuide } from '@/components/photo-input/photo-guide';
 import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { navigateBack } from '@/lib/navigation';
 
-import { AnalysisProgress } from './analysis-progress';
+import { AnalysisDrawing } from './analysis-drawing';
+import { AnalysisOutline } from './analysis-outline';
+import { AnalysisProgressBar } from './analysis-progress-bar';
+import { ScanLine } from './scan-line';
 
 export function AnalysisProgressScreen({ kind }: { kind: ResearchKind }) {
   const { t } = useLocale();
@@ -13,7 +20,22 @@ export function AnalysisProgressScreen({ kind }: { kind: ResearchKind }) {
       title={t(`research.kinds.${kind}`)}
       footer={<Button label={t('research.leave')} variant="secondary" onPress={navigateBack} />}
     >
-      <AnalysisProgress kind={kind} />
+      <PhotoGuide
+        title={t(`research.progress.${kind}`)}
+        description={t('research.progressDuration')}
+      >
+        <AnalysisDrawing kind={kind} />
+        <ScanLine />
+      </PhotoGuide>
+      <Column gap="sm">
+        <AnalysisProgressBar />
+        <Text variant="small" tone="muted">
+          {t('research.progressHint')}
+        </Text>
+      </Column>
+      <Section title={t('research.outlineTitle')} gap="none">
+        <AnalysisOutline kind={kind} />
+      </Section>
     </Screen>
   );
 }

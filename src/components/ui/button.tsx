@@ -79,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.base,
   },
   primary: { backgroundColor: colors.primary },
-  secondary: { borderWidth: 1, borderColor: colors.border },
+  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.raised },
   destructive: { backgroundColor: colors.danger.fill },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   grow: { flex: 1 },

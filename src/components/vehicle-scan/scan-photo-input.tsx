@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { PhotoGuide } from '@/components/photo-input/photo-guide';
 import { PhotoInput } from '@/components/photo-input/photo-input';
+import { AnalysisDrawing } from '@/components/research/analysis-drawing';
 import { Button } from '@/components/ui/button';
-import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { LocalFile } from '@/services/upload-part';
 
@@ -22,7 +22,7 @@ export function ScanPhotoInput(props: ScanPhotoInputProps) {
           title={t('vehicleScan.guide.title')}
           description={t('vehicleScan.guide.description')}
         >
-          <VehicleThumbnail vehicle={{ bodyType: 'hatchback', paintColor: 'white' }} width={220} />
+          <AnalysisDrawing kind="scan" />
         </PhotoGuide>
       }
       cameraAlternative={

@@ -5,7 +5,9 @@ import type { Vehicle } from './use-vehicles';
 
 export type VehicleAppearance = Pick<Vehicle, 'bodyType' | 'paintColor'>;
 
-interface VehicleArtwork {
+export const DEFAULT_APPEARANCE: VehicleAppearance = { bodyType: null, paintColor: null };
+
+export interface VehicleArtwork {
   drawingName: DrawingName;
   paint: string;
   backdrop: string;

@@ -1,12 +1,17 @@
 import { useAccount } from '@/lib/auth/use-account';
 
-import { useVehicles } from './use-vehicles';
+import { useVehicles, type Vehicle } from './use-vehicles';
 
 // The server enforces the same limit.
 export const FREE_VEHICLE_LIMIT = 3;
 
+/** The vehicles that count toward FREE_VEHICLE_LIMIT. */
+export function useCountedVehicles(): Vehicle[] {
+  return useVehicles().filter(({ role, isSold }) => role === 'owner' && !isSold);
+}
+
 export function useIsVehicleLimitReached(): boolean {
   const { plan } = useAccount();
-  const countedVehicles = useVehicles().filter(({ role, isSold }) => role === 'owner' && !isSold);
+  const countedVehicles = useCountedVehicles();
   return plan === 'free' && countedVehicles.length >= FREE_VEHICLE_LIMIT;
 }

@@ -30,6 +30,8 @@ export const garage: typeof english = {
     title: 'Deine Garage ist voll',
     description:
       'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge; verkaufte zählen nicht mit. Mit Personal Pro gibt es kein Limit.',
+    soldTitle: 'Eins davon verkauft?',
+    soldHint: 'Öffne es und markiere es als verkauft. Die Historie bleibt.',
     deviceOnly:
       'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge. Dieses bleibt nur auf diesem Gerät, bis du den Tarif wechselst oder ein anderes als verkauft markierst.',
     badge: 'Nur auf diesem Gerät',

@@ -35,11 +35,6 @@ export const price: typeof english = {
       title: 'Über 30 Portale',
       description: 'AutoScout24, Kleinanzeigen, willhaben u. a.; mobile.de per Screenshot',
     },
-    benefits: {
-      verdict: 'Bewertung anhand ähnlicher Angebote',
-      negotiation: 'Was du bieten kannst und wo Schluss ist',
-      questions: 'Die richtigen Fragen zu diesem Modell',
-    },
     guide: {
       title: 'Fotos oder Screenshots',
       description:

@@ -3,6 +3,7 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: 'Einstellungen',
   summary: 'E-Mail, Sprache, deine Daten',
+  version: 'Version {{version}}',
   sections: { general: 'Allgemein', data: 'Deine Daten', about: 'Über Radstand' },
   language: { title: 'Sprache', system: 'Gerätesprache', de: 'Deutsch', en: 'English' },
   email: {

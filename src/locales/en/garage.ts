@@ -27,6 +27,8 @@ export const garage = {
     title: 'Your garage is full',
     description:
       'The free plan has room for {{limit}} vehicles; sold ones don’t count. Personal Pro has no limit.',
+    soldTitle: 'No longer have one of these?',
+    soldHint: 'Open it and mark it as sold. Its history stays.',
     deviceOnly:
       'The free plan has room for {{limit}} vehicles. This one stays on this device only, until you upgrade or mark another as sold.',
     badge: 'This device only',

@@ -31,11 +31,6 @@ export const price = {
       title: 'More than 30 portals',
       description: 'AutoScout24, Kleinanzeigen, willhaben and more; mobile.de by screenshot',
     },
-    benefits: {
-      verdict: 'A verdict from comparable offers',
-      negotiation: 'What to offer, and when to walk away',
-      questions: 'The right questions for this model',
-    },
     guide: {
       title: 'Photos or screenshots',
       description: 'Up to four pictures of one advert, with its price, model, year and mileage.',

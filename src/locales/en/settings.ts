@@ -1,6 +1,7 @@
 export const settings = {
   title: 'Settings',
   summary: 'E-mail, language, your data',
+  version: 'Version {{version}}',
   sections: { general: 'General', data: 'Your data', about: 'About Radstand' },
   language: { title: 'Language', system: 'Device language', de: 'Deutsch', en: 'English' },
   email: {

@@ -3,12 +3,9 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { Keyboard } from 'react-native';
 
 import { GarageRecallLinks } from '@/components/recalls/garage-recall-links';
+import { ResultHeadline } from '@/components/research/result-headline';
 import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/column';
-import { IconPlate } from '@/components/ui/icon-plate';
-import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -36,17 +33,12 @@ export default function RecallFormScreen() {
       title={t('recalls.title')}
       footer={<Button label={t('recalls.form.submit')} onPress={submitForm} />}
     >
-      <Row gap="lg">
-        <IconPlate icon={ShieldAlert} size="large" />
-        <Column gap="xs" grow>
-          <Text role="heading" variant="heading">
-            {t('recalls.form.heading')}
-          </Text>
-          <Text variant="small" tone="muted">
-            {t('recalls.form.description')}
-          </Text>
-        </Column>
-      </Row>
+      <ResultHeadline
+        icon={ShieldAlert}
+        status="neutral"
+        title={t('recalls.form.heading')}
+        subtitle={t('recalls.form.description')}
+      />
       <MakeModelYearFields form={form} onSubmitEditing={submitForm} />
       <GarageRecallLinks />
     </Screen>

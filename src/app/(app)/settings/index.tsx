@@ -1,5 +1,6 @@
-import { SignOutButton } from '@/components/account/sign-out-button';
+import { PrivacySummaryCard } from '@/components/legal/privacy-summary-card';
 import { AboutSection } from '@/components/settings/about-section';
+import { AppVersion } from '@/components/settings/app-version';
 import { DataSection } from '@/components/settings/data-section';
 import { GeneralSection } from '@/components/settings/general-section';
 import { Screen } from '@/components/ui/screen';
@@ -14,16 +15,17 @@ export default function SettingsScreen() {
         primary={
           <>
             <GeneralSection />
-            <DataSection />
+            <PrivacySummaryCard />
           </>
         }
         secondary={
           <>
+            <DataSection />
             <AboutSection />
-            <SignOutButton />
           </>
         }
       />
+      <AppVersion />
     </Screen>
   );
 }

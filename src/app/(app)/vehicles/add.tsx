@@ -3,7 +3,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { AddMethod } from '@/components/garage/add-method';
-import { GarageFullState } from '@/components/garage/garage-full-state';
+import { GarageFullScreen } from '@/components/garage/garage-full-screen';
 import { RegistrationExcerpt } from '@/components/type-codes/registration-excerpt';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
@@ -16,13 +16,7 @@ export default function AddVehicleScreen() {
   const { t } = useLocale();
   const addsToFleet = useAddsToFleet();
   const isLimitReached = useIsVehicleLimitReached() && !addsToFleet;
-  if (isLimitReached) {
-    return (
-      <Screen title={t('garage.addVehicle')}>
-        <GarageFullState />
-      </Screen>
-    );
-  }
+  if (isLimitReached) return <GarageFullScreen />;
 
   return (
     <Screen title={t('garage.addVehicle')}>

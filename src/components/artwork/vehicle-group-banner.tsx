@@ -15,8 +15,8 @@ const VEHICLES = [
   { name: 'hatchback', paintColor: artworkColors.silverPaint, right: '-1%' },
 ] as const;
 
-/** Light text above a row of company cars. */
-export function FleetBanner({ title, children }: { title: string; children: ReactNode }) {
+/** Light text above a row of vehicles. */
+export function VehicleGroupBanner({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={styles.banner}>
       <Backdrop color={artworkColors.blueBackdrop} horizon={0.86} />

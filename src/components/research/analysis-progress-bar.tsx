@@ -8,19 +8,15 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { KIND_ICONS } from './kind-icons';
-
 const ANALYSIS_TIMEOUT_MS = 30_000;
 const MAX_PERCENT = 96;
 
-export function AnalysisProgress({ kind }: { kind: ResearchKind }) {
+export function AnalysisProgressBar() {
   const { t } = useLocale();
   const styles = useStyles();
   const percent = useSharedValue(0);
@@ -37,16 +33,9 @@ export function AnalysisProgress({ kind }: { kind: ResearchKind }) {
   }, [percent]);
 
   return (
-    <EmptyState
-      icon={KIND_ICONS[kind]}
-      status="info"
-      title={t(`research.progress.${kind}`)}
-      description={t('research.progressHint')}
-    >
-      <View accessible role="progressbar" aria-label={t('research.running')} style={styles.track}>
-        <Animated.View style={[styles.bar, barStyle]} />
-      </View>
-    </EmptyState>
+    <View accessible role="progressbar" aria-label={t('research.running')} style={styles.track}>
+      <Animated.View style={[styles.bar, barStyle]} />
+    </View>
   );
 }
 
