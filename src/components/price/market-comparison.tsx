@@ -47,7 +47,8 @@ export function MarketComparison({ result, checkedAt }: MarketComparisonProps) {
         </Touchable>
       </Row>
       <ChartLegend
-        labels={[t('price.comparison.thisCar'), t('price.comparison.listTitle')]} colors={[markerColor, colors.neutral.solid]}
+        labels={[t('price.comparison.thisCar'), t('price.comparison.listTitle')]}
+        colors={[markerColor, colors.neutral.solid]}
       />
       <OfferChart
         result={result}

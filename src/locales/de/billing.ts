@@ -74,10 +74,11 @@ export const billing: typeof english = {
     },
     pending: {
       title: 'Zahlung steht noch aus',
-      message: 'Dein Kauf kommt an, sobald die Zahlung bestätigt ist. Öffne Radstand dann erneut.',
+      message:
+        'Wir schalten deinen Kauf frei, sobald die Zahlung bestätigt ist. Öffne Radstand dann erneut.',
     },
     unconfirmed: {
-      title: 'Dein Kauf ist sicher',
+      title: 'Dein Kauf geht nicht verloren',
       message:
         'Wir konnten ihn noch nicht bestätigen und versuchen es beim nächsten Öffnen erneut. Du musst nicht noch einmal kaufen.',
     },

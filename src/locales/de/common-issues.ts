@@ -1,8 +1,8 @@
 import type { commonIssues as english } from '../en/common-issues';
 
 export const commonIssues: typeof english = {
-  count_one: '{{count}} bekannter Mangel',
-  count_other: '{{count}} bekannte Mängel',
+  count_one: '{{count}} typischer Mangel',
+  count_other: '{{count}} typische Mängel',
   reliability: {
     good: 'Zuverlässig',
     average: 'Mittelfeld',
@@ -27,7 +27,7 @@ export const commonIssues: typeof english = {
   description:
     'Bekannte Schwachstellen für Modell, Baujahr und Motor, mit Symptomen, Kosten und Tipps für den Kauf.',
   engineHint: 'Zum Beispiel 1.4 TSI. Viele Mängel betreffen nur einen Motor.',
-  engineMissing: 'Trage den Motor im Profil ein, dann wird das Ergebnis genauer.',
+  engineMissing: 'Trag den Motor im Profil ein, dann wird das Ergebnis genauer.',
   openRecent: 'Letztes Ergebnis öffnen',
   reliabilityLabel: 'Im Vergleich zur Klasse',
 };

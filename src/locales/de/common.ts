@@ -20,7 +20,7 @@ export const common: typeof english = {
   selectAll: 'Alle auswählen',
   tabs: {
     garage: 'Garage',
-    research: 'Prüfen',
+    research: 'Checks',
     parking: 'Parken',
     tools: 'Tools',
     account: 'Konto',

@@ -77,7 +77,7 @@ export const dashboard: typeof english = {
     search: 'Kennzeichen, Modell oder Fahrer',
     mileage: 'km-Stand',
     sold: 'Verkauft',
-    emptyHint: 'Lege deine Firmenwagen in der Radstand-App an. Sie erscheinen sofort hier.',
+    emptyHint: 'Füge deine Firmenwagen in der Radstand-App hinzu. Sie erscheinen sofort hier.',
   },
   drivers: {
     title: 'Fahrer',
@@ -96,7 +96,7 @@ export const dashboard: typeof english = {
   },
   costs: {
     title: 'Kosten',
-    description: 'Alle Ausgaben für deine Fahrzeuge.',
+    description: 'Alle Kosten deiner Fahrzeuge.',
     overTime: 'Kostenverlauf',
     rate: 'Kilometerkosten',
     allCategories: 'Alle Kategorien',

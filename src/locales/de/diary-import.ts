@@ -76,7 +76,7 @@ export const diaryImport: typeof english = {
       dateOrder: 'Reihenfolge im Datum',
       decimalSeparator: 'Dezimaltrennzeichen',
       category: 'Kategorie für Zeilen ohne Angabe',
-      distanceUnit: 'Einheit des Tachostands',
+      distanceUnit: 'Einheit des Kilometerstands',
       quantityUnit: 'Einheit der Menge',
       gallonSize: 'Gallonen',
     },
@@ -97,7 +97,7 @@ export const diaryImport: typeof english = {
   questions: {
     vehicleName: {
       title: 'Welches Fahrzeug?',
-      description: 'Die Datei enthält mehrere Fahrzeuge. Wähle das, das zu diesem Tagebuch gehört.',
+      description: 'Die Datei enthält mehrere Fahrzeuge. Welches gehört zu diesem Tagebuch?',
     },
     dateOrder: {
       title: 'Welcher Tag ist der {{example}}?',

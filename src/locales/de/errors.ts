@@ -31,7 +31,7 @@ export const errors: typeof english = {
   ai_refused:
     'Die KI hat die Analyse abgelehnt. Lass Personen und persönliche Angaben weg und versuche es erneut.',
   ai_reply_invalid: 'Die Antwort der KI war nicht verwertbar. Bitte versuche es erneut.',
-  ai_reply_truncated: 'Die Antwort der KI brach mittendrin ab. Bitte versuche es erneut.',
+  ai_reply_truncated: 'Die Antwort der KI war unvollständig. Bitte versuche es erneut.',
   analysis_timeout: 'Nach 30 Sekunden kam noch keine Antwort. Bitte versuche es erneut.',
   analysis_interrupted: 'Die Analyse wurde bei uns unterbrochen. Bitte versuche es erneut.',
   vehicle_not_recognized:
@@ -45,10 +45,10 @@ export const errors: typeof english = {
   model_not_recognized: 'Die KI kennt dieses Modell nicht. Prüfe Marke, Modell und Baujahr.',
   warning_light_not_recognized:
     'Wir haben keine leuchtende Warnleuchte erkannt. Fotografiere sie aus der Nähe.',
-  listing_unreadable: 'Das Inserat konnte nicht gelesen werden – versuch es mit einem Foto',
+  listing_unreadable: 'Das Inserat konnte nicht gelesen werden – versuche es mit einem Foto',
   market_price_unavailable:
-    'Wir haben für dieses Auto weder Vergleichsangebote noch eine Schätzung. Versuch es später noch einmal.',
-  invalid_token: 'Deine Sitzung ist abgelaufen. Bitte melde dich erneut an.',
+    'Wir haben für dieses Auto weder Vergleichsangebote noch eine Schätzung. Versuche es später noch einmal.',
+  invalid_token: 'Deine Anmeldung ist abgelaufen. Bitte melde dich erneut an.',
   recall_sources_unavailable: 'Rückrufdaten brauchen eine Verbindung.',
   email_unchanged: 'Das ist bereits deine Adresse.',
   email_in_use:

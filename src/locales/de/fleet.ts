@@ -14,7 +14,7 @@ export const fleet: typeof english = {
   vehicles: 'Fahrzeuge',
   vehicleCount_one: '1 Fahrzeug',
   vehicleCount_other: '{{count}} Fahrzeuge',
-  addCost: 'Kosten erfassen',
+  addCost: 'Kosten eintragen',
   showPlans: 'Tarife ansehen',
   offline:
     'Du bist offline. Fahrten, Kosten und Schäden gehen wie gewohnt; zum Verwalten brauchst du eine Verbindung.',
@@ -43,7 +43,7 @@ export const fleet: typeof english = {
     invitedCount: '{{count}} offen',
     yourVehicles: 'Deine Fahrzeuge',
     admins: 'Deine Ansprechpartner',
-    privacy: 'Admins sehen nie deine privaten Fahrzeuge, Recherchen oder deinen Parkplatz.',
+    privacy: 'Admins sehen nie deine privaten Fahrzeuge, Checks oder deinen Parkplatz.',
     adminLink: 'Fahrer, Fahrten, Kosten',
     driverLink: 'Fahrten und Schäden',
   },

@@ -66,6 +66,6 @@ export const invoice: typeof english = {
     reading: 'Beleg wird gelesen',
     filled: 'Von einer KI ausgefüllt. Vergleiche die Werte mit deinem Beleg.',
     foreignCurrency:
-      'Von einer KI ausgefüllt. Der Beleg lautet auf {{currency}}, trage also den Betrag in Euro ein.',
+      'Von einer KI ausgefüllt. Der Beleg lautet auf {{currency}}, trag also den Betrag in Euro ein.',
   },
 };

@@ -11,7 +11,7 @@ export const legal: typeof english = {
     representative: 'Vertreten durch',
     registerEntry: 'Handelsregister',
     vatId: 'USt-IdNr.',
-    dataProtectionOfficer: 'Datenschutzbeauftragte Person',
+    dataProtectionOfficer: 'Datenschutzbeauftragte/r',
     supervisoryAuthority: 'Aufsichtsbehörde',
     hostingProvider: 'Hosting',
     mailProvider: 'E-Mail-Dienst',

@@ -77,7 +77,7 @@ export const maintenance: typeof english = {
     editTitle: 'Wartung bearbeiten',
     template: 'Mit einer Vorlage starten',
     templateHint: 'Das sind übliche Intervalle. Gleiche sie mit deinem Serviceheft ab.',
-    title: 'Bezeichnung',
+    title: 'Titel',
     dueHint: 'Datum, Kilometerstand oder beides. Es zählt, was zuerst erreicht wird.',
     dueDate: 'Fällig am',
     dueKm: 'Fällig bei',

@@ -19,7 +19,7 @@ export const notifications: typeof english = {
   denied: {
     title: 'Mitteilungen sind aus',
     message:
-      'Erlaube Mitteilungen in den Systemeinstellungen, damit dich Erinnerungen und Rückrufe erreichen.',
+      'Erlaube Mitteilungen in den Einstellungen deines Handys, damit dich Erinnerungen und Rückrufe erreichen.',
     action: 'Einstellungen öffnen',
   },
   undetermined: {

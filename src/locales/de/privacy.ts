@@ -45,7 +45,7 @@ export const privacy: typeof english = {
       title: 'Fuhrpark',
       summary: 'Nur wenn dich eine Firma einlädt',
       details:
-        'Die Firma nennt uns deine E-Mail-Adresse und kann deinen Namen ergänzen. Ihre Admins sehen beides, dazu die Fahrten, Kosten und Schäden, die du für Firmenfahrzeuge erfasst; wer dasselbe Fahrzeug fährt, sieht Kilometerstand und Schäden. Deine eigenen Fahrzeuge, Analysen und Parkplätze sieht dort niemand. Löschst du dein Konto, bleiben deine Einträge ohne deinen Namen bei der Firma.',
+        'Die Firma nennt uns deine E-Mail-Adresse und kann deinen Namen ergänzen. Ihre Admins sehen beides, dazu die Fahrten, Kosten und Schäden, die du für Firmenwagen erfasst; wer dasselbe Fahrzeug fährt, sieht Kilometerstand und Schäden. Deine eigenen Fahrzeuge, Analysen und Parkplätze sieht dort niemand. Löschst du dein Konto, bleiben deine Einträge ohne deinen Namen bei der Firma.',
     },
     connection: {
       title: 'Verbindung',
@@ -57,7 +57,7 @@ export const privacy: typeof english = {
       title: 'Auf diesem Handy',
       summary: 'Eine Kopie für unterwegs',
       details:
-        'Deine Anmeldung, deine Sprache und eine Kopie deiner Einträge und Fotos liegen auf diesem Handy. Checklisten und Eingaben in den Rechnern gehen nicht an uns. Die Kopie bleibt beim Abmelden erhalten; sie verschwindet, wenn du dein Konto auf diesem Handy löschst oder die App deinstallierst. Die App liest keine Werbe-ID.',
+        'Deine Anmeldung, deine Sprache und eine Kopie deiner Einträge und Fotos liegen auf diesem Handy. Checklisten und Eingaben in den Tools gehen nicht an uns. Die Kopie bleibt beim Abmelden erhalten; sie verschwindet, wenn du dein Konto auf diesem Handy löschst oder die App deinstallierst. Die App liest keine Werbe-ID.',
     },
   },
   legalBases: {
@@ -99,7 +99,7 @@ export const privacy: typeof english = {
         'Unser Server lädt die vollständigen Listen der Rückrufe und Schlüsselnummern vom Kraftfahrt-Bundesamt und durchsucht sie selbst.',
     },
     portals: {
-      title: 'Autobörsen',
+      title: 'Inseratsportale',
       summary: 'Den Link und eine Suche',
       details:
         'Für einen Preis-Check öffnet unser Server das Inserat auf seinem Portal und sucht bei AutoScout24 und Kleinanzeigen nach Autos mit ähnlichen Daten wie Modell, Alter und Kilometerstand. Die Portale sehen unseren Server, nicht dich.',

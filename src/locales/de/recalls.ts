@@ -14,7 +14,7 @@ export const recalls: typeof english = {
     found_one: '{{count}} Rückruf gefunden',
     found_other: '{{count}} Rückrufe gefunden',
     clear: 'Keine Rückrufe gefunden',
-    incomplete: 'Prüfung unvollständig',
+    incomplete: 'Check unvollständig',
     make_not_listed: 'Marke nicht gelistet',
     model_not_listed: 'Modell nicht gelistet',
   },
@@ -27,8 +27,8 @@ export const recalls: typeof english = {
     campaigns_other: '{{count}} Rückrufe',
     noCampaigns: 'Kein Rückruf',
     unavailable: 'Nicht geprüft',
-    make_not_listed: 'Marke nicht geführt',
-    model_not_listed: 'Modell nicht geführt',
+    make_not_listed: 'Marke nicht gelistet',
+    model_not_listed: 'Modell nicht gelistet',
     notSoldInUs: 'In den USA nicht verkauft',
   },
   unavailable: {
@@ -47,7 +47,7 @@ export const recalls: typeof english = {
   connection: {
     offline:
       'Rückrufe werden jedes Mal neu geladen, damit du nie eine veraltete Entwarnung siehst.',
-    sourcesDown: 'Weder das KBA noch die NHTSA antwortet gerade. Versuch es gleich noch einmal.',
+    sourcesDown: 'Weder das KBA noch die NHTSA antwortet gerade. Versuche es gleich noch einmal.',
   },
   doNotDrive: {
     title: 'Nicht fahren',

@@ -22,7 +22,7 @@ export const research: typeof english = {
     price: 'Marktvergleich läuft',
     invoice: 'Positionen werden geprüft',
     warning_light: 'Leuchte wird erkannt',
-    common_issues: 'Bekannte Mängel werden gesammelt',
+    common_issues: 'Typische Mängel werden gesammelt',
     holiday: 'Dein Auto wird geprüft',
   },
   progressDuration: 'Das dauert bis zu 30 Sekunden.',
@@ -68,7 +68,8 @@ export const research: typeof english = {
   deletion: {
     action: 'Ergebnis löschen',
     title: 'Dieses Ergebnis löschen?',
-    description: 'Es wird von all deinen Geräten entfernt. Das lässt sich nicht rückgängig machen.',
+    description:
+      'Es wird von allen deinen Geräten entfernt. Das lässt sich nicht rückgängig machen.',
   },
   noVehicleResults: 'Noch keine Ergebnisse zu diesem Auto',
   otherVehicle: 'Anderes Auto',

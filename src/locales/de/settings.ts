@@ -49,8 +49,7 @@ export const settings: typeof english = {
     exportFirst: 'Erst Daten exportieren',
     member: {
       title: 'Du verlässt {{name}}',
-      message:
-        'Deine Fahrten, Kosten und Schadensmeldungen bleiben im Fuhrpark, ohne deinen Namen.',
+      message: 'Deine Fahrten, Kosten und Schadenmeldungen bleiben im Fuhrpark, ohne deinen Namen.',
     },
     owner: {
       title: '{{name}} wird mitgelöscht',
@@ -59,7 +58,7 @@ export const settings: typeof english = {
       vehicleCount: 'Fahrzeuge',
       memberCount: 'Mitglieder',
       tripCount: 'Fahrten',
-      costCount: 'Ausgaben',
+      costCount: 'Kosten',
       damageCount: 'Schäden',
       export: 'Fuhrpark exportieren',
     },

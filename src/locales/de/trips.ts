@@ -31,11 +31,11 @@ export const trips: typeof english = {
     gap: 'Der letzte Stand ist {{reading}}. So entsteht eine Lücke von {{distance}}.',
     overlap: 'Der letzte Stand ist {{reading}}. Diese Fahrt beginnt davor.',
     longDistance: 'Das ist eine sehr lange Fahrt. Bitte prüfe den Endstand.',
-    correctionHint: 'Die frühere Fassung bleibt im Fahrtenbuch sichtbar, mit Name und Zeitpunkt.',
+    correctionHint: 'Die frühere Version bleibt im Fahrtenbuch sichtbar, mit Name und Zeitpunkt.',
   },
   empty: {
     title: 'Noch keine Fahrten',
-    description: 'Trage jede Fahrt gleich nach der Ankunft ein. Der Start ist schon ausgefüllt.',
+    description: 'Trag jede Fahrt gleich nach der Ankunft ein. Der Start ist schon ausgefüllt.',
   },
   totals: {
     title: 'Summen',

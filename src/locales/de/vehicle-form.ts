@@ -9,7 +9,7 @@ export const vehicleForm: typeof english = {
   notSpecified: 'Keine Angabe',
   nicknamePlaceholder: 'z. B. Flitzer',
   selectMonth: 'Monat und Jahr wählen',
-  previousYear: 'Voriges Jahr',
+  previousYear: 'Vorheriges Jahr',
   nextYear: 'Nächstes Jahr',
   removeDate: 'Termin entfernen',
   inspectionHint: 'Auf der Plakette hinten: Jahr in der Mitte, Monat oben',

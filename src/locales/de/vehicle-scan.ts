@@ -24,7 +24,7 @@ export const vehicleScan: typeof english = {
     mismatch: 'Das KBA führt unter dieser HSN und TSN ein anderes Modell. Bitte prüfe sie.',
     not_listed: 'Diese HSN und TSN stehen nicht in der Liste des KBA. Bitte prüfe sie.',
   },
-  addToGarage: 'In die Garage',
+  addToGarage: 'Zur Garage hinzufügen',
   disclaimer:
-    'Von einer KI gelesen, die sich irren kann. Prüfe die Angaben, bevor du dich darauf verlässt.',
+    'Von einer KI gelesen, Fehler sind möglich. Prüfe die Angaben, bevor du dich darauf verlässt.',
 };

@@ -19,6 +19,6 @@ export const warningLight: typeof english = {
   nextSteps: 'Nächste Schritte',
   causes: 'Mögliche Ursachen',
   disclaimer:
-    'Von einer KI erkannt und formuliert, die sich irren kann. Verbindlich ist deine Betriebsanleitung. Halte bei Rot im Zweifel an.',
+    'Von einer KI erkannt und formuliert, Fehler sind möglich. Verbindlich ist deine Betriebsanleitung. Halte bei Rot im Zweifel an.',
   addMaintenance: 'Wartung planen',
 };

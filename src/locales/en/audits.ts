@@ -25,7 +25,7 @@ export const audits = {
   },
   form: {
     chooseTemplate: 'What do you want to check?',
-    custom: 'Own checklist',
+    custom: 'Custom checklist',
     customHint: 'Start from scratch',
     title: 'Title',
     vehicles: 'Vehicles',
@@ -63,7 +63,7 @@ export const audits = {
       title: 'Vehicle safety check (UVV)',
       basis: 'At least yearly, by a qualified person (DGUV Vorschrift 70 §\u00a057).',
       checklist:
-        'Brakes\nSteering\nTyres\nLights\nGlass and mirrors\nSeats and belts\nLoad securing\nTowbar\nVest, triangle and first-aid kit\nCharging cable',
+        'Brakes\nSteering\nTyres\nLights\nGlass and mirrors\nSeats and belts\nLoad securing\nTow bar\nVest, triangle and first-aid kit\nCharging cable',
     },
     driver_check: {
       title: 'Driver’s check',
@@ -74,7 +74,7 @@ export const audits = {
     licence_check: {
       title: 'Licence check',
       basis:
-        'Before the first trip, then every six months by custom. The keeper is liable (StVG §\u00a021).',
+        'Before the first trip, then usually every six months. The keeper is liable (StVG §\u00a021).',
       checklist: 'Original licence seen\nClasses and restrictions\nExpiry date',
     },
     driver_instruction: {
@@ -85,7 +85,7 @@ export const audits = {
     },
     tyre_change: {
       title: 'Tyre change',
-      basis: 'In October and April by custom. The keeper is responsible (StVZO §\u00a031).',
+      basis: 'Usually in October and April. The keeper is responsible (StVZO §\u00a031).',
       checklist: 'Alpine symbol\nTread depth\nTyre age\nPressure\nWheel bolts retightened',
     },
     charging_cable: {

@@ -3,7 +3,7 @@ export const diary = {
   empty: {
     title: 'What does your car really cost?',
     description:
-      'Log fill-ups, repairs and bills. You get the cost per km, the consumption and a history to show a buyer.',
+      'Log fill-ups, repairs and invoices. You get the cost per km, the consumption and a history to show a buyer.',
   },
   categories: {
     fuel: 'Fuel',

@@ -6,7 +6,7 @@ export const fleetReports = {
     byVehicle: 'Costs by vehicle',
     empty: {
       title: 'No costs in this period',
-      description: 'Fill-ups and bills that you or your drivers add to a vehicle appear here.',
+      description: 'Fill-ups and invoices that you or your drivers add to a vehicle appear here.',
     },
   },
   export: {
@@ -33,7 +33,7 @@ export const fleetReports = {
     },
     contents: {
       trips: 'With every correction and cancellation',
-      costs: 'Each fill-up and bill',
+      costs: 'Each fill-up and invoice',
       damages: 'With repair cost and status',
       vehicles: 'With due dates, distance and costs',
       drivers: 'With vehicles and distance',

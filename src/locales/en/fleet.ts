@@ -70,8 +70,9 @@ export const fleet = {
   invitation: {
     title: '{{name}} invites you',
     driver:
-      'Join the fleet as a driver. You need no plan, and your personal vehicles stay private.',
-    admin: 'Join the fleet as an admin. You need no plan, and your personal vehicles stay private.',
+      'Join the fleet as a driver. You don’t need a plan, and your personal vehicles stay private.',
+    admin:
+      'Join the fleet as an admin. You don’t need a plan, and your personal vehicles stay private.',
     accept: 'Join fleet',
     decline: 'Decline',
   },

@@ -37,7 +37,7 @@ export const holidayCheck = {
       fluids: 'Oil, coolant and screenwash',
       lights: 'Lights and wipers',
       load: 'Luggage and child seats secured',
-      safetyKit: 'Warning triangle, first aid kit, a vest for everyone',
+      safetyKit: 'Warning triangle, first-aid kit, a vest for everyone',
       spareWheel: 'Spare wheel or repair kit',
       provisions: 'Water, medication, charging cables',
       documents: 'Licence, ID and registration document',

@@ -4,7 +4,7 @@ export const invoice = {
     title: 'Photograph the invoice',
     description: 'Up to four pages, flat and in focus. You can cover your name and address.',
   },
-  rating: 'Rating',
+  rating: 'Verdict',
   ratings: {
     low: 'Good price',
     fair: 'Fair',

@@ -64,7 +64,7 @@ export const maintenance = {
     items: 'What was done?',
     confirm: 'Mark as done',
     doneTitle: 'Marked as done',
-    diaryOffer: 'Add the bill to the diary to keep your costs and service history complete.',
+    diaryOffer: 'Add the invoice to the diary to keep your costs and service history complete.',
     nextItems: 'Due next',
     addToDiary: 'Add to diary',
     skip: 'Not now',

@@ -16,7 +16,7 @@ export const notifications = {
   },
   denied: {
     title: 'Switched off on this device',
-    message: 'To get reminders and recall alerts, allow notifications in the system settings.',
+    message: 'To get reminders and recall alerts, allow notifications in your phone’s settings.',
     action: 'Open settings',
   },
   undetermined: {

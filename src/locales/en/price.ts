@@ -8,7 +8,7 @@ export const price = {
     sources: { link: 'Link', photo: 'Photo', text: 'Text' },
     link: 'Listing link',
     linkPlaceholder: 'https://…',
-    text: 'Advert text',
+    text: 'Listing text',
     textPlaceholder: 'VW Golf 1.4 TSI, 2017, 84,200 km, €12,000',
     textHint: 'We need the make, model and price. Year and mileage make the verdict more exact.',
     paste: 'Paste',
@@ -20,7 +20,7 @@ export const price = {
       readable: 'Listing on {{portal}}',
       not_a_listing:
         'This {{portal}} link doesn’t lead to one car. Open the car and copy its link.',
-      unknown_portal: 'We don’t know this site. A photo or the advert’s text works for any site.',
+      unknown_portal: 'We don’t know this site. A photo or the listing’s text works for any site.',
     },
     refused: {
       title: 'Use screenshots for {{portal}}',
@@ -33,7 +33,7 @@ export const price = {
     },
     guide: {
       title: 'Photos or screenshots',
-      description: 'Up to four pictures of one advert, with its price, model, year and mileage.',
+      description: 'Up to four pictures of one listing, with its price, model, year and mileage.',
     },
   },
   verdicts: {

@@ -20,7 +20,7 @@ export const settings = {
     researchCount: 'Analyses',
     photoCount: 'Photos',
     description:
-      'Plus maintenance, parking spots, credits and all else that we store about you. Records come as JSON files, photos as JPEG.',
+      'Plus maintenance, parking spots, credits and everything else that we store about you. Records come as JSON files, photos as JPEG.',
     unsynced_one: '1 change is only on this device so far, and will be missing from the file.',
     unsynced_other:
       '{{count}} changes are only on this device so far, and will be missing from the file.',
@@ -52,7 +52,7 @@ export const settings = {
     owner: {
       title: '{{name}} is deleted too',
       message:
-        'You own this fleet. Its vehicles, mileage logs, photos and audits go for all members. Export what you have to keep.',
+        'You own this fleet. Its vehicles, mileage logs, photos and audits are deleted for all members. Export what you have to keep.',
       vehicleCount: 'Vehicles',
       memberCount: 'Members',
       tripCount: 'Trips',

@@ -13,7 +13,7 @@ export const shared: typeof english = {
     placeholder: 'Steuer, Vignette, Reifen …',
     close: 'Suche schließen',
     emptyTitle: 'Kein Tool gefunden',
-    emptyDescription: 'Versuch es mit einem anderen Wort, etwa „Steuer“, „Blitzer“ oder „Maut“.',
+    emptyDescription: 'Versuche es mit einem anderen Wort, etwa „Steuer“, „Blitzer“ oder „Maut“.',
     showAll: 'Alle Tools anzeigen',
   },
   validity: {
