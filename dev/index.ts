@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 
 import { Root } from '@/root';
 import { registerRootComponent } from 'expo';
