@@ -25,6 +25,8 @@ import type { MonthlyCost } from './cost-summary';
 import type { KnownReadings } from './mileage-plausibility';
 import type { MonthRange } from './period';
 
+type FillUpRow = [string, number | null, number | null, 0 | 1, 0 | 1];
+
 const OLDEST_FIRST = [asc(entries.date), asc(entries.mileageKm), asc(entries.createdAt)];
 const NEWEST_FIRST = [desc(entries.date), desc(entries.mileageKm), desc(entries.createdAt)];
 
@@ -85,6 +87,16 @@ export function readMonthlyCosts(database: Database, vehicleId: string): Monthly
     .all();
 }
 
+function parseFillUpRow([id, mileageKm, fuelQuantity, isFull, isMissed]: FillUpRow): FillUp {
+  return {
+    id,
+    mileageKm,
+    fuelQuantity,
+    isFullFillUp: isFull === 1,
+    isPreviousFillUpMissed: isMissed === 1,
+  };
+}
+
 /** Starts with the last full fill-up before range, at which the range's first interval begins. */
 export function readFillUps(
   database: Database,
@@ -97,12 +109,13 @@ export function readFillUps(
   const isFillUp = and(eq(entries.vehicleId, vehicleId), eq(entries.fuelUnit, unit));
   const isEarlierFullFillUp = and(isFillUp, eq(isFullFillUp, true), lt(date, firstDate));
   const start = readFirstReading(database, isEarlierFullFillUp, NEWEST_FIRST);
-  return database
+  const query = database
     .select({ id, mileageKm, fuelQuantity, isFullFillUp, isPreviousFillUpMissed })
     .from(entries)
     .where(and(isFillUp, between(date, start?.date ?? firstDate, lastDate)))
-    .orderBy(...OLDEST_FIRST)
-    .all();
+    .orderBy(...OLDEST_FIRST);
+  // For thousands of rows, the generic row mapping of all() takes longer than the query.
+  return database.values<FillUpRow>(query).map(parseFillUpRow);
 }
 
 export function readAdjacentReadings(

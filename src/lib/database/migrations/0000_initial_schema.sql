@@ -31,8 +31,8 @@ CREATE TABLE `diary_entries` (
 	`importKey` text
 );
 --> statement-breakpoint
-CREATE INDEX `diary_entries_date` ON `diary_entries` (`vehicleId`,`date`,`mileageKm`);--> statement-breakpoint
-CREATE INDEX `diary_entries_fill_ups` ON `diary_entries` (`vehicleId`,`fuelUnit`,`date`,`mileageKm`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `diary_entries_date` ON `diary_entries` (`vehicleId`,`date`,`mileageKm`,`category`,`amountCents`);--> statement-breakpoint
+CREATE INDEX `diary_entries_fill_ups` ON `diary_entries` (`vehicleId`,`fuelUnit`,`date`,`mileageKm`,`createdAt`,`id`,`fuelQuantity`,`isFullFillUp`,`isPreviousFillUpMissed`);--> statement-breakpoint
 CREATE INDEX `diary_entries_mileage` ON `diary_entries` (`vehicleId`,`mileageKm`);--> statement-breakpoint
 CREATE TABLE `audit_plans` (
 	`id` text PRIMARY KEY NOT NULL,

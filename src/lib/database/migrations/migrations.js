@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: d63bdc85c32328d81ebbc4d4e690c53d246b6b4c2c2c5e2993a7e6e6dba584c3
+  // SQL checksum: c0c61a862a4bcc9ff9db28422e407bc540d3917f69a19aba391606a06d1fce0f

@@ -27,13 +27,24 @@ export const diaryEntries = sqliteTable(
     importKey: text(),
   },
   (table) => [
-    index('diary_entries_date').on(table.vehicleId, table.date, table.mileageKm),
+    // These two cover the cost history's queries, which then read no table row.
+    index('diary_entries_date').on(
+      table.vehicleId,
+      table.date,
+      table.mileageKm,
+      table.category,
+      table.amountCents,
+    ),
     index('diary_entries_fill_ups').on(
       table.vehicleId,
       table.fuelUnit,
       table.date,
       table.mileageKm,
       table.createdAt,
+      table.id,
+      table.fuelQuantity,
+      table.isFullFillUp,
+      table.isPreviousFillUpMissed,
     ),
     index('diary_entries_mileage').on(table.vehicleId, table.mileageKm),
   ],
