@@ -28,7 +28,7 @@ export function VehicleTile({ vehicle, layout }: { vehicle: Vehicle; layout: Pic
       <VehiclePicture
         vehicle={vehicle}
         layout={layout}
-        photo={<CoverPhoto vehicle={vehicle} hasScrim />}
+        photo={vehicle.coverPhotoId !== null && <CoverPhoto vehicle={vehicle} hasScrim />}
       >
         <Row gap="xs" align="flex-start">
           <Column grow>

@@ -15,9 +15,9 @@ import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 export type VehicleAuditPlan = AuditPlan & { vehicle: Vehicle };
 export type VehicleAuditResult = AuditResult & { vehicle: Vehicle };
 
-/** The plans of unsold vehicles, earliest due date first. */
-export function useAuditPlans(vehicleId?: string): VehicleAuditPlan[] {
-  const plans = useLocalQuery({
+/** Earliest due date first. */
+export function useStoredAuditPlans(vehicleId?: string): AuditPlan[] {
+  return useLocalQuery({
     key: ['auditPlans', vehicleId],
     tables: [auditPlans],
     read: (database) =>
@@ -28,7 +28,11 @@ export function useAuditPlans(vehicleId?: string): VehicleAuditPlan[] {
         .orderBy(auditPlans.nextDue, auditPlans.id)
         .all(),
   });
-  return useWithVehicles(plans).filter(({ vehicle }) => !vehicle.isSold);
+}
+
+/** The plans of unsold vehicles, earliest due date first. */
+export function useAuditPlans(vehicleId?: string): VehicleAuditPlan[] {
+  return useWithVehicles(useStoredAuditPlans(vehicleId)).filter(({ vehicle }) => !vehicle.isSold);
 }
 
 export function useAuditPlan(planId: string): VehicleAuditPlan | undefined {

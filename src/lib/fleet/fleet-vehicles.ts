@@ -53,6 +53,7 @@ export function formatVehicleNames(vehicles: Vehicle[], t: Translate): string {
 }
 
 export function searchVehicles(vehicles: Vehicle[], query: string): Vehicle[] {
+  if (query === '') return vehicles;
   return vehicles.filter((vehicle) =>
     matchesSearch([vehicle.nickname, formatModelAndPlate(vehicle)], query),
   );

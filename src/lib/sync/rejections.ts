@@ -1,4 +1,4 @@
-import { isNotNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 
 import type { RejectionReason } from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
@@ -54,14 +54,18 @@ export function useRejectionGroups(): RejectionGroup[] {
 }
 
 export function useIsOverVehicleLimit(vehicleId: string): boolean {
-  return useLocalQuery({
-    key: ['isOverVehicleLimit', vehicleId],
+  const { type, recordId, rejectionReason } = pendingChanges;
+  const rejectedVehicles = useLocalQuery({
+    key: ['vehiclesOverLimit'],
     tables: [pendingChanges],
-    read: (database) => {
-      const change = readPendingChanges(database, 'vehicle', [vehicleId]).get(vehicleId);
-      return change?.rejectionReason === 'vehicle_limit_reached';
-    },
+    read: (database) =>
+      database
+        .select({ id: recordId })
+        .from(pendingChanges)
+        .where(and(eq(type, 'vehicle'), eq(rejectionReason, 'vehicle_limit_reached')))
+        .all(),
   });
+  return rejectedVehicles.some(({ id }) => id === vehicleId);
 }
 
 export function retryChanges(database: Database, changes: PendingChange[]): void {

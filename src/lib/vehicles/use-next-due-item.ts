@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getAuditStatus } from '@/lib/audits/audit-status';
-import { useAuditPlans } from '@/lib/audits/use-audits';
+import { useStoredAuditPlans } from '@/lib/audits/use-audits';
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -22,7 +22,7 @@ export function useNextDueItem(vehicle: Vehicle): DueItem | undefined {
       urgency: status.level,
       dueDate: toCalendarDate(addDays(parseISO(today), status.estimatedDays)),
     }));
-  const auditItems = useAuditPlans(vehicle.id).map((plan) => {
+  const auditItems = useStoredAuditPlans(vehicle.id).map((plan) => {
     const { level } = getAuditStatus(plan, today);
     const date = locale.formatDate(plan.nextDue, level === 'soon' ? 'dayMonth' : 'shortMonthYear');
     const label = locale.t(level === 'overdue' ? 'audits.due.tileOverdue' : 'audits.due.tileDate', {
