@@ -5,20 +5,13 @@ import pytest
 from sqlalchemy import select
 
 from radstand import csv_export
-from radstand.csv_export import (
-    CsvTable,
-    convert_cents_to_euros,
-    encode_rows,
-    format_cell,
-    stream_csv,
-)
+from radstand.csv_export import CsvColumn, CsvTable, encode_rows, format_cell, stream_csv
 from radstand.users.models import User
 
 EMAIL_TABLE = CsvTable(
-    header=["E-Mail"],
+    columns=[CsvColumn("E-Mail")],
     query=select(User.email),
     sort_columns=[User.plan, User.email, User.id],
-    build_cells=lambda row: [row.email],
 )
 
 
@@ -33,8 +26,8 @@ async def read_csv(resources, table):
         ("Müller-Lüdenscheid", "Müller-Lüdenscheid"),
         (84200, "84200"),
         (Decimal("41.2"), "41,2"),
-        (convert_cents_to_euros(123450), "1234,50"),
-        (convert_cents_to_euros(-5), "-0,05"),
+        (Decimal("1234.50"), "1234,50"),
+        (Decimal("-0.05"), "-0,05"),
         (date(2026, 3, 1), "01.03.2026"),
         (datetime(2026, 7, 31, 22, 30, tzinfo=UTC), "01.08.2026 00:30"),
     ],
@@ -49,7 +42,9 @@ def test_format_cell_escapes_formula_prefix(text):
 
 
 def test_encode_rows_quotes_delimiters_quotes_and_line_breaks():
-    assert encode_rows([["a;b", '17" rim', "c\nd", 1]]) == b'"a;b";"17"" rim";"c\nd";1\r\n'
+    content = encode_rows([CsvColumn("Text")] * 5, [["a;b", '17" rim', "c\nd", "e\rf", 1]])
+
+    assert content == b'"a;b";"17"" rim";"c\nd";"e\rf";1\r\n'
 
 
 async def test_empty_export_has_bom_and_header(resources):

@@ -6,8 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import Label, Numeric, SQLColumnExpression, Text, case, cast, func, select
 
-from radstand.batches import ResultRow, RowQuery, SortColumns
-from radstand.csv_export import CsvTable, CsvValue
+from radstand.batches import RowQuery, SortColumns
+from radstand.csv_export import CsvColumn, CsvTable
 from radstand.damages.models import Damage
 from radstand.diary.models import DiaryEntry
 from radstand.fleet_reports import columns
@@ -104,7 +104,7 @@ def select_trips(organization_id: UUID, date_range: DateRange) -> SortedQuery:
         Trip.start_km,
         Trip.end_km,
         case((Trip.is_current, columns.TRIP_DISTANCE)).label("distance_km"),
-        Trip.purpose,
+        cast(Trip.purpose, Text).label("purpose"),
         Trip.destination,
         Trip.reason,
         Trip.partner,
@@ -158,13 +158,8 @@ def build_export_table(
 ) -> CsvTable:
     query, sort_columns = QUERY_BUILDERS[kind](organization_id, date_range)
     labels = get_labels(language)
-    column_names = query.selected_columns.keys()
-    enum_indexes = [index for index, name in enumerate(column_names) if name in ENUM_COLUMN_NAMES]
-
-    def build_cells(row: ResultRow) -> list[CsvValue]:
-        cells = list(row[: len(column_names)])
-        for index in enum_indexes:
-            cells[index] = labels.get(cells[index])
-        return cells
-
-    return CsvTable([labels[name] for name in column_names], query, sort_columns, build_cells)
+    csv_columns = [
+        CsvColumn(labels[name], labels if name in ENUM_COLUMN_NAMES else {})
+        for name, _ in query.selected_columns.items()
+    ]
+    return CsvTable(csv_columns, query, sort_columns)
