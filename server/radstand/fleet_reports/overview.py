@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.damages.models import Damage
@@ -17,12 +17,13 @@ from radstand.vehicles.models import Vehicle
 async def sum_monthly_distances(
     session: AsyncSession, organization_id: UUID, date_range: DateRange
 ) -> list[MonthlyDistance]:
+    vehicle_ids = select(Vehicle.id).where(Vehicle.organization_id == organization_id)
+    # Unlike a join, the array lets PostgreSQL choose an index-only scan.
+    is_fleet_trip = Trip.vehicle_id == any_(func.array(vehicle_ids.scalar_subquery()))
     # Grouping by day first formats each date once instead of once for each trip.
     days = (
         select(Trip.date, Trip.purpose, func.sum(TRIP_DISTANCE), func.count().label("trip_count"))
-        .join(Vehicle)
-        .where(Vehicle.organization_id == organization_id)
-        .where(Trip.is_current, date_range.includes_date(Trip.date))
+        .where(is_fleet_trip, Trip.is_current, date_range.includes_date(Trip.date))
         .group_by(Trip.date, Trip.purpose)
         .subquery()
     )

@@ -12,13 +12,13 @@ def sort_nulls_last(column: SQLColumnExpression[Any], page: PageQuery) -> SortCo
     return [column.is_not(None) if page.is_descending else column.is_(None), column]
 
 
-async def fetch_page(
+async def fetch_rows(
     session: AsyncSession,
     row_model: type[RowT],
     query: RowQuery,
     sort_columns: SortColumns,
     page: PageQuery,
-) -> TablePage[RowT]:
+) -> list[RowT]:
     """The last of sort_columns must be unique."""
     id_column = sort_columns[-1]
     sort_direction = desc if page.is_descending else asc
@@ -27,8 +27,18 @@ async def fetch_page(
     id_query = sorted_query.with_only_columns(id_column).offset(page.offset).limit(page.limit)
     row_ids = (await session.scalars(id_query)).all()
     rows = await session.execute(sorted_query.where(id_column.in_(row_ids)))
+    return [row_model.model_validate(row) for row in rows]
 
-    total_count = len(row_ids)
-    if page.offset > 0 or len(row_ids) == page.limit:
+
+async def fetch_page(
+    session: AsyncSession,
+    row_model: type[RowT],
+    query: RowQuery,
+    sort_columns: SortColumns,
+    page: PageQuery,
+) -> TablePage[RowT]:
+    rows = await fetch_rows(session, row_model, query, sort_columns, page)
+    total_count = len(rows)
+    if page.offset > 0 or len(rows) == page.limit:
         total_count = (await session.scalars(query.with_only_columns(func.count()))).one()
-    return TablePage(rows=[row_model.model_validate(row) for row in rows], total_count=total_count)
+    return TablePage(rows=rows, total_count=total_count)

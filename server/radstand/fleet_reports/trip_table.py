@@ -4,24 +4,16 @@ from sqlalchemy import ColumnElement, case, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from radstand.batches import SortColumns
+from radstand.batches import RowQuery
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError
-from radstand.fleet_reports import columns
-from radstand.fleet_reports.paging import fetch_page
+from radstand.fleet_reports import columns, trip_groups
+from radstand.fleet_reports.paging import fetch_page, fetch_rows
 from radstand.fleet_reports.parameters import PageQuery, TripQuery
 from radstand.fleet_reports.schemas import TablePage, TripHistoryRow, TripRow
 from radstand.fleet_reports.search import match_vehicle_or_author
 from radstand.trips.models import Trip
 from radstand.vehicles.models import Vehicle
-
-SORT_OPTIONS: dict[str, SortColumns] = {
-    "date": [],
-    "vehicle": [columns.VEHICLE_NAME],
-    "driver": [columns.AUTHOR_NAME],
-    "purpose": [Trip.purpose],
-    "distance": [columns.TRIP_DISTANCE],
-}
 
 
 def build_last_revision_condition() -> ColumnElement[bool]:
@@ -51,10 +43,8 @@ def build_gap_column() -> ColumnElement[int]:
     return case((Trip.is_current, Trip.start_km - covered_km), else_=0)
 
 
-async def list_trips(
-    session: AsyncSession, organization_id: UUID, parameters: TripQuery
-) -> TablePage[TripRow]:
-    """Return the last revision of each trip, including cancellations."""
+def select_last_revisions(organization_id: UUID, parameters: TripQuery) -> RowQuery:
+    """Select the last revision of each trip, including cancellations."""
     query = (
         select(
             Trip.__table__,
@@ -73,9 +63,23 @@ async def list_trips(
         )
     if parameters.purpose:
         query = query.where(Trip.purpose == parameters.purpose)
-    query = columns.join_author(query, organization_id, Trip.driver_id)
-    sort_columns = [*SORT_OPTIONS[parameters.sort], Trip.date, Trip.start_km, Trip.id]
-    return await fetch_page(session, TripRow, query, sort_columns, parameters)
+    return columns.join_author(query, organization_id, Trip.driver_id)
+
+
+async def list_trips(
+    session: AsyncSession, organization_id: UUID, parameters: TripQuery
+) -> TablePage[TripRow]:
+    query = select_last_revisions(organization_id, parameters)
+    groups = await trip_groups.list_trip_groups(session, organization_id, query, parameters)
+    keys, offset = trip_groups.locate_page(groups, parameters)
+    rows = await fetch_rows(
+        session,
+        TripRow,
+        query.where(trip_groups.match_keys(parameters.sort, keys)),
+        [trip_groups.get_sort_column(parameters.sort), Trip.date, Trip.start_km, Trip.id],
+        parameters.model_copy(update={"offset": offset}),
+    )
+    return TablePage(rows=rows, total_count=sum(group.trip_count for group in groups))
 
 
 async def list_trip_revisions(
