@@ -2,7 +2,7 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from radstand.diary.schemas import MAX_AMOUNT_CENTS
 from radstand.diary_imports.fill_ups import read_quantity
-from radstand.diary_imports.flags import parse_flag
+from radstand.diary_imports.flags import read_flag
 from radstand.diary_imports.numbers import (
     Measurement,
     SeparatorRule,
@@ -51,4 +51,4 @@ def read_amount_cents(
     cents = int((amount.value * 100).to_integral_value(ROUND_HALF_UP))
     if abs(cents) > MAX_AMOUNT_CENTS:
         raise RowError(RowErrorCode.OUT_OF_RANGE, cell)
-    return -abs(cents) if parse_flag(table.read_cell(row, Field.IS_INCOME)) else cents
+    return -abs(cents) if read_flag(table, row, Field.IS_INCOME) else cents

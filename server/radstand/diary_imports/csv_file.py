@@ -59,22 +59,25 @@ def detect_delimiter(lines: list[str]) -> str:
     return max(DELIMITERS, key=score_delimiter)
 
 
-def split_first_row(lines: list[str], delimiter: str) -> tuple[list[str], int]:
-    """Return the cells and the line count of the row that starts at lines[0]."""
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+def split_row(lines: list[str], line_index: int, delimiter: str) -> tuple[list[str], int]:
+    """Return the cells and the line count of the row that starts at line_index."""
+    first_line = lines[line_index]
+    if '"' not in first_line:
+        return first_line.split(delimiter)[:MAX_COLUMN_COUNT], 1
+    row_lines = lines[line_index : line_index + MAX_LINES_PER_ROW]
+    reader = csv.reader(row_lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     try:
         return next(reader)[:MAX_COLUMN_COUNT], reader.line_num
     except csv.Error:
         # A row with invalid quoting ends with its line, so that it cannot absorb later rows.
-        return split_line(lines[0], delimiter), 1
+        return split_line(first_line, delimiter), 1
 
 
 def read_rows(lines: list[str], delimiter: str) -> Iterator[Row]:
     """Yield the rows that are not empty."""
     line_index = row_number = 0
     while line_index < len(lines):
-        row_lines = lines[line_index : line_index + MAX_LINES_PER_ROW]
-        cells, line_count = split_first_row(row_lines, delimiter)
+        cells, line_count = split_row(lines, line_index, delimiter)
         line_index += line_count
         row_number += 1
         stripped_cells = [cell.strip() for cell in cells]

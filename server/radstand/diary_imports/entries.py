@@ -1,10 +1,11 @@
+import datetime
 from decimal import ROUND_HALF_UP
 
 from radstand.diary.models import DiaryCategory
 from radstand.diary_imports.amounts import detect_separator_rule, read_amount_cents
 from radstand.diary_imports.categories import find_category
 from radstand.diary_imports.dates import detect_date_order, parse_date
-from radstand.diary_imports.fill_ups import FillUp, read_fill_up, read_quantity
+from radstand.diary_imports.fill_ups import NO_FILL_UP, read_fill_up, read_quantity
 from radstand.diary_imports.notes import join_note_parts, read_note
 from radstand.diary_imports.numbers import parse_measurement
 from radstand.diary_imports.row_checks import check_row
@@ -30,19 +31,22 @@ class EntryReader:
         self.table = table
         self.options = options
         self.assumptions = assumptions
+        self.distance_unit = Unit(options.distance_unit)
         self.date_order = options.date_order or detect_date_order(table.read_texts(Field.DATE))
+        self.dates_by_text: dict[str, datetime.date] = {}
         self.separator_rule = options.decimal_separator or detect_separator_rule(table)
 
     def read_entry(self, row: Row) -> ImportedEntry:
         """Raise RowError for the first cell that cannot be read."""
         check_row(self.table, row)
-        date = parse_date(self.table.read_cell(row, Field.DATE), self.date_order)
+        date = self.read_date(row)
         amount_cents = read_amount_cents(self.table, row, self.separator_rule, self.assumptions)
         note = read_note(self.table, row)
         category = self.read_category(row, note)
-        fill_up = FillUp()
+        fill_up = NO_FILL_UP
         if category is DiaryCategory.FUEL:
             fill_up = read_fill_up(self.table, row, self.options, self.assumptions)
+        if fill_up.note:
             note = join_note_parts([fill_up.note, note])
         if len(note) > MAX_LONG_TEXT_LENGTH:
             raise RowError(RowErrorCode.TEXT_TOO_LONG, Cell(note))
@@ -58,6 +62,12 @@ class EntryReader:
             is_full_fill_up=fill_up.is_full,
             is_previous_fill_up_missed=fill_up.is_previous_missed,
         )
+
+    def read_date(self, row: Row) -> datetime.date:
+        cell = self.table.read_cell(row, Field.DATE)
+        if cell.text not in self.dates_by_text:
+            self.dates_by_text[cell.text] = parse_date(cell, self.date_order)
+        return self.dates_by_text[cell.text]
 
     def read_category(self, row: Row, note: str) -> DiaryCategory:
         if self.table.is_fuel_log:
@@ -81,7 +91,7 @@ class EntryReader:
             return None
         if mileage.unit is None:
             self.assumptions.add(ImportAssumption.DISTANCE_UNIT)
-        unit = mileage.unit or Unit(self.options.distance_unit)
+        unit = mileage.unit or self.distance_unit
         mileage_km = (mileage.value * KILOMETRES_PER_UNIT[unit]).to_integral_value(ROUND_HALF_UP)
         if not 0 <= mileage_km <= MAX_MILEAGE_KM:
             raise RowError(RowErrorCode.OUT_OF_RANGE, cell)

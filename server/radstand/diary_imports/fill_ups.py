@@ -1,9 +1,10 @@
 import re
-from typing import NamedTuple
+from dataclasses import dataclass
+from functools import lru_cache
 
 from radstand.diary.models import FuelUnit
 from radstand.diary.schemas import MAX_FUEL_QUANTITY
-from radstand.diary_imports.flags import parse_flag
+from radstand.diary_imports.flags import read_flag
 from radstand.diary_imports.numbers import Measurement, parse_measurement
 from radstand.diary_imports.row_errors import RowError
 from radstand.diary_imports.schemas import ImportAssumption, ImportOptions, RowErrorCode
@@ -21,7 +22,8 @@ FUEL_UNITS = {
 CONVERTED_FRACTION_DIGITS = 3
 
 
-class FillUp(NamedTuple):
+@dataclass(slots=True)
+class FillUp:
     unit: FuelUnit | None = None
     quantity: float | None = None
     is_full: bool = False
@@ -30,22 +32,29 @@ class FillUp(NamedTuple):
     note: str = ""
 
 
+NO_FILL_UP = FillUp()
+
+
 def read_quantity(table: Table, row: Row) -> Measurement | None:
     """Return None for an empty cell and for 0."""
     quantity = parse_measurement(table.read_cell(row, Field.QUANTITY), QUANTITY_UNITS, "decimal")
     return quantity if quantity and quantity.value else None
 
 
+@lru_cache
+def find_fuel_unit(lowercase_name: str) -> Unit | None:
+    if "adblue" in lowercase_name:
+        return Unit.UNCOUNTED
+    if ELECTRICITY_PATTERN.search(lowercase_name):
+        return Unit.KWH
+    return Unit.KG if GAS_BY_WEIGHT_PATTERN.search(lowercase_name) else None
+
+
 def read_stated_unit(table: Table, row: Row, quantity: Measurement | None) -> Unit | None:
     """The fuel type takes precedence, because one column can hold the quantities of two tanks."""
-    fuel_type = table.read_text(row, Field.FUEL_TYPE)
-    fuel_name = (fuel_type or table.read_text(row, Field.CATEGORY)).lower()
-    if "adblue" in fuel_name:
-        return Unit.UNCOUNTED
-    if ELECTRICITY_PATTERN.search(fuel_name):
-        return Unit.KWH
-    if GAS_BY_WEIGHT_PATTERN.search(fuel_name):
-        return Unit.KG
+    fuel_name = table.read_text(row, Field.FUEL_TYPE) or table.read_text(row, Field.CATEGORY)
+    if fuel_unit := find_fuel_unit(fuel_name.lower()):
+        return fuel_unit
     unit_cell = table.read_cell(row, Field.UNIT)
     if not unit_cell.text:
         return quantity.unit if quantity else table.read_cell(row, Field.QUANTITY).column_unit
@@ -74,8 +83,8 @@ def convert_quantity(quantity: Measurement, unit: Unit) -> float:
 
 def is_full_fill_up(table: Table, row: Row) -> bool:
     if Field.IS_FULL in table.columns:
-        return parse_flag(table.read_cell(row, Field.IS_FULL))
-    return not parse_flag(table.read_cell(row, Field.IS_PARTIAL))
+        return read_flag(table, row, Field.IS_FULL)
+    return not read_flag(table, row, Field.IS_PARTIAL)
 
 
 def read_fill_up(
@@ -90,6 +99,6 @@ def read_fill_up(
         unit=FUEL_UNITS.get(unit),
         quantity=quantity,
         is_full=is_full_fill_up(table, row),
-        is_previous_missed=parse_flag(table.read_cell(row, Field.IS_MISSED)),
+        is_previous_missed=read_flag(table, row, Field.IS_MISSED),
         note=f"{quantity:.2f} kg" if quantity and unit is Unit.KG else "",
     )

@@ -1,6 +1,6 @@
 from radstand.diary_imports.row_errors import RowError
 from radstand.diary_imports.schemas import RowErrorCode
-from radstand.diary_imports.tables import Cell
+from radstand.diary_imports.tables import Field, Row, Table
 
 # Drivvo writes yes and no in the language of its user.
 FLAG_WORDS = {
@@ -10,9 +10,10 @@ FLAG_WORDS = {
 FLAGS_BY_WORD = {word: flag for flag, words in FLAG_WORDS.items() for word in words.split()}
 
 
-def parse_flag(cell: Cell) -> bool:
+def read_flag(table: Table, row: Row, field: Field) -> bool:
     """An empty cell is False."""
-    flag = FLAGS_BY_WORD.get(cell.text.lower()) if cell.text else False
+    text = table.read_text(row, field)
+    flag = FLAGS_BY_WORD.get(text.lower()) if text else False
     if flag is None:
-        raise RowError(RowErrorCode.INVALID_VALUE, cell)
+        raise RowError(RowErrorCode.INVALID_VALUE, table.read_cell(row, field))
     return flag

@@ -72,7 +72,7 @@ UNITS_BY_FIELD = {
 
 
 def build_column(field: Field, index: int, name: str) -> Column:
-    return Column(index, name, find_unit(name, UNITS_BY_FIELD.get(field, set())))
+    return Column(index, name, find_unit(name, UNITS_BY_FIELD.get(field, frozenset())))
 
 
 def match_header_rule(name: str) -> tuple[int, Field | None]:

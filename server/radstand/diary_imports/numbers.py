@@ -1,8 +1,9 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from dataclasses import dataclass
 from decimal import Decimal
-from typing import Literal, NamedTuple
+from typing import Literal
 
 from radstand.diary_imports.row_errors import RowError
 from radstand.diary_imports.schemas import DecimalSeparator, RowErrorCode
@@ -19,17 +20,19 @@ CELL_PATTERN = re.compile(
     re.ASCII | re.IGNORECASE,
 )
 # Most cells have this form, which needs none of the slower rules.
-PLAIN_PATTERN = re.compile(r"[0-9]{1,9}(?:[.,][0-9]{1,2})?")
+PLAIN_PATTERN = re.compile(r"([0-9]{1,9}(?:[.,][0-9]{1,2})?)(?: ?(€|EUR|km|l))?")
 AMBIGUOUS_PATTERN = re.compile(r"[1-9]\d{0,2}([.,])\d{3}")
 NUMBER_PATTERNS = {
     DecimalSeparator.COMMA: re.compile(r"(\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?"),
     DecimalSeparator.POINT: re.compile(r"(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d+))?"),
 }
 GROUP_SEPARATORS = str.maketrans("", "", ".,' ")
+NONZERO_DIGITS_TO_ONE = str.maketrans("23456789", "11111111")
 MULTIPLIER_PATTERN = re.compile(r"\b(k|t|tsd|tausend|mio)\b", re.IGNORECASE)
 
 
-class Measurement(NamedTuple):
+@dataclass(slots=True)
+class Measurement:
     value: Decimal
     # From the cell, otherwise from the column name.
     unit: Unit | None
@@ -52,7 +55,9 @@ def list_readings(digits: str) -> dict[DecimalSeparator, str]:
 
 def find_decimal_separators(texts: Iterable[str]) -> set[DecimalSeparator]:
     """Return the separators of the numbers that have only one reading."""
-    all_readings = (list_readings(match[2]) for match in map(split_cell, texts) if match)
+    # Numbers that differ only in their nonzero digits allow the same separators.
+    notations = {text.translate(NONZERO_DIGITS_TO_ONE) for text in texts}
+    all_readings = (list_readings(match[2]) for match in map(split_cell, notations) if match)
     return {separator for readings in all_readings if len(readings) == 1 for separator in readings}
 
 
@@ -68,10 +73,20 @@ def select_reading(cell: Cell, digits: str, rule: SeparatorRule) -> str:
     return readings[0]
 
 
-def parse_measurement(cell: Cell, units: set[Unit], rule: SeparatorRule) -> Measurement | None:
+def parse_unit(cell: Cell, unit_text: str, units: frozenset[Unit]) -> Unit:
+    if unit := find_unit(unit_text, units):
+        return unit
+    raise RowError(RowErrorCode.INVALID_NUMBER, cell)
+
+
+def parse_measurement(
+    cell: Cell, units: frozenset[Unit], rule: SeparatorRule
+) -> Measurement | None:
     """Return None for an empty cell. Text beside the number must name one of units."""
-    if PLAIN_PATTERN.fullmatch(cell.text):
-        return Measurement(Decimal(cell.text.replace(",", ".")), cell.column_unit)
+    if plain_match := PLAIN_PATTERN.fullmatch(cell.text):
+        digits, unit_text = plain_match.groups()
+        unit = parse_unit(cell, unit_text, units) if unit_text else cell.column_unit
+        return Measurement(Decimal(digits.replace(",", ".")), unit)
     if cell.text.lower() in EMPTY_TEXTS:
         return None
     match = split_cell(cell.text)
@@ -79,9 +94,9 @@ def parse_measurement(cell: Cell, units: set[Unit], rule: SeparatorRule) -> Meas
         raise RowError(RowErrorCode.INVALID_NUMBER, cell)
     prefix, digits, exponent, suffix = match.groups("")
     unit_text = f"{prefix} {suffix}".strip("+-()' ")
-    unit = find_unit(unit_text, units)
-    if unit_text and (unit is None or MULTIPLIER_PATTERN.search(unit_text)):
+    unit = parse_unit(cell, unit_text, units) if unit_text else cell.column_unit
+    if MULTIPLIER_PATTERN.search(unit_text):
         raise RowError(RowErrorCode.INVALID_NUMBER, cell)
     value = Decimal(select_reading(cell, digits, rule) + exponent)
     is_negative = "-" in prefix or "(" in prefix or suffix.startswith("-") or suffix.endswith("-")
-    return Measurement(-value if is_negative else value, unit or cell.column_unit)
+    return Measurement(-value if is_negative else value, unit)

@@ -15,8 +15,8 @@ SUM_LABEL_PATTERN = re.compile(
 
 def is_total_row(table: Table, row: Row) -> bool:
     if DATE_DIGITS_PATTERN.search(table.read_text(row, Field.DATE)):
-        labels = (table.read_text(row, field) for field in (Field.CATEGORY, Field.TITLE))
-        return any(map(SUM_LABEL_PATTERN.fullmatch, labels))
+        category, title = table.read_text(row, Field.CATEGORY), table.read_text(row, Field.TITLE)
+        return bool(SUM_LABEL_PATTERN.fullmatch(category) or SUM_LABEL_PATTERN.fullmatch(title))
     # Total is also a brand of petrol stations, so it counts only in a row without a date.
     return any(
         SUM_LABEL_PATTERN.match(text) or text.lower().startswith("total") for text in row.cells

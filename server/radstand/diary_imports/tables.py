@@ -3,7 +3,6 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from enum import StrEnum, auto
-from typing import NamedTuple
 
 from radstand.diary.models import DiaryCategory
 from radstand.diary_imports.schemas import RowErrorCode
@@ -31,7 +30,8 @@ class Field(StrEnum):
     TAGS = auto()
 
 
-class Row(NamedTuple):
+@dataclass(slots=True)
+class Row:
     # As a spreadsheet counts: from 1, including the header and empty rows.
     number: int
     cells: list[str]
@@ -40,7 +40,8 @@ class Row(NamedTuple):
         return self.cells[index] if index < len(self.cells) else ""
 
 
-class Cell(NamedTuple):
+@dataclass(slots=True)
+class Cell:
     text: str
     column_name: str = ""
     column_unit: Unit | None = None
@@ -55,7 +56,11 @@ class Column:
     name: str
     unit: Unit | None = None
     # Replaces a format's codes with text that a spreadsheet could contain.
-    translate: Callable[[str], str] = str
+    translate: Callable[[str], str] | None = None
+
+    def read_text(self, row: Row) -> str:
+        text = row.get_text(self.index)
+        return self.translate(text) if self.translate else text
 
 
 @dataclass
@@ -75,17 +80,18 @@ class Table:
 
     def read_cell(self, row: Row, field: Field) -> Cell:
         column = self.columns.get(field)
-        return Cell(self.read_text(row, field), column.name, column.unit) if column else EMPTY_CELL
+        return Cell(column.read_text(row), column.name, column.unit) if column else EMPTY_CELL
 
     def read_text(self, row: Row, field: Field) -> str:
         column = self.columns.get(field)
-        return column.translate(row.get_text(column.index)) if column else ""
+        return column.read_text(row) if column else ""
 
     def read_texts(self, field: Field) -> set[str]:
-        return {self.read_text(row, field) for row in self.rows} - {""}
+        column = self.columns.get(field)
+        return set(map(column.read_text, self.rows)) - {""} if column else set()
 
     def assign_column(
-        self, field: Field, *names: str, translate: Callable[[str], str] = str
+        self, field: Field, *names: str, translate: Callable[[str], str] | None = None
     ) -> None:
         """Read field from the first column that has one of the lowercase names, if any."""
         for index, name in enumerate(self.header.cells):

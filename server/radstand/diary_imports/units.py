@@ -1,5 +1,6 @@
 from decimal import Decimal
 from enum import StrEnum, auto
+from functools import lru_cache
 
 from babel.numbers import list_currencies
 
@@ -24,9 +25,9 @@ class Unit(StrEnum):
 KILOMETRES_PER_UNIT = {Unit.KM: Decimal(1), Unit.MILE: Decimal("1.609344")}
 LITRES_PER_GALLON = {Unit.US_GALLON: Decimal("3.785411784"), Unit.UK_GALLON: Decimal("4.54609")}
 
-CURRENCY_UNITS = {Unit.EURO, Unit.FOREIGN_CURRENCY}
-DISTANCE_UNITS = set(KILOMETRES_PER_UNIT)
-QUANTITY_UNITS = set(Unit) - CURRENCY_UNITS - DISTANCE_UNITS
+CURRENCY_UNITS = frozenset({Unit.EURO, Unit.FOREIGN_CURRENCY})
+DISTANCE_UNITS = frozenset(KILOMETRES_PER_UNIT)
+QUANTITY_UNITS = frozenset(Unit) - CURRENCY_UNITS - DISTANCE_UNITS
 
 # ALL and TOP are also ordinary words.
 FOREIGN_CURRENCY_CODES = " ".join(list_currencies() - {"EUR", "ALL", "TOP"}).lower()
@@ -50,7 +51,8 @@ GALLONS_BY_WORD = {
 }
 
 
-def find_unit(text: str, allowed_units: set[Unit]) -> Unit | None:
+@lru_cache
+def find_unit(text: str, allowed_units: frozenset[Unit]) -> Unit | None:
     """Return the first of allowed_units that text names."""
     lowercase_text = text.lower()
     words = [lowercase_text] if lowercase_text in UNITS_BY_WORD else normalize_words(text).split()
