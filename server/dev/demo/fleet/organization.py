@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.fleet.audits import build_audits
-from dev.demo.fleet.records import build_costs, build_damages, build_trips
+from dev.demo.fleet.records import LOGGED_DAY_COUNT, build_costs, build_damages, build_trips
 from dev.demo.vehicles import get_month_end
 from radstand.auth.service import get_or_create_user
 from radstand.database import get_current_time
@@ -29,7 +29,8 @@ def build_vehicles(owner: User) -> list[Vehicle]:
     return [
         Vehicle(
             created_by=owner.id,
-            created_at=get_current_time() - timedelta(days=200 - index),
+            created_at=get_current_time()
+            - timedelta(days=LOGGED_DAY_COUNT + len(VEHICLES) - index),
             nickname=nickname,
             make=make,
             model=model,

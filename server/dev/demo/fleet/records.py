@@ -9,7 +9,7 @@ from radstand.trips.models import Trip, TripPurpose
 from radstand.trips.schemas import TripValues
 from radstand.vehicles.models import Vehicle
 
-LOGGED_DAY_COUNT = 150
+LOGGED_DAY_COUNT = 365
 TRIPS_PER_FILL_UP = 9
 UNLOGGED_KM = 23
 VISITS = [
@@ -23,7 +23,7 @@ VISITS = [
 COSTS = [
     (DiaryCategory.INSURANCE, 68_400, "Fleet policy"),
     (DiaryCategory.SERVICE, 38_950, "Annual service"),
-    (DiaryCategory.TYRES, 8_900, "Winter tyres fitted"),
+    (DiaryCategory.TYRES, 8_900, "Seasonal tyre change"),
     (DiaryCategory.TAX, 26_200, ""),
 ]
 DAMAGES = {
@@ -103,7 +103,7 @@ def build_costs(trips: list[Trip], admin_id: UUID, vehicle_index: int) -> list[D
             vehicle_id=trips[0].vehicle_id,
             created_by=admin_id,
             category=category,
-            date=get_past_time((3 + index * 37 + vehicle_index * 23) % LOGGED_DAY_COUNT).date(),
+            date=get_past_time((3 + index * 91 + vehicle_index * 34) % LOGGED_DAY_COUNT).date(),
             amount_cents=amount_cents + vehicle_index * 1_150,
             note=note,
         )
