@@ -53,6 +53,8 @@ const config: ExpoConfig = {
   locales: { de: './assets/permissions/de.json', en: './assets/permissions/en.json' },
   plugins: [
     '@rnmapbox/maps',
+    // The iOS 27 SDK requires the scene lifecycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
