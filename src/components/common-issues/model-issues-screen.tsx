@@ -1,7 +1,7 @@
 import { FormTextField } from '@/components/forms/form-text-field';
 import { AnalysisScreen } from '@/components/research/analysis-screen';
 import { KIND_ICONS } from '@/components/research/kind-icons';
-import { ResultHeadline } from '@/components/research/result-headline';
+import { ResultHeadline } from '@/components/ui/result-headline';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useCommonIssuesAnalysis } from '@/lib/common-issues/use-common-issues';
 import { createTextSchema, makeOptional } from '@/lib/forms/field-schemas';

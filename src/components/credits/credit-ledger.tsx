@@ -1,8 +1,8 @@
-import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { ErrorState } from '@/components/ui/error-state';
 import { List } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
+import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useCreditLedger } from '@/lib/credits/use-credits';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -27,12 +27,7 @@ export function CreditLedger() {
       </List>
       {ledger.isFetchNextPageError && <ErrorNotice error={ledger.error} />}
       {ledger.hasNextPage && (
-        <Button
-          label={t('common.showMore')}
-          variant="secondary"
-          loading={ledger.isFetchingNextPage}
-          onPress={ledger.fetchNextPage}
-        />
+        <ShowMoreButton loading={ledger.isFetchingNextPage} onPress={ledger.fetchNextPage} />
       )}
     </Section>
   );

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Text } from '@/components/ui/text';
 import type { ImportRowError } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -32,11 +32,7 @@ export function RowErrorList({ errors }: { errors: ImportRowError[] }) {
         ))}
       </List>
       {errors.length > visibleCount && (
-        <Button
-          label={t('common.showMore')}
-          variant="secondary"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+        <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
       <Text variant="caption" tone="muted">
         {t('diaryImport.rowErrors.hint')}

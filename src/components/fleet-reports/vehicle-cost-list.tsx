@@ -1,8 +1,8 @@
-import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { ErrorState } from '@/components/ui/error-state';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
+import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
@@ -48,12 +48,7 @@ export function VehicleCostList({ range, category }: VehicleCostListProps) {
       </List>
       <ErrorNotice error={error} />
       {hasNextPage && (
-        <Button
-          label={locale.t('common.showMore')}
-          variant="secondary"
-          loading={isFetchingNextPage}
-          onPress={() => fetchNextPage()}
-        />
+        <ShowMoreButton loading={isFetchingNextPage} onPress={() => fetchNextPage()} />
       )}
     </>
   );

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { RecallWarnings } from '@/components/recalls/recall-warnings';
 import { KIND_ICONS } from '@/components/research/kind-icons';
-import { ResultHeadline } from '@/components/research/result-headline';
 import { ResultScreen } from '@/components/research/result-screen';
 import { Notice } from '@/components/ui/notice';
+import { ResultHeadline } from '@/components/ui/result-headline';
 import type { HolidayCheckResult, ResearchRecord } from '@/lib/api/generated';
 import { buildChecklistBlocks } from '@/lib/checklists/checklist';
 import { buildHolidayDocument } from '@/lib/holiday-check/document';

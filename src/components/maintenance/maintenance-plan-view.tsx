@@ -1,10 +1,10 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
+import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
@@ -61,11 +61,7 @@ export function MaintenancePlanView({ vehicle }: { vehicle: Vehicle }) {
             </Section>
           )}
           {doneItems.length > doneItemLimit && (
-            <Button
-              label={t('common.showMore')}
-              variant="secondary"
-              onPress={() => setDoneItemLimit(doneItemLimit + DONE_PAGE_SIZE)}
-            />
+            <ShowMoreButton onPress={() => setDoneItemLimit(doneItemLimit + DONE_PAGE_SIZE)} />
           )}
         </>
       }

@@ -4,10 +4,7 @@ import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import { useEffect } from 'react';
 
 import { Badge } from '@/components/ui/badge';
-import { Column } from '@/components/ui/column';
-import { IconPlate } from '@/components/ui/icon-plate';
-import { Row } from '@/components/ui/row';
-import { Text } from '@/components/ui/text';
+import { ResultHeadline } from '@/components/ui/result-headline';
 import type { Recall, RecallCheck } from '@/lib/api/generated';
 import { useCurrentTime } from '@/lib/dates/use-current-time';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
@@ -59,19 +56,14 @@ export function RecallVerdict({
   }
 
   return (
-    <Row gap="lg">
-      <IconPlate size="large" {...selectAppearance({ ...check, recalls: openRecalls })} />
-      <Column gap="xs" grow>
-        <Text role="heading" aria-live="polite" variant="title">
-          {title}
-        </Text>
-        <Text variant="small" tone="muted">
-          {subtitle}
-        </Text>
-        {repairedCount > 0 && (
-          <Badge status="success" label={t('recalls.repair.progress', { repairedCount, count })} />
-        )}
-      </Column>
-    </Row>
+    <ResultHeadline
+      {...selectAppearance({ ...check, recalls: openRecalls })}
+      title={title}
+      subtitle={subtitle}
+    >
+      {repairedCount > 0 && (
+        <Badge status="success" label={t('recalls.repair.progress', { repairedCount, count })} />
+      )}
+    </ResultHeadline>
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import type { RecallCheck } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { getKbaStatus } from '@/lib/recalls/verdict';
 import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
 import { useVehicle, type Vehicle } from '@/lib/vehicles/use-vehicles';
@@ -26,7 +27,7 @@ function openCarForm(car: MakeModelYear, vehicle: Vehicle | null): void {
 export function UnlistedNameNotice({ car, vehicleId, check }: UnlistedNameNoticeProps) {
   const { t } = useLocale();
   const vehicle = useVehicle(vehicleId);
-  const kbaStatus = check.sources.find(({ source }) => source === 'de')?.status;
+  const kbaStatus = getKbaStatus(check.sources);
   if (kbaStatus !== 'make_not_listed' && kbaStatus !== 'model_not_listed') return null;
 
   const field = kbaStatus === 'make_not_listed' ? 'make' : 'model';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
+import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -32,11 +32,7 @@ export function ResearchList({ vehicleId, emptyState }: ResearchListProps) {
         ))}
       </List>
       {records.length > visibleCount && (
-        <Button
-          label={t('common.showMore')}
-          variant="secondary"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+        <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
     </Column>
   );

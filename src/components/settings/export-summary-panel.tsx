@@ -1,9 +1,9 @@
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 
-import { ResultHeadline } from '@/components/research/result-headline';
 import { Column } from '@/components/ui/column';
 import { KeyFigure } from '@/components/ui/key-figure';
 import { Panel } from '@/components/ui/panel';
+import { ResultHeadline } from '@/components/ui/result-headline';
 import { TileGrid } from '@/components/ui/tile-grid';
 import type { ExportSummary } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';

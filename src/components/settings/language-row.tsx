@@ -1,9 +1,8 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 
-import { Dialog } from '@/components/ui/dialog';
 import { ListRow } from '@/components/ui/list-row';
-import { OptionList } from '@/components/ui/option-list';
+import { OptionDialog } from '@/components/ui/option-dialog';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { type LanguagePreference, usePreferencesStore } from '@/lib/preferences/preferences-store';
 
@@ -15,11 +14,6 @@ export function LanguageRow() {
   const [isOpen, setIsOpen] = useState(false);
   const options = PREFERENCES.map((value) => ({ value, label: t(`settings.language.${value}`) }));
 
-  function selectLanguage(language: LanguagePreference) {
-    setIsOpen(false);
-    usePreferencesStore.setState({ language });
-  }
-
   return (
     <>
       <ListRow
@@ -29,9 +23,13 @@ export function LanguageRow() {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title={t('settings.language.title')} onClose={() => setIsOpen(false)}>
-          <OptionList options={options} value={preference} onChange={selectLanguage} />
-        </Dialog>
+        <OptionDialog
+          title={t('settings.language.title')}
+          options={options}
+          value={preference}
+          onChange={(language) => usePreferencesStore.setState({ language })}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

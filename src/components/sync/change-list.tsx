@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
-import { useLocale } from '@/lib/i18n/use-locale';
+import { ShowMoreButton } from '@/components/ui/show-more-button';
 import type { PendingChange } from '@/lib/sync/queue';
 
 import { ChangeRow } from './change-row';
@@ -12,7 +11,6 @@ const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 20;
 
 export function ChangeList({ changes }: { changes: PendingChange[] }) {
-  const { t } = useLocale();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Column>
@@ -22,8 +20,7 @@ export function ChangeList({ changes }: { changes: PendingChange[] }) {
         ))}
       </List>
       {changes.length > rowCount && (
-        <Button
-          label={t('common.showMore')}
+        <ShowMoreButton
           variant="plain"
           compact
           onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}

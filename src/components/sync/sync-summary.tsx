@@ -1,6 +1,5 @@
 import { Column } from '@/components/ui/column';
-import { IconPlate } from '@/components/ui/icon-plate';
-import { Row } from '@/components/ui/row';
+import { ResultHeadline } from '@/components/ui/result-headline';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useLastSyncedAt } from '@/lib/sync/use-last-synced-at';
@@ -16,19 +15,15 @@ export function SyncSummary() {
   const uploadCount = usePendingUploadCount();
   return (
     <Column gap="md">
-      <Row gap="lg">
-        <IconPlate size="large" {...STATUS_APPEARANCES[syncStatus]} />
-        <Column gap="xs" grow>
-          <Text role="heading" aria-live="polite" variant="title">
-            {t(`sync.status.${syncStatus}`)}
-          </Text>
-          <Text variant="small" tone="muted">
-            {lastSyncedAt
-              ? t('sync.lastSynced', { time: formatDate(lastSyncedAt, 'dateTime') })
-              : t('sync.neverSynced')}
-          </Text>
-        </Column>
-      </Row>
+      <ResultHeadline
+        {...STATUS_APPEARANCES[syncStatus]}
+        title={t(`sync.status.${syncStatus}`)}
+        subtitle={
+          lastSyncedAt
+            ? t('sync.lastSynced', { time: formatDate(lastSyncedAt, 'dateTime') })
+            : t('sync.neverSynced')
+        }
+      />
       <Text>
         {syncStatus === 'synced' && uploadCount > 0
           ? t('sync.pendingUploads', { count: uploadCount })

@@ -10,6 +10,7 @@ import { ErrorNotice } from './error-notice';
 import { List } from './list';
 import type { Option } from './option';
 import { SearchField } from './search-field';
+import { ShowMoreButton } from './show-more-button';
 import { Text } from './text';
 
 // The dialog's list is not virtualized.
@@ -82,11 +83,7 @@ export function MultiSelectDialog({
         ))}
       </List>
       {matches.length > visibleCount && (
-        <Button
-          label={t('common.showMore')}
-          variant="secondary"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+        <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
     </Dialog>
   );

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type Database, useDatabase } from '@/lib/database/database';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showErrorToast } from '@/lib/feedback/toast-store';
+import { sleep } from '@/lib/sleep';
 
 const RENDER_DELAY_MS = 50;
 
@@ -14,7 +15,7 @@ export function useBulkWrite<Result>(
   const database = useDatabase();
   return useMutation({
     mutationFn: async () => {
-      await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
+      await sleep(RENDER_DELAY_MS);
       return write(database);
     },
     onSuccess: (result) => {

@@ -1,13 +1,17 @@
-import type { RecallCheck, RecallSourceReport } from '@/lib/api/generated';
+import type { RecallCheck, RecallSourceReport, RecallSourceStatus } from '@/lib/api/generated';
 import type { Locale } from '@/lib/i18n/locale';
 
 export type RecallVerdict =
   'found' | 'clear' | 'incomplete' | 'make_not_listed' | 'model_not_listed';
 
+export function getKbaStatus(sources: RecallSourceReport[]): RecallSourceStatus | undefined {
+  return sources.find(({ source }) => source === 'de')?.status;
+}
+
 /** "clear" requires that both sources responded and that the KBA lists the model. */
 export function getRecallVerdict({ recalls, sources }: RecallCheck): RecallVerdict {
   if (recalls.length > 0) return 'found';
-  const kbaStatus = sources.find(({ source }) => source === 'de')?.status;
+  const kbaStatus = getKbaStatus(sources);
   if (kbaStatus === 'make_not_listed' || kbaStatus === 'model_not_listed') return kbaStatus;
   return sources.some(({ status }) => status === 'unavailable') ? 'incomplete' : 'clear';
 }

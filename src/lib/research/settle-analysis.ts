@@ -1,5 +1,6 @@
 import { type AppErrorCode, getErrorCode } from '@/lib/api/errors';
 import { getResearch, type ResearchRecord } from '@/lib/api/generated';
+import { sleep } from '@/lib/sleep';
 
 const POLL_INTERVAL_MS = 2000;
 
@@ -41,7 +42,7 @@ export async function waitForResult(
     research = await fetchResearch(researchId).catch(() => Promise.reject(requestError));
   }
   while (research.status === 'pending') {
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await sleep(POLL_INTERVAL_MS);
     research = await fetchResearch(researchId);
   }
   if (research.status === 'failed') throw new RefundedAnalysisError(research);

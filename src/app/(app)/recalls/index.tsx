@@ -3,8 +3,8 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { Keyboard } from 'react-native';
 
 import { GarageRecallLinks } from '@/components/recalls/garage-recall-links';
-import { ResultHeadline } from '@/components/research/result-headline';
 import { Button } from '@/components/ui/button';
+import { ResultHeadline } from '@/components/ui/result-headline';
 import { Screen } from '@/components/ui/screen';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';

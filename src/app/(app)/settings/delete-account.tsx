@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import { ResultHeadline } from '@/components/research/result-headline';
 import { DeleteAccountButton } from '@/components/settings/delete-account-button';
 import { DeletedDataList } from '@/components/settings/deleted-data-list';
 import { FleetDeletionNotice } from '@/components/settings/fleet-deletion-notice';
 import { Button } from '@/components/ui/button';
+import { ResultHeadline } from '@/components/ui/result-headline';
 import { Screen } from '@/components/ui/screen';
 import { useLocale } from '@/lib/i18n/use-locale';
 
