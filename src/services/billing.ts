@@ -22,7 +22,7 @@ export interface PurchaseRequest {
   isDowngrade?: boolean;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; purchase: StorePurchase } | { status: 'cancelled' | 'pending' };
 
 export interface Billing {

@@ -89,7 +89,7 @@ describe('a form that is open during a pull', () => {
     return { phone, original };
   }
 
-  it('keeps the pulled value of a field that the user left alone', async () => {
+  it('keeps the pulled value of a field that the user did not edit', async () => {
     const { phone, original } = await openFormBeforePull();
 
     updateRecord(phone.database, 'vehicle', original, { nickname: 'Daily', plate: null });

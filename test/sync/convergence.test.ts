@@ -21,18 +21,18 @@ const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 10);
 const RUN_TIMEOUT_MS = 20_000;
 const MAX_CLOCK_OFFSET_MS = 24 * 60 * 60_000;
 
-function weighKind(kind: Write['kind'], weight: number) {
+function buildWeightedKind(kind: Write['kind'], weight: number) {
   return { arbitrary: fc.constant(kind), weight };
 }
 
 const writeArbitrary = fc.record({
   kind: fc.oneof(
-    weighKind('editVehicle', 12),
-    weighKind('editCustomField', 8),
-    weighKind('createCustomField', 3),
-    weighKind('resolveConflict', 3),
-    weighKind('createVehicle', 1),
-    weighKind('deleteRecord', 1),
+    buildWeightedKind('editVehicle', 12),
+    buildWeightedKind('editCustomField', 8),
+    buildWeightedKind('createCustomField', 3),
+    buildWeightedKind('resolveConflict', 3),
+    buildWeightedKind('createVehicle', 1),
+    buildWeightedKind('deleteRecord', 1),
   ),
   targetIndex: fc.nat(2),
   isAlternative: fc.boolean(),

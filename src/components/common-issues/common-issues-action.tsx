@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { KIND_ICONS } from '@/components/research/kind-icons';
 import { VehicleActionButton } from '@/components/vehicles/vehicle-action-button';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { usePaidAction } from '@/lib/research/use-paid-action';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 

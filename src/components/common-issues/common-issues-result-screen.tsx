@@ -3,7 +3,6 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { AdviceList } from '@/components/research/advice-list';
 import { AiBadge } from '@/components/research/ai-badge';
 import { AiNotice } from '@/components/research/ai-notice';
-import { KIND_ICONS } from '@/components/research/kind-icons';
 import { ResultScreen } from '@/components/research/result-screen';
 import { Badge } from '@/components/ui/badge';
 import { List } from '@/components/ui/list';
@@ -19,6 +18,7 @@ import {
   formatModelFacts,
 } from '@/lib/common-issues/presentation';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 import { IssueDetails } from './issue-details';

@@ -8,7 +8,7 @@ import type { CommonIssue } from '@/lib/api/generated';
 import { formatMileageRange } from '@/lib/common-issues/presentation';
 import { useLocale } from '@/lib/i18n/use-locale';
 
-const SCALE_HEADROOM = 1.1;
+const SCALE_MARGIN_FACTOR = 1.1;
 
 interface IssueMileageChartProps {
   issues: CommonIssue[];
@@ -41,7 +41,7 @@ export function IssueMileageChart({ issues, vehicleMileageKm }: IssueMileageChar
             </Text>
           </Row>
           <RangeBar
-            scaleMax={highestKm * SCALE_HEADROOM}
+            scaleMax={highestKm * SCALE_MARGIN_FACTOR}
             rangeStart={row.minKm}
             rangeEnd={row.maxKm}
             markerValue={vehicleMileageKm || null}

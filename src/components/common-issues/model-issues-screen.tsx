@@ -1,12 +1,12 @@
 import { FormTextField } from '@/components/forms/form-text-field';
 import { AnalysisScreen } from '@/components/research/analysis-screen';
-import { KIND_ICONS } from '@/components/research/kind-icons';
 import { ResultHeadline } from '@/components/ui/result-headline';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useCommonIssuesAnalysis } from '@/lib/common-issues/use-common-issues';
 import { createTextSchema, makeOptional } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import {
   createMakeModelYearSchema,
   EMPTY_MAKE_MODEL_YEAR,

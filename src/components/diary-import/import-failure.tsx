@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import type { AppErrorCode } from '@/lib/api/errors';
+import type { AppErrorCode } from '@/lib/api/error-code';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 const FILE_ERROR_CODES: AppErrorCode[] = [

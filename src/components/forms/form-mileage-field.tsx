@@ -8,7 +8,7 @@ import { FormTextField } from './form-text-field';
 interface FormMileageFieldProps {
   label: string;
   optional?: boolean;
-  /** Shown below the field, for orientation. */
+  /** Shown as the hint. */
   lastMileageKm: number | null;
 }
 

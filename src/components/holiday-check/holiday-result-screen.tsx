@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 
 import { RecallWarnings } from '@/components/recalls/recall-warnings';
-import { KIND_ICONS } from '@/components/research/kind-icons';
 import { ResultScreen } from '@/components/research/result-screen';
 import { Notice } from '@/components/ui/notice';
 import { ResultHeadline } from '@/components/ui/result-headline';
 import type { HolidayCheckResult, ResearchRecord } from '@/lib/api/generated';
 import { buildChecklistBlocks } from '@/lib/checklists/checklist';
-import { buildHolidayDocument } from '@/lib/holiday-check/document';
-import { useTripChecklist } from '@/lib/holiday-check/trip-checklist';
+import { buildHolidayDocument } from '@/lib/holiday-check/holiday-document';
 import { useDueTasks } from '@/lib/holiday-check/use-due-tasks';
+import { useTripChecklist } from '@/lib/holiday-check/use-trip-checklist';
 import { getHolidayVerdict } from '@/lib/holiday-check/verdict';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useOpenRecalls } from '@/lib/recalls/repairs';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { getModelName } from '@/lib/vehicles/names';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
 

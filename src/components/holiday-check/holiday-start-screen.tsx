@@ -4,7 +4,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
 import { AnalysisScreen } from '@/components/research/analysis-screen';
 import { CreditCostBadge } from '@/components/research/credit-cost-badge';
-import { KIND_ICONS } from '@/components/research/kind-icons';
 import { VehicleBanner } from '@/components/research/vehicle-banner';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
@@ -13,6 +12,7 @@ import { formatModelFacts } from '@/lib/common-issues/presentation';
 import { useIsOnline } from '@/lib/connectivity';
 import { useHolidayAnalysis } from '@/lib/holiday-check/use-holiday-analysis';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { getSyncedVehicleId } from '@/lib/research/synced-vehicle';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 

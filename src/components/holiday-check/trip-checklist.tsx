@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/column';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { countProgress } from '@/lib/checklists/checklist';
-import { useTripChecklist } from '@/lib/holiday-check/trip-checklist';
+import { useTripChecklist } from '@/lib/holiday-check/use-trip-checklist';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export function TripChecklist({ vehicleId }: { vehicleId: string | null }) {

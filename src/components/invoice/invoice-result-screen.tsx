@@ -10,8 +10,8 @@ import { SplitLayout } from '@/components/ui/split-layout';
 import type { InvoiceResult, ResearchRecord } from '@/lib/api/generated';
 import { buildNewEntryHref } from '@/lib/diary/entry-draft';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { buildInvoiceDocument } from '@/lib/invoice/document';
 import { buildEntryDraft } from '@/lib/invoice/entry-draft';
+import { buildInvoiceDocument } from '@/lib/invoice/invoice-document';
 import { useVehicles } from '@/lib/vehicles/use-vehicles';
 
 import { HourlyRatePanel } from './hourly-rate-panel';

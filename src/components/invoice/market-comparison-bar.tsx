@@ -8,7 +8,7 @@ import { useLocale } from '@/lib/i18n/use-locale';
 import { buildRatingBadge } from '@/lib/invoice/presentation';
 import { formatCostRange } from '@/lib/research/format-cost-range';
 
-const MARKER_HEADROOM = 1.05;
+const MARKER_MARGIN_FACTOR = 1.05;
 
 interface MarketComparisonBarProps {
   comparison: MarketComparison;
@@ -22,8 +22,8 @@ export function MarketComparisonBar({ comparison, rangeLabel }: MarketComparison
   return (
     <Column gap="xs">
       <RangeBar
-        // Centers the range, unless the marker needs more room.
-        scaleMax={Math.max(minCents + maxCents, amountCents * MARKER_HEADROOM)}
+        // Centers the range, unless amountCents would exceed the scale.
+        scaleMax={Math.max(minCents + maxCents, amountCents * MARKER_MARGIN_FACTOR)}
         rangeStart={minCents}
         rangeEnd={maxCents}
         markerValue={amountCents}

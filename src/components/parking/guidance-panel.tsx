@@ -4,7 +4,7 @@ import { Column } from '@/components/ui/column';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatDistance } from '@/lib/parking/format';
-import { computeGuidance } from '@/lib/parking/guidance';
+import { calculateGuidance } from '@/lib/parking/guidance';
 import { useCurrentLocation } from '@/lib/parking/use-location';
 import type { Coordinates } from '@/services/location';
 import { spacing } from '@/theme/spacing';
@@ -27,7 +27,7 @@ export function GuidancePanel({ destination, compact }: GuidancePanelProps) {
   const { t } = locale;
   const { height } = useWindowDimensions();
   const { status, fix } = useCurrentLocation();
-  const guidance = fix && computeGuidance(fix, destination);
+  const guidance = fix && calculateGuidance(fix, destination);
   const fullCompassSize = Math.min(height * COMPASS_HEIGHT_RATIO, MAX_COMPASS_SIZE);
   const align = compact ? undefined : 'center';
 

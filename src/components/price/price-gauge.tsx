@@ -14,7 +14,7 @@ const MARKER_SIZE = 24;
 const OUTER_SEGMENT_PERCENT = 30;
 const MARKER_MARGIN_PERCENT = 3;
 
-function computeMarkerPercent({ fairRange, listing }: PriceCheckResult): number {
+function calculateMarkerPercent({ fairRange, listing }: PriceCheckResult): number {
   const percent = scaleLinear(
     [fairRange.minCents, fairRange.maxCents],
     [OUTER_SEGMENT_PERCENT, 100 - OUTER_SEGMENT_PERCENT],
@@ -37,7 +37,7 @@ export function PriceGauge({ result }: { result: PriceCheckResult }) {
           <View style={[styles.segment, styles.fair]} />
           <View style={[styles.segment, styles.tooExpensive]} />
         </Row>
-        <View style={[styles.marker, { left: `${computeMarkerPercent(result)}%` }]} />
+        <View style={[styles.marker, { left: `${calculateMarkerPercent(result)}%` }]} />
       </View>
       <Row justify="space-between" align="flex-start">
         <Text variant="caption" tone="muted">

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Column } from '@/components/ui/column';
 import type { Recall } from '@/lib/api/generated';
-import { sortByUrgency } from '@/lib/recalls/campaign';
+import { sortRecallsByUrgency } from '@/lib/recalls/campaign';
 import { useOpenRecalls } from '@/lib/recalls/repairs';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
@@ -27,7 +27,7 @@ export function RecallList({ recalls, vehicleId }: RecallListProps) {
   const closeDetail = () => setSelectedId(null);
   return (
     <Column gap="md">
-      {[...sortByUrgency(openRecalls), ...repairedRecalls].map((recall) => (
+      {[...sortRecallsByUrgency(openRecalls), ...repairedRecalls].map((recall) => (
         <RecallCard
           key={recall.campaignId}
           recall={recall}

@@ -14,7 +14,7 @@ import { formatMakeModelYear, type MakeModelYear } from '@/lib/vehicle-names/mak
 
 import { AllClearCard } from './all-clear-card';
 
-const JUST_NOW_MS = 60_000;
+const MAX_RECENT_AGE_MS = 60_000;
 
 interface RecallVerdictProps {
   car: MakeModelYear;
@@ -41,9 +41,9 @@ export function RecallVerdict({
 }: RecallVerdictProps) {
   const locale = useLocale();
   const { t, formatDate } = locale;
-  const ageMs = useCurrentTime(JUST_NOW_MS).getTime() - Date.parse(check.checkedAt);
+  const ageMs = useCurrentTime(MAX_RECENT_AGE_MS).getTime() - Date.parse(check.checkedAt);
   const checkTime =
-    ageMs < JUST_NOW_MS
+    ageMs < MAX_RECENT_AGE_MS
       ? t('recalls.checkedJustNow')
       : t('recalls.checkedAt', { time: formatDate(check.checkedAt, 'dateTime') });
   const count = check.recalls.length;

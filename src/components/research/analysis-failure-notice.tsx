@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { useLocale } from '@/lib/i18n/use-locale';
-import type { AnalysisFailure } from '@/lib/research/settle-analysis';
+import type { AnalysisFailure } from '@/lib/research/analysis-failure';
 
 interface AnalysisFailureNoticeProps {
   failure: AnalysisFailure | null;

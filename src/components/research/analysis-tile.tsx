@@ -3,10 +3,10 @@ import { type Href, router } from 'expo-router';
 import { ActionTile } from '@/components/ui/action-tile';
 import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { usePaidAction } from '@/lib/research/use-paid-action';
 
 import { CreditCostBadge } from './credit-cost-badge';
-import { KIND_ICONS } from './kind-icons';
 
 export function AnalysisTile({ kind, href }: { kind: ResearchKind; href: Href }) {
   const { t } = useLocale();

@@ -6,10 +6,10 @@ import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openRecallCheck } from '@/lib/recalls/navigation';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { usePaidAction } from '@/lib/research/use-paid-action';
 
 import { CreditCostBadge } from './credit-cost-badge';
-import { KIND_ICONS } from './kind-icons';
 
 interface IdentifiedCar {
   make: string | null;

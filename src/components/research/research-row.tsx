@@ -11,10 +11,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ResearchRecord } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { summarizeResearch } from '@/lib/research/summary';
 import { spacing } from '@/theme/spacing';
-
-import { KIND_ICONS } from './kind-icons';
 
 export function ResearchRow({ research }: { research: ResearchRecord }) {
   const locale = useLocale();

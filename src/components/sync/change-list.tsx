@@ -8,7 +8,7 @@ import type { PendingChange } from '@/lib/sync/queue';
 import { ChangeRow } from './change-row';
 
 const INITIAL_ROW_COUNT = 5;
-const ADDED_ROW_COUNT = 20;
+const PAGE_SIZE = 20;
 
 export function ChangeList({ changes }: { changes: PendingChange[] }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -20,11 +20,7 @@ export function ChangeList({ changes }: { changes: PendingChange[] }) {
         ))}
       </List>
       {changes.length > rowCount && (
-        <ShowMoreButton
-          variant="plain"
-          compact
-          onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
-        />
+        <ShowMoreButton variant="plain" compact onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
       )}
     </Column>
   );

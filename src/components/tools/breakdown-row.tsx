@@ -8,7 +8,7 @@ import { spacing } from '@/theme/spacing';
 interface BreakdownRowProps {
   label: string;
   value: string;
-  /** How the value comes about. */
+  /** The calculation that gives value. */
   detail?: string;
   isTotal?: boolean;
 }

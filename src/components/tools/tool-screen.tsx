@@ -17,7 +17,7 @@ import { ResultSummary, type ResultSummaryProps } from './result-summary';
 
 interface ToolScreenProps extends Omit<ResultSummaryProps, 'caveats'> {
   toolId: ToolId;
-  /** Stands above the fields on a phone, so its height must not depend on typed input. */
+  /** Shown above the fields on a phone, so its height must not depend on typed input. */
   drawing?: ReactNode;
   /** The breakdown and the notes. */
   details: ReactNode;

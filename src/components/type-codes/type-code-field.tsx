@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useFieldWarning } from '@/components/forms/field-warnings';
 import { TextField } from '@/components/ui/text-field';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { HSN_MASK, TSN_MASK } from '@/lib/type-codes/type-codes';
+import { HSN_MASK, TSN_MASK } from '@/lib/type-codes/patterns';
 import type { VehicleFormApi } from '@/lib/vehicles/vehicle-schema';
 
 const INPUT_PROPS = {

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTypeCandidates } from '@/lib/type-codes/type-codes';
+import { useTypeCandidates } from '@/lib/type-codes/use-type-candidates';
 import type { VehicleFormApi } from '@/lib/vehicles/vehicle-schema';
 
 import { TypeCandidates } from './type-candidates';

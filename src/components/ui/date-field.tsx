@@ -15,7 +15,7 @@ import { IconButton } from './icon-button';
 import { PickerButton } from './picker-button';
 import { Row } from './row';
 
-export interface DateFieldProps extends FieldProps {
+interface DateFieldProps extends FieldProps {
   value: CalendarDate | null;
   /** Receives null only if the field is optional. */
   onChange(value: CalendarDate | null): void;

@@ -14,7 +14,7 @@ interface InlineButtonProps {
   onPress(): void;
 }
 
-/** A quiet control without padding, so that its text aligns with the content below it. */
+/** A text button without padding, so that its text aligns with the content below it. */
 export function InlineButton({ label, icon, onPress }: InlineButtonProps) {
   return (
     <Touchable onPress={onPress} style={styles.button}>

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { WarningLight } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { URGENCY_STATUSES } from '@/lib/warning-light/presentation';
+import { WARNING_URGENCY_STATUSES } from '@/lib/warning-light/presentation';
 import { artworkColors } from '@/theme/colors';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
@@ -22,7 +22,7 @@ const URGENCY_ICONS = { stop_now: OctagonAlert, workshop_soon: Wrench, informati
 export function UrgencyCard({ light }: { light: WarningLight }) {
   const { t } = useLocale();
   const colors = useColors();
-  const status = URGENCY_STATUSES[light.urgency];
+  const status = WARNING_URGENCY_STATUSES[light.urgency];
   return (
     <View style={styles.card}>
       <Row gap="md" style={[styles.section, { backgroundColor: colors[status].fill }]}>

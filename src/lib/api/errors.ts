@@ -3,9 +3,8 @@ import { HttpStatusCode, isAxiosError } from 'axios';
 import type { Translate } from '@/lib/i18n/locale';
 import { errors } from '@/locales/en/errors';
 
-import type { ErrorCode, ErrorResponse } from './generated';
-
-export type AppErrorCode = ErrorCode | 'network';
+import type { AppErrorCode } from './error-code';
+import type { ErrorResponse } from './generated';
 
 export function getErrorCode(error: unknown): AppErrorCode {
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return 'unexpected';

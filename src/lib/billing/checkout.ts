@@ -1,4 +1,5 @@
-import { type AppErrorCode, getErrorCode } from '@/lib/api/errors';
+import type { AppErrorCode } from '@/lib/api/error-code';
+import { getErrorCode } from '@/lib/api/errors';
 import { getBillingOverview, type Product } from '@/lib/api/generated';
 import type { Billing, StorePurchase } from '@/services/billing';
 

@@ -5,13 +5,12 @@ import type { PurchaseRequest, StoreProduct } from '@/services/billing';
 export type Offer = Product & StoreProduct;
 export type PlanOffer = Offer & { plan: Plan };
 
-export interface Offers {
+interface Offers {
   packs: Offer[];
   plans: PlanOffer[];
 }
 
-export type PlanAction =
-  'subscribe' | 'upgrade' | 'downgrade' | 'current' | 'scheduled' | 'otherStore';
+type PlanAction = 'subscribe' | 'upgrade' | 'downgrade' | 'current' | 'scheduled' | 'otherStore';
 
 const PLAN_RANKS: Record<Plan, number> = { free: 0, personal_pro: 1, business: 2, business_pro: 3 };
 

@@ -33,7 +33,7 @@ export function useRecentCommonIssues(vehicle: Vehicle): ResearchRecord | null {
     eq(status, 'succeeded'),
   );
   const [research] = useLocalQuery({
-    key: ['latest-common-issues', vehicle.id],
+    key: ['latestCommonIssues', vehicle.id],
     tables: [researchRecords],
     read: (database) => readResearch(database, condition, 1),
   });

@@ -1,7 +1,7 @@
 import { integer, text } from 'drizzle-orm/sqlite-core';
 
 /** A change that the server has rejected stays local. */
-export type SyncState = 'local' | 'synced' | 'conflict';
+type SyncState = 'local' | 'synced' | 'conflict';
 
 export interface RecordMetadata {
   id: string;

@@ -11,7 +11,7 @@ export type ImportSummary = NonNullable<ReturnType<typeof summarizeEntries>>;
 export function summarizeEntries(entries: ImportedEntry[]) {
   // localeCompare is too slow in Hermes for tens of thousands of entries.
   const newestFirst = [...entries].sort(
-    (a, b) => Number(a.date < b.date) - Number(a.date > b.date),
+    (first, second) => Number(first.date < second.date) - Number(first.date > second.date),
   );
   const firstDate = newestFirst.at(-1)?.date;
   const lastDate = newestFirst.at(0)?.date;

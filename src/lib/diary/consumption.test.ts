@@ -20,7 +20,7 @@ it('adds a partial fill-up to the next full one', () => {
   expect(calculateConsumption(intervals)).toBe(6);
 });
 
-it('leaves out the interval that contains a missed fill-up', () => {
+it('omits the interval that contains a missed fill-up', () => {
   const intervals = findFuelIntervals([
     buildFillUp(10_000, 45),
     buildFillUp(10_500, 30),

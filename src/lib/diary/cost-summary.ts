@@ -41,7 +41,7 @@ export function sumByCategory(costs: CategoryCost[]): CategoryCost[] {
       category,
       amountCents: sumAmounts(costs.filter((cost) => cost.category === category)),
     }))
-    .sort((a, b) => b.amountCents - a.amountCents);
+    .sort((first, second) => second.amountCents - first.amountCents);
 }
 
 export function sumByGroup(costs: CategoryCost[]): GroupCost[] {

@@ -9,7 +9,7 @@ import { revealEntry } from './filter-store';
 import { findMileageWarning, type MileageWarning } from './mileage-plausibility';
 import { readAdjacentReadings } from './queries';
 
-export interface EntryEdit {
+interface EntryEdit {
   vehicle: Vehicle;
   /** Undefined for a new entry. */
   original: DiaryEntry | undefined;
@@ -24,7 +24,7 @@ export function checkEntryMileage(
   const isConfirmedAlready = mileageKm === original?.mileageKm && date === original.date;
   if (mileageKm === null || isConfirmedAlready) return null;
 
-  // The reading that is being corrected must not judge its own correction.
+  // The original reading is excluded, because it may be the typo that is being corrected.
   const isOriginalHighest = original?.mileageKm === vehicle.highestMileageKm;
   const currentKm = isOriginalHighest ? vehicle.mileageKm : vehicle.highestMileageKm;
   const adjacent = readAdjacentReadings(database, {

@@ -41,7 +41,9 @@ export function getDefaultPeriod(newestMonth: CalendarMonth, today: CalendarDate
 }
 
 export function listPeriods(monthsWithEntries: CalendarMonth[]): Period[] {
-  const years = [...new Set(monthsWithEntries.map(getYear))].sort((a, b) => b - a);
+  const years = [...new Set(monthsWithEntries.map(getYear))].sort(
+    (first, second) => second - first,
+  );
   return ['last12Months', 'allTime', ...years];
 }
 

@@ -7,7 +7,7 @@ import {
   getDueStatus,
   sortByUrgency,
 } from '@/lib/maintenance/due-status';
-import { useItems } from '@/lib/maintenance/use-maintenance';
+import { useMaintenanceItems } from '@/lib/maintenance/use-maintenance';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 // Covers the weeks before a trip and the trip itself.
@@ -22,7 +22,7 @@ export interface DueTask extends DueLimits {
 export function useDueTasks(vehicle: Vehicle | null): DueTask[] {
   const { t } = useLocale();
   const today = useToday();
-  const items = useItems(vehicle?.id ?? '').filter((item) => item.status !== 'done');
+  const items = useMaintenanceItems(vehicle?.id ?? '').filter((item) => item.status !== 'done');
   const current = { date: today, mileageKm: vehicle?.highestMileageKm ?? 0 };
   const inspections = vehicle?.inspectionDue
     ? [{ title: t('holidayCheck.inspection'), dueDate: vehicle.inspectionDue, dueKm: null }]

@@ -3,10 +3,10 @@ import { countDaysBetween } from '@/lib/dates/calendar-date';
 import type { MileageReading } from '@/lib/diary/mileage-plausibility';
 import type { Urgency } from '@/lib/vehicles/due-dates';
 
-export const WINDOW_DAYS = 30;
-export const WINDOW_KM = 1500;
+export const DUE_WINDOW_DAYS = 30;
+export const DUE_WINDOW_KM = 1500;
 /** Makes items that are due by date comparable with those due by mileage. */
-const KM_PER_DAY = WINDOW_KM / WINDOW_DAYS;
+const KM_PER_DAY = DUE_WINDOW_KM / DUE_WINDOW_DAYS;
 
 export type DueLimits = Pick<MaintenanceItem, 'dueDate' | 'dueKm'>;
 
@@ -32,7 +32,7 @@ export function getDueStatus({ dueDate, dueKm }: DueLimits, current: MileageRead
 
 function getDueLevel(estimatedDays: number): Urgency {
   if (estimatedDays < 0) return 'overdue';
-  return estimatedDays <= WINDOW_DAYS ? 'soon' : 'later';
+  return estimatedDays <= DUE_WINDOW_DAYS ? 'soon' : 'later';
 }
 
 export function sortByUrgency<Item extends DueLimits>(
@@ -40,6 +40,7 @@ export function sortByUrgency<Item extends DueLimits>(
   current: MileageReading,
 ): Item[] {
   return [...items].sort(
-    (a, b) => getDueStatus(a, current).estimatedDays - getDueStatus(b, current).estimatedDays,
+    (first, second) =>
+      getDueStatus(first, current).estimatedDays - getDueStatus(second, current).estimatedDays,
   );
 }

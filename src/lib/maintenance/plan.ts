@@ -40,7 +40,7 @@ export function buildMaintenancePlan(
   const { items: proposedItems, laterItems } = proposeWorkshopVisit(openItems, current);
   const doneItems = items
     .filter((item) => item.status === 'done')
-    .sort((a, b) => (b.completedDate ?? '').localeCompare(a.completedDate ?? ''));
+    .sort((first, second) => (second.completedDate ?? '').localeCompare(first.completedDate ?? ''));
   return { current, unfinishedItems, bookedVisits, proposedItems, laterItems, doneItems };
 }
 

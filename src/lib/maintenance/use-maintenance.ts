@@ -14,7 +14,7 @@ import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 import { type DueStatus, getDueStatus, sortByUrgency } from './due-status';
 import { buildMaintenancePlan, type MaintenancePlan } from './plan';
 
-export interface DueMaintenanceItem {
+interface DueMaintenanceItem {
   item: MaintenanceItem;
   status: DueStatus;
 }
@@ -23,7 +23,7 @@ export function readItem(database: Database, itemId: string): MaintenanceItem | 
   return database.select().from(maintenanceItems).where(eq(maintenanceItems.id, itemId)).get();
 }
 
-export function useItems(vehicleId: string): MaintenanceItem[] {
+export function useMaintenanceItems(vehicleId: string): MaintenanceItem[] {
   return useLocalQuery({
     key: ['maintenanceItems', vehicleId],
     tables: [maintenanceItems],
@@ -53,13 +53,13 @@ export function useMaintenancePlan(vehicle: Vehicle): MaintenancePlan {
         .orderBy(workshopVisits.plannedDate)
         .all(),
   });
-  return buildMaintenancePlan(useItems(vehicle.id), visits, useCurrentReading(vehicle));
+  return buildMaintenancePlan(useMaintenanceItems(vehicle.id), visits, useCurrentReading(vehicle));
 }
 
 /** The open and the booked items, the most urgent first. */
 export function useDueItems(vehicle: Vehicle): DueMaintenanceItem[] {
   const current = useCurrentReading(vehicle);
-  const unfinishedItems = useItems(vehicle.id).filter((item) => item.status !== 'done');
+  const unfinishedItems = useMaintenanceItems(vehicle.id).filter((item) => item.status !== 'done');
   return sortByUrgency(unfinishedItems, current).map((item) => ({
     item,
     status: getDueStatus(item, current),

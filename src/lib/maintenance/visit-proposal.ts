@@ -1,9 +1,15 @@
 import { countDaysBetween } from '@/lib/dates/calendar-date';
 import type { MileageReading } from '@/lib/diary/mileage-plausibility';
 
-import { type DueLimits, getDueStatus, sortByUrgency, WINDOW_DAYS, WINDOW_KM } from './due-status';
+import {
+  type DueLimits,
+  getDueStatus,
+  sortByUrgency,
+  DUE_WINDOW_DAYS,
+  DUE_WINDOW_KM,
+} from './due-status';
 
-export interface VisitProposal<Item> {
+interface VisitProposal<Item> {
   items: Item[];
   laterItems: Item[];
 }
@@ -12,11 +18,11 @@ function areDueTogether(first: DueLimits, second: DueLimits): boolean {
   const isCloseByDate =
     first.dueDate !== null &&
     second.dueDate !== null &&
-    Math.abs(countDaysBetween(first.dueDate, second.dueDate)) <= WINDOW_DAYS;
+    Math.abs(countDaysBetween(first.dueDate, second.dueDate)) <= DUE_WINDOW_DAYS;
   const isCloseByMileage =
     first.dueKm !== null &&
     second.dueKm !== null &&
-    Math.abs(first.dueKm - second.dueKm) <= WINDOW_KM;
+    Math.abs(first.dueKm - second.dueKm) <= DUE_WINDOW_KM;
   return isCloseByDate || isCloseByMileage;
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@/lib/api/generated';
 import { showErrorToast } from '@/lib/feedback/toast-store';
 
-const SETTINGS_QUERY_KEY = ['notification-settings'];
+const SETTINGS_QUERY_KEY = ['notificationSettings'];
 
 export function useNotificationSettings() {
   return useQuery({

@@ -1,9 +1,7 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import type { ParkingSpot } from '@/lib/database/schema/parking';
 import type { Locale } from '@/lib/i18n/locale';
-import type { RecordDescription } from '@/lib/sync/record-description';
 
 const KILOMETER_THRESHOLD_METERS = 10_000;
 
@@ -21,11 +19,4 @@ export function formatTimeParked(savedAt: string, currentTime: Date, { t }: Loca
     return t('parking.parked.hours', { hours, minutes: minutes % minutesInHour });
   }
   return t('parking.parked.days', { count: Math.floor(minutes / minutesInDay) });
-}
-
-export function describeSpot(spot: ParkingSpot, { t, formatDate }: Locale): RecordDescription {
-  return {
-    title: formatDate(spot.savedAt, 'dateTime'),
-    fields: [{ label: t('parking.note.label'), value: spot.note }],
-  };
 }

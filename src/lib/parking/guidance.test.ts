@@ -1,4 +1,4 @@
-import { computeGuidance, unwrapAngle } from './guidance';
+import { calculateGuidance, unwrapAngle } from './guidance';
 
 const ORIGIN = { latitude: 48, longitude: 11 };
 
@@ -8,13 +8,13 @@ it.each([
   [48, 11.001, 74, 'e'],
   [47.999, 10.9985, 158, 'sw'],
 ])('locates %d, %d at %d m to the %s', (latitude, longitude, distanceMeters, compassPoint) => {
-  const guidance = computeGuidance(ORIGIN, { latitude, longitude });
+  const guidance = calculateGuidance(ORIGIN, { latitude, longitude });
 
   expect(guidance).toMatchObject({ distanceMeters, compassPoint, hasArrived: false });
 });
 
 it('reports arrival for identical points', () => {
-  expect(computeGuidance(ORIGIN, ORIGIN)).toMatchObject({ distanceMeters: 0, hasArrived: true });
+  expect(calculateGuidance(ORIGIN, ORIGIN)).toMatchObject({ distanceMeters: 0, hasArrived: true });
 });
 
 it.each([

@@ -14,7 +14,7 @@ export interface Guidance {
   hasArrived: boolean;
 }
 
-export function computeGuidance(origin: Coordinates, destination: Coordinates): Guidance {
+export function calculateGuidance(origin: Coordinates, destination: Coordinates): Guidance {
   const distanceMeters = getDistance(origin, destination);
   const bearingDegrees = getGreatCircleBearing(origin, destination);
   const pointIndex = Math.round((bearingDegrees / 360) * COMPASS_POINTS.length);

@@ -5,7 +5,7 @@ const MAX_FRESH_AGE_MS = 30_000;
 /** An older fix is more likely a cached one from elsewhere than the car park's entrance. */
 const MAX_USABLE_AGE_MS = 600_000;
 
-export type LocationStatus =
+type LocationStatus =
   'denied' | 'disabled' | 'searching' | 'unavailable' | 'stale' | 'weak' | 'good';
 
 export interface CurrentLocation {

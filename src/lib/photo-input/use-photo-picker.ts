@@ -8,7 +8,7 @@ import type { LocalFile } from '@/services/upload-part';
 
 import { type PhotoSource, pickPhotos } from './pick-photos';
 
-export interface PhotoPicker {
+interface PhotoPicker {
   pick(source: PhotoSource): void;
   isPicking: boolean;
   isCameraDenied: boolean;

@@ -1,6 +1,7 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
-import { type AppErrorCode, getErrorCode } from '@/lib/api/errors';
+import type { AppErrorCode } from '@/lib/api/error-code';
+import { getErrorCode } from '@/lib/api/errors';
 import type { Database } from '@/lib/database/database';
 import { photos } from '@/lib/database/schema/photos';
 import { cursors } from '@/lib/database/schema/sync';
@@ -44,6 +45,9 @@ export async function uploadPendingPhotos(
 
   // The damage photos of an unassigned vehicle were kept only for their upload.
   const accessibleIds = database.select({ id: cursors.spaceId }).from(cursors);
-  const isLeftOver = and(eq(photos.kind, 'damage'), notInArray(photos.vehicleId, accessibleIds));
-  deleteRows(database, photos, and(isAnyOf(photos.id, getIds(pendingPhotos)), isLeftOver));
+  const isInaccessible = and(
+    eq(photos.kind, 'damage'),
+    notInArray(photos.vehicleId, accessibleIds),
+  );
+  deleteRows(database, photos, and(isAnyOf(photos.id, getIds(pendingPhotos)), isInaccessible));
 }

@@ -9,7 +9,7 @@ it('puts the price ticks on round amounts', () => {
   expect(layout.priceTicks).toEqual([800_000, 1_000_000, 1_200_000]);
 });
 
-it('leaves out mileage ticks that would overlap on a narrow screen', () => {
+it('omits mileage ticks that would overlap on a narrow screen', () => {
   const layout = buildChartLayout([NEWER_CAR, OLDER_CAR], 254, 160);
 
   expect(layout.mileageTicks).toEqual([60_000, 100_000]);

@@ -5,7 +5,7 @@ import {
   isNewRecall,
   parsePhoneNumber,
   shortenSummary,
-  sortByUrgency,
+  sortRecallsByUrgency,
 } from './campaign';
 import { buildRecall } from '../../../test/support/recalls';
 
@@ -16,7 +16,7 @@ it('moves a do-not-drive campaign to the top', () => {
     buildRecall({ campaignId: '1', doNotDrive: true }),
   ];
 
-  expect(sortByUrgency(recalls).map((recall) => recall.campaignId)).toEqual(['1', '3', '2']);
+  expect(sortRecallsByUrgency(recalls).map((recall) => recall.campaignId)).toEqual(['1', '3', '2']);
 });
 
 it.each([

@@ -5,7 +5,7 @@ import type { Locale } from '@/lib/i18n/locale';
 const MAX_NEW_RECALL_AGE_DAYS = 90;
 
 /** Moves do-not-drive campaigns to the top and otherwise keeps the order. */
-export function sortByUrgency(recalls: Recall[]): Recall[] {
+export function sortRecallsByUrgency(recalls: Recall[]): Recall[] {
   return [
     ...recalls.filter((recall) => recall.doNotDrive),
     ...recalls.filter((recall) => !recall.doNotDrive),

@@ -3,7 +3,7 @@ import type { DocumentBlock, ShareableDocument } from '@/lib/documents/document'
 import type { Locale } from '@/lib/i18n/locale';
 import { formatMakeModelYear, type MakeModelYear } from '@/lib/vehicle-names/make-model-year';
 
-import { formatRecallScope, sortByUrgency } from './campaign';
+import { formatRecallScope, sortRecallsByUrgency } from './campaign';
 import { formatRecallVerdict, formatSourceStatus } from './verdict';
 
 function buildCampaignBlocks(recall: Recall, locale: Locale): DocumentBlock[] {
@@ -41,7 +41,9 @@ export function buildRecallDocument(
     subtitle: formatRecallVerdict(check, locale),
     blocks: [
       { type: 'facts', items: sourceFacts },
-      ...sortByUrgency(check.recalls).flatMap((recall) => buildCampaignBlocks(recall, locale)),
+      ...sortRecallsByUrgency(check.recalls).flatMap((recall) =>
+        buildCampaignBlocks(recall, locale),
+      ),
       { type: 'notice', text: t('recalls.vinNotice') },
       { type: 'paragraph', text: t('recalls.attribution', { date: formatDate(check.checkedAt) }) },
     ],

@@ -1,8 +1,7 @@
 import type { RecallCheck, RecallSourceReport, RecallSourceStatus } from '@/lib/api/generated';
 import type { Locale } from '@/lib/i18n/locale';
 
-export type RecallVerdict =
-  'found' | 'clear' | 'incomplete' | 'make_not_listed' | 'model_not_listed';
+type RecallVerdict = 'found' | 'clear' | 'incomplete' | 'make_not_listed' | 'model_not_listed';
 
 export function getKbaStatus(sources: RecallSourceReport[]): RecallSourceStatus | undefined {
   return sources.find(({ source }) => source === 'de')?.status;

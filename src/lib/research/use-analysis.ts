@@ -14,9 +14,10 @@ import { requestSync } from '@/lib/sync/sync-store';
 import { useServices } from '@/services/services';
 import type { LocalFile } from '@/services/upload-part';
 
-import { type AnalysisFailure, toAnalysisFailure, waitForResult } from './settle-analysis';
+import { toAnalysisFailure, type AnalysisFailure } from './analysis-failure';
 import { usePaidAction } from './use-paid-action';
 import { useStoreResearch } from './use-research';
+import { waitForResult } from './wait-for-result';
 
 export const ANALYSIS_MUTATION_KEY = ['analysis'];
 

@@ -17,7 +17,7 @@ export function usePendingResearchSync(): void {
   const isOnline = useIsOnline();
   const runningCount = useIsMutating({ mutationKey: ANALYSIS_MUTATION_KEY });
   const hasPendingRecord = useLocalQuery({
-    key: ['has-pending-research'],
+    key: ['hasPendingResearch'],
     tables: [researchRecords],
     read: (database) => readResearch(database, eq(researchRecords.status, 'pending'), 1).length > 0,
   });

@@ -7,7 +7,7 @@ import { researchRecords } from '@/lib/database/schema/research';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 import { storeRecords } from '@/lib/sync/record-storage';
 
-import { fetchResearch } from './settle-analysis';
+import { fetchResearch } from './wait-for-result';
 
 /** Returns the newest records first. */
 export function readResearch(database: Database, condition: SQL | undefined, limit: number) {
@@ -30,7 +30,7 @@ export function useResearch(researchId: string) {
     read: (database) => readResearch(database, eq(researchRecords.id, researchId), 1),
   });
   const { data, error, refetch } = useQuery({
-    queryKey: ['research-request', researchId],
+    queryKey: ['researchRequest', researchId],
     queryFn: () => fetchResearch(researchId),
     enabled: !storedResearch,
     gcTime: 0,
@@ -41,7 +41,7 @@ export function useResearch(researchId: string) {
 export function useResearchList(limit: number, vehicleId?: string): ResearchRecord[] {
   const condition = vehicleId ? eq(researchRecords.vehicleId, vehicleId) : undefined;
   return useLocalQuery({
-    key: ['research-list', vehicleId, limit],
+    key: ['researchList', vehicleId, limit],
     tables: [researchRecords],
     read: (database) => readResearch(database, condition, limit),
   });

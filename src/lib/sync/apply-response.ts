@@ -25,7 +25,7 @@ import { RECORD_TYPES, type RecordType } from './record-types';
 
 type Cursor = typeof cursors.$inferSelect;
 
-/** Forgets the vehicles that are no longer accessible, or that the account now only drives. */
+/** Removes the vehicles that are no longer accessible, or that the account now only drives. */
 function removeOutdatedSpaces(database: Database, stored: Cursor[], response: SyncResponse): void {
   const roles = new Map(response.cursors.map(({ spaceId, role }) => [spaceId, role]));
   const spaceIds = stored

@@ -10,7 +10,7 @@ import { readRecords, refreshSyncStates } from './record-storage';
 import { saveRecords } from './records';
 import { RECORD_TABLES } from './registry';
 
-// Each resolved conflict makes room for the next one.
+// Further conflicts are read as the first ones are resolved.
 const MAX_CONFLICT_COUNT = 20;
 
 export type Conflict = typeof conflicts.$inferSelect & { currentRecord: RecordMetadata };

@@ -8,7 +8,7 @@ import {
   describeMaintenanceItem,
   describeWorkshopVisit,
 } from '@/lib/maintenance/sync-descriptions';
-import { describeSpot } from '@/lib/parking/format';
+import { describeSpot } from '@/lib/parking/sync-descriptions';
 import { describeTrip } from '@/lib/trips/describe-trip';
 import { describeCustomField, describeVehicle } from '@/lib/vehicles/sync-descriptions';
 

@@ -12,7 +12,7 @@ interface SchedulerOptions {
   onActivityChange(activity: SyncActivity): void;
 }
 
-/** Doubles with each failure. The random part spreads the devices out after a server outage. */
+/** Doubles with each failure. The jitter prevents simultaneous retries after a server outage. */
 function getRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return delayMs * (1 - Math.random() / 4);

@@ -31,7 +31,7 @@ export function useSyncCounts(): SyncCounts {
   return useLocalQuery({ key: ['syncCounts'], tables, read: readSyncCounts });
 }
 
-/** A run with nothing to push does not count as syncing, so the status stays still. */
+/** A run with nothing to push does not count as syncing, so the status does not change. */
 export function useSyncStatus(): SyncStatus {
   const { queuedCount, rejectedCount, conflictCount } = useSyncCounts();
   const isOnline = useIsOnline();

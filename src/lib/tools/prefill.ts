@@ -18,7 +18,7 @@ import { VEHICLE_TAX_DEFAULTS } from './taxes/vehicle-tax-form';
 
 const RECENT_INTERVAL_COUNT = 10;
 
-/** What the garage and the diary know about a vehicle. */
+/** The values from a vehicle's profile and diary that the tools use. */
 export interface VehicleFacts extends Pick<
   Vehicle,
   'year' | 'engine' | 'fuelType' | 'inspectionDue'
@@ -67,7 +67,7 @@ function parseDisplacement(engine: string): string {
   return litres ? String(Number(`${litres[1]}${litres[2]}00`)) : '';
 }
 
-/** Empties what the garage does not know, so that no starting value passes for this car's. */
+/** Clears the fields that the vehicle lacks, so that no default is mistaken for its value. */
 export function prefillVehicleTax({ energyType, year, engine }: VehicleFacts) {
   const vehicle = {
     ...VEHICLE_TAX_DEFAULTS.vehicle,

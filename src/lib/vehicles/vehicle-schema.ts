@@ -9,7 +9,7 @@ import {
   makeOptional,
 } from '@/lib/forms/field-schemas';
 import type { Locale } from '@/lib/i18n/locale';
-import { HSN_PATTERN, TSN_PATTERN } from '@/lib/type-codes/type-codes';
+import { HSN_PATTERN, TSN_PATTERN } from '@/lib/type-codes/patterns';
 import { createMakeModelYearSchema } from '@/lib/vehicle-names/make-model-year';
 
 const VIN_LENGTH = 17;
@@ -53,7 +53,7 @@ export type VehicleInput = z.input<ReturnType<typeof createVehicleSchema>>;
 export type VehicleValues = z.output<ReturnType<typeof createVehicleSchema>>;
 export type VehicleFormApi = UseFormReturn<VehicleInput, unknown, VehicleValues>;
 
-/** A saved vehicle, or whatever a scan or a listing says about one. */
+/** The values of a saved vehicle, a scan or a listing. */
 export type PartialVehicleValues = { [Name in keyof VehicleValues]?: VehicleValues[Name] | null };
 
 export function buildVehicleInput(values: PartialVehicleValues): VehicleInput {

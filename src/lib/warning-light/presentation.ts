@@ -6,7 +6,7 @@ import { formatCostRange } from '@/lib/research/format-cost-range';
 import type { ResearchSummary } from '@/lib/research/types';
 import type { Status } from '@/theme/colors';
 
-export const URGENCY_STATUSES: Record<WarningUrgency, Status> = {
+export const WARNING_URGENCY_STATUSES: Record<WarningUrgency, Status> = {
   stop_now: 'danger',
   workshop_soon: 'warning',
   information: 'info',
@@ -20,7 +20,10 @@ export function summarizeWarningLights(result: WarningLightResult, { t }: Locale
   const { name, urgency } = getMostUrgentLight(result);
   return {
     title: name,
-    badge: { label: t(`warningLight.urgency.${urgency}`), status: URGENCY_STATUSES[urgency] },
+    badge: {
+      label: t(`warningLight.urgency.${urgency}`),
+      status: WARNING_URGENCY_STATUSES[urgency],
+    },
   };
 }
 

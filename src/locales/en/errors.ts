@@ -1,4 +1,4 @@
-import type { AppErrorCode } from '@/lib/api/errors';
+import type { AppErrorCode } from '@/lib/api/error-code';
 
 export const errors: Record<AppErrorCode, string> = {
   network: 'Radstand can’t be reached. Check your connection and try again.',

@@ -16,7 +16,7 @@ export default function InspectionPreparationScreen() {
   const locale = useLocale();
   const { t } = locale;
   const vehicles = useVehicles().filter(({ isSold }) => !isSold);
-  // A list that was begun without a vehicle stays the one that opens.
+  // The checklist without a vehicle opens first if it has entries.
   const hasGeneralEntries = Object.keys(useChecklist(CHECKLIST_NAME).entries).length > 0;
   const [vehicleId, setVehicleId] = useState(hasGeneralEntries ? undefined : vehicles[0]?.id);
   const vehicle = vehicles.find(({ id }) => id === vehicleId);

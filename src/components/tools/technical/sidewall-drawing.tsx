@@ -20,7 +20,7 @@ const LETTERING = {
   textAnchor: 'middle',
 } as const;
 
-/** Shows where the codes stand on the side of a tyre. */
+/** Shows the position of the codes on a tyre's sidewall. */
 export function SidewallDrawing({ dotDigits, indices }: { dotDigits: string; indices: string }) {
   const styles = useStyles();
   const colors = useColors();

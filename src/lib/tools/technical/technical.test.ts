@@ -38,7 +38,7 @@ it.each([
   ['0319', 'check'],
   ['0119', 'replace'],
   ['407', 'replace'],
-])('judges the DOT code %s in January 2027 as %s', (text, expectedVerdict) => {
+])('rates the DOT code %s in January 2027 as %s', (text, expectedVerdict) => {
   expect(assessTyreAge(parseDotCode(text)!, '2027-01-09').verdict).toBe(expectedVerdict);
 });
 

@@ -2,12 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { lookUpTypeCode } from '@/lib/api/generated';
 
-const LOOKUP_TIMEOUT_MS = 8000;
+import { HSN_PATTERN, TSN_PATTERN } from './patterns';
 
-export const HSN_PATTERN = /^\d{4}$/;
-export const TSN_PATTERN = /^[0-9A-Z]{3}$/;
-export const HSN_MASK = [/\d/, /\d/, /\d/, /\d/];
-export const TSN_MASK = [/[0-9a-z]/i, /[0-9a-z]/i, /[0-9a-z]/i];
+const LOOKUP_TIMEOUT_MS = 8000;
 
 /** Runs as soon as both codes are complete. The result is empty for an unknown pair. */
 export function useTypeCandidates(hsn: string, tsn: string) {

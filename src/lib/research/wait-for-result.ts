@@ -1,29 +1,9 @@
-import { type AppErrorCode, getErrorCode } from '@/lib/api/errors';
 import { getResearch, type ResearchRecord } from '@/lib/api/generated';
 import { sleep } from '@/lib/sleep';
 
+import { RefundedAnalysisError } from './analysis-failure';
+
 const POLL_INTERVAL_MS = 2000;
-
-/** The server charged for the analysis, could not finish it, and refunded the credit. */
-export class RefundedAnalysisError extends Error {
-  readonly code: AppErrorCode;
-
-  constructor(research: ResearchRecord) {
-    super(`researchId=${research.id} failed with errorCode=${research.errorCode}`);
-    this.code = research.errorCode ?? 'unexpected';
-  }
-}
-
-export interface AnalysisFailure {
-  code: AppErrorCode;
-  wasRefunded: boolean;
-}
-
-export function toAnalysisFailure(error: Error): AnalysisFailure {
-  return error instanceof RefundedAnalysisError
-    ? { code: error.code, wasRefunded: true }
-    : { code: getErrorCode(error), wasRefunded: false };
-}
 
 export async function fetchResearch(researchId: string): Promise<ResearchRecord> {
   return (await getResearch({ path: { research_id: researchId } })).data;

@@ -1,0 +1,3 @@
+import type { ErrorCode } from './generated';
+
+export type AppErrorCode = ErrorCode | 'network';
