@@ -25,6 +25,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'integration',
       roots: ['<rootDir>/test'],
+      setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, './test/support/screen-setup.ts'],
       globalSetup: './test/support/start-api-server.ts',
       globalTeardown: './test/support/stop-api-server.ts',
     },

@@ -11,7 +11,14 @@ import {
   getStandInRequestUrls,
 } from '../support/dev-api';
 import { choosePhotos, denyCamera } from '../support/photos';
-import { captureSharedFile, expect, openApp, pressButton, test } from '../support/playwright';
+import {
+  captureSharedFile,
+  expect,
+  getField,
+  openApp,
+  pressButton,
+  test,
+} from '../support/playwright';
 import { pullRecords, seedRecords, seedVehicle } from '../support/seed-records';
 
 async function getLedgerDeltas(credentials: Credentials) {
@@ -31,10 +38,6 @@ async function scanFromAddVehicle(page: Page) {
   await pressButton(page, /^Scan/);
   await analyzePhoto(page, 'Identify vehicle');
   return credentials;
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 test('a failed invoice check shows an error and refunds the credit', async ({ page }) => {

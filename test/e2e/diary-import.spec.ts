@@ -3,9 +3,16 @@ import type { Page } from '@playwright/test';
 import type { DiaryEntryRecord } from '@/lib/api/generated';
 
 import { pickCsvFile, selectCsvMenuItem } from '../support/diary-import';
-import { openSeededVehicle, selectOption } from '../support/diary-page';
+import { openSeededVehicle } from '../support/diary-page';
 import { buildDiaryEntry, buildFullFillUp, type EntryOverrides } from '../support/diary-records';
-import { captureSharedFile, expect, fillField, pressButton, test } from '../support/playwright';
+import {
+  captureSharedFile,
+  expect,
+  fillField,
+  pressButton,
+  selectOption,
+  test,
+} from '../support/playwright';
 import { pullRecords, seedVehicle } from '../support/seed-records';
 
 const FILE_LINES = [

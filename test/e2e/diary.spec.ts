@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openSeededVehicle, selectOption, selectTab } from '../support/diary-page';
+import { openSeededVehicle } from '../support/diary-page';
 import { buildFullFillUp } from '../support/diary-records';
 import {
   captureSharedFile,
@@ -9,6 +9,8 @@ import {
   openApp,
   pickDate,
   pressButton,
+  selectOption,
+  selectTab,
   test,
 } from '../support/playwright';
 import { pullRecords } from '../support/seed-records';

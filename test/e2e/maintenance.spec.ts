@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { openSeededVehicle, selectOption, selectTab } from '../support/diary-page';
-import { expect, fillField, pickDate, pressButton, test } from '../support/playwright';
+import { openSeededVehicle } from '../support/diary-page';
+import {
+  expect,
+  fillField,
+  pickDate,
+  pressButton,
+  selectOption,
+  selectTab,
+  test,
+} from '../support/playwright';
 
 function getVisit(page: Page, name: 'Proposed visit' | 'Booked visit') {
   return page.getByRole('region', { name });

@@ -1,8 +1,8 @@
 import { PUSH_TAP_STORAGE_KEY } from '../../dev/stand-ins/fake-push';
 import { API_URL } from '../support/addresses';
 import { createAccount } from '../support/dev-api';
-import { NOTIFICATION_SETTINGS_PATH, presetStorageItem } from '../support/notifications';
-import { expect, openApp, pressButton, test } from '../support/playwright';
+import { NOTIFICATION_SETTINGS_PATH } from '../support/notifications';
+import { expect, openApp, presetStorageItem, pressButton, test } from '../support/playwright';
 import { seedVehicle } from '../support/seed-records';
 
 test('a device registers once a vehicle has arrived by sync', async ({ page }) => {

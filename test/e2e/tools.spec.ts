@@ -40,7 +40,7 @@ async function chooseOption(page: Page, name: string) {
   await page.getByRole('radio', { name }).click();
 }
 
-async function selectOption(page: Page, label: string, name: string) {
+async function chooseDialogOption(page: Page, label: string, name: string) {
   await page.getByRole('button', { name: `${label}:` }).click();
   await chooseOption(page, name);
 }
@@ -53,13 +53,13 @@ test('the tax tools calculate offline', async ({ page }) => {
   await openToolsOffline(page);
 
   await runTool(page, 'Vehicle tax', async () => {
-    await selectOption(page, 'Type of vehicle', 'Diesel car');
+    await chooseDialogOption(page, 'Type of vehicle', 'Diesel car');
     await pickDate(page, 'First registration', '2015-06-01');
     await fillFields(page, { Displacement: '1.995', 'CO₂ emissions': '170' });
     await expectFigure(page, 'Tax per year: €340');
   });
   await runTool(page, 'Commuting', async () => {
-    await selectOption(page, 'Tax year', '2025');
+    await chooseDialogOption(page, 'Tax year', '2025');
     await fillField(page, 'One way to work', '30');
     await expectFigure(page, 'Allowance per year: €2,156.00');
   });
@@ -136,7 +136,7 @@ test('the travel tools calculate offline', async ({ page }) => {
     await expect(page.getByText('2026 rates')).toBeVisible();
   });
   await runTool(page, 'Travel check', async () => {
-    await selectOption(page, 'Country', 'Poland');
+    await chooseDialogOption(page, 'Country', 'Poland');
     await expect(page.getByRole('img', { name: '140 km/h' })).toBeVisible();
   });
 });

@@ -1,17 +1,14 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
 import { buildDiaryEntry } from '../support/diary-records';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { seedRecords, seedVehicle } from '../support/seed-records';
 
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({ assets: [{ uri: 'file:///costs.csv', name: 'costs.csv' }] }),
 }));
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('imports a file after asking for its date order', async () => {
   const credentials = await createAccount();

@@ -2,9 +2,17 @@ import { addDays } from 'date-fns/addDays';
 
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 
-import { openSeededVehicle, selectOption, selectTab } from '../support/diary-page';
+import { openSeededVehicle } from '../support/diary-page';
 import { buildFullFillUp, type EntryOverrides } from '../support/diary-records';
-import { captureSharedFile, expect, fillField, pressButton, test } from '../support/playwright';
+import {
+  captureSharedFile,
+  expect,
+  fillField,
+  pressButton,
+  selectOption,
+  selectTab,
+  test,
+} from '../support/playwright';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
 import { savePdf, saveScreenshot } from '../support/screenshots';
 

@@ -1,8 +1,15 @@
 import type { MaintenanceTemplate } from '@/lib/api/generated';
 
-import { openSeededVehicle, selectOption } from '../support/diary-page';
+import { openSeededVehicle } from '../support/diary-page';
 import type { ItemOverrides } from '../support/diary-records';
-import { expect, fillField, pickDate, pressButton, test } from '../support/playwright';
+import {
+  expect,
+  fillField,
+  pickDate,
+  pressButton,
+  selectOption,
+  test,
+} from '../support/playwright';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
 import { saveScreenshot } from '../support/screenshots';
 

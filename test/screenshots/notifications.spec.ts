@@ -1,8 +1,8 @@
 import { PUSH_PERMISSION_STORAGE_KEY } from '../../dev/stand-ins/fake-push';
 import { API_URL } from '../support/addresses';
 import { createAccount } from '../support/dev-api';
-import { NOTIFICATION_SETTINGS_PATH, presetStorageItem } from '../support/notifications';
-import { expect, openApp, test } from '../support/playwright';
+import { NOTIFICATION_SETTINGS_PATH } from '../support/notifications';
+import { expect, openApp, presetStorageItem, test } from '../support/playwright';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
 import { saveScreenshot } from '../support/screenshots';
 import { seedVehicle } from '../support/seed-records';

@@ -44,11 +44,3 @@ export async function openSeededVehicle(
   await page.getByRole('tab', { selected: true }).last().waitFor();
   return { credentials, vehicleId, path };
 }
-
-export async function selectTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
-
-export async function selectOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).click();
-}

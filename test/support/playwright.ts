@@ -43,8 +43,12 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 export async function fillField(page: Page, label: string, text: string) {
-  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  await getField(page, label).fill(text);
 }
 
 /** Sets a DateField to a YYYY-MM-DD date. */
@@ -58,4 +62,17 @@ export async function pickDate(page: Page, label: string, date: string) {
 export async function captureSharedFile(page: Page, action: () => Promise<void>) {
   const [download] = await Promise.all([page.waitForEvent('download'), action()]);
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
+}
+
+export async function selectTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Sets a localStorage item before the app starts. */
+export async function presetStorageItem(page: Page, key: string, value: string) {
+  await page.addInitScript((item) => localStorage.setItem(item.key, item.value), { key, value });
 }

@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/app-providers';
@@ -8,10 +7,6 @@ import type { Services } from '@/services/services';
 
 import { serializeSession, SESSION_STORAGE_KEY } from './stored-session';
 import { createTestServices } from './test-services';
-
-configure({ asyncUtilTimeout: 10_000 });
-// The background sync updates queries at any time, also outside findBy* and waitFor.
-notifyManager.setNotifyFunction(act);
 
 /** Renders the real routes against the test server; null credentials start signed out. */
 export async function renderApp(
