@@ -6,9 +6,9 @@ from radstand.auth.dependencies import CurrentUser
 from radstand.organizations import service, vehicles
 from radstand.organizations.dependencies import AdminOrganization, BusinessOrganization
 from radstand.organizations.invitations import list_received_invitations
-from radstand.organizations.schemas import FleetContents, FleetStatus, OrganizationValues
+from radstand.organizations.schemas import FleetContents, FleetStatus, FleetVehicleRequest, OrganizationValues
 from radstand.resources import AppResources, DatabaseSession
-from radstand.vehicles.schemas import VehicleRecord, VehicleValues
+from radstand.vehicles.schemas import VehicleRecord
 
 router = APIRouter(prefix="/fleet", tags=["fleet"])
 
@@ -51,7 +51,7 @@ async def get_fleet_contents(
 
 @router.post("/vehicles", status_code=status.HTTP_201_CREATED)
 async def add_fleet_vehicle(
-    body: VehicleValues,
+    body: FleetVehicleRequest,
     organization: BusinessOrganization,
     user: CurrentUser,
     session: DatabaseSession,

@@ -1,11 +1,12 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
 from radstand.organizations.models import MemberRole, MemberStatus
 from radstand.schemas import ApiModel, EmailAddress, ShortText
 from radstand.users.models import Plan
+from radstand.vehicles.schemas import VehicleValues
 from radstand.versions.schemas import Timestamp
 
 IdList = Annotated[list[UUID], Field(max_length=2000)]
@@ -13,6 +14,12 @@ IdList = Annotated[list[UUID], Field(max_length=2000)]
 
 class OrganizationValues(ApiModel):
     name: ShortText
+
+
+class FleetVehicleRequest(VehicleValues):
+    request_id: UUID = Field(
+        default_factory=uuid4, description="A repeated request updates the same vehicle."
+    )
 
 
 class FleetContact(ApiModel):

@@ -1,5 +1,5 @@
 from collections.abc import Collection
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,7 +8,8 @@ from radstand.access.service import get_accessible_vehicle
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError
 from radstand.vehicles.models import Vehicle
-from radstand.vehicles.schemas import VehicleValues
+from radstand.organizations.models import Organization
+from radstand.organizations.schemas import FleetVehicleRequest
 from radstand.vehicles.service import create_vehicle
 from radstand.versions.service import lock_counters, save_rows
 
@@ -26,11 +27,23 @@ async def check_fleet_vehicles(
 
 
 async def add_vehicle(
-    session: AsyncSession, organization_id: UUID, user_id: UUID, values: VehicleValues
+    session: AsyncSession, organization_id: UUID, user_id: UUID, request: FleetVehicleRequest
 ) -> Vehicle:
-    columns = values.model_dump(by_alias=False)
-    vehicle = Vehicle(organization_id=organization_id, created_by=user_id, **columns)
-    return await create_vehicle(session, vehicle)
+    # The lock makes a retry wait for the first request.
+    await session.get(Organization, organization_id, with_for_update={"key_share": True})
+    vehicle_id = uuid5(organization_id, str(request.request_id))
+    columns = request.model_dump(by_alias=False, exclude={"request_id"})
+    vehicle = await session.get(Vehicle, vehicle_id)
+    if vehicle is None:
+        vehicle = Vehicle(
+            id=vehicle_id, organization_id=organization_id, created_by=user_id, **columns
+        )
+        return await create_vehicle(session, vehicle)
+    await check_fleet_vehicles(session, organization_id, [vehicle_id])
+    for name, value in columns.items():
+        setattr(vehicle, name, value)
+    await save_rows(session, [vehicle])
+    return vehicle
 
 
 async def move_vehicle(

@@ -11,7 +11,7 @@ FREE_VEHICLE_LIMIT = 3
 
 
 async def create_vehicle(session: AsyncSession, vehicle: Vehicle) -> Vehicle:
-    vehicle.id = uuid4()
+    vehicle.id = vehicle.id or uuid4()
     add_vehicle_counter(session, vehicle.id)
     await session.flush()
     await save_rows(session, [vehicle])

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { addFleetVehicle } from '@/lib/api/generated';
+import { addFleetVehicle, type FleetVehicleRequest } from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
 import { cursors } from '@/lib/database/schema/sync';
 import { replaceRows, runTransaction } from '@/lib/database/statements';
@@ -10,7 +10,6 @@ import { indexById, storeRecords } from '@/lib/sync/record-storage';
 import { requestSync } from '@/lib/sync/sync-store';
 import { getModelName, getVehicleName } from '@/lib/vehicles/names';
 import { useVehicle, useVehicles, type Vehicle } from '@/lib/vehicles/use-vehicles';
-import type { VehicleValues } from '@/lib/vehicles/vehicle-schema';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -70,9 +69,9 @@ export function buildVehicleOption(vehicle: Vehicle) {
 /** Returns the id of the new vehicle, which is on this device at once. */
 export async function createFleetVehicle(
   database: Database,
-  values: VehicleValues,
+  body: FleetVehicleRequest,
 ): Promise<string> {
-  const { data: vehicle } = await addFleetVehicle({ body: values });
+  const { data: vehicle } = await addFleetVehicle({ body });
   runTransaction(database, () => {
     storeRecords(database, 'vehicle', [vehicle]);
     replaceRows(database, cursors, [{ spaceId: vehicle.id, role: 'admin', version: 0 }]);

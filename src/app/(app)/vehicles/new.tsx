@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -30,10 +31,12 @@ export default function NewVehicleScreen() {
   const addsToFleet = useAddsToFleet();
   const isLimitReached = useIsVehicleLimitReached() && !addsToFleet;
   const [storesRegistration, setStoresRegistration] = useState(false);
+  // A retry after a lost response sends the same id, so it adds no second fleet vehicle.
+  const [requestId] = useState(() => randomUUID());
 
   async function saveVehicle(values: VehicleValues) {
     const vehicleId = addsToFleet
-      ? await createFleetVehicle(database, values)
+      ? await createFleetVehicle(database, { ...values, requestId })
       : createRecord(database, 'vehicle', { ...values, isSold: false });
     if (draft.registrationPhoto && storesRegistration) {
       const photo = { vehicleId, kind: 'reg_doc', sourceUri: draft.registrationPhoto.uri } as const;
