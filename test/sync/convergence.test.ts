@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { indexById } from '@/lib/ids';
 import { readConflicts, resolveConflict } from '@/lib/sync/conflicts';
-import { indexById } from '@/lib/sync/record-storage';
 import { discardChanges } from '@/lib/sync/rejections';
 
 import {

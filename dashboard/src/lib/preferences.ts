@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import type { MonthRange } from '@/lib/dates/calendar-month';
+import { getMonthRange, type Period } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
-import { getMonthRange, type MonthRange, type Period } from '@/lib/diary/period';
 import { type DateRange, toDateRange } from '@/lib/fleet-reports/periods';
 import type { Language } from '@/lib/i18n/language';
 import { type Locale, locales } from '@/lib/i18n/locale';

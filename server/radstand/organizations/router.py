@@ -6,7 +6,12 @@ from radstand.auth.dependencies import CurrentUser
 from radstand.organizations import service, vehicles
 from radstand.organizations.dependencies import AdminOrganization, BusinessOrganization
 from radstand.organizations.invitations import list_received_invitations
-from radstand.organizations.schemas import FleetContents, FleetStatus, FleetVehicleRequest, OrganizationValues
+from radstand.organizations.schemas import (
+    FleetContents,
+    FleetStatus,
+    FleetVehicleRequest,
+    OrganizationValues,
+)
 from radstand.resources import AppResources, DatabaseSession
 from radstand.vehicles.schemas import VehicleRecord
 

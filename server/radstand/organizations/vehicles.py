@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from radstand.access.service import get_accessible_vehicle
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError
-from radstand.vehicles.models import Vehicle
 from radstand.organizations.models import Organization
 from radstand.organizations.schemas import FleetVehicleRequest
+from radstand.vehicles.models import Vehicle
 from radstand.vehicles.service import create_vehicle
 from radstand.versions.service import lock_counters, save_rows
 

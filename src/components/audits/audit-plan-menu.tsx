@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { ActionMenu } from '@/components/ui/action-menu';
@@ -32,7 +32,7 @@ export function AuditPlanMenu({ plan }: { plan: AuditPlan }) {
   };
   const deleteAction = {
     label: t('common.delete'),
-    icon: Trash,
+    icon: Trash2,
     destructive: true,
     onPress: () => setIsConfirming(true),
   };

@@ -23,8 +23,8 @@ import { showToast } from '@/lib/feedback/toast-store';
 import { formatModelAndPlate } from '@/lib/fleet/fleet-vehicles';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { getIds } from '@/lib/ids';
 import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
-import { getIds } from '@/lib/sync/record-storage';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { DamageDiagram } from './damage-diagram';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 
@@ -12,24 +12,19 @@ import { useLocalWrite } from '@/lib/database/use-local-write';
 import { showErrorToast } from '@/lib/feedback/toast-store';
 import { getAuthorId } from '@/lib/fleet/people';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { getIds } from '@/lib/ids';
 import { navigateBack } from '@/lib/navigation';
 import type { Photo } from '@/lib/photos/use-photos';
-import { getIds } from '@/lib/sync/record-storage';
-import { deleteRecords, updateRecord } from '@/lib/sync/records';
+import { deleteRecords } from '@/lib/sync/records';
+import { useRecordUpdate } from '@/lib/sync/use-record-mutations';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
 
 export function DamageMenu({ damage, photos }: { damage: VehicleDamage; photos: Photo[] }) {
   const { t } = useLocale();
   const accountId = useAccount().id;
   const write = useLocalWrite();
+  const { mutate: updateDamage } = useRecordUpdate('damage', damage);
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function toggleRepaired() {
-    write.mutate(
-      (database) => updateRecord(database, 'damage', damage, { isRepaired: !damage.isRepaired }),
-      { onError: showErrorToast },
-    );
-  }
 
   function deleteDamage() {
     // A driver cannot delete a photo that an admin has added to their report.
@@ -56,11 +51,11 @@ export function DamageMenu({ damage, photos }: { damage: VehicleDamage; photos: 
           {
             label: t(damage.isRepaired ? 'damages.markOpen' : 'damages.markRepaired'),
             icon: Wrench,
-            onPress: toggleRepaired,
+            onPress: () => updateDamage({ isRepaired: !damage.isRepaired }),
           },
           {
             label: t('common.delete'),
-            icon: Trash,
+            icon: Trash2,
             destructive: true,
             onPress: () => setIsConfirming(true),
           },

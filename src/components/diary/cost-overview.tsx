@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { Column } from '@/components/ui/column';
 import { InlineButton } from '@/components/ui/inline-button';
+import { PeriodPicker } from '@/components/ui/period-picker';
 import { Row } from '@/components/ui/row';
 import { sumByCategory, sumByGroup } from '@/lib/diary/cost-summary';
 import { updateDiaryFilter } from '@/lib/diary/filter-store';
@@ -14,7 +15,6 @@ import { useIsTablet } from '@/theme/use-theme';
 import { CategorySplit } from './category-split';
 import { CostChart } from './cost-chart';
 import { CostFigures } from './cost-figures';
-import { PeriodPicker } from './period-picker';
 
 /** A phone switches between the chart and the categories; a tablet shows both. */
 export function CostOverview({ history }: { history: CostHistory }) {

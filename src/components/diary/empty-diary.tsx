@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { openDiaryImport } from '@/lib/diary-import/navigation';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 export function EmptyDiary({ vehicleId }: { vehicleId: string }) {
   const { t } = useLocale();

@@ -7,17 +7,18 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { IconButton } from '@/components/ui/icon-button';
+import { MonthHeader } from '@/components/ui/month-header';
 import { Row } from '@/components/ui/row';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { updateDiaryFilter } from '@/lib/diary/filter-store';
 import type { CostHistory } from '@/lib/diary/use-cost-history';
 import { type EntryListItem, useEntryList } from '@/lib/diary/use-entry-list';
+import type { Locale } from '@/lib/i18n/locale';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { spacing } from '@/theme/spacing';
 
 import { EntryRow } from './entry-row';
-import { MonthHeader } from './month-header';
 
 interface EntryListProps {
   history: CostHistory;
@@ -26,9 +27,9 @@ interface EntryListProps {
   contentStyle?: ViewStyle;
 }
 
-function renderItem({ item }: { item: EntryListItem }) {
+function renderItem(item: EntryListItem, { formatMoney }: Locale) {
   if (item.type === 'month')
-    return <MonthHeader month={item.key} subtotalCents={item.subtotalCents} />;
+    return <MonthHeader month={item.key} subtotal={formatMoney(item.subtotalCents)} />;
   return (
     <>
       {!item.isFirstOfMonth && <Separator />}
@@ -38,7 +39,8 @@ function renderItem({ item }: { item: EntryListItem }) {
 }
 
 export function EntryList({ history, header, contentStyle }: EntryListProps) {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const isFocused = useIsFocused();
   const { items, loadNextPage } = useEntryList(history);
   const { vehicleId, category } = history;
@@ -46,7 +48,7 @@ export function EntryList({ history, header, contentStyle }: EntryListProps) {
   return (
     <FlashList
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) => renderItem(item, locale)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       // A covered screen can have no height, and would then reach the end after every page.

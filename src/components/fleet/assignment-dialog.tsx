@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { MultiSelectDialog } from '@/components/ui/multi-select-dialog';
 import type { Option } from '@/components/ui/option';
-import { assignVehicle, type AssignVehicleData, unassignVehicle } from '@/lib/api/generated';
+import type { AssignVehicleData } from '@/lib/api/generated';
+import { saveAssignments } from '@/lib/fleet/assignments';
 import { useFleetMutation } from '@/lib/fleet/use-fleet-query';
 
 interface AssignmentDialogProps {
@@ -17,12 +18,9 @@ interface AssignmentDialogProps {
 export function AssignmentDialog({ assignedIds, buildPath, ...props }: AssignmentDialogProps) {
   // A refresh while the dialog is open must not count as the user's change.
   const [initialIds] = useState(assignedIds);
-  const mutation = useFleetMutation(async (selectedIds: string[]) => {
-    const addedIds = selectedIds.filter((id) => !initialIds.includes(id));
-    const removedIds = initialIds.filter((id) => !selectedIds.includes(id));
-    for (const id of removedIds) await unassignVehicle({ path: buildPath(id) });
-    for (const id of addedIds) await assignVehicle({ path: buildPath(id) });
-  });
+  const mutation = useFleetMutation((selectedIds: string[]) =>
+    saveAssignments(initialIds, selectedIds, buildPath),
+  );
   return (
     <MultiSelectDialog
       {...props}

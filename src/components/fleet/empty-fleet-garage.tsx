@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { MemberRole } from '@/lib/api/generated';
 import { useEditableOrganization } from '@/lib/fleet/use-fleet';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 export function EmptyFleetGarage({ role }: { role: MemberRole }) {
   const { t } = useLocale();

@@ -13,7 +13,7 @@ const IS_DESTRUCTIVE = {
   move: false,
 };
 
-export type FleetAction = keyof typeof IS_DESTRUCTIVE;
+type FleetAction = keyof typeof IS_DESTRUCTIVE;
 
 interface FleetConfirmDialogProps {
   action: FleetAction;

@@ -23,7 +23,7 @@ export function FleetVehicleActions({ vehicle }: { vehicle: Vehicle }) {
       <VehicleActionButton
         icon={ReceiptEuro}
         label={t('fleet.addCost')}
-        onPress={() => router.push(buildNewEntryHref(vehicle.id, {}))}
+        onPress={() => router.push(buildNewEntryHref(vehicle.id))}
       />
       <VehicleActionButton
         icon={TriangleAlert}

@@ -4,8 +4,8 @@ import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useFleet } from '@/lib/fleet/use-fleet';
 import { useFleetQuery } from '@/lib/fleet/use-fleet-query';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 /** For a fleet route whose data is not on this device, or not yet. */
 export function MissingFleetScreen() {

@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { ActionMenu } from '@/components/ui/action-menu';
@@ -31,7 +31,7 @@ export function OrganizationMenu({ organization }: { organization: FleetOrganiza
   };
   const exitAction = {
     label: t(`fleet.confirmations.${exitName}.action`),
-    icon: isOwner ? Trash : LogOut,
+    icon: isOwner ? Trash2 : LogOut,
     destructive: true,
     onPress: () => setDialogName('exit'),
   };

@@ -15,8 +15,8 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { TileGrid } from '@/components/ui/tile-grid';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 const SKELETON_HEIGHTS = [206, 56];
 const BENEFITS = [

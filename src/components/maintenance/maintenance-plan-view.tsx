@@ -7,9 +7,9 @@ import { Section } from '@/components/ui/section';
 import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SplitLayout } from '@/components/ui/split-layout';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useMaintenancePlan } from '@/lib/maintenance/use-maintenance';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -20,7 +20,7 @@ export function DeleteResearchButton({ researchId }: { researchId: string }) {
     <>
       <Button
         label={t('research.deletion.action')}
-        icon={Trash}
+        icon={Trash2}
         variant="plain"
         compact
         onPress={() => setIsConfirming(true)}

@@ -4,9 +4,9 @@ import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
 import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useResearchList } from '@/lib/research/use-research';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 import { ResearchRow } from './research-row';
 

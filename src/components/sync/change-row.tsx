@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
@@ -11,7 +11,7 @@ import { describeRecord } from '@/lib/sync/descriptions';
 import type { PendingChange } from '@/lib/sync/queue';
 import { useRecordCaption } from '@/lib/sync/use-record-caption';
 
-const OPERATION_ICONS = { created: Plus, edited: Pencil, deleted: Trash };
+const OPERATION_ICONS = { created: Plus, edited: Pencil, deleted: Trash2 };
 
 function getOperation({ localRecord }: PendingChange): keyof typeof OPERATION_ICONS {
   if (!localRecord) return 'deleted';

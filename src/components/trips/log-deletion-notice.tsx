@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { getMonthRange } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
-import { getMonthRange } from '@/lib/diary/period';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useTripLog } from '@/lib/trips/queries';
 import { useShareTripLog } from '@/lib/trips/use-share-trip-log';

@@ -1,7 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 
 import { IconButton } from '@/components/ui/icon-button';
-import type { MonthRange } from '@/lib/diary/period';
+import type { MonthRange } from '@/lib/dates/calendar-month';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useShareTripLog } from '@/lib/trips/use-share-trip-log';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';

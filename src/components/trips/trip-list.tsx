@@ -1,16 +1,12 @@
-import { StyleSheet } from 'react-native';
-
-import { Row } from '@/components/ui/row';
+import { MonthHeader } from '@/components/ui/month-header';
 import { Separator } from '@/components/ui/separator';
-import { Text } from '@/components/ui/text';
 import { type ListFrameProps, VirtualizedList } from '@/components/ui/virtualized-list';
-import { getMonth, type MonthRange } from '@/lib/diary/period';
+import { getMonth, type MonthRange } from '@/lib/dates/calendar-month';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useTripLog } from '@/lib/trips/queries';
 import { sumDistances, type TripTotal } from '@/lib/trips/totals';
 import { filterByMonths, type LogEntry } from '@/lib/trips/trip-log';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
-import { spacing } from '@/theme/spacing';
 
 import { TripRow } from './trip-row';
 
@@ -21,7 +17,7 @@ interface TripListProps extends ListFrameProps {
 }
 
 export function TripList({ vehicle, range, totals, ...frameProps }: TripListProps) {
-  const { formatDate, formatMileage } = useLocale();
+  const { formatMileage } = useLocale();
   const entries = filterByMonths(useTripLog(vehicle), range);
 
   function renderRow(entry: LogEntry, index: number) {
@@ -30,14 +26,10 @@ export function TripList({ vehicle, range, totals, ...frameProps }: TripListProp
     return (
       <>
         {isFirstOfMonth ? (
-          <Row accessible role="heading" justify="space-between" style={styles.month}>
-            <Text variant="label" tone="muted">
-              {formatDate(month, 'monthYear')}
-            </Text>
-            <Text variant="label" tone="muted">
-              {formatMileage(sumDistances(totals.filter((total) => total.month === month)))}
-            </Text>
-          </Row>
+          <MonthHeader
+            month={month}
+            subtotal={formatMileage(sumDistances(totals.filter((total) => total.month === month)))}
+          />
         ) : (
           <Separator />
         )}
@@ -50,5 +42,3 @@ export function TripList({ vehicle, range, totals, ...frameProps }: TripListProp
     <VirtualizedList items={entries} renderRow={renderRow} {...frameProps} separated={false} />
   );
 }
-
-const styles = StyleSheet.create({ month: { paddingTop: spacing.lg } });

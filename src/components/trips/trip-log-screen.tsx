@@ -1,22 +1,17 @@
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 
-import { PeriodPicker } from '@/components/diary/period-picker';
 import { VehicleChoiceButton } from '@/components/fleet/vehicle-choice-button';
 import { Column } from '@/components/ui/column';
 import { EmptyState } from '@/components/ui/empty-state';
+import { PeriodPicker } from '@/components/ui/period-picker';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { type ListFrameProps, VirtualizedList } from '@/components/ui/virtualized-list';
+import { getMonth } from '@/lib/dates/calendar-month';
+import { getDefaultPeriod, getMonthRange, listPeriods, type Period } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
-import {
-  getDefaultPeriod,
-  getMonth,
-  getMonthRange,
-  listPeriods,
-  type Period,
-} from '@/lib/diary/period';
 import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useTripMonths, useTripTotals } from '@/lib/trips/queries';

@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/column';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
-import type { MonthRange } from '@/lib/diary/period';
+import type { MonthRange } from '@/lib/dates/calendar-month';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useTripLog, useTripTotals } from '@/lib/trips/queries';
 import { sumDistances } from '@/lib/trips/totals';

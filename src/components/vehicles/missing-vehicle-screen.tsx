@@ -1,8 +1,8 @@
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 /** For a route whose vehicle is not on this device, or not yet. */
 export function MissingVehicleScreen() {

@@ -44,7 +44,7 @@ export function createAuditPlanSchema(locale: Locale) {
 export type AuditPlanInput = z.input<ReturnType<typeof createAuditPlanSchema>>;
 export type AuditPlanFormValues = z.output<ReturnType<typeof createAuditPlanSchema>>;
 
-export function buildTemplateInput(
+export function buildAuditTemplateInput(
   template: AuditTemplate | null,
   vehicleIds: string[],
   { t }: Locale,

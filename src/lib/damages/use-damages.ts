@@ -5,8 +5,8 @@ import { useLocalQuery } from '@/lib/database/use-local-query';
 import { useWithVehicles } from '@/lib/fleet/fleet-vehicles';
 import { matchVehicle } from '@/lib/fleet/match-vehicle';
 import { getAuthorId } from '@/lib/fleet/people';
+import { indexById } from '@/lib/ids';
 import { type Photo, usePhotos } from '@/lib/photos/use-photos';
-import { indexById } from '@/lib/sync/record-storage';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 

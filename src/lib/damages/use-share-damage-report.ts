@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+import { omitEmptyValues } from '@/lib/documents/blocks';
 import type { DocumentBlock } from '@/lib/documents/document';
 import { useShareDocument } from '@/lib/documents/use-share-document';
 import { useOrganization } from '@/lib/fleet/use-fleet';
@@ -42,7 +43,7 @@ function buildTextBlocks(
     { label: t('vehicles.fields.vin'), value: damage.vehicle.vin },
   ];
   return [
-    { type: 'facts', items: facts.flatMap(({ label, value }) => (value ? { label, value } : [])) },
+    { type: 'facts', items: omitEmptyValues(facts) },
     { type: 'heading', text: t('damages.fields.description') },
     { type: 'paragraph', text: damage.description },
   ];

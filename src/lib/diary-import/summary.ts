@@ -1,7 +1,7 @@
 import type { ImportedEntry } from '@/lib/api/generated';
+import { getMonth } from '@/lib/dates/calendar-month';
 import { buildChartBars } from '@/lib/diary/chart-bars';
 import { sumAmounts, sumByGroup } from '@/lib/diary/cost-summary';
-import { getMonth } from '@/lib/diary/period';
 
 const NEWEST_ENTRY_COUNT = 3;
 

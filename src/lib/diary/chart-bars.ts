@@ -1,5 +1,6 @@
+import { getYear, subtractMonths, type MonthRange } from '@/lib/dates/calendar-month';
+
 import { type CategoryCost, type GroupCost, type MonthlyCost, sumByGroup } from './cost-summary';
-import { getYear, type MonthRange, subtractMonths } from './period';
 
 const BAR_COUNT = 12;
 

@@ -1,15 +1,15 @@
 import type { DiaryCategory } from '@/lib/api/generated';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import {
+  getMonth,
+  includesMonth,
+  subtractMonths,
+  type CalendarMonth,
+  type MonthRange,
+} from '@/lib/dates/calendar-month';
 import { sumBy } from '@/lib/sum-by';
 
 import { CATEGORY_GROUPS, COST_GROUPS, type CostGroup } from './categories';
-import {
-  type CalendarMonth,
-  getMonth,
-  includesMonth,
-  type MonthRange,
-  subtractMonths,
-} from './period';
 
 /** The entries of one category in one month. */
 export interface MonthlyCost {

@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import type { DiaryCategory } from '@/lib/api/generated';
 import type { DiaryEntry } from '@/lib/database/schema/diary';
 import { getToday } from '@/lib/dates/calendar-date';
-
-import { getMonth, getMonthRange, includesMonth, type Period } from './period';
+import { getMonth, includesMonth } from '@/lib/dates/calendar-month';
+import { getMonthRange, type Period } from '@/lib/dates/period';
 
 interface DiaryFilter {
   period?: Period;

@@ -19,21 +19,16 @@ import type { DiaryCategory, FuelUnit } from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
 import { diaryEntries as entries, type DiaryEntry } from '@/lib/database/schema/diary';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { getDateBounds, type MonthRange } from '@/lib/dates/calendar-month';
 
 import type { FillUp } from './consumption';
 import type { MonthlyCost } from './cost-summary';
 import type { KnownReadings } from './mileage-plausibility';
-import type { MonthRange } from './period';
 
 type FillUpRow = [string, number | null, number | null, 0 | 1, 0 | 1];
 
 const OLDEST_FIRST = [asc(entries.date), asc(entries.mileageKm), asc(entries.createdAt)];
 const NEWEST_FIRST = [desc(entries.date), desc(entries.mileageKm), desc(entries.createdAt)];
-
-/** The bounds are compared as text, so day 31 also ends a shorter month. */
-function getDateBounds({ firstMonth, lastMonth }: MonthRange) {
-  return { firstDate: `${firstMonth}-01`, lastDate: `${lastMonth}-31` };
-}
 
 export function readEntry(database: Database, entryId: string): DiaryEntry | undefined {
   return database.select().from(entries).where(eq(entries.id, entryId)).get();

@@ -1,6 +1,8 @@
 import type { DiaryCategory, FuelUnit } from '@/lib/api/generated';
 import { diaryEntries } from '@/lib/database/schema/diary';
 import { useLocalQuery } from '@/lib/database/use-local-query';
+import { getMonth, includesMonth, type MonthRange } from '@/lib/dates/calendar-month';
+import { getDefaultPeriod, getMonthRange, listPeriods, type Period } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
@@ -8,15 +10,6 @@ import { buildChartBars, type ChartBar } from './chart-bars';
 import { summarizeConsumption, type ConsumptionSummary } from './consumption';
 import { calculateDistanceKm, type MonthlyCost } from './cost-summary';
 import { useDiaryFilterStore } from './filter-store';
-import {
-  getDefaultPeriod,
-  getMonth,
-  getMonthRange,
-  includesMonth,
-  listPeriods,
-  type MonthRange,
-  type Period,
-} from './period';
 import { readFillUps, readMonthlyCosts } from './queries';
 
 /** A vehicle's figures for the selected period. */

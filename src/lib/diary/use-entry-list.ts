@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { diaryEntries, type DiaryEntry } from '@/lib/database/schema/diary';
 import { useLocalQuery } from '@/lib/database/use-local-query';
+import { getMonth, type CalendarMonth } from '@/lib/dates/calendar-month';
 
 import { sumAmounts } from './cost-summary';
-import { type CalendarMonth, getMonth } from './period';
 import { readNewestEntries } from './queries';
 import type { CostHistory } from './use-cost-history';
 

@@ -2,14 +2,9 @@ import { z } from 'zod';
 
 import type { ExportKind } from '@/lib/api/generated';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { getMonth, getYear, subtractMonths, type MonthRange } from '@/lib/dates/calendar-month';
+import { getMonthRange } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
-import {
-  getMonth,
-  getMonthRange,
-  getYear,
-  type MonthRange,
-  subtractMonths,
-} from '@/lib/diary/period';
 import { buildFileName } from '@/lib/documents/file-name';
 import { createDateSchema } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';

@@ -2,7 +2,8 @@ import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type CalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
-import { getYear, type MonthRange, type Period } from '@/lib/diary/period';
+import { getYear, type MonthRange } from '@/lib/dates/calendar-month';
+import type { Period } from '@/lib/dates/period';
 
 const YEAR_COUNT = 5;
 

@@ -2,8 +2,8 @@ import type { FleetOrganization } from '@/lib/api/generated';
 import { fleetSnapshots } from '@/lib/database/schema/fleet';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 
-export type Fleet = typeof fleetSnapshots.$inferSelect;
-export type AdminFleet = Fleet & { organization: FleetOrganization };
+type Fleet = typeof fleetSnapshots.$inferSelect;
+type AdminFleet = Fleet & { organization: FleetOrganization };
 
 /** Available offline; null until this device has loaded it once. */
 export function useFleet(): Fleet | null {

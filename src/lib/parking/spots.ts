@@ -3,7 +3,7 @@ import { desc } from 'drizzle-orm';
 import type { Database } from '@/lib/database/database';
 import { type ParkingSpot, parkingSpots } from '@/lib/database/schema/parking';
 import { runTransaction } from '@/lib/database/statements';
-import { getIds } from '@/lib/sync/record-storage';
+import { getIds } from '@/lib/ids';
 import { createRecord, deleteRecords } from '@/lib/sync/records';
 import type { Coordinates } from '@/services/location';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { PhotoKind } from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
 import { photos } from '@/lib/database/schema/photos';
-import { getIds } from '@/lib/sync/record-storage';
+import { getIds } from '@/lib/ids';
 import { createRecord } from '@/lib/sync/records';
 import type { PhotoFiles } from '@/services/photo-files';
 

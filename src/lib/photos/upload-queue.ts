@@ -6,7 +6,7 @@ import type { Database } from '@/lib/database/database';
 import { photos } from '@/lib/database/schema/photos';
 import { cursors } from '@/lib/database/schema/sync';
 import { deleteRows, isAnyOf, updateRows } from '@/lib/database/statements';
-import { getIds } from '@/lib/sync/record-storage';
+import { getIds } from '@/lib/ids';
 import type { PhotoFiles } from '@/services/photo-files';
 
 // These concern one photo, and an immediate retry would fail again.

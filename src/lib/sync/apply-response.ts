@@ -11,16 +11,11 @@ import {
   runTransaction,
   updateRows,
 } from '@/lib/database/statements';
+import { getIds, indexById } from '@/lib/ids';
 
 import { applyResults } from './apply-results';
 import { type PendingChange, readPendingChanges } from './queue';
-import {
-  getIds,
-  indexById,
-  removeRecords,
-  removeSyncedVehicleRecords,
-  storeRecords,
-} from './record-storage';
+import { removeRecords, removeSyncedVehicleRecords, storeRecords } from './record-storage';
 import { RECORD_TYPES, type RecordType } from './record-types';
 
 type Cursor = typeof cursors.$inferSelect;

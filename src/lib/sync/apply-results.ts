@@ -5,9 +5,10 @@ import type { Database } from '@/lib/database/database';
 import type { RecordMetadata } from '@/lib/database/record-columns';
 import { conflicts, cursors, pendingChanges } from '@/lib/database/schema/sync';
 import { deleteRows, replaceRows, updateRows } from '@/lib/database/statements';
+import { indexById } from '@/lib/ids';
 
 import { getRecordIds, type PendingChange, readPendingChanges } from './queue';
-import { indexById, matchRecords, refreshSyncStates, storeRecords } from './record-storage';
+import { matchRecords, refreshSyncStates, storeRecords } from './record-storage';
 import type { RecordType } from './record-types';
 
 /** The later edit wins, and the other one is kept until the user has chosen. */

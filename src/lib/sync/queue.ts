@@ -4,8 +4,9 @@ import type { Database } from '@/lib/database/database';
 import type { RecordMetadata } from '@/lib/database/record-columns';
 import { installation, pendingChanges } from '@/lib/database/schema/sync';
 import { replaceRows, updateRows } from '@/lib/database/statements';
+import { getIds, indexById } from '@/lib/ids';
 
-import { getIds, indexById, matchRecords, readRecords } from './record-storage';
+import { matchRecords, readRecords } from './record-storage';
 import { getVehicleId, type RecordType } from './record-types';
 import { requestSync } from './sync-store';
 

@@ -7,6 +7,7 @@ import { checklistEntries } from '@/lib/database/schema/checklists';
 import { photos } from '@/lib/database/schema/photos';
 import { conflicts, pendingChanges } from '@/lib/database/schema/sync';
 import { deleteRows, isAnyOf, replaceRows, updateRows } from '@/lib/database/statements';
+import { getIds } from '@/lib/ids';
 
 import { getRecordTable, getVehicleIdColumn, RECORD_TYPES, type RecordType } from './record-types';
 import { RECORD_TABLES } from './registry';
@@ -77,12 +78,4 @@ export function removeSyncedVehicleRecords(database: Database, vehicleIds: strin
       .all();
     removeRecords(database, type, getIds(records));
   }
-}
-
-export function getIds(records: { id: string }[]): string[] {
-  return records.map(({ id }) => id);
-}
-
-export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
 }

@@ -1,12 +1,12 @@
 import type { FuelUnit } from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { getMonthRange } from '@/lib/dates/period';
 import {
   calculateConsumption,
   findFuelIntervals,
   type FuelInterval,
 } from '@/lib/diary/consumption';
-import { getMonthRange } from '@/lib/diary/period';
 import { readFillUps } from '@/lib/diary/queries';
 import type { Locale } from '@/lib/i18n/locale';
 import { sumBy } from '@/lib/sum-by';

@@ -2,7 +2,7 @@ import { and, between, desc, eq, sql } from 'drizzle-orm';
 
 import { trips } from '@/lib/database/schema/fleet';
 import { useLocalQuery } from '@/lib/database/use-local-query';
-import type { CalendarMonth, MonthRange } from '@/lib/diary/period';
+import { getDateBounds, type CalendarMonth, type MonthRange } from '@/lib/dates/calendar-month';
 import { matchVehicle } from '@/lib/fleet/match-vehicle';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
@@ -14,7 +14,8 @@ const tripMonth = sql<CalendarMonth>`substr(${trips.date}, 1, 7)`;
 
 /** Newest month first. Without vehicleId, the totals cover all vehicles. */
 export function useTripTotals(range: MonthRange, vehicleId?: string): TripTotal[] {
-  const isInRange = between(trips.date, `${range.firstMonth}-01`, `${range.lastMonth}-31`);
+  const { firstDate, lastDate } = getDateBounds(range);
+  const isInRange = between(trips.date, firstDate, lastDate);
   return useLocalQuery({
     key: ['tripTotals', range, vehicleId],
     tables: [trips],

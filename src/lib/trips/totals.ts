@@ -1,5 +1,5 @@
 import type { TripPurpose } from '@/lib/api/generated';
-import type { CalendarMonth } from '@/lib/diary/period';
+import type { CalendarMonth } from '@/lib/dates/calendar-month';
 import type { GetPersonName } from '@/lib/fleet/people';
 import type { Locale } from '@/lib/i18n/locale';
 import { sumBy } from '@/lib/sum-by';

@@ -1,6 +1,6 @@
 import type { AccessRole } from '@/lib/api/generated';
 import type { Trip } from '@/lib/database/schema/fleet';
-import { getMonth, includesMonth, type MonthRange } from '@/lib/diary/period';
+import { getMonth, includesMonth, type MonthRange } from '@/lib/dates/calendar-month';
 
 export interface LogEntry {
   /** The id of the first revision. */

@@ -1,5 +1,5 @@
 import { useAccount } from '@/lib/auth/use-account';
-import type { MonthRange } from '@/lib/diary/period';
+import type { MonthRange } from '@/lib/dates/calendar-month';
 import { useShareDocument } from '@/lib/documents/use-share-document';
 import { usePersonNames } from '@/lib/fleet/people';
 import { useLocale } from '@/lib/i18n/use-locale';

@@ -1,9 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { parseISO } from 'date-fns/parseISO';
-
 import { getAuditStatus } from '@/lib/audits/audit-status';
 import { useStoredAuditPlans } from '@/lib/audits/use-audits';
-import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { addCalendarDays } from '@/lib/dates/calendar-date';
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatTileLabel } from '@/lib/maintenance/format-due';
@@ -20,7 +17,7 @@ export function useNextDueItem(vehicle: Vehicle): DueItem | undefined {
     .map(({ item, status }) => ({
       label: formatTileLabel(item, status, locale),
       urgency: status.level,
-      dueDate: toCalendarDate(addDays(parseISO(today), status.estimatedDays)),
+      dueDate: addCalendarDays(today, status.estimatedDays),
     }));
   const auditItems = useStoredAuditPlans(vehicle.id).map((plan) => {
     const { level } = getAuditStatus(plan, today);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { type AuditTemplate, createAuditPlans } from '@/lib/api/generated';
-import { buildTemplateInput, createAuditPlanSchema } from '@/lib/audits/audit-forms';
+import { buildAuditTemplateInput, createAuditPlanSchema } from '@/lib/audits/audit-forms';
 import { AUDIT_TEMPLATES } from '@/lib/audits/templates';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { PickerField } from '~/components/picker/picker-field';
@@ -17,7 +17,7 @@ export function NewPlanDialog({ onClose }: { onClose(): void }) {
   const [template, setTemplate] = useState<AuditTemplate | null>('safety_check');
   const form = useSchemaForm(
     createAuditPlanSchema(locale),
-    buildTemplateInput(template, [], locale),
+    buildAuditTemplateInput(template, [], locale),
   );
   const templateLabel = t('audits.form.chooseTemplate');
   const templateOptions = [
@@ -27,7 +27,7 @@ export function NewPlanDialog({ onClose }: { onClose(): void }) {
 
   function applyTemplate(newTemplate: AuditTemplate | null) {
     setTemplate(newTemplate);
-    const input = buildTemplateInput(newTemplate, form.getValues('vehicleIds'), locale);
+    const input = buildAuditTemplateInput(newTemplate, form.getValues('vehicleIds'), locale);
     form.reset(input, { keepDefaultValues: true });
   }
 

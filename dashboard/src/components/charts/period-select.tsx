@@ -1,5 +1,5 @@
+import { formatPeriod } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
-import { formatPeriod } from '@/lib/diary/period';
 import { listReportPeriods } from '@/lib/fleet-reports/periods';
 import { Select } from '~/components/ui/select';
 import { useLocale, usePreferencesStore } from '~/lib/preferences';

@@ -1,9 +1,10 @@
 import { type DriverRow, removeMember, updateMember } from '@/lib/api/generated';
+import { saveAssignments } from '@/lib/fleet/assignments';
 import { createInvitationSchema, type InvitationValues } from '@/lib/fleet/invitation-form';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
+import { getIds } from '@/lib/ids';
 import { DeleteButton } from '~/components/ui/delete-button';
 import { FormDialog } from '~/components/ui/form-dialog';
-import { saveAssignments } from '~/lib/assignments';
 import { useLocale } from '~/lib/preferences';
 import { useFleetStatus } from '~/lib/use-fleet-status';
 
@@ -22,12 +23,15 @@ export function MemberDialog({ member, onClose }: { member: DriverRow; onClose()
     email: member.email,
     name: member.name ?? '',
     role: member.role,
-    vehicleIds: member.vehicles.map(({ id }) => id),
+    vehicleIds: getIds(member.vehicles),
   });
 
   async function saveMember({ name, role, vehicleIds }: InvitationValues) {
     // Admins who make themselves drivers can assign nothing afterwards.
-    await saveAssignments(member.vehicles, vehicleIds, (id) => ({ ...path, vehicle_id: id }));
+    await saveAssignments(getIds(member.vehicles), vehicleIds, (id) => ({
+      ...path,
+      vehicle_id: id,
+    }));
     await updateMember({ path, body: { name, role } });
   }
 

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { PeriodPicker } from '@/components/diary/period-picker';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { CostReport } from '@/components/fleet-reports/cost-report';
 import { Column } from '@/components/ui/column';
+import { PeriodPicker } from '@/components/ui/period-picker';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { getMonthRange, type Period } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
-import { getMonthRange, type Period } from '@/lib/diary/period';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
 import { listReportPeriods } from '@/lib/fleet-reports/periods';
 import { FLEET_COSTS_KEY } from '@/lib/fleet-reports/use-fleet-costs';

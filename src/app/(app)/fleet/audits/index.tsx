@@ -15,8 +15,8 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { VirtualizedList } from '@/components/ui/virtualized-list';
 import { useAuditPlans, useAuditResults, useCanEditAudits } from '@/lib/audits/use-audits';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 export default function AuditsScreen() {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();

@@ -7,7 +7,7 @@ import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import type { AuditTemplate } from '@/lib/api/generated';
-import { buildTemplateInput } from '@/lib/audits/audit-forms';
+import { buildAuditTemplateInput } from '@/lib/audits/audit-forms';
 import { useCanEditAudits } from '@/lib/audits/use-audits';
 import { useLocale } from '@/lib/i18n/use-locale';
 
@@ -23,7 +23,7 @@ export default function NewAuditPlanScreen() {
     return (
       <AuditPlanFormScreen
         template={template}
-        input={buildTemplateInput(template, vehicleId ? [vehicleId] : [], locale)}
+        input={buildAuditTemplateInput(template, vehicleId ? [vehicleId] : [], locale)}
       />
     );
   }

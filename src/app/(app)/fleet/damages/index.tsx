@@ -12,9 +12,9 @@ import { Screen } from '@/components/ui/screen';
 import { VirtualizedList } from '@/components/ui/virtualized-list';
 import { useDamages } from '@/lib/damages/use-damages';
 import { useOrganization } from '@/lib/fleet/use-fleet';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { sumBy } from '@/lib/sum-by';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 export default function DamagesScreen() {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();

@@ -4,7 +4,7 @@ import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { TripLogScreen } from '@/components/trips/trip-log-screen';
 import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
 import { useOrganization } from '@/lib/fleet/use-fleet';
-import { useFirstSyncStatus } from '@/lib/garage/use-first-sync-status';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 import { useVehicle, useVehicles } from '@/lib/vehicles/use-vehicles';
 
 export default function TripsScreen() {

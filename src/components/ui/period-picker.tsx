@@ -1,10 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
-import { InlineButton } from '@/components/ui/inline-button';
-import { OptionDialog } from '@/components/ui/option-dialog';
-import { formatPeriod, type Period } from '@/lib/diary/period';
+import { formatPeriod, type Period } from '@/lib/dates/period';
 import { useLocale } from '@/lib/i18n/use-locale';
+
+import { InlineButton } from './inline-button';
+import { OptionDialog } from './option-dialog';
 
 interface PeriodPickerProps {
   periods: Period[];

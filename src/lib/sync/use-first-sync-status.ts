@@ -1,6 +1,7 @@
 import { useIsOnline } from '@/lib/connectivity';
-import { useSyncStore } from '@/lib/sync/sync-store';
-import { useLastSyncedAt } from '@/lib/sync/use-last-synced-at';
+
+import { useSyncStore } from './sync-store';
+import { useLastSyncedAt } from './use-last-synced-at';
 
 /** Until the first sync is complete, a vehicle can exist without being on this device. */
 export function useFirstSyncStatus(): 'pending' | 'failed' | 'complete' {

@@ -2,11 +2,10 @@ import { assignVehicle, type AssignVehicleData, unassignVehicle } from '@/lib/ap
 
 /** The ids are either a member's vehicles or a vehicle's members. Repeating a call is safe. */
 export async function saveAssignments(
-  current: { id: string }[],
+  currentIds: string[],
   newIds: string[],
   buildPath: (id: string) => AssignVehicleData['path'],
 ): Promise<void> {
-  const currentIds = current.map(({ id }) => id);
   for (const id of newIds) {
     if (!currentIds.includes(id)) await assignVehicle({ path: buildPath(id) });
   }

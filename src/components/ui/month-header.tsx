@@ -1,25 +1,26 @@
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/ui/row';
-import { Text } from '@/components/ui/text';
-import type { CalendarMonth } from '@/lib/diary/period';
+import type { CalendarMonth } from '@/lib/dates/calendar-month';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { spacing } from '@/theme/spacing';
 
+import { Row } from './row';
+import { Text } from './text';
+
 interface MonthHeaderProps {
   month: CalendarMonth;
-  subtotalCents: number;
+  subtotal: string;
 }
 
-export function MonthHeader({ month, subtotalCents }: MonthHeaderProps) {
-  const { formatDate, formatMoney } = useLocale();
+export function MonthHeader({ month, subtotal }: MonthHeaderProps) {
+  const { formatDate } = useLocale();
   return (
     <Row accessible role="heading" justify="space-between" style={styles.header}>
       <Text variant="label" tone="muted">
         {formatDate(month, 'monthYear')}
       </Text>
       <Text variant="label" tone="muted">
-        {formatMoney(subtotalCents)}
+        {subtotal}
       </Text>
     </Row>
   );
