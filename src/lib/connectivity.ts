@@ -29,6 +29,18 @@ export function useConnectivityTracking(): void {
   }, []);
 }
 
+/** Calls listener when the network state changes or the app returns to the foreground. */
+export function subscribeToConnectivity(listener: () => void): () => void {
+  const unsubscribeFromNetwork = onlineManager.subscribe(listener);
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused) listener();
+  });
+  return () => {
+    unsubscribeFromNetwork();
+    unsubscribeFromFocus();
+  };
+}
+
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

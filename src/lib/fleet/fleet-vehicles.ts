@@ -1,14 +1,8 @@
 import { useState } from 'react';
 
-import { addFleetVehicle, type FleetVehicleRequest } from '@/lib/api/generated';
-import type { Database } from '@/lib/database/database';
-import { cursors } from '@/lib/database/schema/sync';
-import { replaceRows, runTransaction } from '@/lib/database/statements';
 import type { Translate } from '@/lib/i18n/locale';
 import { indexById } from '@/lib/ids';
 import { matchesSearch } from '@/lib/search';
-import { storeRecords } from '@/lib/sync/record-storage';
-import { requestSync } from '@/lib/sync/sync-store';
 import { getModelName, getVehicleName } from '@/lib/vehicles/names';
 import { useVehicle, useVehicles, type Vehicle } from '@/lib/vehicles/use-vehicles';
 
@@ -65,18 +59,4 @@ export function buildVehicleOption(vehicle: Vehicle) {
     label: getVehicleName(vehicle),
     description: formatModelAndPlate(vehicle),
   };
-}
-
-/** Returns the id of the new vehicle, which is on this device at once. */
-export async function createFleetVehicle(
-  database: Database,
-  body: FleetVehicleRequest,
-): Promise<string> {
-  const { data: vehicle } = await addFleetVehicle({ body });
-  runTransaction(database, () => {
-    storeRecords(database, 'vehicle', [vehicle]);
-    replaceRows(database, cursors, [{ spaceId: vehicle.id, role: 'admin', version: 0 }]);
-  });
-  requestSync();
-  return vehicle.id;
 }

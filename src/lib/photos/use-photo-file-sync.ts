@@ -1,9 +1,10 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { uploadPhotoFile } from '@/lib/api/generated';
 import { multipartOptions } from '@/lib/api/multipart';
 import { useAccount } from '@/lib/auth/use-account';
+import { subscribeToConnectivity } from '@/lib/connectivity';
 import { type Database, useDatabase } from '@/lib/database/database';
 import { photos } from '@/lib/database/schema/photos';
 import { subscribeToTableChanges } from '@/lib/database/table-changes';
@@ -40,10 +41,7 @@ function startPhotoFileSync(database: Database, services: Services, accountId: s
   }
 
   const unsubscribeFunctions = [
-    onlineManager.subscribe(requestUploads),
-    focusManager.subscribe((isFocused) => {
-      if (isFocused) requestUploads();
-    }),
+    subscribeToConnectivity(requestUploads),
     subscribeToTableChanges((tables) => {
       if (tables.includes(photos)) syncFiles();
     }),

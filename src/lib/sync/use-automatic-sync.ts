@@ -1,8 +1,9 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getSyncDigest, syncRecords } from '@/lib/api/generated';
 import { useSessionStore } from '@/lib/auth/session-store';
+import { subscribeToConnectivity } from '@/lib/connectivity';
 import { type Database, useDatabase } from '@/lib/database/database';
 
 import { runSync, type SyncTransport } from './run-sync';
@@ -27,10 +28,7 @@ function startAutomaticSync(database: Database): () => void {
     onActivityChange: (activity) => useSyncStore.setState(activity),
   });
   const unsubscribeFunctions = [
-    onlineManager.subscribe(requestSync),
-    focusManager.subscribe((isFocused) => {
-      if (isFocused) requestSync();
-    }),
+    subscribeToConnectivity(requestSync),
     useSyncStore.subscribe((state, previous) => {
       // A write requests the sync inside its transaction, which has to end first.
       if (state.requestCount > previous.requestCount) void Promise.resolve().then(requestSync);
