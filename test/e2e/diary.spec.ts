@@ -91,29 +91,43 @@ test('a repair for €0 is saved and listed in the PDF', async ({ page }) => {
   await expect(pdf.getByRole('row', { name: 'Rückrufaktion €0.00' })).toBeVisible();
 });
 
-test('a mileage typo asks once, and correcting and deleting it restore the mileage', async ({
-  page,
-}) => {
-  await openSeededVehicle(page, 'diary', { items: [{ dueKm: 90_000 }] });
-  await pressButton(page, 'Add entry');
-  await fillField(page, 'Amount', '65');
-  await fillField(page, 'Mileage', '845.000');
-  await pressButton(page, 'Save');
-  await expect(page.getByRole('dialog')).toContainText('Is 845,000 km correct?');
-  await pressButton(page, 'Save anyway');
+test.describe('a mileage typo', () => {
+  test.beforeEach(async ({ page }) => {
+    await openSeededVehicle(page, 'diary', { items: [{ dueKm: 90_000 }] });
+    await pressButton(page, 'Add entry');
+    await fillField(page, 'Amount', '65');
+    await fillField(page, 'Mileage', '845.000');
+    await pressButton(page, 'Save');
+  });
 
-  await getRow(page, '845,000 km').click();
-  await fillField(page, 'Mileage', '84.500');
-  await pressButton(page, 'Save');
-  await selectTab(page, 'Maintenance');
-  await expect(getRow(page, 'Oil change')).toContainText('In 5,500 km');
+  async function saveAndCorrectTypo(page: Page) {
+    await pressButton(page, 'Save anyway');
+    await getRow(page, '845,000 km').click();
+    await fillField(page, 'Mileage', '84.500');
+    await pressButton(page, 'Save');
+  }
 
-  await selectTab(page, 'Diary');
-  await getRow(page, '84,500 km').click();
-  await pressButton(page, 'Delete entry');
-  await pressButton(page, 'Delete');
-  await selectTab(page, 'Maintenance');
-  await expect(getRow(page, 'Oil change')).toContainText('In 6,000 km');
+  test('requires a confirmation', async ({ page }) => {
+    await expect(page.getByRole('dialog')).toContainText('Is 845,000 km correct?');
+  });
+
+  test('no longer counts after its correction', async ({ page }) => {
+    await saveAndCorrectTypo(page);
+    await selectTab(page, 'Maintenance');
+
+    await expect(getRow(page, 'Oil change')).toContainText('In 5,500 km');
+  });
+
+  test('leaves the original mileage after its entry is deleted', async ({ page }) => {
+    await saveAndCorrectTypo(page);
+
+    await getRow(page, '84,500 km').click();
+    await pressButton(page, 'Delete entry');
+    await pressButton(page, 'Delete');
+    await selectTab(page, 'Maintenance');
+
+    await expect(getRow(page, 'Oil change')).toContainText('In 6,000 km');
+  });
 });
 
 test('a fill-up without mileage shows no mileage', async ({ page }) => {

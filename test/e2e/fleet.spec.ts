@@ -23,7 +23,7 @@ async function logPrivateTrip(page: Page) {
   await pressButton(page, 'Save');
 }
 
-test('acceptance 11: a driver has no invite or CSV export button', async ({ page }) => {
+test('acceptance check 11: a driver has no invite or CSV export button', async ({ page }) => {
   const { driver } = await seedFleet();
   await openApp(page, '/account', driver);
 

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { type Credentials, renewSession } from '@/lib/api/generated';
-
 import {
-  buildRequestOptions,
   createAccount,
   generateEmail,
   getLatestCode,
   getMails,
+  getSessionStatus,
 } from '../support/dev-api';
 import {
   captureSharedFile,
@@ -30,14 +28,6 @@ async function changeEmail(page: Page, newEmail: string) {
 async function confirmDeletion(page: Page) {
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete for good');
-}
-
-async function getSessionStatus(credentials: Credentials) {
-  const response = await renewSession({
-    ...buildRequestOptions(credentials),
-    validateStatus: null,
-  });
-  return response.status;
 }
 
 test('the privacy notice opens before sign-in', async ({ page }) => {

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL } from '../support/addresses';
-import { createAccount, generateEmail, getLatestCode, getMails } from '../support/dev-api';
+import {
+  createAccount,
+  generateEmail,
+  getLatestCode,
+  getMails,
+  getSessionStatus,
+} from '../support/dev-api';
 import { expect, fillField, openApp, pressButton, test } from '../support/playwright';
 
 async function requestCode(page: Page, email: string) {
@@ -22,13 +27,6 @@ async function signOut(page: Page) {
   await pressButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Sign in or sign up')).toBeVisible();
-}
-
-async function getStatusWithToken(token: string) {
-  const response = await fetch(`${API_URL}/credits`, {
-    headers: { Authorization: `Bearer ${token}` },
-  });
-  return response.status;
 }
 
 test('a new account has a balance of 10 and one signup row', async ({ page }) => {
@@ -86,7 +84,7 @@ test('sign-out revokes the token', async ({ page }) => {
 
   await signOut(page);
 
-  await expect.poll(() => getStatusWithToken(credentials.token)).toBe(401);
+  await expect.poll(() => getSessionStatus(credentials)).toBe(401);
 });
 
 test('an offline sign-out revokes the token after reconnecting', async ({ page, context }) => {
@@ -98,5 +96,5 @@ test('an offline sign-out revokes the token after reconnecting', async ({ page, 
 
   await context.setOffline(false);
 
-  await expect.poll(() => getStatusWithToken(credentials.token)).toBe(401);
+  await expect.poll(() => getSessionStatus(credentials)).toBe(401);
 });

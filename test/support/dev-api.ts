@@ -2,7 +2,7 @@
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 
-import type { Credentials, Plan } from '@/lib/api/generated';
+import { renewSession, type Credentials, type Plan } from '@/lib/api/generated';
 
 import { API_URL } from './addresses';
 
@@ -54,4 +54,12 @@ export async function getStandInRequestUrls(name: string) {
 
 export async function resetStandIns() {
   await devApi.post('/stand-ins/reset');
+}
+
+export async function getSessionStatus(credentials: Credentials) {
+  const response = await renewSession({
+    ...buildRequestOptions(credentials),
+    validateStatus: null,
+  });
+  return response.status;
 }
