@@ -9,13 +9,13 @@ import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
 
 /** Work that runs for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
-  useUnfinishedPurchaseDelivery();
-  useSessionRenewal();
-  usePendingResearchSync();
-  useAutomaticSync();
-  useSupersededSpotDeletion();
   useAutomaticFleetRefresh();
+  useAutomaticSync();
+  usePendingResearchSync();
   usePhotoFileSync();
   usePushNotifications();
+  useSessionRenewal();
+  useSupersededSpotDeletion();
+  useUnfinishedPurchaseDelivery();
   return null;
 }

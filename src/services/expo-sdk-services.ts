@@ -13,14 +13,14 @@ import { createDeviceUploadPart } from './upload-part';
 
 /** The services that need neither build configuration nor native code beyond the Expo SDK. */
 export const expoSdkServices = {
-  secureStorage: deviceSecureStorage,
+  camera: deviceCamera,
+  clearCaches: clearDeviceCaches,
+  createUploadPart: createDeviceUploadPart,
   databaseFiles: deviceDatabaseFiles,
   DatePicker: DeviceDatePicker,
   location: deviceLocation,
-  camera: deviceCamera,
-  sharing: deviceSharing,
-  openSystemSettings: openSettings,
   openPhotoFiles: openDevicePhotoFiles,
-  clearCaches: clearDeviceCaches,
-  createUploadPart: createDeviceUploadPart,
+  openSystemSettings: openSettings,
+  secureStorage: deviceSecureStorage,
+  sharing: deviceSharing,
 } satisfies Partial<Services>;

@@ -16,18 +16,18 @@ import type { LocalFile } from './upload-part';
 export interface Services {
   apiUrl: string;
   billing: Billing;
-  push: Push;
-  secureStorage: SecureStorage;
-  databaseFiles: DatabaseFiles;
-  DatePicker: ComponentType<DatePickerProps>;
-  MapView: ComponentType<MapViewProps>;
-  location: LocationService;
   camera: Camera;
-  sharing: Sharing;
-  openSystemSettings(): void;
-  openPhotoFiles(accountId: string): PhotoFiles;
   clearCaches(): Promise<void>;
   createUploadPart(file: LocalFile): Promise<Blob>;
+  databaseFiles: DatabaseFiles;
+  DatePicker: ComponentType<DatePickerProps>;
+  location: LocationService;
+  MapView: ComponentType<MapViewProps>;
+  openPhotoFiles(accountId: string): PhotoFiles;
+  openSystemSettings(): void;
+  push: Push;
+  secureStorage: SecureStorage;
+  sharing: Sharing;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

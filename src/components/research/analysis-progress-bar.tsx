@@ -9,7 +9,6 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useLocale } from '@/lib/i18n/use-locale';
-import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 import { createThemedStyles } from '@/theme/use-theme';

@@ -4,7 +4,6 @@ import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
 import { ShowMoreButton } from '@/components/ui/show-more-button';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useLocale } from '@/lib/i18n/use-locale';
 import { useResearchList } from '@/lib/research/use-research';
 import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
@@ -18,7 +17,6 @@ interface ResearchListProps {
 }
 
 export function ResearchList({ vehicleId, emptyState }: ResearchListProps) {
-  const { t } = useLocale();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const records = useResearchList(visibleCount + 1, vehicleId);
   const isLoading = useFirstSyncStatus() === 'pending';

@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { VehicleForm } from '@/components/vehicles/form/vehicle-form';
 import { useDatabase } from '@/lib/database/database';
 import { showToast } from '@/lib/feedback/toast-store';
-import { createFleetVehicle } from '@/lib/fleet/fleet-vehicles';
+import { createFleetVehicle } from '@/lib/fleet/create-fleet-vehicle';
 import { useAddsToFleet, useGarageScope } from '@/lib/fleet/garage-scope';
 import { useEditableOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
