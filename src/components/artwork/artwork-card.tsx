@@ -31,5 +31,5 @@ export function ArtworkCard({ artwork, children }: ArtworkCardProps) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs, borderRadius: radius.base, overflow: 'hidden' },
   content: { padding: spacing.lg, paddingBottom: spacing.md },
-  vehicle: { alignSelf: 'flex-end', width: 260, marginRight: spacing.xs },
+  vehicle: { alignSelf: 'flex-end', width: '72%', minWidth: 260, marginRight: spacing.xs },
 });

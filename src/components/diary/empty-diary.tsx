@@ -1,4 +1,3 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 
 import { Button } from '@/components/ui/button';
@@ -8,12 +7,14 @@ import { openDiaryImport } from '@/lib/diary-import/navigation';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
+import { CostChartDrawing } from './cost-chart-drawing';
+
 export function EmptyDiary({ vehicleId }: { vehicleId: string }) {
   const { t } = useLocale();
   if (useFirstSyncStatus() === 'pending') return <Skeleton heights={[72, 160, 56, 56]} />;
   return (
     <EmptyState
-      icon={ChartColumn}
+      drawing={<CostChartDrawing />}
       title={t('diary.empty.title')}
       description={t('diary.empty.description')}
     >

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/column';
 import { Icon } from '@/components/ui/icon';
@@ -21,7 +22,7 @@ interface AddMethodProps {
 
 export function AddMethod({ icon, title, description, badge, onPress, children }: AddMethodProps) {
   return (
-    <Panel gap="lg" onPress={onPress}>
+    <Panel gap="lg" onPress={onPress} style={styles.panel}>
       <Row gap="md">
         <IconPlate icon={icon} />
         <Column grow>
@@ -39,3 +40,5 @@ export function AddMethod({ icon, title, description, badge, onPress, children }
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ panel: { flexGrow: 1 } });

@@ -15,15 +15,19 @@ import { VehicleTile } from './vehicle-tile';
 const FOUR_COLUMN_WIDTH = 1000;
 const CELL_PADDING = spacing.md / 2;
 
-function getColumnCount(windowWidth: number, vehicleCount: number): number {
-  if (windowWidth >= FOUR_COLUMN_WIDTH) return 4;
-  if (windowWidth >= sizes.tabletBreakpoint) return 3;
-  return vehicleCount === 1 ? 1 : 2;
+/** A single row of wide tiles fills the width that one or two narrow tiles would leave empty. */
+function getGridLayout(windowWidth: number, vehicleCount: number) {
+  const isTablet = windowWidth >= sizes.tabletBreakpoint;
+  const wideColumnCount = isTablet ? 2 : 1;
+  if (vehicleCount <= wideColumnCount)
+    return { columnCount: wideColumnCount, layout: 'wideTile' } as const;
+  const tabletColumnCount = windowWidth >= FOUR_COLUMN_WIDTH ? 4 : 3;
+  return { columnCount: isTablet ? tabletColumnCount : 2, layout: 'tile' } as const;
 }
 
 /** Sold vehicles come last. children scroll above the tiles. */
 export function VehicleGrid({ vehicles, children }: { vehicles: Vehicle[]; children?: ReactNode }) {
-  const columnCount = getColumnCount(useWindowDimensions().width, vehicles.length);
+  const { columnCount, layout } = getGridLayout(useWindowDimensions().width, vehicles.length);
   const { paddingHorizontal } = useContentStyle('wide');
   const paddingBottom = useTabBarInset();
   return (
@@ -33,7 +37,7 @@ export function VehicleGrid({ vehicles, children }: { vehicles: Vehicle[]; child
       keyExtractor={(vehicle) => vehicle.id}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <VehicleTile vehicle={item} layout={columnCount === 1 ? 'wideTile' : 'tile'} />
+          <VehicleTile vehicle={item} layout={layout} />
         </View>
       )}
       ListHeaderComponent={

@@ -1,4 +1,3 @@
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -15,6 +14,7 @@ import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { ItemList } from './item-list';
 import { VisitCard } from './visit-card';
+import { VisitDrawing } from './visit-drawing';
 
 const DONE_PAGE_SIZE = 10;
 
@@ -31,7 +31,7 @@ export function MaintenancePlanView({ vehicle }: { vehicle: Vehicle }) {
     if (firstSyncStatus === 'pending') return <Skeleton heights={[320, 56, 56]} />;
     return (
       <EmptyState
-        icon={Wrench}
+        drawing={<VisitDrawing vehicle={vehicle} />}
         title={t('maintenance.empty.title')}
         description={t('maintenance.empty.description')}
       />

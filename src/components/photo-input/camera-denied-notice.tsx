@@ -2,8 +2,8 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
 import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useServices } from '@/services/services';
 
@@ -23,7 +23,7 @@ export function CameraDeniedNotice({ onOpenGallery, alternative }: CameraDeniedN
       title={t('photoInput.denied.title')}
       message={t('photoInput.denied.message')}
     >
-      <Row wrap>
+      <Column gap="sm">
         <Button
           label={t('photoInput.denied.openGallery')}
           variant="secondary"
@@ -37,7 +37,7 @@ export function CameraDeniedNotice({ onOpenGallery, alternative }: CameraDeniedN
           compact
           onPress={openSystemSettings}
         />
-      </Row>
+      </Column>
     </Notice>
   );
 }

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoSourceButtons } from '@/components/photo-input/photo-source-buttons';
@@ -16,6 +15,7 @@ import { canEditVehicle } from '@/lib/vehicles/permissions';
 import { spacing } from '@/theme/spacing';
 import { useIsTablet } from '@/theme/use-theme';
 
+import { PhotoDrawing } from './photo-drawing';
 import { PhotoTile } from './photo-tile';
 
 const MAX_SELECTION_COUNT = 10;
@@ -44,7 +44,7 @@ export function PhotosTab({ vehicle, tabStrip }: VehicleTabProps) {
     >
       {photos.length === 0 ? (
         <EmptyState
-          icon={Images}
+          drawing={<PhotoDrawing vehicle={vehicle} />}
           title={t('photos.empty.title')}
           description={t('photos.empty.description')}
         />

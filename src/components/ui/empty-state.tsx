@@ -10,7 +10,9 @@ import { IconPlate } from './icon-plate';
 import { Text } from './text';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
+  /** A picture in place of the icon. */
+  drawing?: ReactNode;
   title: string;
   description: string;
   status?: Status;
@@ -18,11 +20,19 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, description, status, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  drawing,
+  title,
+  description,
+  status,
+  children,
+}: EmptyStateProps) {
   return (
     <Column gap="xl" style={styles.container}>
       <Column gap="lg" align="center">
-        <IconPlate icon={icon} status={status} size="large" />
+        {drawing}
+        {icon && <IconPlate icon={icon} status={status} size="large" />}
         <Column gap="xs">
           <Text role="heading" variant="heading" align="center">
             {title}

@@ -33,7 +33,9 @@ export function ScanMethod() {
 
 const styles = StyleSheet.create({
   picture: {
+    flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
     borderRadius: radius.base,

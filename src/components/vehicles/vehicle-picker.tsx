@@ -62,7 +62,7 @@ export function VehiclePicker({ vehicleId, onChange, label, noneLabel }: Vehicle
             isSelected={vehicle.id === vehicleId}
             onPress={() => onChange(vehicle)}
           >
-            <VehicleThumbnail vehicle={vehicle} width={80} />
+            <VehicleThumbnail vehicle={vehicle} width={70} />
           </PictureOption>
         ))}
         {noneLabel !== undefined && (

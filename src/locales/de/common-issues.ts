@@ -25,7 +25,7 @@ export const commonIssues: typeof english = {
   submit: 'Mängel finden',
   heading: 'Was geht oft kaputt?',
   description:
-    'Bekannte Schwachstellen für Modell, Baujahr und Motor, mit Symptomen, Kosten und Tipps für den Kauf.',
+    'Schwachstellen des Modells, mit Kosten und Kauftipps.',
   engineHint: 'Zum Beispiel 1.4 TSI. Viele Mängel betreffen nur einen Motor.',
   engineMissing: 'Trag den Motor im Profil ein, dann wird das Ergebnis genauer.',
   openRecent: 'Letztes Ergebnis öffnen',

@@ -52,7 +52,7 @@ export const diaryImport: typeof english = {
     title_one: '1 Zeile wird ausgelassen',
     title_other: '{{count, number}} Zeilen werden ausgelassen',
     row: 'Zeile {{rowNumber}}',
-    hint: 'Korrigiere die Datei und importiere sie erneut, oder trage den Rest von Hand ein. Nichts wird doppelt angelegt.',
+    hint: 'Korrigiere die Datei und importiere sie erneut oder trag den Rest von Hand ein. Nichts wird doppelt angelegt.',
     codes: {
       missing_value: 'Das Datum oder der Betrag fehlt.',
       invalid_date: 'Das ist kein gültiges Datum.',

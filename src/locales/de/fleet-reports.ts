@@ -15,7 +15,7 @@ export const fleetReports: typeof english = {
     title: 'CSV-Export',
     summary: 'Für Excel und die Buchhaltung',
     periods: {
-      allTime: 'Gesamt',
+      allTime: 'Gesamte Zeit',
       thisMonth: 'Dieser Monat',
       lastMonth: 'Letzter Monat',
       thisYear: 'Dieses Jahr',

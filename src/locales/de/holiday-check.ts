@@ -21,7 +21,7 @@ export const holidayCheck: typeof english = {
     ready: 'Keine offenen Punkte',
     incomplete: 'Check unvollständig',
   },
-  inspection: 'Haupt\u00aduntersuchung',
+  inspection: 'HU',
   nothingDue: 'Von deinen Einträgen wird demnächst nichts fällig.',
   inspectionUnknown:
     'Im Profil fehlt der HU-Termin. Sieh auf die Plakette am hinteren Kennzeichen.',

@@ -6,7 +6,7 @@ export const maintenance: typeof english = {
   empty: {
     title: 'Ein Termin statt drei',
     description:
-      'Trag ein, was nach Datum oder Kilometerstand fällig wird. Was nah beieinanderliegt, bündelt Radstand zu einem Werkstattbesuch.',
+      'Trag ein, was nach Datum oder Kilometerstand fällig wird. Was nah beieinanderliegt, bündelt Radstand zu einem Werkstatttermin.',
   },
   templates: {
     oil: 'Ölwechsel',
@@ -36,7 +36,7 @@ export const maintenance: typeof english = {
     inDistance: '{{title}} in {{distance}}',
   },
   proposed: {
-    title: 'Vorgeschlagener Werkstattbesuch',
+    title: 'Vorgeschlagener Werkstatttermin',
     book: 'Termin eintragen',
     finish: 'Schon erledigt',
   },
@@ -62,7 +62,7 @@ export const maintenance: typeof english = {
   noItemSelected: 'Wähle mindestens eine Arbeit aus.',
   later: 'Später',
   finish: {
-    title: 'Werkstattbesuch abschließen',
+    title: 'Termin abschließen',
     items: 'Was wurde gemacht?',
     confirm: 'Als erledigt markieren',
     doneTitle: 'Als erledigt markiert',

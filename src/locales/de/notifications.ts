@@ -3,7 +3,7 @@ import type { notifications as english } from '../en/notifications';
 export const notifications: typeof english = {
   title: 'Mitteilungen',
   summary: 'HU, Versicherung, Rückrufe',
-  kinds: { inspection: 'HU (TÜV)', insurance: 'Versicherung', recall: 'Neue Rückrufe' },
+  kinds: { inspection: 'HU', insurance: 'Versicherung', recall: 'Neue Rückrufe' },
   reminderTimes: '14 Tage und 1\u00a0Tag vorher',
   recallTimes: 'Täglich geprüft',
   footnote:

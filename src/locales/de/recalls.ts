@@ -5,7 +5,7 @@ export const recalls: typeof english = {
   vehicleAction: 'Rückrufe prüfen',
   free: 'Gratis',
   form: {
-    heading: 'Gibt es Rückrufe für dieses Auto?',
+    heading: 'Gibt es Rückrufe?',
     description: 'Aktuelle Behördendaten aus Deutschland und den USA, kostenlos.',
     garage: 'Aus deiner Garage',
     submit: 'Rückrufe prüfen',

@@ -23,7 +23,7 @@ export const commonIssues = {
   submit: 'Find issues',
   heading: 'What tends to break?',
   description:
-    'Known weak points of this model, year and engine, with symptoms, costs and advice for buyers.',
+    'A model’s weak points, with repair costs and advice for buyers.',
   engineHint: 'For example 1.4 TSI. Many issues affect only one engine.',
   engineMissing: 'Add the engine to this car’s profile for a more precise result.',
   openRecent: 'Open your last result',

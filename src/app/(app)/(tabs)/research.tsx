@@ -1,7 +1,9 @@
+import { CommonIssuesLink } from '@/components/common-issues/common-issues-link';
 import { CreditBadge } from '@/components/credits/credit-badge';
 import { PriceCheckCard } from '@/components/price/price-check-card';
 import { RecentResearch } from '@/components/research/recent-research';
 import { ResearchTiles } from '@/components/research/research-tiles';
+import { Column } from '@/components/ui/column';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
 
@@ -9,8 +11,11 @@ export default function ResearchHubScreen() {
   const { t } = useLocale();
   return (
     <TabScreen title={t('common.tabs.research')} actions={<CreditBadge />}>
-      <PriceCheckCard />
-      <ResearchTiles />
+      <Column gap="md">
+        <PriceCheckCard />
+        <ResearchTiles />
+        <CommonIssuesLink />
+      </Column>
       <RecentResearch />
     </TabScreen>
   );
