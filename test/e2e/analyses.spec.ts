@@ -122,6 +122,18 @@ test('a warning light prefills a maintenance item', async ({ page }) => {
   await expect(getField(page, 'Title')).toHaveValue('Check engine light');
 });
 
+test('Research finds the common issues of a model that is not in the garage', async ({ page }) => {
+  await openApp(page, '/research', await createAccount());
+  await pressButton(page, /^Common issues/);
+  await getField(page, 'Make').fill('VW');
+  await getField(page, 'Model').fill('Golf');
+  await getField(page, 'Year').fill('2017');
+
+  await startPaidAnalysis(page, 'Find issues');
+
+  await expect(page.getByText('3 known issues')).toBeVisible();
+});
+
 test('the common issues of a scanned car can be shared as a PDF', async ({ page }) => {
   await openApp(page, '/vehicle-scan', await createAccount());
   await analyzePhoto(page, 'Identify vehicle');

@@ -107,7 +107,7 @@ test('vehicle scan at the vehicle limit', async ({ page, t }) => {
 
 test('common issues and holiday check', async ({ page, t }) => {
   const vehicleId = await openWithGarage(page, '/common-issues');
-  await saveWhenVisible(page, t('commonIssues.description'), 'common-issues-input');
+  await saveWhenVisible(page, t('research.outline.weakPoints'), 'common-issues-input');
   await startPaidAnalysis(page, t('commonIssues.submit'), t);
   await saveResult(page, 'common-issues-result');
 

@@ -99,7 +99,7 @@ GERMAN_TEXTS = PriceTexts(
     message_offer="Wenn bei der Probefahrt alles passt, kann ich Ihnen {price} anbieten.",
     message_closing="Viele Grüße",
     standard_questions=[
-        "Ist das Scheckheft lückenlos, und gibt es die Rechnungen?",
+        "Ist das Serviceheft lückenlos, und gibt es die Rechnungen?",
         "Hatte das Auto einen Unfall, oder wurde es nachlackiert?",
         "Welche Mängel gibt es, und welche Reparaturen stehen an?",
         "Wie viele Vorbesitzer gab es, und warum wird das Auto verkauft?",

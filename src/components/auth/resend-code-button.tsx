@@ -1,11 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useCurrentTime } from '@/lib/dates/use-current-time';
 import { showErrorToast, showToast } from '@/lib/feedback/toast-store';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { spacing } from '@/theme/spacing';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -23,17 +26,22 @@ export function ResendCodeButton({ onResend }: { onResend(): Promise<unknown> })
     onError: showErrorToast,
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text tone="muted" align="center" style={styles.countdown}>
+        {t('auth.code.resendCountdown', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
+
   return (
     <Button
-      label={
-        remainingSeconds > 0
-          ? t('auth.code.resendCountdown', { seconds: remainingSeconds })
-          : t('auth.code.resend')
-      }
+      label={t('auth.code.resend')}
       variant="plain"
-      disabled={remainingSeconds > 0}
       loading={resendRequest.isPending}
       onPress={resendRequest.mutate}
     />
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: spacing.lg } });

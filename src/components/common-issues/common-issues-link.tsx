@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
 import { CreditCostBadge } from '@/components/research/credit-cost-badge';
-import { KIND_ICONS } from '@/components/research/kind-icons';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { usePaidAction } from '@/lib/research/use-paid-action';
 
 /** Opens the form for a model that is not in the garage. */

@@ -58,5 +58,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.small,
   },
-  selectedSegment: { backgroundColor: colors.page, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selectedSegment: { backgroundColor: colors.page, boxShadow: `0 0 0 1px ${colors.borderStrong}` },
 }));

@@ -24,8 +24,7 @@ export const commonIssues: typeof english = {
     'Von einer KI zum Modell allgemein verfasst, keine Diagnose eines einzelnen Autos. Laufleistungen und Kosten sind geschätzt.',
   submit: 'Mängel finden',
   heading: 'Was geht oft kaputt?',
-  description:
-    'Schwachstellen des Modells, mit Kosten und Kauftipps.',
+  description: 'Schwachstellen des Modells, mit Kosten und Kauftipps.',
   engineHint: 'Zum Beispiel 1.4 TSI. Viele Mängel betreffen nur einen Motor.',
   engineMissing: 'Trag den Motor im Profil ein, dann wird das Ergebnis genauer.',
   openRecent: 'Letztes Ergebnis öffnen',

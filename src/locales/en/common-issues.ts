@@ -22,8 +22,7 @@ export const commonIssues = {
     'Written by AI about this model in general, not a diagnosis of one car. Mileages and costs are estimates.',
   submit: 'Find issues',
   heading: 'What tends to break?',
-  description:
-    'A model’s weak points, with repair costs and advice for buyers.',
+  description: 'A model’s weak points, with repair costs and advice for buyers.',
   engineHint: 'For example 1.4 TSI. Many issues affect only one engine.',
   engineMissing: 'Add the engine to this car’s profile for a more precise result.',
   openRecent: 'Open your last result',

@@ -20,7 +20,7 @@ from radstand.price.advice import AdviceReply
 PHOTO_ADVERT = "VW Golf 1.4 TSI, EZ 05/2017, 84.200 km, 92 kW, Benzin, Schaltgetriebe, 12.000 €"
 QUESTIONS = [
     ("When was the timing belt last changed?", "Wann wurde der Zahnriemen zuletzt gewechselt?"),
-    ("Is the service history complete?", "Ist das Scheckheft lückenlos?"),
+    ("Is the service history complete?", "Ist das Serviceheft lückenlos?"),
     ("Has the car ever lost coolant?", "Hat das Auto schon einmal Kühlwasser verloren?"),
     ("Sample: is the clutch still the first one?", "Beispiel: Ist noch die erste Kupplung drin?"),
 ]

@@ -81,9 +81,9 @@ export const catalog: typeof english = {
     keywords: 'Gebrauchtwagen Autokauf kaufen Besichtigung',
   },
   'inspection-preparation': {
-    title: 'HU-Check',
+    title: 'HU-Vorbereitung',
     description: 'Fit für die Haupt\u00aduntersuchung',
-    keywords: 'TÜV Dekra Plakette Vorbereitung',
+    keywords: 'TÜV Dekra Plakette Check',
   },
   'tyre-size': {
     title: 'Reifengrößen',
