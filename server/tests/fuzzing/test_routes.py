@@ -1,3 +1,4 @@
+from dev.accounts import sign_in_test_account
 import os
 from random import Random
 
@@ -60,7 +61,9 @@ def generator(request, app, known_values):
     return ValueGenerator(Random(request.param), definitions, known_values)
 
 
-async def test_every_route_returns_success_or_an_expected_error(app, fleet, generator):
+async def test_every_route_returns_success_or_an_expected_error(app, resources, fleet, generator, caplog):
+    await sign_in_test_account(resources, fleet.admin.account.email, balance=100)
+
     for route in list_routes(app.openapi()):
         has_input = "parameters" in route.operation or "requestBody" in route.operation
         for _ in range(REQUESTS_PER_ROUTE if has_input else 1):
@@ -70,6 +73,8 @@ async def test_every_route_returns_success_or_an_expected_error(app, fleet, gene
             response = await fleet.admin.request(**request)
 
             assert not response.is_error or response.json().keys() == {"code", "detail"}, request
+            # An analysis logs an unexpected exception, and then returns 503.
+            assert "Traceback" not in caplog.text, request
 
 
 async def test_no_route_accepts_the_id_of_another_account(app, create_signed_in_client, generator):
