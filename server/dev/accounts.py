@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from radstand.auth.schemas import Credentials
 from radstand.auth.service import build_credentials, create_user_session, get_or_create_user
-from radstand.credits.models import LedgerEntry, LedgerReason
-from radstand.credits.service import get_balance
+from radstand.ledger.models import LedgerEntry, LedgerReason
+from radstand.ledger.service import get_balance
 from radstand.resources import Resources
 from radstand.users.models import Plan
 

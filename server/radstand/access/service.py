@@ -3,16 +3,16 @@
 from collections.abc import Callable, Collection
 from dataclasses import dataclass
 from datetime import timedelta
-from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Subquery, false, func, literal, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from radstand.access.models import AccessRole
 from radstand.database import get_current_time
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError
-from radstand.organizations.models import (
+from radstand.memberships.models import (
     FLEET_PLANS,
     IS_ACTIVE_MEMBER,
     IS_CURRENT_ASSIGNMENT,
@@ -25,12 +25,6 @@ from radstand.vehicles.models import Vehicle
 from radstand.versions.models import SyncedRow
 
 LATE_RECORD_PERIOD = timedelta(days=30)
-
-
-class AccessRole(StrEnum):
-    OWNER = auto()
-    ADMIN = auto()
-    DRIVER = auto()
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,7 @@
 from sqlalchemy import delete, select
 
 from radstand.auth.models import VerificationCode
-from radstand.organizations.models import IS_INVITED, Membership, Organization
+from radstand.memberships.models import IS_INVITED, Membership, Organization
 from radstand.photos.files import delete_vehicle_files
 from radstand.resources import Resources
 from radstand.users.models import User

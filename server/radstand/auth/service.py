@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from radstand.auth.models import UserSession
 from radstand.auth.schemas import Credentials
 from radstand.auth.tokens import encode_token
-from radstand.credits.models import LedgerEntry, LedgerReason
 from radstand.database import get_current_time
+from radstand.ledger.models import LedgerEntry, LedgerReason
 from radstand.settings import Settings
 from radstand.users.models import User
 from radstand.users.schemas import Account

@@ -10,10 +10,10 @@ from radstand.billing.models import Store, StoreRefund, StoreTransaction
 from radstand.billing.ownership import find_owner_id, list_related_transactions
 from radstand.billing.plans import IS_REFUNDED, list_active_periods, update_user_plan
 from radstand.billing.purchase import SubscriptionState, VerifiedPurchase
-from radstand.credits.models import LedgerEntry, LedgerReason
 from radstand.database import acquire_advisory_lock
 from radstand.error_codes import ErrorCode
 from radstand.errors import ConflictError, ForbiddenError
+from radstand.ledger.models import LedgerEntry, LedgerReason
 from radstand.resources import Resources
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from radstand.credits.models import LedgerReason
+from radstand.ledger.models import LedgerReason
 from radstand.schemas import ApiModel
 
 

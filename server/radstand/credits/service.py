@@ -3,14 +3,10 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from radstand.credits.models import LedgerEntry
 from radstand.credits.schemas import CreditEntry, CreditsPage
+from radstand.ledger.models import LedgerEntry
+from radstand.ledger.service import get_balance
 from radstand.pagination import Page
-
-
-async def get_balance(session: AsyncSession, user_id: UUID) -> int:
-    query = select(func.sum(LedgerEntry.delta)).where(LedgerEntry.user_id == user_id)
-    return await session.scalar(query) or 0
 
 
 async def get_credits_page(session: AsyncSession, user_id: UUID, page: Page) -> CreditsPage:

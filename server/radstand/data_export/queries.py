@@ -8,7 +8,7 @@ from sqlalchemy import Column, ColumnElement, Table, and_, any_, case, func, or_
 
 from radstand.batches import BatchQuery
 from radstand.database import Base
-from radstand.organizations.models import IS_INVITED, Membership, Organization
+from radstand.memberships.models import IS_INVITED, Membership, Organization
 from radstand.users.models import User
 
 BATCH_SIZE = 1000

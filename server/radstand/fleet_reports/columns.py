@@ -4,14 +4,19 @@ from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, select
 from sqlalchemy.orm import Bundle
 
 from radstand.batches import RowQuery
 from radstand.diary.models import DiaryEntry
 from radstand.fleet_reports.parameters import DateRange
 from radstand.fleet_reports.schemas import VehicleLabel
-from radstand.organizations.models import IS_CURRENT_ASSIGNMENT, Assignment, Membership
+from radstand.memberships.models import (
+    IS_ACTIVE_MEMBER,
+    IS_CURRENT_ASSIGNMENT,
+    Assignment,
+    Membership,
+)
 from radstand.trips.models import Trip
 from radstand.users.models import User
 from radstand.vehicles.models import Vehicle
@@ -22,8 +27,10 @@ VEHICLE_LABEL: Bundle[Any] = Bundle(
 MODEL_NAME = Vehicle.make + " " + Vehicle.model
 VEHICLE_NAME = func.coalesce(Vehicle.plate, Vehicle.nickname, MODEL_NAME)
 MEMBER_NAME = func.coalesce(Membership.name, Membership.email)
+# Equals Membership.email, for a query that joins User.
+JOINED_MEMBER_EMAIL = case((IS_ACTIVE_MEMBER, User.email), else_=Membership.invite_email)
 # Requires join_author. NULL for a deleted account.
-AUTHOR_NAME = func.coalesce(Membership.name, User.email)
+AUTHOR_NAME = func.coalesce(Membership.name, JOINED_MEMBER_EMAIL)
 TRIP_DISTANCE = Trip.end_km - Trip.start_km
 
 ASSIGNED_MEMBERS = (

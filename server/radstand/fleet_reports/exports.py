@@ -14,9 +14,9 @@ from radstand.fleet_reports import columns
 from radstand.fleet_reports.export_texts import get_labels
 from radstand.fleet_reports.parameters import DateRange
 from radstand.language import Language
-from radstand.organizations.models import Membership
+from radstand.memberships.models import Membership
+from radstand.mileage.service import build_highest_mileage_column
 from radstand.trips.models import Trip
-from radstand.vehicles.mileage import build_highest_mileage_column
 from radstand.vehicles.models import Vehicle
 
 ENUM_COLUMN_NAMES = {"status", "role", "purpose", "category", "fuel_unit", "area"}

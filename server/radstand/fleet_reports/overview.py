@@ -9,7 +9,7 @@ from radstand.fleet_reports.costs import sum_monthly_costs
 from radstand.fleet_reports.parameters import DateRange
 from radstand.fleet_reports.recalls import IS_RECALL_CHECKED, OPEN_RECALL_COUNT
 from radstand.fleet_reports.schemas import FleetCounts, FleetOverview, MonthlyDistance
-from radstand.organizations.models import IS_ACTIVE_MEMBER, Membership
+from radstand.memberships.models import IS_ACTIVE_MEMBER, Membership
 from radstand.trips.models import Trip
 from radstand.vehicles.models import Vehicle
 

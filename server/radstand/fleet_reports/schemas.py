@@ -8,7 +8,7 @@ from pydantic import Field
 from radstand.audits.schemas import AuditItem, AuditPlanValues
 from radstand.damages.models import DamageArea
 from radstand.diary.models import DiaryCategory
-from radstand.organizations.models import MemberRole, MemberStatus
+from radstand.memberships.models import MemberRole, MemberStatus
 from radstand.organizations.schemas import FleetContact
 from radstand.recalls.categories import RecallCategory
 from radstand.recalls.schemas import RecallSource

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, true
 
-from radstand.fleet_reports.columns import MODEL_NAME
-from radstand.organizations.models import Membership
+from radstand.fleet_reports.columns import JOINED_MEMBER_EMAIL, MODEL_NAME
+from radstand.memberships.models import Membership
 from radstand.users.models import User
 from radstand.vehicles.models import Vehicle
 
@@ -48,7 +48,7 @@ def match_vehicle_or_author(
         select(User.id)
         .join(Membership)
         .where(Membership.organization_id == organization_id)
-        .where(match_text(search, Membership.name, User.email))
+        .where(match_text(search, Membership.name, JOINED_MEMBER_EMAIL))
     )
     return or_(
         vehicle_id.in_(vehicle_ids.where(match_vehicle(search)).correlate(None)),

@@ -29,8 +29,8 @@ from radstand.fleet_reports.search import (
     match_vehicle,
     match_vehicle_or_author,
 )
-from radstand.organizations.models import Membership, MemberStatus
-from radstand.vehicles.mileage import build_highest_mileage_column
+from radstand.memberships.models import Membership, MemberStatus
+from radstand.mileage.service import build_highest_mileage_column
 from radstand.vehicles.models import Vehicle
 
 DRIVER_ARRAY = columns.build_object_array(

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.database import get_current_time
-from radstand.organizations.models import IS_CURRENT_ASSIGNMENT, Assignment, Membership
+from radstand.memberships.models import IS_CURRENT_ASSIGNMENT, Assignment, Membership
 from radstand.organizations.vehicles import check_fleet_vehicles
 
 

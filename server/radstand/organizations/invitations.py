@@ -9,14 +9,14 @@ from radstand.error_codes import ErrorCode
 from radstand.errors import ApiError, ConflictError, NotFoundError
 from radstand.language import Language
 from radstand.mail.service import send_mail
-from radstand.organizations.assignments import assign_vehicles
-from radstand.organizations.models import (
+from radstand.memberships.models import (
     IS_INVITED,
     Assignment,
     Membership,
     MemberStatus,
     Organization,
 )
+from radstand.organizations.assignments import assign_vehicles
 from radstand.organizations.schemas import InvitationRequest, ReceivedInvitation
 from radstand.organizations.service import check_has_no_organization
 from radstand.organizations.texts import build_invitation_mail

@@ -5,8 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.error_codes import ErrorCode
 from radstand.errors import ConflictError, NotFoundError
-from radstand.organizations.assignments import end_assignments
-from radstand.organizations.models import (
+from radstand.memberships.models import (
     IS_CURRENT_ASSIGNMENT,
     Assignment,
     MemberRole,
@@ -14,6 +13,7 @@ from radstand.organizations.models import (
     MemberStatus,
     Organization,
 )
+from radstand.organizations.assignments import end_assignments
 from radstand.organizations.schemas import FleetMember, MemberValues
 from radstand.pagination import Page
 

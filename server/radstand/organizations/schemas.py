@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from radstand.organizations.models import MemberRole, MemberStatus
+from radstand.memberships.models import MemberRole, MemberStatus
 from radstand.schemas import ApiModel, EmailAddress, ShortText
 from radstand.users.models import Plan
 from radstand.vehicles.schemas import VehicleValues

@@ -7,8 +7,7 @@ from radstand.damages.models import Damage
 from radstand.diary.models import DiaryEntry
 from radstand.error_codes import ErrorCode
 from radstand.errors import ConflictError, ForbiddenError
-from radstand.organizations.access import find_fleet_access
-from radstand.organizations.models import (
+from radstand.memberships.models import (
     FLEET_PLANS,
     IS_ACTIVE_MEMBER,
     MemberRole,
@@ -16,6 +15,7 @@ from radstand.organizations.models import (
     MemberStatus,
     Organization,
 )
+from radstand.memberships.service import find_fleet_access
 from radstand.organizations.schemas import FleetContact, FleetContents, FleetOrganization
 from radstand.photos.files import delete_vehicle_files
 from radstand.resources import Resources

@@ -7,10 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from radstand.access.service import get_accessible_vehicle
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError
-from radstand.organizations.models import Organization
+from radstand.memberships.models import Organization
 from radstand.organizations.schemas import FleetVehicleRequest
 from radstand.vehicles.models import Vehicle
 from radstand.vehicles.service import create_vehicle
+from radstand.versions.models import Tombstone
 from radstand.versions.service import lock_counters, save_rows
 
 
@@ -32,6 +33,8 @@ async def add_vehicle(
     # The lock makes a retry wait for the first request.
     await session.get(Organization, organization_id, with_for_update={"key_share": True})
     vehicle_id = uuid5(organization_id, str(request.request_id))
+    if await session.get(Tombstone, (Vehicle.__tablename__, vehicle_id)):
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"vehicle_id={vehicle_id} is deleted")
     columns = request.model_dump(by_alias=False, exclude={"request_id"})
     vehicle = await session.get(Vehicle, vehicle_id)
     if vehicle is None:

@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlalchemy import select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from radstand.access.models import AccessRole
 from radstand.access.service import (
-    AccessRole,
     DriverAccess,
     build_read_condition,
     select_recent_unassignments,

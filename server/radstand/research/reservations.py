@@ -7,11 +7,11 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.access.service import get_accessible_vehicle
-from radstand.credits.models import LedgerEntry, LedgerReason
-from radstand.credits.service import get_balance
 from radstand.database import get_current_time
 from radstand.error_codes import ErrorCode
 from radstand.errors import NotFoundError, PaymentRequiredError, RateLimitError
+from radstand.ledger.models import LedgerEntry, LedgerReason
+from radstand.ledger.service import get_balance
 from radstand.research.models import Research, ResearchStatus
 from radstand.research.service import find_own_research, lock_own_research
 from radstand.resources import Resources

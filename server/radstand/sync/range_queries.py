@@ -19,9 +19,9 @@ from sqlalchemy import (
     union,
 )
 
+from radstand.mileage.service import build_highest_mileage_column
 from radstand.sync.paging import VersionRange
 from radstand.sync.registry import RECORD_TYPES
-from radstand.vehicles.mileage import build_highest_mileage_column
 from radstand.vehicles.models import Vehicle
 from radstand.versions.models import SyncedRow, Tombstone
 

@@ -5,7 +5,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from radstand.access.service import AccessRole, DriverAccess
+from radstand.access.models import AccessRole
+from radstand.access.service import DriverAccess
 from radstand.resources import Resources
 from radstand.versions.models import SyncedRow
 from radstand.versions.schemas import RecordValues

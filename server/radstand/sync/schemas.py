@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from radstand.access.service import AccessRole
+from radstand.access.models import AccessRole
 from radstand.database import get_current_time
 from radstand.schemas import ApiModel, ShortText
 from radstand.sync.registry import RecordsByType

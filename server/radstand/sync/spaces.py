@@ -8,8 +8,8 @@ from sqlalchemy import Subquery, Uuid, bindparam, func, literal, select, union_a
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from radstand.access.models import AccessRole
 from radstand.access.service import (
-    AccessRole,
     find_lapsed_vehicle_ids,
     select_recent_unassignments,
     select_vehicle_users,

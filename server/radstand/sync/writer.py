@@ -4,7 +4,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from radstand.access.service import AccessRole, can_write_row
+from radstand.access.models import AccessRole
+from radstand.access.service import can_write_row
 from radstand.database import get_current_time
 from radstand.sync.changes import (
     ChangeRejectedError,

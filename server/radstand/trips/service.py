@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from radstand.access.service import AccessRole
+from radstand.access.models import AccessRole
 from radstand.trips.models import Trip
 from radstand.trips.schemas import TripValues
 

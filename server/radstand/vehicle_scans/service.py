@@ -3,7 +3,7 @@ from radstand.database import get_current_time
 from radstand.error_codes import ErrorCode
 from radstand.errors import ForbiddenError, InvalidInputError
 from radstand.language import Language
-from radstand.organizations.access import find_fleet_access
+from radstand.memberships.service import find_fleet_access
 from radstand.resources import Resources
 from radstand.users.models import User
 from radstand.vehicle_scans.fields import check_fields

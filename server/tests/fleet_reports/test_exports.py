@@ -8,7 +8,7 @@ from radstand.damages.models import DamageArea
 from radstand.diary.models import DiaryCategory, FuelUnit
 from radstand.fleet_reports.export_texts import LABELS
 from radstand.fleet_reports.exports import ExportKind
-from radstand.organizations.models import MemberRole, MemberStatus
+from radstand.memberships.models import MemberRole, MemberStatus
 from radstand.trips.models import TripPurpose
 from radstand.users.models import Plan
 from tests.fleet_reports.support import add_cost, add_damage, add_trip

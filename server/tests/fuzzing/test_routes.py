@@ -1,9 +1,9 @@
-from dev.accounts import sign_in_test_account
 import os
 from random import Random
 
 import pytest
 
+from dev.accounts import sign_in_test_account
 from dev.stand_ins.portals.stand_in import SAMPLE_LINKS
 from tests.fuzzing.requests import generate_request, list_routes
 from tests.fuzzing.values import ValueGenerator
@@ -61,7 +61,9 @@ def generator(request, app, known_values):
     return ValueGenerator(Random(request.param), definitions, known_values)
 
 
-async def test_every_route_returns_success_or_an_expected_error(app, resources, fleet, generator, caplog):
+async def test_every_route_returns_success_or_an_expected_error(
+    app, resources, fleet, generator, caplog
+):
     await sign_in_test_account(resources, fleet.admin.account.email, balance=100)
 
     for route in list_routes(app.openapi()):

@@ -22,9 +22,18 @@ async def change_email_after_leaving(fleet, resources):
     await set_email(resources, fleet.driver, "private@example.com")
 
 
-@pytest.mark.parametrize("path", ["/fleet/members", "/fleet/exports/drivers"])
+@pytest.mark.parametrize(
+    "path",
+    ["/fleet/members", "/fleet/exports/drivers", "/fleet/exports/trips", "/fleet/dashboard/trips"],
+)
 async def test_admin_sees_only_the_address_at_the_time_of_leaving(fleet, path):
     response = await fleet.admin.get(path)
 
     assert "work@example.com" in response.text
     assert "private@example.com" not in response.text
+
+
+async def test_trip_search_does_not_match_the_later_address(fleet):
+    response = await fleet.admin.get("/fleet/dashboard/trips", params={"search": "private@"})
+
+    assert response.json()["rows"] == []

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from radstand.database import get_current_time
-from radstand.organizations.models import Assignment
+from radstand.memberships.models import Assignment
 from tests.organizations.support import COST_VALUES, DAMAGE_VALUES, TRIP_VALUES
 from tests.photos.support import seed_uploaded_photo
 from tests.sync.support import Installation, build_change, pull_records, seed_record

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from radstand.access.service import AccessRole
+from radstand.access.models import AccessRole
 from radstand.photos.access import is_photo_change_allowed
 from radstand.photos.schemas import PhotoValues
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from radstand.organizations.models import (
+from radstand.memberships.models import (
     FLEET_PLANS,
     IS_ACTIVE_MEMBER,
     MemberRole,
