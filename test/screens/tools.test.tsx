@@ -47,7 +47,7 @@ it.each([
   await screen.findByText('Costs');
 
   for (const [toolId, expectedLabel] of Object.entries(expectedLabelByToolId)) {
-    await act(async () => router.replace(`/tools/${toolId as ToolId}`));
+    act(() => router.replace(`/tools/${toolId as ToolId}`));
 
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
   }
@@ -67,7 +67,7 @@ it('marks the down payment when the price falls below it', async () => {
   await renderApp('/tools/financing', await createAccount());
   const priceInput = await screen.findByLabelText('Purchase price');
 
-  await act(async () => fireEvent.changeText(priceInput, '4000'));
+  fireEvent.changeText(priceInput, '4000');
 
   expect(
     await screen.findByText('The down payment must be lower than the price.'),
