@@ -73,10 +73,8 @@ test('price result and its dialogs', async ({ page, t }) => {
 
 test('fair price with a selected offer', async ({ page, t }) => {
   await checkLink(page, t, SAMPLE_LINKS.fair);
-  await page
-    .getByRole('img')
-    .filter({ hasText: t('price.comparison.thisCar') })
-    .tap();
+  const offerChart = page.getByRole('img').filter({ hasText: 'km' });
+  await offerChart.tap();
   await expect(page.getByRole('link', { name: 'Golf' })).toBeVisible();
   await saveScreenshot(page, 'price-fair');
 });
