@@ -50,7 +50,7 @@ export const diary: typeof english = {
     fuelHint: 'Menge, Preis, Betrag: Zwei Angaben reichen.',
     isFull: { litre: 'Vollgetankt', kwh: 'Vollgeladen' },
     isFullHint: 'Bei Teilfüllung ausschalten.',
-    isPreviousMissed: 'Vorherige Tankung fehlt',
+    isPreviousMissed: 'Vorherige Füllung fehlt',
     isPreviousMissedHint: 'Die Lücke zählt dann nicht zum Verbrauch.',
   },
   mileageWarning: {

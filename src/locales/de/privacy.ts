@@ -3,7 +3,7 @@ import type { privacy as english } from '../en/privacy';
 export const privacy: typeof english = {
   title: 'Datenschutz',
   link: 'Datenschutz',
-  headline: 'Dein Auto, deine Daten',
+  headline: 'Dein Auto, deine\u00a0Daten',
   highlights: {
     servers: 'Auf Servern in Deutschland',
     tracking: 'Kein Tracking, keine Werbung',
