@@ -3,8 +3,11 @@ import { execSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './test/support/addresses';
+import { getApiPort, PREVIEW_PORT, PREVIEW_URL } from './test/support/addresses';
 import { DESKTOP_OPTIONS } from './test/support/dashboard';
+
+const WORKER_COUNT = 2;
+const API_PORTS = Array.from({ length: WORKER_COUNT }, (_, index) => getApiPort(index));
 
 const SCREENSHOT_VARIANTS = [
   { name: 'phone', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light' },
@@ -24,13 +27,13 @@ const DASHBOARD_DIRECTORY = resolve('dashboard/dist');
 mkdirSync(DASHBOARD_DIRECTORY, { recursive: true });
 
 function findChromiumPath(): string {
-  const command = 'command -v chromium || command -v chromium-browser';
+  const command =
+    'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser';
   return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
 }
 
 export default defineConfig({
-  // All tests share the server's stand-ins.
-  workers: 1,
+  workers: WORKER_COUNT,
   forbidOnly: true,
   timeout: 60_000,
   expect: { timeout: 10_000 },
@@ -43,7 +46,10 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 10_000,
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
@@ -62,13 +68,13 @@ export default defineConfig({
     })),
   ],
   webServer: [
-    {
-      command: `.venv/bin/python -m dev --temporary --host 127.0.0.1 --port ${API_PORT}`,
+    ...API_PORTS.map((port) => ({
+      command: `.venv/bin/python -m dev --temporary --host 127.0.0.1 --port ${port}`,
       cwd: 'server',
       env: { DASHBOARD_DIRECTORY },
-      url: `${API_URL}/health`,
-      gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
-    },
+      url: `http://127.0.0.1:${port}/health`,
+      gracefulShutdown: { signal: 'SIGINT' as const, timeout: 10_000 },
+    })),
     {
       command: `vite preview --outDir dev/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --strictPort`,
       url: PREVIEW_URL,
