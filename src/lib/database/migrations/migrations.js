@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: c0c61a862a4bcc9ff9db28422e407bc540d3917f69a19aba391606a06d1fce0f
+  
