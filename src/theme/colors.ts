@@ -41,7 +41,7 @@ function darkenText(step11: string, step12: string): string {
 const lightColors = {
   ...buildGrayRoles(gray),
   raised: gray.gray1,
-  glass: whiteA.whiteA11,
+  glass: whiteA.whiteA12,
   shadow: blackA.blackA2,
   scrim: blackA.blackA6,
   success: {
@@ -63,7 +63,7 @@ export type Colors = typeof lightColors;
 const darkColors: Colors = {
   ...buildGrayRoles(grayDark),
   raised: grayDark.gray2,
-  glass: `${grayDark.gray2}e6`,
+  glass: `${grayDark.gray2}f2`,
   shadow: blackA.blackA6,
   scrim: blackA.blackA9,
   success: { fill: greenDark.green3, solid: greenDark.green9, text: greenDark.green11 },
