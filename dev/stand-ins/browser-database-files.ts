@@ -5,13 +5,15 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { createSqlJsDatabaseFiles } from './sql-js-database-files';
 
-async function loadDatabase(fileName: string): Promise<Database> {
-  const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-  return new sqlJs.Database(Uint8Array.fromBase64(localStorage.getItem(fileName) ?? ''));
-}
-
 /** Keeps each database in memory, and in localStorage (about 5 MB) between page loads. */
 export function createBrowserDatabaseFiles(): DatabaseFiles {
+  const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
+
+  async function loadDatabase(fileName: string): Promise<Database> {
+    const sqlJs = await sqlJsPromise;
+    return new sqlJs.Database(Uint8Array.fromBase64(localStorage.getItem(fileName) ?? ''));
+  }
+
   const openDatabases = new Map<string, Database>();
   const files = createSqlJsDatabaseFiles(loadDatabase, openDatabases);
   addEventListener('pagehide', () => {
