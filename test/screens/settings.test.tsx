@@ -78,3 +78,11 @@ it('tells a driver that their records stay with the fleet', async () => {
 
   expect(await screen.findByText(/stay with the fleet, without your name/)).toBeOnTheScreen();
 });
+
+it('asks for confirmation when signing out from Settings', async () => {
+  await renderApp('/settings', await createAccount());
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
+});

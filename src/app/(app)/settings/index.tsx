@@ -1,3 +1,4 @@
+import { SignOutButton } from '@/components/account/sign-out-button';
 import { PrivacySummaryCard } from '@/components/legal/privacy-summary-card';
 import { AboutSection } from '@/components/settings/about-section';
 import { AppVersion } from '@/components/settings/app-version';
@@ -22,6 +23,7 @@ export default function SettingsScreen() {
           <>
             <DataSection />
             <AboutSection />
+            <SignOutButton />
           </>
         }
       />
