@@ -13,7 +13,9 @@ const SCREENSHOT_VARIANTS = [
   { name: 'phone', width: 390, height: 844, locale: 'en-GB', colorScheme: 'light' },
   { name: 'phone-dark-de', width: 390, height: 844, locale: 'de-DE', colorScheme: 'dark' },
   { name: 'small-de', width: 320, height: 640, locale: 'de-DE', colorScheme: 'light' },
+  { name: 'small-dark', width: 320, height: 640, locale: 'en-GB', colorScheme: 'dark' },
   { name: 'tablet', width: 1024, height: 768, locale: 'en-GB', colorScheme: 'light' },
+  { name: 'tablet-dark-de', width: 768, height: 1024, locale: 'de-DE', colorScheme: 'dark' },
 ] as const;
 
 const DASHBOARD_VARIANTS = [
