@@ -3,6 +3,7 @@
 from typing import Annotated, Any
 
 from pydantic import (
+    AfterValidator,
     BaseModel,
     ConfigDict,
     Field,
@@ -26,12 +27,16 @@ def discard_invalid_value(value: Any, validate: ValidatorFunctionWrapHandler) ->
         return None
 
 
+def remove_empty_texts(texts: list[str]) -> list[str]:
+    return [text for text in texts if text]
+
+
 AiName = Annotated[ShortText | None, WrapValidator(discard_invalid_value)]
 AiDate = Annotated[CalendarDate | None, WrapValidator(discard_invalid_value)]
 AiText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=1000, pattern=NO_NUL_PATTERN)
 ]
-AiTextList = Annotated[list[AiText], Field(max_length=20)]
+AiTextList = Annotated[list[AiText], Field(max_length=20), AfterValidator(remove_empty_texts)]
 EstimatedEuros = Annotated[int, Field(ge=0, le=MAX_ESTIMATE_EUROS)]
 
 

@@ -22,7 +22,8 @@ a printed amount, even if it looks wrong: the app checks the arithmetic itself.
 workshops and chains; otherwise unknown.
 - linePricesIncludeVat: false if VAT is added below the lines, as on most workshop invoices.
 - workUnitsPerHour: only if the invoice says how many AW make an hour.
-- netCents, vatPercent, vatCents: null if not printed, or if there are several VAT rates.
+- netCents, vatPercent, vatCents: null if not printed. If there are several VAT rates, vatPercent \
+is null, and netCents and vatCents are the sums over all rates.
 - addedAfterVatCents: the sum of amounts added outside the net total, such as a passed-through \
 inspection fee or tax on exchange parts (Altteilsteuer). Do not list these as lines.
 - totalCents: the final total including VAT, before any deposit or payment is deducted.

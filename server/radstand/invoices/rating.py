@@ -20,6 +20,7 @@ def compare_with_market(amount_cents: int, market_range: CostRange) -> MarketCom
 
 
 def compare_line_sum(lines: list[InvoiceLine]) -> MarketComparison | None:
+    """Compare the lines that have a market range, less their share of the discounts."""
     comparisons = [line.comparison for line in lines if line.comparison]
     if not comparisons:
         return None
@@ -27,9 +28,10 @@ def compare_line_sum(lines: list[InvoiceLine]) -> MarketComparison | None:
         min_cents=sum(comparison.market_range.min_cents for comparison in comparisons),
         max_cents=sum(comparison.market_range.max_cents for comparison in comparisons),
     )
-    charged_cents = sum(comparison.amount_cents for comparison in comparisons)
-    discount_cents = sum(-line.gross_cents for line in lines if line.gross_cents < 0)
-    return compare_with_market(max(charged_cents - discount_cents, 0), market_range)
+    compared_cents = sum(comparison.amount_cents for comparison in comparisons)
+    undiscounted_cents = sum(line.gross_cents for line in lines if line.gross_cents > 0)
+    paid_share = max(sum(line.gross_cents for line in lines), 0) / undiscounted_cents
+    return compare_with_market(round(compared_cents * paid_share), market_range)
 
 
 def rate_invoice(

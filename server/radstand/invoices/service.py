@@ -12,6 +12,8 @@ from radstand.language import Language
 from radstand.research.schemas import CostRange
 from radstand.resources import Resources
 
+FUEL_QUANTITY_DECIMALS = 3
+
 
 def build_line(invoice: InvoiceReply, line: LineReply) -> InvoiceLine:
     gross_cents = convert_to_gross_cents(invoice, line.total_cents)
@@ -25,12 +27,21 @@ def build_line(invoice: InvoiceReply, line: LineReply) -> InvoiceLine:
 
 
 def find_fuel_purchase(invoice: InvoiceReply) -> FuelPurchase | None:
-    """Return the first fuel line, so that shop items do not count as fuel."""
-    for line in invoice.lines:
-        if line.is_fuel and line.unit in {"litre", "kwh"} and line.quantity and line.quantity > 0:
-            amount_cents = convert_to_gross_cents(invoice, line.total_cents)
-            return FuelPurchase(quantity=line.quantity, unit=line.unit, amount_cents=amount_cents)
-    return None
+    """Sum the fuel lines that have the unit of the first one. Shop items do not count."""
+    fuel_lines = [
+        line
+        for line in invoice.lines
+        if line.is_fuel and line.unit in {"litre", "kwh"} and (line.quantity or 0) > 0
+    ]
+    if not fuel_lines:
+        return None
+    unit = fuel_lines[0].unit
+    lines = [line for line in fuel_lines if line.unit == unit]
+    return FuelPurchase(
+        quantity=round(sum(line.quantity or 0 for line in lines), FUEL_QUANTITY_DECIMALS),
+        unit=unit,
+        amount_cents=convert_to_gross_cents(invoice, sum(line.total_cents for line in lines)),
+    )
 
 
 def evaluate_invoice(invoice: InvoiceReply) -> InvoiceResult:

@@ -17,7 +17,8 @@ def get_legal_vat_percent(invoice: InvoiceReply) -> float | None:
     # A small business charges no VAT (UStG section 19).
     if invoice.vat_cents == 0 or invoice.vat_percent == 0:
         return 0
-    if not is_german_invoice(invoice):
+    # vat_percent is None if the invoice has several rates.
+    if invoice.vat_percent is None or not is_german_invoice(invoice):
         return invoice.vat_percent
     if invoice.date and TEMPORARY_VAT_START <= invoice.date <= TEMPORARY_VAT_END:
         return TEMPORARY_VAT_PERCENT
@@ -25,10 +26,11 @@ def get_legal_vat_percent(invoice: InvoiceReply) -> float | None:
 
 
 def get_charged_vat_factor(invoice: InvoiceReply) -> float:
-    percent = invoice.vat_percent
-    if percent is None and invoice.vat_cents:
-        percent = get_legal_vat_percent(invoice)
-    return 1 + (percent or 0) / 100
+    """Without a single printed rate, use the average rate of the invoice."""
+    if invoice.vat_percent is not None:
+        return 1 + invoice.vat_percent / 100
+    net_cents, vat_cents = invoice.net_cents or 0, invoice.vat_cents or 0
+    return 1 + vat_cents / net_cents if 0 < vat_cents < net_cents else 1
 
 
 def convert_to_gross_cents(invoice: InvoiceReply, line_cents: int) -> int:

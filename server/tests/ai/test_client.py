@@ -63,7 +63,7 @@ async def test_reply_follows_accept_language(client):
     assert response.json()["result"]["lights"][0]["name"] == "Motorkontrollleuchte"
 
 
-async def test_response_format_is_strict_and_has_no_reference(client, stand_ins):
+async def test_response_format_has_only_portable_keywords(client, stand_ins):
     await post_warning_photo(client)
 
     body = json.loads(stand_ins["ai"].requests[0].content)

@@ -28,6 +28,15 @@ def test_rating_compares_the_lines_with_their_ranges(amounts_cents, expected_rat
     assert evaluate_gross_amounts(amounts_cents).rating == expected_rating
 
 
+def test_discount_is_shared_with_lines_that_have_no_range():
+    rated_line = build_line(300_00, market_min_euros=100, market_max_euros=200)
+    lines = [rated_line, build_line(2700_00), build_line(-300_00)]
+
+    result = evaluate_reply(lines=lines, line_prices_include_vat=True)
+
+    assert result.comparison.amount_cents == 270_00
+
+
 def test_wrong_sum_makes_fair_prices_questionable():
     assert evaluate_gross_amounts([150_00], total_cents=160_00).rating == "questionable"
 
@@ -44,12 +53,29 @@ def test_net_line_is_compared_including_vat():
     assert (comparison.amount_cents, comparison.level) == (119_00, "high")
 
 
+def test_several_vat_rates_apply_their_average_to_a_line():
+    result = evaluate_reply(vat_percent=None, vat_cents=13_00, total_cents=113_00)
+
+    assert result.lines[0].gross_cents == 113_00
+
+
 def test_fuel_purchase_excludes_shop_items():
     lines = [build_line(3_50), build_line(70_00, is_fuel=True, quantity=41.2, unit="litre")]
 
     result = evaluate_reply(category="fuel", lines=lines, line_prices_include_vat=True)
 
     assert result.fuel.model_dump() == {"quantity": 41.2, "unit": "litre", "amountCents": 70_00}
+
+
+def test_fuel_purchase_sums_all_charging_sessions():
+    lines = [
+        build_line(12_00, is_fuel=True, quantity=20.1, unit="kwh"),
+        build_line(18_00, is_fuel=True, quantity=30.2, unit="kwh"),
+    ]
+
+    result = evaluate_reply(category="fuel", lines=lines, line_prices_include_vat=True)
+
+    assert result.fuel.model_dump() == {"quantity": 50.3, "unit": "kwh", "amountCents": 30_00}
 
 
 def test_impossible_date_is_dropped():

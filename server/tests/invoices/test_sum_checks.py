@@ -20,6 +20,7 @@ CORRECT_INVOICES = {
     "fee_without_vat": {"added_after_vat_cents": 150_00, "total_cents": 269_00},
     "small_business": {"vat_percent": None, "vat_cents": None, "total_cents": 100_00},
     "rate_of_2020": {"date": "2020-08-03", "vat_cents": 16_00, "total_cents": 116_00},
+    "several_rates": {"vat_percent": None, "vat_cents": 13_00, "total_cents": 113_00},
     "austria": {"country_code": "AT", "vat_percent": 20, "vat_cents": 20_00, "total_cents": 120_00},
 }
 

@@ -40,9 +40,13 @@ def test_list_gives_one_candidate_per_name():
     assert names == [("VW", "Golf"), ("VW", "Golf Plus")]
 
 
-@pytest.mark.parametrize("trade_name", ["SANDERO,XXXXX", "SANDERO,-", "DACIA SANDERO,SANDERO"])
-def test_placeholders_and_repeats_are_dropped(trade_name):
+@pytest.mark.parametrize("trade_name", ["SANDERO,XXXXX", "SANDERO,-"])
+def test_placeholder_is_dropped(trade_name):
     assert resolve_names("DACIA (RO)", trade_name) == [("Dacia", "Sandero")]
+
+
+def test_duplicate_name_is_dropped():
+    assert resolve_names("DACIA (RO)", "DACIA SANDERO,SANDERO") == [("Dacia", "Sandero")]
 
 
 def test_truncated_last_name_is_dropped():

@@ -21,7 +21,7 @@ async def analyze_lights(client, stand_ins, *lights):
     return (await post_warning_photo(client)).json()["result"]["lights"]
 
 
-@pytest.mark.parametrize("symbol", ["oil_pressure", "brake", "coolant"])
+@pytest.mark.parametrize("symbol", ["oil_pressure", "oil_level", "brake", "coolant"])
 async def test_critical_red_light_is_always_stop_now(client, stand_ins, symbol):
     (light,) = await analyze_lights(client, stand_ins, build_light(symbol, "red", "information"))
 
@@ -40,6 +40,14 @@ async def test_blue_coolant_light_keeps_its_urgency(client, stand_ins):
     )
 
     assert light["urgency"] == "information"
+
+
+async def test_blank_step_is_dropped(client, stand_ins):
+    reply = build_light("engine", "yellow", "workshop_soon") | {"nextSteps": [" ", "Slow down."]}
+
+    (light,) = await analyze_lights(client, stand_ins, reply)
+
+    assert light["nextSteps"] == ["Slow down."]
 
 
 async def test_most_urgent_light_comes_first(client, stand_ins):
