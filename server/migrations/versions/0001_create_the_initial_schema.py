@@ -59,6 +59,57 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "checklist_entries",
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "test_drive",
+                "inspection",
+                "holiday",
+                name="checklistkind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column("item_id", sa.Text(), nullable=False),
+        sa.Column("is_checked", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_checklist_entries_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_checklist_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_entries")),
+    )
+    op.create_index(
+        op.f("ix_checklist_entries_created_by"), "checklist_entries", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_checklist_entries_user_id_version"),
+        "checklist_entries",
+        ["user_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "credit_ledger",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1406,6 +1457,9 @@ def downgrade() -> None:
     op.drop_table("notification_settings")
     op.drop_index(op.f("ix_credit_ledger_user_id"), table_name="credit_ledger")
     op.drop_table("credit_ledger")
+    op.drop_index(op.f("ix_checklist_entries_user_id_version"), table_name="checklist_entries")
+    op.drop_index(op.f("ix_checklist_entries_created_by"), table_name="checklist_entries")
+    op.drop_table("checklist_entries")
     op.drop_table("users")
     op.drop_table("type_codes")
     op.drop_table("store_refunds")

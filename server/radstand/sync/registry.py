@@ -5,6 +5,8 @@ from sqlalchemy import true
 from radstand.access.service import DriverAccess
 from radstand.audits.models import AuditPlan, AuditResult
 from radstand.audits.schemas import AuditPlanRecord, AuditResultRecord
+from radstand.checklists.models import ChecklistEntry
+from radstand.checklists.schemas import ChecklistEntryRecord, ChecklistEntryValues
 from radstand.damages.models import Damage
 from radstand.damages.schemas import DamageRecord, DamageValues
 from radstand.diary.models import DiaryEntry
@@ -55,6 +57,7 @@ RECORD_TYPES = [
         on_deleted=delete_photo_file,
     ),
     RecordType("parkingSpot", ParkingSpot, ParkingSpotValues),
+    RecordType("checklistEntry", ChecklistEntry, ChecklistEntryValues),
     RecordType("recallRepair", RecallRepair, RecallRepairValues, DRIVER_READS_ALL),
     RecordType("customField", CustomField, CustomFieldValues, DRIVER_READS_ALL),
     RecordType(
@@ -91,6 +94,7 @@ class RecordsByType(ApiModel):
     vehicle: list[VehicleRecord]
     photo: list[PhotoRecord]
     parking_spot: list[ParkingSpotRecord]
+    checklist_entry: list[ChecklistEntryRecord]
     recall_repair: list[RecallRepairRecord]
     custom_field: list[CustomFieldRecord]
     research: list[SyncedResearch]

@@ -1,28 +1,34 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import type { Checklist } from '@/lib/checklists/use-checklist';
+
+/** Each save starts a sync, so consecutive keystrokes are saved together. */
+const SAVE_DEBOUNCE_MS = 300;
 
 interface ChecklistNoteFieldProps extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
-  checklist: Checklist;
-  itemId: string;
+  note: string;
+  onSave(note: string): void;
 }
 
-/** Stores every keystroke. While typing it shows a draft, as a delayed value moves the cursor. */
-export function ChecklistNoteField({ checklist, itemId, ...props }: ChecklistNoteFieldProps) {
+/** While focused it shows a draft, as a delayed value moves the cursor. */
+export function ChecklistNoteField({ note, onSave, ...props }: ChecklistNoteFieldProps) {
   const [draft, setDraft] = useState<string | null>(null);
+  // Not cleared on unmount, which can happen without a blur event.
+  const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function changeNote(note: string) {
-    setDraft(note);
-    checklist.updateEntry(itemId, { note });
+  function changeDraft(text: string) {
+    setDraft(text);
+    clearTimeout(saveTimer.current);
+    saveTimer.current = setTimeout(() => onSave(text), SAVE_DEBOUNCE_MS);
+  }
+
+  function flushDraft() {
+    clearTimeout(saveTimer.current);
+    if (draft !== null) onSave(draft);
+    setDraft(null);
   }
 
   return (
-    <TextField
-      {...props}
-      value={draft ?? checklist.entries[itemId]?.note ?? ''}
-      onChangeText={changeNote}
-      onBlur={() => setDraft(null)}
-    />
+    <TextField {...props} value={draft ?? note} onChangeText={changeDraft} onBlur={flushDraft} />
   );
 }

@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/column';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import type { ChecklistItem } from '@/lib/checklists/checklist';
+import type { ChecklistEntry, ChecklistItem } from '@/lib/checklists/checklist';
 import type { Checklist } from '@/lib/checklists/use-checklist';
 import { MAX_LONG_TEXT_LENGTH } from '@/lib/forms/field-schemas';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -19,11 +19,16 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 import { ChecklistNoteField } from './checklist-note-field';
 
-export function ChecklistRow({ item, checklist }: { item: ChecklistItem; checklist: Checklist }) {
+interface ChecklistRowProps {
+  item: ChecklistItem;
+  entry: ChecklistEntry | undefined;
+  onChange: Checklist['updateEntry'];
+}
+
+export function ChecklistRow({ item, entry, onChange }: ChecklistRowProps) {
   const { t } = useLocale();
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
-  const entry = checklist.entries[item.id];
   const note = entry?.note.trim() ?? '';
   const editIcon = note === '' ? MessageSquarePlus : Pencil;
 
@@ -35,7 +40,7 @@ export function ChecklistRow({ item, checklist }: { item: ChecklistItem; checkli
             label={item.label}
             description={item.description}
             checked={entry?.isChecked ?? false}
-            onChange={(isChecked) => checklist.updateEntry(item.id, { isChecked })}
+            onChange={(isChecked) => onChange(item.id, { isChecked })}
           />
         </Column>
         <IconButton
@@ -48,8 +53,8 @@ export function ChecklistRow({ item, checklist }: { item: ChecklistItem; checkli
       {isEditing && (
         <View style={styles.editor}>
           <ChecklistNoteField
-            checklist={checklist}
-            itemId={item.id}
+            note={note}
+            onSave={(newNote) => onChange(item.id, { note: newNote })}
             label={t('checklist.note')}
             maxLength={MAX_LONG_TEXT_LENGTH}
             multiline

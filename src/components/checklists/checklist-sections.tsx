@@ -24,7 +24,12 @@ export function ChecklistSections({ sections, checklist }: ChecklistSectionsProp
       >
         <List key={checklist.id}>
           {section.items.map((item) => (
-            <ChecklistRow key={item.id} item={item} checklist={checklist} />
+            <ChecklistRow
+              key={item.id}
+              item={item}
+              entry={checklist.entries[item.id]}
+              onChange={checklist.updateEntry}
+            />
           ))}
         </List>
       </Section>

@@ -1,27 +1,17 @@
-import { eq } from 'drizzle-orm';
-
-import { type Database, useDatabase } from '@/lib/database/database';
+import type { ChecklistKind } from '@/lib/api/generated';
+import { useDatabase } from '@/lib/database/database';
 import { checklistEntries } from '@/lib/database/schema/checklists';
-import { deleteRows, replaceRows } from '@/lib/database/statements';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 import { showErrorToast } from '@/lib/feedback/toast-store';
 
 import type { ChecklistEntries, ChecklistEntry } from './checklist';
+import { deleteEntries, readEntries, saveEntry } from './entries';
 
 export interface Checklist {
   id: string;
   entries: ChecklistEntries;
   updateEntry(itemId: string, changes: Partial<ChecklistEntry>): void;
   clearEntries(): void;
-}
-
-function readEntries(database: Database, checklistId: string): ChecklistEntries {
-  const rows = database
-    .select()
-    .from(checklistEntries)
-    .where(eq(checklistEntries.checklistId, checklistId))
-    .all();
-  return Object.fromEntries(rows.map((row) => [row.itemId, row]));
 }
 
 function runWrite(write: () => void): void {
@@ -32,29 +22,20 @@ function runWrite(write: () => void): void {
   }
 }
 
-/** With vehicleId, the entries are separate for that vehicle and are deleted with it. */
-export function useChecklist(name: string, vehicleId: string | null = null): Checklist {
+/** With vehicleId, the entries are separate for that vehicle. */
+export function useChecklist(kind: ChecklistKind, vehicleId: string | null = null): Checklist {
   const database = useDatabase();
-  const checklistId = vehicleId ? `${name}:${vehicleId}` : name;
+  const key = { kind, vehicleId };
   const entries = useLocalQuery({
-    key: ['checklist', checklistId],
+    key: ['checklist', key],
     tables: [checklistEntries],
-    read: () => readEntries(database, checklistId),
+    read: () => readEntries(database, key),
   });
 
   return {
-    id: checklistId,
+    id: `${kind}:${vehicleId}`,
     entries,
-    updateEntry: (itemId, changes) =>
-      runWrite(() => {
-        const entry = readEntries(database, checklistId)[itemId] ?? { isChecked: false, note: '' };
-        replaceRows(database, checklistEntries, [
-          { ...entry, ...changes, checklistId, itemId, vehicleId },
-        ]);
-      }),
-    clearEntries: () =>
-      runWrite(() =>
-        deleteRows(database, checklistEntries, eq(checklistEntries.checklistId, checklistId)),
-      ),
+    updateEntry: (itemId, changes) => runWrite(() => saveEntry(database, key, itemId, changes)),
+    clearEntries: () => runWrite(() => deleteEntries(database, key)),
   };
 }

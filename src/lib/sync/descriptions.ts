@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 
+import { describeChecklistEntry } from '@/lib/checklists/sync-descriptions';
 import { describeDamage } from '@/lib/damages/describe-damage';
 import type { RecordMetadata } from '@/lib/database/record-columns';
 import { describeDiaryEntry } from '@/lib/diary/sync-descriptions';
@@ -26,6 +27,7 @@ const DESCRIBERS: Describers = {
   maintenanceItem: describeMaintenanceItem,
   workshopVisit: describeWorkshopVisit,
   parkingSpot: describeSpot,
+  checklistEntry: describeChecklistEntry,
   trip: describeTrip,
   damage: describeDamage,
   auditPlan: ({ title }) => ({ title, fields: [] }),

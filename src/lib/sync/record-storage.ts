@@ -3,7 +3,6 @@ import { and, eq, exists, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/lib/database/database';
 import type { RecordMetadata } from '@/lib/database/record-columns';
-import { checklistEntries } from '@/lib/database/schema/checklists';
 import { photos } from '@/lib/database/schema/photos';
 import { conflicts, pendingChanges } from '@/lib/database/schema/sync';
 import { deleteRows, isAnyOf, replaceRows, updateRows } from '@/lib/database/statements';
@@ -56,9 +55,6 @@ export function removeRecords(database: Database, type: RecordType, ids: string[
   const table = getRecordTable(type);
   deleteRows(database, table, isAnyOf(table.id, ids));
   deleteRows(database, conflicts, matchRecords(conflicts, type, ids));
-  if (type === 'vehicle') {
-    deleteRows(database, checklistEntries, isAnyOf(checklistEntries.vehicleId, ids));
-  }
 }
 
 /** Removes the vehicles and their records, except those with a pending change or upload. */

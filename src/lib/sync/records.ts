@@ -4,8 +4,10 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Database } from '@/lib/database/database';
 import type { RecordMetadata } from '@/lib/database/record-columns';
+import { checklistEntries } from '@/lib/database/schema/checklists';
 import { pendingChanges } from '@/lib/database/schema/sync';
 import { deleteRows, isAnyOf, runTransaction } from '@/lib/database/statements';
+import { getIds } from '@/lib/ids';
 
 import { mergeEdit } from './merge-edit';
 import { queueChanges } from './queue';
@@ -71,6 +73,13 @@ function removeVehicleContents(database: Database, vehicleIds: string[]): void {
   const { type, vehicleId } = pendingChanges;
   deleteRows(database, pendingChanges, and(ne(type, 'vehicle'), isAnyOf(vehicleId, vehicleIds)));
   removeSyncedVehicleRecords(database, vehicleIds);
+  // Checklist entries are in the user's space, so the server does not delete them with the vehicle.
+  const entries = database
+    .select()
+    .from(checklistEntries)
+    .where(isAnyOf(checklistEntries.vehicleId, vehicleIds))
+    .all();
+  deleteRecords(database, 'checklistEntry', getIds(entries));
 }
 
 /** Deleting a vehicle also deletes its records. */

@@ -1,4 +1,5 @@
 import type { RecordsByType } from '@/lib/api/generated';
+import { checklistEntries } from '@/lib/database/schema/checklists';
 import { diaryEntries } from '@/lib/database/schema/diary';
 import { auditPlans, auditResults, damages, trips } from '@/lib/database/schema/fleet';
 import { maintenanceItems, workshopVisits } from '@/lib/database/schema/maintenance';
@@ -28,4 +29,5 @@ export const RECORD_TABLES = {
   ...VEHICLE_SCOPED_TABLES,
   research: researchRecords,
   parkingSpot: parkingSpots,
+  checklistEntry: checklistEntries,
 } satisfies { [Type in keyof RecordsByType]: { $inferSelect: RecordsByType[Type][number] } };

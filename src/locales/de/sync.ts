@@ -44,6 +44,8 @@ export const sync: typeof english = {
     workshopVisit_other: 'Werkstatttermine',
     parkingSpot_one: 'Parkplatz',
     parkingSpot_other: 'Parkplätze',
+    checklistEntry_one: 'Checklistenpunkt',
+    checklistEntry_other: 'Checklistenpunkte',
     photo_one: 'Foto',
     photo_other: 'Fotos',
     recallRepair_one: 'Erledigter Rückruf',

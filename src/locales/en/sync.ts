@@ -39,6 +39,8 @@ export const sync = {
     workshopVisit_other: 'Workshop visits',
     parkingSpot_one: 'Parking spot',
     parkingSpot_other: 'Parking spots',
+    checklistEntry_one: 'Checklist item',
+    checklistEntry_other: 'Checklist items',
     photo_one: 'Photo',
     photo_other: 'Photos',
     recallRepair_one: 'Repaired recall',

@@ -1,26 +1,24 @@
 import { useState } from 'react';
 
-import { ChecklistScreen } from '@/components/tools/checklist-screen';
+import { ChecklistScreen } from '@/components/checklists/checklist-screen';
 import { InspectionDuePanel } from '@/components/tools/inspection-due-panel';
 import { Text } from '@/components/ui/text';
 import { VehiclePicker } from '@/components/vehicles/vehicle-picker';
+import { buildChecklistSections } from '@/lib/checklists/sections';
 import { useChecklist } from '@/lib/checklists/use-checklist';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { buildChecklistSections } from '@/lib/tools/checklist-sections';
 import { getModelName } from '@/lib/vehicles/names';
 import { useVehicles } from '@/lib/vehicles/use-vehicles';
-
-const CHECKLIST_NAME = 'inspection';
 
 export default function InspectionPreparationScreen() {
   const locale = useLocale();
   const { t } = locale;
   const vehicles = useVehicles().filter(({ isSold }) => !isSold);
   // The checklist without a vehicle opens first if it has entries.
-  const hasGeneralEntries = Object.keys(useChecklist(CHECKLIST_NAME).entries).length > 0;
+  const hasGeneralEntries = Object.keys(useChecklist('inspection').entries).length > 0;
   const [vehicleId, setVehicleId] = useState(hasGeneralEntries ? undefined : vehicles[0]?.id);
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
-  const checklist = useChecklist(CHECKLIST_NAME, vehicle?.id);
+  const checklist = useChecklist('inspection', vehicle?.id);
 
   return (
     <ChecklistScreen

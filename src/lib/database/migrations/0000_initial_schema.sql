@@ -1,10 +1,15 @@
 CREATE TABLE `checklist_entries` (
-	`checklistId` text NOT NULL,
-	`itemId` text NOT NULL,
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`createdBy` text,
+	`syncState` text NOT NULL,
+	`kind` text NOT NULL,
 	`vehicleId` text,
+	`itemId` text NOT NULL,
 	`isChecked` integer NOT NULL,
-	`note` text NOT NULL,
-	PRIMARY KEY(`checklistId`, `itemId`)
+	`note` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `diary_entries` (

@@ -1,15 +1,17 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Stays on the device. */
-export const checklistEntries = sqliteTable(
-  'checklist_entries',
-  {
-    checklistId: text().notNull(),
-    itemId: text().notNull(),
-    /** Null for a checklist without a vehicle. */
-    vehicleId: text(),
-    isChecked: integer({ mode: 'boolean' }).notNull(),
-    note: text().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.checklistId, table.itemId] })],
-);
+import type { ChecklistKind } from '@/lib/api/generated';
+
+import { recordColumns } from '../record-columns';
+
+export const checklistEntries = sqliteTable('checklist_entries', {
+  ...recordColumns,
+  kind: text().$type<ChecklistKind>().notNull(),
+  /** Null for a checklist without a vehicle. */
+  vehicleId: text(),
+  itemId: text().notNull(),
+  isChecked: integer({ mode: 'boolean' }).notNull(),
+  note: text().notNull(),
+});
+
+export type ChecklistEntryRow = typeof checklistEntries.$inferSelect;

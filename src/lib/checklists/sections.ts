@@ -1,5 +1,7 @@
-import type { ChecklistSection } from '@/lib/checklists/checklist';
+import type { ChecklistKind } from '@/lib/api/generated';
 import type { Locale } from '@/lib/i18n/locale';
+
+import type { ChecklistSection } from './checklist';
 
 // The item ids are stored with the ticks, so renaming one discards its tick and note.
 const TEST_DRIVE_SECTIONS = [
@@ -22,11 +24,20 @@ const INSPECTION_SECTIONS = [
   { id: 'emissions', itemIds: ['exhaust', 'fluids'] },
 ] as const;
 
-export function buildChecklistSections(
-  kind: 'testDrive' | 'inspection',
-  { t }: Locale,
-): ChecklistSection[] {
-  const sections = kind === 'testDrive' ? TEST_DRIVE_SECTIONS : INSPECTION_SECTIONS;
+const HOLIDAY_SECTIONS = [
+  { id: 'car', itemIds: ['tyres', 'fluids', 'lights', 'load'] },
+  { id: 'equipment', itemIds: ['safetyKit', 'spareWheel', 'provisions'] },
+  { id: 'papers', itemIds: ['documents', 'insurance', 'tolls'] },
+] as const;
+
+export function buildChecklistSections(kind: ChecklistKind, { t }: Locale): ChecklistSection[] {
+  if (kind === 'holiday') {
+    return HOLIDAY_SECTIONS.map((section) => ({
+      title: t(`holidayCheck.checklist.sections.${section.id}`),
+      items: section.itemIds.map((id) => ({ id, label: t(`holidayCheck.checklist.items.${id}`) })),
+    }));
+  }
+  const sections = kind === 'test_drive' ? TEST_DRIVE_SECTIONS : INSPECTION_SECTIONS;
   return sections.map((section) => ({
     title: t(`tools.checklists.sections.${section.id}`),
     items: section.itemIds.map((id) => ({

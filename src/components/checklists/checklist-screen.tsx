@@ -3,8 +3,6 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ChecklistProgress } from '@/components/checklists/checklist-progress';
-import { ChecklistSections } from '@/components/checklists/checklist-sections';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,6 +16,9 @@ import {
 import type { Checklist } from '@/lib/checklists/use-checklist';
 import { useShareDocument } from '@/lib/documents/use-share-document';
 import { useLocale } from '@/lib/i18n/use-locale';
+
+import { ChecklistProgress } from './checklist-progress';
+import { ChecklistSections } from './checklist-sections';
 
 interface ChecklistScreenProps {
   title: string;
@@ -47,9 +48,13 @@ export function ChecklistScreen({
     blocks: buildChecklistBlocks(sections, checklist.entries, locale),
   }));
 
-  function resetChecklist() {
-    // A focused note field would keep showing its draft.
+  function openResetDialog() {
+    // A focused note field would save its draft again after the reset.
     Keyboard.dismiss();
+    setIsConfirmingReset(true);
+  }
+
+  function resetChecklist() {
     checklist.clearEntries();
     setIsConfirmingReset(false);
   }
@@ -63,7 +68,7 @@ export function ChecklistScreen({
           icon={RotateCcw}
           label={t('checklist.reset')}
           disabled={Object.keys(checklist.entries).length === 0}
-          onPress={() => setIsConfirmingReset(true)}
+          onPress={openResetDialog}
         />
       }
       subheader={<ChecklistProgress {...progress} />}
