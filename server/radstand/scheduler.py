@@ -7,7 +7,7 @@ from radstand.auth.jobs import delete_expired_credentials
 from radstand.billing.google_play.jobs import poll_google_play
 from radstand.billing.jobs import expire_plans
 from radstand.database import get_current_time
-from radstand.photos.jobs import delete_orphaned_photo_files
+from radstand.photos.deletion import delete_queued_files
 from radstand.push.jobs import check_push_receipts, delete_expired_deliveries
 from radstand.rate_limits.jobs import delete_expired_counters
 from radstand.recall_alerts.alerts import send_recall_alerts
@@ -24,7 +24,7 @@ JOB_INTERVALS: dict[Callable[[Resources], Awaitable[None]], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     refund_interrupted_analyses: timedelta(minutes=1),
     delete_expired_counters: timedelta(hours=1),
-    delete_orphaned_photo_files: timedelta(hours=6),
+    delete_queued_files: timedelta(hours=1),
     import_type_codes: timedelta(hours=1),
     send_reminders: timedelta(minutes=15),
     check_vehicle_recalls: timedelta(hours=1),

@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "file_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("relative_path", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_deletions")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -1464,3 +1470,4 @@ def downgrade() -> None:
     op.drop_table("type_codes")
     op.drop_table("store_refunds")
     op.drop_table("rate_limit_counters")
+    op.drop_table("file_deletions")

@@ -17,7 +17,7 @@ from radstand.memberships.models import (
 )
 from radstand.memberships.service import find_fleet_access
 from radstand.organizations.schemas import FleetContact, FleetContents, FleetOrganization
-from radstand.photos.files import delete_vehicle_files
+from radstand.photos.deletion import delete_queued_files, queue_directory_deletion
 from radstand.resources import Resources
 from radstand.trips.models import Trip
 from radstand.users.models import User
@@ -88,10 +88,10 @@ async def delete_organization(
         raise ForbiddenError(ErrorCode.OWNER_REQUIRED, f"user_id={user_id} is not the owner")
     async with resources.session_factory.begin() as session:
         query = select(Vehicle).where(Vehicle.organization_id == organization.id)
-        vehicles = (await session.scalars(query)).all()
+        for vehicle in await session.scalars(query):
+            queue_directory_deletion(session, vehicle)
         await session.execute(delete(Organization).where(Organization.id == organization.id))
-    for vehicle in vehicles:
-        await delete_vehicle_files(resources, vehicle)
+    await delete_queued_files(resources)
 
 
 async def count_contents(session: AsyncSession, organization_id: UUID) -> FleetContents:

@@ -28,7 +28,6 @@ ChangesByType = dict[RecordType, list[ValidChange]]
 class PushOutcome:
     results: list[ChangeResult] = field(default_factory=list)
     unwritten_rows: list[SyncedRow] = field(default_factory=list)
-    deleted_rows: list[tuple[RecordType, SyncedRow]] = field(default_factory=list)
 
 
 def build_rejection(reason: RejectionReason) -> ChangeResult:
@@ -88,4 +87,4 @@ async def push_changes(session: AsyncSession, user: User, request: SyncRequest) 
         if changes:
             results |= await apply_changes(writer, record_type.model, changes)
     ordered_results = [results[index] for index in range(len(request.changes))]
-    return PushOutcome(ordered_results, writer.unwritten_rows, writer.deleted_rows)
+    return PushOutcome(ordered_results, writer.unwritten_rows)

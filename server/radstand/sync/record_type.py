@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.access.models import AccessRole
 from radstand.access.service import DriverAccess
-from radstand.resources import Resources
 from radstand.versions.models import SyncedRow
 from radstand.versions.schemas import RecordValues
 
@@ -27,5 +26,5 @@ class RecordType:
     # Takes the session, the user's id, the role and the values of a new record. Returns the
     # columns that the server sets, or None to reject the record.
     prepare_insert: InsertHook | None = None
-    # Runs after the commit, with each row that a device has deleted.
-    on_deleted: Callable[[Resources, Any], Awaitable[None]] | None = None
+    # Takes the session and each row that a device deletes.
+    on_delete: Callable[[AsyncSession, Any], None] = lambda *_: None

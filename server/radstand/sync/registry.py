@@ -21,7 +21,7 @@ from radstand.maintenance.schemas import (
 from radstand.parking.models import ParkingSpot
 from radstand.parking.schemas import ParkingSpotRecord, ParkingSpotValues
 from radstand.photos.access import PHOTO_DRIVER_ACCESS, is_photo_change_allowed
-from radstand.photos.files import delete_photo_file, delete_vehicle_files
+from radstand.photos.deletion import queue_directory_deletion, queue_file_deletion
 from radstand.photos.models import Photo
 from radstand.photos.schemas import PhotoRecord, PhotoValues
 from radstand.recalls.models import RecallRepair
@@ -46,7 +46,7 @@ DRIVER_READS_ALL = DriverAccess(build_read_filter=lambda _: true())
 # A push is applied in this order, so a vehicle precedes its records.
 RECORD_TYPES = [
     RecordType(
-        "vehicle", Vehicle, VehicleValues, DRIVER_READS_ALL, on_deleted=delete_vehicle_files
+        "vehicle", Vehicle, VehicleValues, DRIVER_READS_ALL, on_delete=queue_directory_deletion
     ),
     RecordType(
         "photo",
@@ -54,7 +54,7 @@ RECORD_TYPES = [
         PhotoValues,
         PHOTO_DRIVER_ACCESS,
         is_change_allowed=is_photo_change_allowed,
-        on_deleted=delete_photo_file,
+        on_delete=queue_file_deletion,
     ),
     RecordType("parkingSpot", ParkingSpot, ParkingSpotValues),
     RecordType("checklistEntry", ChecklistEntry, ChecklistEntryValues),

@@ -1,4 +1,5 @@
 from radstand.database import get_current_time
+from radstand.photos.deletion import delete_queued_files
 from radstand.resources import Resources
 from radstand.sync.pull import pull_page
 from radstand.sync.push import PushOutcome, push_changes
@@ -24,9 +25,8 @@ async def commit_push(resources: Resources, user: User, request: SyncRequest) ->
         return PushOutcome()
     async with resources.session_factory.begin() as session:
         outcome = await push_changes(session, user, request)
-    for record_type, row in outcome.deleted_rows:
-        if record_type.on_deleted:
-            await record_type.on_deleted(resources, row)
+    if any(change.values is None for change in request.changes):
+        await delete_queued_files(resources)
     return outcome
 
 

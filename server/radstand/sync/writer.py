@@ -16,7 +16,6 @@ from radstand.sync.changes import (
     has_equal_values,
     is_already_applied,
 )
-from radstand.sync.record_type import RecordType
 from radstand.sync.schemas import ChangeStatus, RejectionReason
 from radstand.sync.spaces import LockedSpace, check_change_rules
 from radstand.sync.statements import insert_rows
@@ -39,7 +38,6 @@ class ChangeWriter:
     new_rows: list[dict[str, Any]] = field(default_factory=list)
     # Stored rows that a change left as they are. The device's cursor may already be past them.
     unwritten_rows: list[SyncedRow] = field(default_factory=list)
-    deleted_rows: list[tuple[RecordType, SyncedRow]] = field(default_factory=list)
 
     async def apply_change(
         self, change: ValidChange, stored_row: SyncedRow | None, *, has_tombstone: bool
@@ -122,7 +120,7 @@ class ChangeWriter:
             space = self.spaces[self.user.id]
         await self.session.delete(row)
         add_tombstone(self.session, type(row), row.id, space.counter)
-        self.deleted_rows.append((change.record_type, row))
+        change.record_type.on_delete(self.session, row)
 
     def get_writable_space(
         self, change: ValidChange, space_id: UUID, row: SyncedRow | None

@@ -8,7 +8,7 @@ from sqlalchemy import Table, insert, select, types
 from radstand.database import Base
 
 # Every other table must be exported, and emptied by the deletion of its user.
-TABLES_WITHOUT_USER_DATA = {"rate_limit_counters", "store_refunds", "type_codes"}
+TABLES_WITHOUT_USER_DATA = {"file_deletions", "rate_limit_counters", "store_refunds", "type_codes"}
 # The values that a check constraint requires.
 REQUIRED_VALUES = {"vehicles": {"organization_id": None}}
 
