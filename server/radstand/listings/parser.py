@@ -24,16 +24,14 @@ READERS_BY_PORTAL_NAME: dict[str, list[PageReader]] = {
 }
 
 
-def read_detail_page(link: Link, html: str) -> Listing | None:
-    """Return None if the page yields too little; raise NotForSaleError if it offers no car."""
+def read_draft(link: Link, html: str) -> ListingDraft | None:
+    """Return the first draft with a make, model and price. A reader can raise NotForSaleError."""
     document = parse_html(html)
     portal_name = link.portal.name if link.portal else ""
     for read_page in READERS_BY_PORTAL_NAME.get(portal_name, GENERIC_READERS):
         draft = read_page(document)
         if draft and draft.make and draft.model and draft.price is not None:
-            if listing := build_listing(draft, link):
-                return listing
-            raise NotForSaleError(f"price={draft.price} is not the cash price of a car for sale")
+            return draft
     return None
 
 
@@ -43,6 +41,15 @@ def parse_listing(url: str, html: str) -> Listing | None:
     if link.status is LinkStatus.NOT_A_LISTING:
         return None
     try:
-        return read_detail_page(link, html)
+        draft = read_draft(link, html)
     except NotForSaleError:
         return None
+    return build_listing(draft, link) if draft else None
+
+
+def lacks_structured_data(link: Link, html: str) -> bool:
+    """Return False for a page whose data shows that it has ended or has no cash price."""
+    try:
+        return read_draft(link, html) is None
+    except NotForSaleError:
+        return False

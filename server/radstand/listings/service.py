@@ -1,4 +1,4 @@
-"""Leads a link, photos or an advert's text to one Listing."""
+"""Reads a Listing from a link, photos or an advert's text."""
 
 import asyncio
 import re
@@ -6,12 +6,11 @@ import re
 from radstand.error_codes import ErrorCode
 from radstand.errors import ApiError, InvalidInputError
 from radstand.language import Language
-from radstand.listings.errors import NotForSaleError
 from radstand.listings.extraction import extract_listing_from_photos, extract_listing_from_text
 from radstand.listings.fetcher import PageFetchError, fetch_page
 from radstand.listings.links import LINK_PATTERN, Link, find_link, parse_link
 from radstand.listings.page_text import extract_page_text
-from radstand.listings.parser import read_detail_page
+from radstand.listings.parser import lacks_structured_data, parse_listing
 from radstand.listings.schemas import LinkStatus, Listing
 from radstand.resources import Resources
 
@@ -31,19 +30,28 @@ def is_share_text(text: str) -> bool:
     )
 
 
+async def read_page(
+    resources: Resources, language: Language, link: Link, html: str
+) -> Listing | None:
+    if listing := await asyncio.to_thread(parse_listing, link.url, html):
+        return listing
+    if not await asyncio.to_thread(lacks_structured_data, link, html):
+        return None
+    page_text = await asyncio.to_thread(extract_page_text, link, html)
+    return await extract_listing_from_text(resources, language, page_text, link)
+
+
 async def read_link(resources: Resources, language: Language, link: Link) -> Listing | None:
     if link.status is not LinkStatus.READABLE:
         raise build_unreadable_error(f"The link has status={link.status}")
     try:
         page = await fetch_page(resources.http_client, link.url)
         final_link = parse_link(page.url)
+        # An ended listing redirects to a result page or to the home page.
         if final_link.listing_id != link.listing_id:
-            raise NotForSaleError(f"listing_id={link.listing_id} redirects to another page")
-        if listing := await asyncio.to_thread(read_detail_page, final_link, page.html):
-            return listing
-        page_text = await asyncio.to_thread(extract_page_text, final_link, page.html)
-        return await extract_listing_from_text(resources, language, page_text, final_link)
-    except (PageFetchError, NotForSaleError, ApiError) as error:
+            return None
+        return await read_page(resources, language, final_link, page.html)
+    except (PageFetchError, ApiError) as error:
         raise build_unreadable_error(str(error)) from error
 
 

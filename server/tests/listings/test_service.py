@@ -1,5 +1,7 @@
 import pytest
 
+from dev.stand_ins.portals.cars import SAMPLE_CAR, SampleCar
+from dev.stand_ins.portals.pages import render_autoscout24_listing
 from dev.stand_ins.portals.stand_in import SAMPLE_LINKS
 from radstand.errors import InvalidInputError
 from radstand.language import Language
@@ -63,3 +65,17 @@ async def test_ai_reads_an_unstructured_page_without_its_neighbouring_adverts(re
 
     assert stand_ins["ai"].get_ai_requests()[0].text == ADVERT
     assert listing.asking_price_cents == 1_749_000
+
+
+@pytest.mark.parametrize(
+    "html",
+    [
+        pytest.param(render_autoscout24_listing(SAMPLE_CAR).replace("Active", "Ended"), id="ended"),
+        pytest.param(render_autoscout24_listing(SampleCar(price_euros=1)), id="placeholder"),
+    ],
+)
+async def test_ai_does_not_override_a_page_that_the_parser_rejects(resources, stand_ins, html):
+    stand_ins["portals"].html_by_url_prefix[SAMPLE_LINKS["fair"]] = f"<h1>{ADVERT}</h1>{html}"
+
+    with pytest.raises(InvalidInputError):
+        await read_text(resources, SAMPLE_LINKS["fair"])
