@@ -13,8 +13,9 @@ FUEL_PATTERNS = {
     FuelType.HYBRID: r"h[yi]br[iy]d|ibrid|híbrid|ele[ck]tr\w* ?/|/ ?ele[ck]tr",
     FuelType.LPG: r"\b(lpg|gpl|glp|autogas)\b",
     FuelType.CNG: r"\b(cng|erdgas|metano|aardgas)\b",
-    FuelType.DIESEL: r"di[eé]sel|gasolio|gazole",
-    FuelType.PETROL: r"ben[zs][iy]n|petrol|gasolin|essence|super",
+    FuelType.DIESEL: r"di[eé]sel|gas[oó](lio|leo|il)|gazole|motorin",
+    FuelType.PETROL: r"ben[zs][iy]n|petrol|gasolin|essence|super\b",
+    FuelType.HYDROGEN: r"wasserstoff|hydrogen",
     FuelType.ELECTRIC: r"[eé]l[eé][ckt]tr|^el$",
 }
 GEARBOX_PATTERNS = {
@@ -32,18 +33,21 @@ CURRENCY_PATTERNS = {
 # Portals file a mild hybrid under its combustion fuel.
 MILD_HYBRID_PATTERN = re.compile(r"mild[ -]?hybrid", re.IGNORECASE)
 DAMAGE_PATTERN = re.compile(
-    r"sch[aä]den\b|\bbeschädigt|defekt|kaputt|verunfallt|\bdamaged\b"
-    r"|\bunfall(wagen|fahrzeug|auto)?\b(?![ -]?frei|- (und|&))"
+    r"sch[aä]den\b|(?<!un)(?<!nicht )beschädigt|defekt|kaputt|verunfallt|\bdamaged\b"
+    r"|\bunfall(wagen|fahrzeug|auto|er)?\b(?![ -]?frei|- (und|&))"
     r"|bastler|schlacht|ersatzteil|teile(träger|spender)"
-    r"|nicht fahr(bereit|tauglich)|springt nicht an|läuft nicht",
+    r"|nicht fahr(bereit|tauglich)|springt nicht an|(läuft|startet) nicht"
+    r"|kolbenfresser|gerissen|notlauf\b|probleme?\b",
     re.IGNORECASE,
 )
 # The optional word is an adjective: "keine bekannten Schäden".
 NEGATED_WORD_PATTERN = re.compile(r"\b(kein\w*|ohne|not?)\s+(\w+[tr]en?\s+)?\w+", re.IGNORECASE)
 LEASE_TRANSFER_PATTERN = re.compile(r"leasing\w*[ -]?(zur )?(ü|ue)bernahme", re.IGNORECASE)
 BUY_REQUEST_PATTERN = re.compile(
-    r"^\W*((ich|wir) )?(suchen?|kaufen?)\b|\bgesucht?\b|^\W*(auto)?ankauf\b", re.IGNORECASE
+    r"^\W*((ich|wir) )?(suchen?|kaufen?|(auto)?ankauf)\b|\bgesucht?\b", re.IGNORECASE
 )
+# A seller's phrase: "Neuer Besitzer gesucht".
+BUYER_PATTERN = re.compile(r"\b(besitzer|käufer|zuhause)\b", re.IGNORECASE)
 
 
 def find_first_match(patterns: dict[Value, str], text: str) -> Value | None:
@@ -68,7 +72,7 @@ def mentions_damage(text: str) -> bool:
 
 
 def is_buy_request(title: str) -> bool:
-    return bool(BUY_REQUEST_PATTERN.search(title))
+    return bool(BUY_REQUEST_PATTERN.search(title)) and not BUYER_PATTERN.search(title)
 
 
 def is_lease_transfer(title: str) -> bool:

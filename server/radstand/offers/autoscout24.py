@@ -13,6 +13,7 @@ from radstand.offers.schemas import Offer
 from radstand.vehicles.models import FuelType
 
 ORIGIN = "https://www.autoscout24.de"
+MAKE_NAMES = {"DS": "DS Automobiles"}
 FUEL_CODES = {
     FuelType.PETROL: "B",
     FuelType.DIESEL: "D",
@@ -35,7 +36,7 @@ def build_search_url(query: OfferQuery) -> str:
         parameters["fuel"] = FUEL_CODES[query.fuel_type]
     if query.gearbox:
         parameters["gear"] = GEARBOX_CODES[query.gearbox]
-    path = f"/lst/{build_slug(query.make)}/{build_slug(query.model)}"
+    path = f"/lst/{build_slug(MAKE_NAMES.get(query.make, query.make))}/{build_slug(query.model)}"
     return f"{ORIGIN}{path}?{urlencode(parameters)}"
 
 

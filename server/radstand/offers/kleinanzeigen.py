@@ -15,6 +15,7 @@ from radstand.vehicles.models import FuelType
 
 ORIGIN = "https://www.kleinanzeigen.de"
 TITLE_POWER_PATTERN = re.compile(r"\b\d{2,3} ?(?:ps|kw)\b", re.IGNORECASE)
+MAKE_NAMES = {"DS Automobiles": "DS"}
 FUEL_FILTERS: dict[FuelType | None, str] = {
     FuelType.PETROL: "benzin",
     FuelType.DIESEL: "diesel",
@@ -28,18 +29,19 @@ GEARBOX_FILTERS: dict[Gearbox | None, str] = {
 
 
 def build_search_url(query: OfferQuery) -> str:
+    make_slug = build_slug(MAKE_NAMES.get(query.make, query.make))
     filters = {
         "ez_i": "%2C".join(map(str, query.years or [])),
         "fuel_s": FUEL_FILTERS.get(query.fuel_type),
         "km_i": "%2C".join(map(str, query.mileages_km or [])),
-        "marke_s": build_slug(query.make).replace("-", "_"),
+        "marke_s": make_slug.replace("-", "_"),
         "power_i": "%2C".join(str(round(kw / KW_PER_PS)) for kw in query.powers_kw or []),
         "schaden_s": "nein",
         "shift_s": GEARBOX_FILTERS.get(query.gearbox),
     }
     filter_text = "".join(f"+autos.{name}:{value}" for name, value in filters.items() if value)
     # k0 makes the model a keyword; c216 is the category of cars.
-    path = f"/s-autos/{build_slug(query.make)}/{build_slug(query.model)}/k0c216"
+    path = f"/s-autos/{make_slug}/{build_slug(query.model)}/k0c216"
     return f"{ORIGIN}{path}{filter_text}"
 
 

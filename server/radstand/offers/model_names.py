@@ -7,49 +7,50 @@ from functools import lru_cache
 from radstand.listings.portals import AUTOSCOUT24
 from radstand.listings.schemas import Listing
 from radstand.vehicle_names.families import find_model_family, split_model_words
-from radstand.vehicle_names.makes import Make, find_make
+from radstand.vehicle_names.makes import Make
+from radstand.vehicle_names.resolution import resolve_names
 from radstand.vehicle_names.words import find_leading_key, normalize_name, split_words
 
 # Numbers of a title that are not an engine: 184 PS, 150 000 km, a 360° camera.
 OTHER_NUMBER_PATTERN = re.compile(r"\b(?:\d+(?: \d{3} ?KM| ?(?:PS|KW|CV|HP|T?KM))\b|360)")
 # Portals list these models by designation: 320, C 220 and T6 Multivan, not 3er, C-Klasse and T6.
 DESIGNATION_PATTERNS = {
-    "BMW": r"\b([1-8]\d\d)(?!\d| \d{3})",
+    "BMW": r"\bM?([1-8]\d\d)(?!\d| \d{3})",
     "Mercedes-Benz": r"\b([ABCEGRSV]|ML|[CGS]L[A-Z]?|EQ[A-Z])(?: KLASSE)? ?(\d\d0?)(?!\d)",
+    "Mini": r"\b(COOPER) (S|D|SD|SE)\b",
     "VW": r"\b(T[3-7])(?: [12])? (MULTIVAN|CALIFORNIA|CARAVELLE|TRANSPORTER|KOMBI)\b",
 }
 
 
 def find_designation(make: Make, model: str) -> str | None:
-    pattern = DESIGNATION_PATTERNS.get(make.name)
-    text = OTHER_NUMBER_PATTERN.sub("", " ".join(split_model_words(make, model)))
-    match = re.search(pattern, text) if pattern else None
-    if match is None:
+    family = find_model_family(make, model)
+    if family is None or make.name not in DESIGNATION_PATTERNS:
         return None
-    designation = " ".join(match.groups())
-    is_same_family = find_model_family(make, designation) == find_model_family(make, model)
-    return designation if is_same_family else None
+    text = OTHER_NUMBER_PATTERN.sub("", " ".join(split_model_words(make, model)))
+    for match in re.finditer(DESIGNATION_PATTERNS[make.name], text):
+        designation = " ".join(match.groups())
+        # The chassis code "R 170" also names the SLK, but has another initial.
+        if designation[0] == family[0] and find_model_family(make, designation) == family:
+            return designation
+    return None
 
 
-def select_specific_name(make: Make, listing: Listing) -> str:
+def select_specific_name(make: Make, model: str, title: str) -> str:
     """Prefer a title that refines the model: "C 63" for C-Klasse, or "Golf Plus" for Golf."""
-    family = find_model_family(make, listing.model)
-    title_family = find_model_family(make, listing.title)
-    is_refined = family is not None and f"{title_family} ".startswith(f"{family} ")
-    return (
-        listing.title if is_refined and not find_designation(make, listing.model) else listing.model
-    )
+    family = find_model_family(make, model)
+    is_refined = family is not None and (find_model_family(make, title) or "").startswith(family)
+    return title if is_refined and not find_designation(make, model) else model
 
 
 def get_search_names(listing: Listing) -> tuple[str, str]:
     """Return the make and the model as the portals list them."""
-    make = find_make(listing.make)
-    if make is None:
-        return listing.make, listing.model
     # AutoScout24's own names are finer than the catalog's families: Cooper SE, Golf Variant.
     if listing.portal_name == AUTOSCOUT24:
-        return make.full_name, listing.model
-    model = select_specific_name(make, listing)
+        return listing.make, listing.model
+    make, model = resolve_names(listing.make, listing.model)
+    if make is None:
+        return listing.make, listing.model
+    model = select_specific_name(make, model, listing.title)
     return make.full_name, find_designation(make, model) or find_model_family(make, model) or model
 
 
@@ -61,8 +62,8 @@ def build_slug(name: str) -> str:
 @lru_cache(maxsize=4096)
 def is_same_model(make_name: str, model: str, offer_make_name: str, offer_model: str) -> bool:
     """offer_model can be an advert's whole title."""
-    make = find_make(make_name)
-    offer_make = find_make(offer_make_name)
+    make, model = resolve_names(make_name, model)
+    offer_make, offer_model = resolve_names(offer_make_name, offer_model)
     if (make or normalize_name(make_name)) != (offer_make or normalize_name(offer_make_name)):
         return False
     if make and (family := find_model_family(make, model)):

@@ -35,7 +35,6 @@ def is_comparable(listing: Listing, offer: Offer) -> bool:
         and not PLACEHOLDER_EUROS_PATTERN.fullmatch(str(offer.price_cents // 100))
         and (year is None or abs(offer.year - year) <= MAX_YEAR_DIFFERENCE)
         and is_same_powertrain(listing, offer)
-        and is_same_model(*get_search_names(listing), offer.make, offer.model)
     )
 
 
@@ -43,11 +42,14 @@ def filter_offers(listing: Listing, offers: list[Offer]) -> list[Offer]:
     """Keep each comparable car once. Adverts with equal price, year and mileage are one car."""
     listing_id = parse_link(listing.url).listing_id if listing.url else None
     seen_cars = {(listing.asking_price_cents, get_comparison_year(listing), listing.mileage_km)}
+    make, model = get_search_names(listing)
     comparable_offers = []
     for offer in offers:
         car = (offer.price_cents, offer.year, offer.mileage_km)
         is_checked_listing = listing_id is not None and listing_id in offer.url
-        if car not in seen_cars and not is_checked_listing and is_comparable(listing, offer):
+        if car in seen_cars or is_checked_listing:
+            continue
+        if is_comparable(listing, offer) and is_same_model(make, model, offer.make, offer.model):
             seen_cars.add(car)
             comparable_offers.append(offer)
     return comparable_offers

@@ -31,7 +31,7 @@ PAGE_FORMATS: dict[OfferSource, ResultPageFormat] = {
 
 
 class PortalSearch:
-    """Queries the enabled sources for one price check. A source that failed is not asked again."""
+    """Queries the enabled sources for one price check. It skips a source that has failed."""
 
     def __init__(self, resources: Resources) -> None:
         self.http_client = resources.http_client

@@ -4,27 +4,9 @@ import re
 from dataclasses import dataclass
 
 from radstand.vehicle_names.families import find_model_family, split_model_words
-from radstand.vehicle_names.makes import Make, find_make, split_make
+from radstand.vehicle_names.makes import Make
+from radstand.vehicle_names.resolution import resolve_names
 from radstand.vehicle_names.words import split_words
-
-RELATED_MAKES = {
-    "Abarth": "Fiat",
-    "Alpina": "BMW",
-    "Alpine": "Renault",
-    "Chevrolet": "Daewoo",
-    "Citroën": "DS",
-    "Cupra": "Seat",
-    "Dacia": "Renault",
-    "Daewoo": "Chevrolet",
-    "Dodge": "Ram",
-    "DS": "Citroën",
-    "Genesis": "Hyundai",
-    "Lexus": "Toyota",
-    "Mini": "BMW",
-    "Ram": "Dodge",
-    "Seat": "Cupra",
-    "Smart": "Mercedes-Benz",
-}
 
 # A pattern for the whole family name, and the templates of the families that it is built on.
 RELATED_FAMILIES = {
@@ -79,7 +61,7 @@ class Car:
 
 
 def identify_car(make_text: str, model_text: str, year: int) -> Car:
-    make, model = resolve_make(make_text, model_text)
+    make, model = resolve_names(make_text, model_text)
     return Car(
         make=make,
         family=find_model_family(make, model) if make else None,
@@ -87,23 +69,6 @@ def identify_car(make_text: str, model_text: str, year: int) -> Car:
         model_words=tuple(split_model_words(make, model)),
         year=year,
     )
-
-
-def resolve_make(make_text: str, model_text: str) -> tuple[Make | None, str]:
-    """Return the make and model, also for "VW Golf" with "7" and for "BMW" with "Mini One"."""
-    make = find_make(make_text)
-    leading_make, remaining_text = split_make(model_text if make else make_text) or (None, "")
-    if leading_make is None or not remaining_text:
-        return make, model_text
-    if make is None and find_model_family(leading_make, remaining_text):
-        return leading_make, f"{remaining_text} {model_text}"
-    if make and find_related_make(leading_make) == make:
-        return leading_make, remaining_text
-    return make, model_text
-
-
-def find_related_make(make: Make) -> Make | None:
-    return find_make(RELATED_MAKES.get(make.name, ""))
 
 
 def list_related_families(car: Car) -> list[str]:

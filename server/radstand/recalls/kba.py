@@ -1,13 +1,13 @@
 """Finds a car's campaigns in the KBA export."""
 
-from radstand.recalls.cars import Car, find_related_make
+from radstand.recalls.cars import Car
 from radstand.recalls.kba_export import KbaExport
 from radstand.recalls.kba_rows import KbaRow
 from radstand.recalls.name_matching import match_model_names, suggest_models
 from radstand.recalls.schemas import Recall, RecallMatch, RecallSource, RecallSourceStatus
 from radstand.recalls.sources import SourceResult
 from radstand.vehicle_names.families import find_model_family, split_model_words
-from radstand.vehicle_names.makes import MAKES
+from radstand.vehicle_names.makes import MAKES, find_related_make
 from radstand.vehicle_names.words import find_similar_names, normalize_name
 
 # Model cells that leave open which models are affected; "U. W." means "and others".

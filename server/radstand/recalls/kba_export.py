@@ -25,7 +25,7 @@ logger = logging.getLogger(__name__)
 
 
 class KbaMake:
-    """One make's rows, which are indexed only when a check asks for this make."""
+    """One make's rows, which are indexed on first use."""
 
     def __init__(self, name: str) -> None:
         self.name = name

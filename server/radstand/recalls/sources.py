@@ -1,4 +1,4 @@
-"""What the KBA and NHTSA clients have in common."""
+"""Types and functions shared by the KBA and NHTSA clients."""
 
 import asyncio
 import re

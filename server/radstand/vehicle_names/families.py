@@ -12,8 +12,16 @@ from radstand.vehicle_names.model_aliases import (
 )
 from radstand.vehicle_names.words import find_leading_key, format_name, normalize_name, split_words
 
-# "T 6.1" is a generation of the VW van.
-DISPLACEMENT_PATTERN = re.compile(r"(?<=\s)(?<!\b[Tt]\s)\d[.,]\d+")
+# Text that resembles a model name: the words of Mazda "3 2.3" would join to the model 323.
+IGNORED_TEXT_PATTERN = re.compile(
+    r"""
+    ^[0-8][.,]\d(?!\d)                  # A leading displacement; "3.20d" is a 320d.
+    | (?<=\s)(?<!\bT\s)[0-8][.,]\d+     # A later one; "T 6.1" is a generation of the VW van.
+    | \b\d\.\s?Hand\b                   # The number of owners.
+    | (?<=Aygo)\sx-\w+                  # The trims of the Aygo, which is not the Aygo X.
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
 # Typed without a space before or after the model: CROSSPOLO, ECORSA; GOLFVII, ASTRAJ, FIESTAST.
 UNSPACED_PREFIX_PATTERN = re.compile(r"^(CROSS|GRAND|NEW|E)(?=[A-Z]{4})")
 UNSPACED_SUFFIX_PATTERN = re.compile(
@@ -46,8 +54,7 @@ def format_model_name(make: Make | None, model: str) -> str:
 
 def split_model_words(make: Make | None, model: str) -> list[str]:
     """Return the words of model without a leading make and without the engine displacement."""
-    # Without this step, the words of Mazda "3 2.3" would join to the model 323.
-    words = split_words(DISPLACEMENT_PATTERN.sub(" ", model.strip()))
+    words = split_words(IGNORED_TEXT_PATTERN.sub(" ", model.strip()))
     for word_count in range(MAX_MAKE_WORD_COUNT, 0, -1):
         key = "".join(words[:word_count])
         # "Range Rover" is both an alias of the make and a model.

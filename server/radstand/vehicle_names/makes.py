@@ -9,8 +9,29 @@ from radstand.vehicle_names.words import normalize_name, split_words
 
 COMPANY_SUFFIX_PATTERN = re.compile(
     r"( (AG|GMBH|INC|LTD|SPA|CORP|CORPORATION|COMPANY|GROUP|MOTORS?|AUTO|AUTOMOBILES?|AUTOMOTIVE"
-    r"|CARS?|VANS|PKW|NUTZFAHRZEUGE|EUROPE|DEUTSCHLAND|USA))+$"
+    r"|CARS?|VANS|PKW|NUTZFAHRZEUGE|EUROPE|DEUTSCHLAND|USA|(?<=BMW )[IM]))+$"
 )
+LETTERS_PATTERN = re.compile(r"[^\W\d_]+")
+
+# The parent or sister make, under which owners, portals and authorities also file a make's cars.
+RELATED_MAKES = {
+    "Abarth": "Fiat",
+    "Alpina": "BMW",
+    "Alpine": "Renault",
+    "Chevrolet": "Daewoo",
+    "Citroën": "DS",
+    "Cupra": "Seat",
+    "Dacia": "Renault",
+    "Daewoo": "Chevrolet",
+    "Dodge": "Ram",
+    "DS": "Citroën",
+    "Genesis": "Hyundai",
+    "Lexus": "Toyota",
+    "Mini": "BMW",
+    "Ram": "Dodge",
+    "Seat": "Cupra",
+    "Smart": "Mercedes-Benz",
+}
 
 
 @dataclass(frozen=True)
@@ -43,10 +64,13 @@ def find_make(text: str) -> Make | None:
     return MAKES_BY_KEY.get(COMPANY_SUFFIX_PATTERN.sub("", name).replace(" ", ""))
 
 
-def split_make(title: str) -> tuple[Make, str] | None:
-    """Split "Alfa Romeo Giulia 2.2" into the make that it starts with and the remaining text."""
-    words = title.split()
-    for word_count in range(len(words), 0, -1):
-        if make := MAKES_BY_KEY.get(normalize_name("".join(words[:word_count]))):
-            return make, " ".join(words[word_count:])
+def find_related_make(make: Make) -> Make | None:
+    return find_make(RELATED_MAKES.get(make.name, ""))
+
+
+def split_make(text: str) -> tuple[Make, str] | None:
+    """Split "Alfa Romeo Giulia", "VW-Golf" or "MG4" into its leading make and the remainder."""
+    for match in reversed(list(LETTERS_PATTERN.finditer(text))):
+        if make := MAKES_BY_KEY.get(normalize_name(text[: match.end()])):
+            return make, text[match.end() :].strip(" -/,:")
     return None

@@ -11,6 +11,11 @@ from tests.offers.support import build_golf_listing
         ("bmw", "320d Touring", ("BMW", "320")),
         ("BMW", "Serie 3", ("BMW", "3er")),
         ("Mercedes Benz", "C220d", ("Mercedes-Benz", "C 220")),
+        ("Mercedes", "SLK R170", ("Mercedes-Benz", "SLK")),
+        ("Mercedes", "S210 E320", ("Mercedes-Benz", "E 320")),
+        ("BMW", "M340i", ("BMW", "340")),
+        ("BMW", "Mini Cooper S", ("Mini", "COOPER S")),
+        ("Seat", "Formentor", ("Cupra", "Formentor")),
         ("Austin-Healey", "3000", ("Austin-Healey", "3000")),
     ],
 )
@@ -23,6 +28,7 @@ def test_search_names_follow_the_portals_spelling(make, model, expected_names):
     [
         ("VW", "Golf", "VW Golf Sportsvan 1.4", "Golf Sportsvan"),
         ("Mercedes", "C-Klasse", "Mercedes C 63 AMG", "C 63"),
+        ("Fiat", "500", "Fiat 500X Cross", "500X"),
         ("BMW", "X5", "BMW X5 nur 850 € Steuer", "X5"),
         ("BMW", "3er", "BMW 3er 360° Kamera 306 PS 325.000 km", "3er"),
         ("VW", "Golf", "Tausche gegen Polo", "Golf"),
@@ -41,6 +47,7 @@ def test_title_refines_but_never_replaces_the_model(make, model, title, expected
         (("BMW", "320", "BMW", "BMW E90 320i Automatik"), True),
         (("Austin-Healey", "3000", "Austin Healey", "Austin Healey 3000 MK III"), True),
         (("BMW", "320", "BMW", "Verkaufe BMW 320d Touring"), True),
+        (("Cupra", "Formentor", "Seat", "Seat Formentor VZ"), True),
         (("BMW", "320", "BMW", "BMW 335i"), False),
         (("Mercedes", "C 220", "Mercedes", "Mercedes C-Klasse 63 AMG"), False),
         (("VW", "T6 Multivan", "VW", "VW T6 Transporter Kasten"), False),

@@ -3,7 +3,7 @@ import pytest
 from dev.stand_ins.portals.cars import SAMPLE_CAR, SampleCar
 from dev.stand_ins.portals.pages import render_autoscout24_results, render_kleinanzeigen_results
 from radstand.offers import autoscout24, kleinanzeigen
-from radstand.offers.queries import build_queries
+from radstand.offers.queries import OfferQuery, build_queries
 from radstand.offers.sources import PortalSearch
 from tests.offers.support import build_golf_listing
 
@@ -25,6 +25,15 @@ def test_kleinanzeigen_url_filters_by_facts_and_not_by_price():
         "+autos.fuel_s:benzin+autos.km_i:56000%2C104000+autos.marke_s:volkswagen"
         "+autos.power_i:116%2C156+autos.schaden_s:nein+autos.shift_s:manuell"
     )
+
+
+@pytest.mark.parametrize("make", ["DS", "DS Automobiles"])
+@pytest.mark.parametrize(
+    ("source", "expected_path"),
+    [(autoscout24, "/lst/ds-automobiles/"), (kleinanzeigen, "/s-autos/ds/")],
+)
+def test_url_has_the_portals_own_name_of_the_make(make, source, expected_path):
+    assert expected_path in source.build_search_url(OfferQuery(make, "DS 7"))
 
 
 def test_autoscout24_card_gives_price_year_mileage_and_power():
@@ -74,6 +83,10 @@ def test_kleinanzeigen_skips_an_unusable_card(old_text, new_text):
         ("UNFALL", True),
         ("Getriebedefekt", True),
         ("springt nicht an", True),
+        ("unfallbeschädigt", True),
+        ("Steuerkette gerissen", True),
+        ("nicht beschädigt", False),
+        ("ohne Probleme", False),
         ("unfallfrei", False),
         ("unfall- und schadenfrei", False),
         ("keine bekannten Schäden", False),
@@ -88,7 +101,7 @@ def test_kleinanzeigen_reads_damage_from_the_title(version, expected_is_damaged)
     assert offer.is_damaged is expected_is_damaged
 
 
-async def test_search_asks_only_the_enabled_sources(resources, stand_ins):
+async def test_search_queries_only_the_enabled_sources(resources, stand_ins):
     resources.settings.offer_sources = ["kleinanzeigen"]
 
     await PortalSearch(resources).fetch_offers(QUERY)
@@ -97,7 +110,7 @@ async def test_search_asks_only_the_enabled_sources(resources, stand_ins):
     assert hosts == ["www.kleinanzeigen.de"]
 
 
-async def test_search_does_not_ask_a_source_again_after_a_refusal(resources, stand_ins):
+async def test_search_does_not_query_a_source_again_after_a_refusal(resources, stand_ins):
     stand_ins["portals"].failure_status_code = 403
     search = PortalSearch(resources)
 

@@ -12,6 +12,7 @@ from radstand.vehicle_names.makes import find_make, split_make
         ("SKODA (CZ)", "Škoda"),
         ("citroen", "Citroën"),
         ("HYUNDAI MOTOR (CZ)", "Hyundai"),
+        ("BMW M GmbH", "BMW"),
         ("Landrover", "Land Rover"),
         ("Lynk&Co", "Lynk & Co"),
     ],
