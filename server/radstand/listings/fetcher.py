@@ -1,4 +1,4 @@
-"""Downloads a portal's page. A refusal is final: there is no retry and no browser disguise."""
+"""Downloads a portal's page. A refusal is final: there is no retry and no spoofed User-Agent."""
 
 import asyncio
 import zlib

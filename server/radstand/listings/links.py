@@ -2,21 +2,24 @@
 
 import re
 from dataclasses import dataclass
+from urllib.parse import parse_qsl
 
 import httpx
 
 from radstand.listings.portals import Portal, find_portal
 from radstand.listings.schemas import LinkInspection, LinkStatus
 
-# Letters, digits and ASCII punctuation except <, > and "; no emoji or invisible marks.
-URL_CHARACTER = r"[\w!#-/:;=?@\[\]{|}~]"
+# Letters, digits and ASCII punctuation except <, >, " and the comma; no emoji or invisible marks.
+URL_CHARACTER = r"[\w!#-+\-./:;=?@\[\]{|}~]"
 # A host without a scheme needs a path, so that "gesehen auf mobile.de" is not a link.
 SCHEMELESS_HOST = r"(?<![\w.@/-])(?:[a-z0-9-]{1,63}\.){1,4}[a-z]{2,10}"
 LINK_PATTERN = re.compile(
     rf"(?:https?://|{SCHEMELESS_HOST}/){URL_CHARACTER}*",
     re.IGNORECASE,
 )
-TRAILING_PUNCTUATION = ".,;:!?)]}'*"
+# Separates a link that was pasted twice. After "=", a link is a query parameter.
+LINK_START_PATTERN = re.compile(r"(?<!=)(?=https?://)", re.IGNORECASE)
+TRAILING_PUNCTUATION = ".;:!?()]}'*_~"
 TRACKING_PREFIXES = ("utm_", "fbclid=", "gclid=")
 MAX_LINK_COUNT = 20
 
@@ -56,10 +59,17 @@ def parse_link(link_text: str) -> Link:
     return Link(str(url), portal, portal.find_listing_id(url.path) or parameter_id or None)
 
 
+def list_redirect_targets(link: Link) -> list[Link]:
+    """Search engines, web mail and messengers wrap a link in a query parameter of their own."""
+    parameters = parse_qsl(link.url.partition("?")[2])
+    return [parse_link(value) for _, value in parameters if value.startswith("http")]
+
+
 def find_link(text: str) -> Link | None:
     """Return the first link to a listing, else the first to a portal, else the first link."""
-    matches = LINK_PATTERN.findall(text)[:MAX_LINK_COUNT]
+    matches = LINK_PATTERN.findall(LINK_START_PATTERN.sub(" ", text))[:MAX_LINK_COUNT]
     links = [parse_link(match.rstrip(TRAILING_PUNCTUATION)) for match in matches]
+    links += [target for link in links for target in list_redirect_targets(link)]
     return min(links, key=lambda link: (not link.listing_id, not link.portal), default=None)
 
 

@@ -18,7 +18,7 @@ class Portal:
 
     @property
     def hosts(self) -> tuple[str, ...]:
-        return (self.domain, f"www.{self.domain}", *self.extra_hosts)
+        return (self.domain, f"www.{self.domain}", f"m.{self.domain}", *self.extra_hosts)
 
     def find_listing_id(self, path: str) -> str | None:
         match = re.search(self.detail_pattern, path, re.IGNORECASE) if self.detail_pattern else None
@@ -53,7 +53,7 @@ READABLE_PORTALS = (
         "DE",
         # 216 is the category of cars; a short link has no slug and no category.
         r"^/s-anzeige/(?:[^/]+/)?(\d+)(?:-216(?:-\d+)?)?/?$",
-        extra_hosts=("m.kleinanzeigen.de", "ebay-kleinanzeigen.de", "www.ebay-kleinanzeigen.de"),
+        extra_hosts=("ebay-kleinanzeigen.de", "www.ebay-kleinanzeigen.de"),
     ),
     Portal(
         WILLHABEN,
@@ -74,7 +74,7 @@ READABLE_PORTALS = (
     Portal("Quoka", "quoka.de", "DE", r"/automarkt/.*anzeige/[^/]+/(\w+)\.html"),
     Portal("markt.de", "markt.de", "DE", r"/a/(\w+)/?$"),
     Portal("auto.de", "auto.de", "DE", rf"/search/vehicle/{UUID}"),
-    Portal("eBay", "ebay.de", "DE", r"^/itm/(?:[^/]+/)?(\d+)", extra_hosts=("m.ebay.de",)),
+    Portal("eBay", "ebay.de", "DE", r"^/itm/(?:[^/]+/)?(\d+)"),
     Portal("autolina", "autolina.ch", "CH", r"/(?:auto|voiture|car)/[^/]+/(\d+)", "CHF"),
     Portal("Marktplaats", "marktplaats.nl", "NL", MARKTPLAATS_PATH),
     Portal("2dehands", "2dehands.be", "BE", MARKTPLAATS_PATH),

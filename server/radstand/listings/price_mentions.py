@@ -9,14 +9,14 @@ CONTEXT_LENGTH = 50
 CURRENCY = r"(?:€|euro?|chf|pln|zł|kr)"
 VAT = r"(?:gesetzl\w*\.? )?(?:\d+ ?% ?)?(?:mwst|mehrwertsteuer|ust|vat|btw)"
 GROSS = rf"brutto|inkl\.? {VAT}\.?"
-NET = rf"netto|net\b|(?:zzgl|zuzüglich|exkl|excl|ohne|plus|\+)\.? ?{VAT}"
-RATE = r"mtl|monatl\w*|(?:/ ?|pro |im |per |a |par )(?:mon\w*|maand|mois)|p\. ?m\b"
+NET = rf"netto|net\b|ht\b|(?:zzgl|zuzüglich|ex[ck]l\w*|ohne|o|plus|\+)\.? ?{VAT}"
+RATE = r"(?:/ ?)?(?:mtl|monatl\w*)|/m\b|(?:/ ?|pro |im |per |a |par )(?:mon\w*|maand|mois)|p\. ?m\b"
 OTHER_PRICE_LABEL = (
     rf"netto\w*\)?|preis (?:{NET})\.?|export\w*|neupreis|np\.?|uvp|upe|listenpreis|statt|vorher"
-    r"|anzahlung|sonderzahlung|restwert|\w*rate|leasing|finanzierung\w*|financiado|mtl\.?"
-    r"|monatl\w*\.?|monthly"
+    r"|anzahlung|sonderzahlung|restwert|\w*raten?|\d\d ?x|leasing|finanzierung\w*|financiado|mtl\.?"
+    r"|monatl\w*\.?|monthly|ez|bj\.?|baujahr"
 )
-FILLER_WORDS = r"(?:(?:ab|nur|von|from|war|beträgt|liegt bei|lag bei|ca\.?) *)*"
+FILLER_WORDS = r"(?:(?:ab|à|nur|über|von|from|war|beträgt|liegt bei|lag bei|ca\.?) *)*"
 SMALL_AMOUNT = r"\d{2,3}(?![.,]?\d{3})"
 
 LABEL_BEFORE_PATTERN = re.compile(
@@ -27,11 +27,17 @@ LABEL_AFTER_PATTERN = re.compile(
     # Parentheses that hold an amount of their own label that amount: "11.900 € (netto 10.000 €)".
     r"(?:\((?!\w+\.? \d+[.,]?\d{3}))?"
     # A rate label before a small amount belongs to that amount: "16.950 € mtl. 149 €".
-    rf"(?:(?:{RATE})\b(?![.: ]*(?:rate:? )?{FILLER_WORDS}{SMALL_AMOUNT})|(?:{NET})\b(?!:))",
+    rf"(?:(?:{RATE})\b(?![.: ]*(?:rate:? )?{FILLER_WORDS}{SMALL_AMOUNT})|"
+    # "ohne MwSt.-Ausweis" describes a gross price.
+    rf"(?:{NET})\b(?!:|[ .-]*ausweis))",
     re.IGNORECASE,
 )
-DISTANCE_UNIT_PATTERN = re.compile(r" ?(?:km|kilometer)\b(?![-:])", re.IGNORECASE)
-AMOUNT_OR_NEGATION_PATTERN = re.compile(r"(?:[€\d]|\bkeine?) \Z", re.IGNORECASE)
+OTHER_UNIT_PATTERN = re.compile(r" ?(?:km|kilometer|ps|kw|ccm)\b(?![-:])", re.IGNORECASE)
+# No label of 900: "750 € netto 900 €", "kein Export 900 €", "Bastler/Export 900 €".
+LABEL_EXCEPTION_PATTERN = re.compile(
+    r"(?:(?:[€\d]|\bkeine?|\baus) |(?:bastler|gewerbe|händler)(?: oder | und | ?/ ?))\Z",
+    re.IGNORECASE,
+)
 RATE_OFFER_PATTERN = re.compile(rf"leasing|\babo\b|\brate\b|{RATE}", re.IGNORECASE)
 
 
@@ -41,15 +47,14 @@ def ends_with_label(text: str) -> bool:
         return False
     if match["label"].lower().endswith((":", "statt")):
         return True
-    # In "9.999 € netto 11.899 €" and "kein Export 11.899 €", the label is not that of 11.899.
-    return not AMOUNT_OR_NEGATION_PATTERN.search(text[: match.start()])
+    return not LABEL_EXCEPTION_PATTERN.search(text[: match.start()])
 
 
 def is_labelled_as_other_price(match: re.Match[str]) -> bool:
     text_before = match.string[max(0, match.start() - CONTEXT_LENGTH) : match.start()]
     text_after = match.string[match.end() : match.end() + CONTEXT_LENGTH]
     return ends_with_label(text_before) or bool(
-        LABEL_AFTER_PATTERN.match(text_after) or DISTANCE_UNIT_PATTERN.match(text_after)
+        LABEL_AFTER_PATTERN.match(text_after) or OTHER_UNIT_PATTERN.match(text_after)
     )
 
 

@@ -4,17 +4,20 @@ import re
 from decimal import Decimal
 
 KW_PER_PS = Decimal("0.7355")
-KM_PER_UNIT = {"mil": Decimal(10), "miles": Decimal("1.609"), "smi": Decimal("1.609")}
+# "mil" is the Swedish mile; SMI is the UN/CEFACT code of the statute mile.
+KM_PER_UNIT = {"mil": Decimal(10)} | dict.fromkeys(
+    ["mi", "miles", "meilen", "smi"], Decimal("1.609")
+)
 
 # Three digits after a separator are a thousands group; one or two are decimals.
 NUMBER = (
-    r"(?<!\d)(?P<integer>\d{1,3}(?P<separator>[.,'’ \xa0\u202f\u2009])\d{3}"
+    r"(?<!\d)(?P<integer>\d{1,3}(?P<separator>[.,'’´` \xa0\u202f\u2009])\d{3}"
     r"(?:(?P=separator)\d{3})?(?![.,'’]?\d{3})|\d{1,9})(?:[.,](?P<fraction>\d{1,2}))?(?!\d)"
 )
 NUMBER_PATTERN = re.compile(NUMBER)
 # Sellers abbreviate thousands: "12,5k", "12 Tsd.", "98 tkm", "98.xxx km".
 AMOUNT_PATTERN = re.compile(
-    rf"{NUMBER}(?P<thousands> ?(?:k|tsd|tausend)\b| ?t(?=km|€)|\.?xxx)?", re.IGNORECASE
+    rf"{NUMBER}(?P<thousands> ?(?:k|tsd|tausend)\b| ?t(?= ?km|€)|\.?xxx)?", re.IGNORECASE
 )
 JSON_DECIMAL_PATTERN = re.compile(r"\d{1,9}(\.\d+)?")
 GROUPED_INTEGER_PATTERN = re.compile(r"\d{1,3}\.\d{3}")

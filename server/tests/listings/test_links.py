@@ -1,3 +1,5 @@
+from urllib.parse import quote
+
 import pytest
 
 from radstand.listings.links import find_link, inspect_text
@@ -63,6 +65,12 @@ def test_each_of_the_37_readable_portals_recognizes_its_detail_link():
         f"{LISTING_URL}?utm_source=share&utm_medium=app#photos",
         "www.kleinanzeigen.de/s-anzeige/golf/123456-216-99",
         "HTTP://WWW.Kleinanzeigen.de/s-anzeige/golf/123456-216-99",
+        f"{LISTING_URL},was meinst du?",
+        f"_{LISTING_URL}_",
+        f"[{LISTING_URL}]({LISTING_URL})",
+        f"{LISTING_URL}{LISTING_URL}",
+        f"https://example.com/url?sa=t&url={LISTING_URL}&ved=2",
+        f"https://l.facebook.com/l.php?u={quote(LISTING_URL, safe='')}&h=AT0",
         f"Hol dir die App: https://example.com/app\n{LISTING_URL}",
     ],
 )
@@ -77,6 +85,7 @@ def test_find_link_extracts_the_clean_url_from_share_text(text):
         ("https://link.mobile.de/aB3x", "refused"),
         ("https://de-de.facebook.com/marketplace/item/1/", "refused"),
         ("https://www.willhaben.at/iad/object?adId=123456", "readable"),
+        (f"https://m.autoscout24.de/angebote/{UUID}", "readable"),
         ("https://www.autoscout24.de/lst/bmw/320", "not_a_listing"),
         ("https://www.kleinanzeigen.de/s-anzeige/felgen/123456-223-99", "not_a_listing"),
         ("https://www.kleinanzeigen.de.example.com/s-anzeige/golf/1-216-9", "unknown_portal"),

@@ -114,6 +114,12 @@ def test_a_price_field_without_a_cash_price_is_unreadable(car):
     assert parse_listing(KLEINANZEIGEN_URL, pages.render_kleinanzeigen_listing(car)) is None
 
 
+def test_a_seller_who_seeks_a_new_owner_is_not_a_buy_request():
+    html = pages.render_kleinanzeigen_listing(SampleCar(version="neuer Besitzer gesucht"))
+
+    assert parse_listing(KLEINANZEIGEN_URL, html).asking_price_cents == 1_200_000
+
+
 def test_a_small_amount_for_a_new_car_is_a_leasing_rate():
     html = pages.render_autoscout24_listing(SampleCar(price_euros=299, mileage_km=10))
 
