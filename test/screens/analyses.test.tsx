@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
@@ -13,7 +14,17 @@ import { multipartOptions } from '@/lib/api/multipart';
 
 import { buildRequestOptions, createAccount } from '../support/dev-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { seedVehicle } from '../support/seed-records';
+
+/** Opens Credits above a running analysis, as a link would, and waits until it is charged. */
+async function finishAnalysisBelowCredits() {
+  await renderApp('/common-issues?make=VW&model=Golf&year=2017', await createAccount());
+  await pressButton('Find issues · 1 credit');
+  fireEvent.press(await screen.findByRole('button', { name: 'Use 1 credit' }));
+  act(() => router.push('/credits'));
+  await screen.findByText('−1');
+}
 
 it.each([
   ['/research', 'Recent'],
@@ -45,4 +56,12 @@ it.each([
   await renderApp(`/research/${body.researchId}`, credentials);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('does not replace a screen that was opened during the analysis', async () => {
+  await finishAnalysisBelowCredits();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('3 known issues')).toBeOnTheScreen();
 });

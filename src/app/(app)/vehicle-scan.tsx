@@ -9,7 +9,8 @@ import { multipartOptions } from '@/lib/api/multipart';
 import { useAddsToFleet } from '@/lib/fleet/garage-scope';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
-import { openResult, useAnalysis } from '@/lib/research/use-analysis';
+import { openResult } from '@/lib/research/navigation';
+import { useAnalysis } from '@/lib/research/use-analysis';
 import { openScannedVehicleForm, retainDocumentPhoto } from '@/lib/vehicle-scan/document-photo';
 import { FREE_VEHICLE_LIMIT, useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
 

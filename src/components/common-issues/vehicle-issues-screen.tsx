@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 
 import { AnalysisOutline } from '@/components/research/analysis-outline';
@@ -12,6 +11,7 @@ import {
   useRecentCommonIssues,
 } from '@/lib/common-issues/use-common-issues';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { openResult } from '@/lib/research/navigation';
 import { getSyncedVehicleId } from '@/lib/research/synced-vehicle';
 import { getModelName } from '@/lib/vehicles/names';
 import { formatVehicleSummary } from '@/lib/vehicles/profile-facts';
@@ -43,7 +43,7 @@ export function VehicleIssuesScreen({ vehicle }: { vehicle: Vehicle }) {
             icon={Clock}
             title={t('commonIssues.openRecent')}
             subtitle={formatDate(recentResearch.createdAt, 'longDate')}
-            onPress={() => router.replace(`/research/${recentResearch.id}`)}
+            onPress={() => openResult(recentResearch)}
           />
         </List>
       )}

@@ -1,14 +1,15 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 
 import { ActionTile } from '@/components/ui/action-tile';
 import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { KIND_ICONS } from '@/lib/research/kind-icons';
+import { buildAnalysisHref } from '@/lib/research/navigation';
 import { usePaidAction } from '@/lib/research/use-paid-action';
 
 import { CreditCostBadge } from './credit-cost-badge';
 
-export function AnalysisTile({ kind, href }: { kind: ResearchKind; href: Href }) {
+export function AnalysisTile({ kind, vehicleId }: { kind: ResearchKind; vehicleId?: string }) {
   const { t } = useLocale();
   const runPaidAction = usePaidAction();
   return (
@@ -16,7 +17,7 @@ export function AnalysisTile({ kind, href }: { kind: ResearchKind; href: Href })
       icon={KIND_ICONS[kind]}
       title={t(`research.kinds.${kind}`)}
       badge={<CreditCostBadge />}
-      onPress={() => runPaidAction(() => router.push(href))}
+      onPress={() => runPaidAction(() => router.push(buildAnalysisHref(kind, vehicleId)))}
     />
   );
 }

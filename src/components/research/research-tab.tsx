@@ -14,8 +14,8 @@ export function ResearchTab({ vehicle, tabStrip }: VehicleTabProps) {
   return (
     <VehicleTabScreen vehicle={vehicle} tabStrip={tabStrip}>
       <TileGrid tabletColumnCount={2}>
-        <AnalysisTile kind="invoice" href={`/invoice-check?vehicleId=${vehicle.id}`} />
-        <AnalysisTile kind="warning_light" href={`/warning-light?vehicleId=${vehicle.id}`} />
+        <AnalysisTile kind="invoice" vehicleId={vehicle.id} />
+        <AnalysisTile kind="warning_light" vehicleId={vehicle.id} />
       </TileGrid>
       <ResearchList
         vehicleId={vehicle.id}

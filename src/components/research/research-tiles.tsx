@@ -18,9 +18,9 @@ export function ResearchTiles() {
         badge={<CreditCostBadge isFree />}
         onPress={() => router.push('/recalls')}
       />
-      <AnalysisTile kind="invoice" href="/invoice-check" />
-      <AnalysisTile kind="warning_light" href="/warning-light" />
-      <AnalysisTile kind="scan" href="/vehicle-scan" />
+      <AnalysisTile kind="invoice" />
+      <AnalysisTile kind="warning_light" />
+      <AnalysisTile kind="scan" />
     </TileGrid>
   );
 }

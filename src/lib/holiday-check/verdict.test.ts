@@ -14,7 +14,7 @@ function buildEmptyCheck(kbaStatus: RecallSourceStatus): RecallCheck {
   };
 }
 
-it('finds nothing open without recalls and due tasks', () => {
+it('gives the all-clear if nothing is open', () => {
   expect(getHolidayVerdict(buildEmptyCheck('ok'), 0, locales.en).status).toBe('success');
 });
 

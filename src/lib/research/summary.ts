@@ -7,13 +7,15 @@ import { formatScannedName } from '@/lib/vehicle-scan/presentation';
 import { getModelName } from '@/lib/vehicles/names';
 import { summarizeWarningLights } from '@/lib/warning-light/presentation';
 
+import { isRefunded } from './analysis-failure';
 import type { ResearchSummary } from './types';
 
 /** Returns the title and badge of a record's row in a list. */
 export function summarizeResearch(research: ResearchRecord, locale: Locale): ResearchSummary {
   const { t } = locale;
   if (!research.result) {
-    const label = t(research.status === 'failed' ? 'research.refunded' : 'research.running');
+    const failureLabel = t(isRefunded(research) ? 'research.refunded' : 'research.failed');
+    const label = research.status === 'failed' ? failureLabel : t('research.running');
     return { title: t(`research.kinds.${research.kind}`), badge: { label, status: 'neutral' } };
   }
   switch (research.kind) {

@@ -14,9 +14,11 @@ import { requestSync } from '@/lib/sync/sync-store';
 import { useServices } from '@/services/services';
 import type { LocalFile } from '@/services/upload-part';
 
-import { toAnalysisFailure, type AnalysisFailure } from './analysis-failure';
+import { type AnalysisFailure, FailedResearchError, toAnalysisFailure } from './analysis-failure';
+import { openResult } from './navigation';
 import { usePaidAction } from './use-paid-action';
 import { useStoreResearch } from './use-research';
+import { useResultHandler } from './use-result-handler';
 import { waitForResult } from './wait-for-result';
 
 export const ANALYSIS_MUTATION_KEY = ['analysis'];
@@ -53,10 +55,6 @@ export interface Analysis<Fields> extends AnalysisState {
   /** Asks for confirmation, or opens Credits if the balance is used up. */
   start(fields: Fields, photos?: LocalFile[]): void;
   clearFailure(): void;
-}
-
-export function openResult(research: ResearchRecord): void {
-  router.replace(`/research/${research.id}`);
 }
 
 export function useAnalysis<Fields extends object>({
@@ -101,8 +99,8 @@ export function useAnalysis<Fields extends object>({
       if (!isScreenOpen.current) showToast(t('research.finished'));
     },
     onError: (error, input) => {
-      const { code, wasRefunded } = toAnalysisFailure(error);
-      if (wasRefunded) researchIdByInput.delete(JSON.stringify(input));
+      const { code } = toAnalysisFailure(error);
+      if (error instanceof FailedResearchError) researchIdByInput.delete(JSON.stringify(input));
       if (isScreenOpen.current) {
         releasePhotos(input.photos);
         if (code === 'insufficient_credits') router.push('/credits');
@@ -116,6 +114,7 @@ export function useAnalysis<Fields extends object>({
       void queryClient.invalidateQueries({ queryKey: CREDITS_QUERY_KEY });
     },
   });
+  useResultHandler(mutation.data, onSuccess);
 
   return {
     kind,
@@ -131,7 +130,7 @@ export function useAnalysis<Fields extends object>({
       else runPaidAction(() => setUnconfirmedInput({ fields, photos }));
     },
     confirm: () => {
-      if (unconfirmedInput) mutation.mutate(unconfirmedInput, { onSuccess });
+      if (unconfirmedInput) mutation.mutate(unconfirmedInput);
       setUnconfirmedInput(null);
     },
     cancel: () => setUnconfirmedInput(null),

@@ -7,6 +7,7 @@ import { researchRecords } from '@/lib/database/schema/research';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 import { storeRecords } from '@/lib/sync/record-storage';
 
+import { useNewestVersion } from './use-newest-version';
 import { fetchResearch } from './wait-for-result';
 
 /** Returns the newest records first. */
@@ -35,7 +36,8 @@ export function useResearch(researchId: string) {
     enabled: !storedResearch,
     gcTime: 0,
   });
-  return { data: storedResearch ?? data, error: storedResearch ? null : error, refetch };
+  const research = useNewestVersion(storedResearch ?? data);
+  return { data: research, error: research ? null : error, refetch };
 }
 
 export function useResearchList(limit: number, vehicleId?: string): ResearchRecord[] {

@@ -1,7 +1,7 @@
 import { getResearch, type ResearchRecord } from '@/lib/api/generated';
 import { sleep } from '@/lib/sleep';
 
-import { RefundedAnalysisError } from './analysis-failure';
+import { FailedResearchError } from './analysis-failure';
 
 const POLL_INTERVAL_MS = 2000;
 
@@ -25,6 +25,6 @@ export async function waitForResult(
     await sleep(POLL_INTERVAL_MS);
     research = await fetchResearch(researchId);
   }
-  if (research.status === 'failed') throw new RefundedAnalysisError(research);
+  if (research.status === 'failed') throw new FailedResearchError(research);
   return research;
 }

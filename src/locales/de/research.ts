@@ -51,6 +51,8 @@ export const research: typeof english = {
   leave: 'Im Hintergrund fortsetzen',
   running: 'Läuft',
   refunded: 'Erstattet',
+  failed: 'Fehlgeschlagen',
+  failedTitle: 'Das hat nicht geklappt',
   finished: 'Dein Ergebnis steht unter „Zuletzt“.',
   creditRefunded: 'Dein Credit wurde erstattet',
   offline: 'Du bist offline. Für eine Analyse brauchst du eine Verbindung.',

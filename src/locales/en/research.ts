@@ -49,6 +49,8 @@ export const research = {
   leave: 'Continue in the background',
   running: 'In progress',
   refunded: 'Refunded',
+  failed: 'Failed',
+  failedTitle: 'That didn’t work',
   finished: 'Your result is ready under Recent.',
   creditRefunded: 'Your credit was refunded',
   offline: 'You’re offline. An analysis needs a connection.',
