@@ -3,6 +3,7 @@
 from fastapi import APIRouter, status
 
 from dev.accounts import sign_in_test_account
+from dev.backups import create_backup_router
 from dev.mailer import FakeMailer, find_code
 from dev.stand_ins.ai.router import create_ai_router
 from dev.stand_ins.base import StandIn
@@ -31,6 +32,7 @@ class SentMail(ApiModel):
 def create_dev_router(stand_ins: dict[str, StandIn], mailer: FakeMailer) -> APIRouter:
     router = APIRouter(prefix="/dev")
     router.include_router(create_ai_router(stand_ins["ai"]))
+    router.include_router(create_backup_router())
 
     @router.post("/accounts")
     async def create_account(options: AccountOptions, resources: AppResources) -> Credentials:

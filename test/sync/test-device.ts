@@ -25,12 +25,11 @@ export function runAtTime(timeMs: number, operation: () => void) {
 /** The app's sync engine on its own database, connected to the test server. */
 export async function createDevice(credentials: Credentials, files = createMemoryDatabaseFiles()) {
   const database = await openAccountDatabase(files, credentials.account.id);
-  const fetchCursorDigest = async () =>
-    (await getSyncDigest(buildRequestOptions(credentials))).data.cursorDigest;
+  const fetchDigest = async () => (await getSyncDigest(buildRequestOptions(credentials))).data;
   const sendRequest: SyncTransport['sendRequest'] = async (body) =>
     (await syncRecords({ ...buildRequestOptions(credentials), body })).data;
   const runDeviceSync = (overrides: Partial<SyncTransport> = {}) =>
-    runSync(database, { fetchCursorDigest, sendRequest, ...overrides });
+    runSync(database, { fetchDigest, sendRequest, ...overrides });
   const getVehicles = () => database.select().from(vehicles).orderBy(vehicles.nickname).all();
 
   return {

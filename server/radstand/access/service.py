@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Collection
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Subquery, false, func, literal, or_, select, union_all
@@ -75,6 +75,17 @@ def select_recent_unassignments(user_id: UUID) -> Subquery:
         .group_by(Assignment.vehicle_id)
         .subquery()
     )
+
+
+async def find_recent_unassignments(
+    session: AsyncSession, user_id: UUID, vehicle_ids: Collection[UUID]
+) -> dict[UUID, datetime]:
+    """Return unassigned_at for those of vehicle_ids that still accept late records."""
+    if not vehicle_ids:
+        return {}
+    unassignments = select_recent_unassignments(user_id)
+    query = select(unassignments).where(unassignments.c.vehicle_id.in_(vehicle_ids))
+    return {row.vehicle_id: row.unassigned_at for row in await session.execute(query)}
 
 
 async def find_lapsed_vehicle_ids(

@@ -21,7 +21,7 @@ SECRET_COLUMNS = {
     "subscription_id",
     "replaced_subscription_id",
 }
-SYNC_COLUMNS = {"version", "installation_id", "change_numbers"}
+SYNC_COLUMNS = {"version", "installation_id", "change_numbers", "sync_epoch"}
 
 
 def is_user_reference(column: Column[Any]) -> bool:

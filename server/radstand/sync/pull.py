@@ -17,7 +17,7 @@ from radstand.sync.range_queries import (
 )
 from radstand.sync.record_type import RecordType
 from radstand.sync.registry import RECORD_TYPES
-from radstand.sync.schemas import RecordKey, SyncCursor, VehicleMileage
+from radstand.sync.schemas import RecordKey, SyncCursor, SyncRequest, VehicleMileage
 from radstand.sync.spaces import list_spaces
 from radstand.versions.models import SyncedRow, Tombstone
 
@@ -57,10 +57,10 @@ async def list_mileages(session: AsyncSession, parameters: RangeParameters) -> l
     return [VehicleMileage.model_validate(row) for row in rows]
 
 
-async def pull_page(session: AsyncSession, user_id: UUID, cursors: list[SyncCursor]) -> PulledPage:
+async def pull_page(session: AsyncSession, user_id: UUID, request: SyncRequest) -> PulledPage:
     # Roles, counters and rows must come from one snapshot.
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    plan = plan_page(cursors, await list_spaces(session, user_id))
+    plan = plan_page(request.cursors, await list_spaces(session, user_id, request.space_ids))
     page = PulledPage(plan.cursors, plan.has_more)
     if not plan.ranges:
         return page

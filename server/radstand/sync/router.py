@@ -14,7 +14,8 @@ async def get_sync_digest(
     response: Response, user: CurrentUser, session: DatabaseSession
 ) -> SyncDigest:
     response.headers["Cache-Control"] = "no-store"
-    return SyncDigest(cursor_digest=await compute_cursor_digest(session, user.id))
+    cursor_digest = await compute_cursor_digest(session, user.id)
+    return SyncDigest(epoch=user.sync_epoch, cursor_digest=cursor_digest)
 
 
 @router.post("/sync")

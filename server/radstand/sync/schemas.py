@@ -38,6 +38,7 @@ class SyncCursor(ApiModel):
 
 
 class SyncDigest(ApiModel):
+    epoch: UUID = Field(description="Changes when the database is restored from a backup.")
     cursor_digest: str = Field(
         description="The hexadecimal SHA-256 of the latest cursors, each as spaceId:role:version, "
         "sorted and joined with commas."
@@ -70,6 +71,12 @@ class VehicleMileage(ApiModel):
 
 class SyncRequest(ApiModel):
     installation_id: UUID
+    epoch: UUID | None = Field(
+        default=None, description="That of the last response. An outdated one discards changes."
+    )
+    space_ids: list[UUID] | None = Field(
+        default=None, max_length=MAX_CURSOR_COUNT, description="The spaces to pull; all if null."
+    )
     cursors: list[SyncCursor] = Field(max_length=MAX_CURSOR_COUNT)
     changes: list[RecordChange] = Field(max_length=PAGE_SIZE)
 
@@ -80,11 +87,11 @@ class SyncRequest(ApiModel):
         return self
 
 
-class SyncResponse(ApiModel):
+class SyncResponse(SyncDigest):
     results: list[ChangeResult] = Field(description="One for each change, in the same order.")
     records: RecordsByType
     deletions: list[RecordKey]
-    cursors: list[SyncCursor] = Field(description="One for each accessible space.")
+    cursors: list[SyncCursor] = Field(description="One for each accessible space to pull.")
     mileages: list[VehicleMileage] = Field(description="One for each vehicle in this page.")
     has_more: bool
     server_time: Timestamp

@@ -5,6 +5,7 @@ from radstand.sync.pull import pull_page
 from radstand.sync.push import PushOutcome, push_changes
 from radstand.sync.registry import RECORD_TYPES, RecordsByType
 from radstand.sync.schemas import SyncRequest, SyncResponse
+from radstand.sync.spaces import compute_cursor_digest
 from radstand.users.models import User
 from radstand.versions.models import SyncedRow
 
@@ -21,7 +22,8 @@ def group_records(rows: list[SyncedRow]) -> RecordsByType:
 
 
 async def commit_push(resources: Resources, user: User, request: SyncRequest) -> PushOutcome:
-    if not request.changes:
+    # The base versions of another epoch may have been assigned again, which would hide a conflict.
+    if not request.changes or request.epoch not in {None, user.sync_epoch}:
         return PushOutcome()
     async with resources.session_factory.begin() as session:
         outcome = await push_changes(session, user, request)
@@ -33,8 +35,11 @@ async def commit_push(resources: Resources, user: User, request: SyncRequest) ->
 async def exchange_changes(resources: Resources, user: User, request: SyncRequest) -> SyncResponse:
     outcome = await commit_push(resources, user, request)
     async with resources.session_factory.begin() as session:
-        page = await pull_page(session, user.id, request.cursors)
+        page = await pull_page(session, user.id, request)
+        cursor_digest = await compute_cursor_digest(session, user.id)
     return SyncResponse(
+        epoch=user.sync_epoch,
+        cursor_digest=cursor_digest,
         results=outcome.results,
         records=group_records(outcome.unwritten_rows + page.rows),
         deletions=page.deletions,

@@ -4,14 +4,14 @@ from hashlib import sha256
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Subquery, Uuid, bindparam, func, literal, select, union_all
+from sqlalchemy import ARRAY, Subquery, Uuid, any_, bindparam, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from radstand.access.models import AccessRole
 from radstand.access.service import (
     find_lapsed_vehicle_ids,
-    select_recent_unassignments,
+    find_recent_unassignments,
     select_vehicle_users,
 )
 from radstand.sync.changes import ChangeRejectedError, ValidChange
@@ -53,8 +53,8 @@ def select_spaces() -> Subquery:
 # Building these statements takes longer than running them, so they are built once.
 SPACES = select_spaces()
 SELECT_SPACES = select(SPACES).order_by(SPACES.c.version, SPACES.c.space_id)
-SELECT_ROLES = select(SPACES.c.space_id, SPACES.c.role).where(
-    SPACES.c.space_id.in_(bindparam("space_ids"))
+SELECT_SPACES_BY_ID = SELECT_SPACES.where(
+    SPACES.c.space_id == any_(bindparam("space_ids", type_=ARRAY(Uuid)))
 )
 SELECT_CURSOR_TEXT = select(
     func.string_agg(
@@ -64,9 +64,12 @@ SELECT_CURSOR_TEXT = select(
 )
 
 
-async def list_spaces(session: AsyncSession, user_id: UUID) -> list[Space]:
-    """Return the spaces that user_id can access, smallest first."""
-    rows = await session.execute(SELECT_SPACES, {"user_id": user_id})
+async def list_spaces(
+    session: AsyncSession, user_id: UUID, space_ids: list[UUID] | None
+) -> list[Space]:
+    """Return those of space_ids that user_id can access, or all for None, smallest first."""
+    query = SELECT_SPACES if space_ids is None else SELECT_SPACES_BY_ID
+    rows = await session.execute(query, {"user_id": user_id, "space_ids": space_ids})
     return [Space(space_id, AccessRole(role), version) for space_id, role, version in rows]
 
 
@@ -80,14 +83,10 @@ async def lock_spaces(
     session: AsyncSession, user_id: UUID, space_ids: set[UUID]
 ) -> dict[UUID, LockedSpace]:
     """Lock those of space_ids to which user_id can push."""
-    rows = await session.execute(SELECT_ROLES, {"user_id": user_id, "space_ids": list(space_ids)})
-    roles = {space_id: AccessRole(role) for space_id, role in rows}
-    rows = await session.execute(select(select_recent_unassignments(user_id)))
-    unassignments = {
-        row.vehicle_id: row.unassigned_at for row in rows if row.vehicle_id not in roles
-    }
+    roles = {space.id: space.role for space in await list_spaces(session, user_id, list(space_ids))}
+    unassignments = await find_recent_unassignments(session, user_id, space_ids - roles.keys())
     roles |= dict.fromkeys(unassignments, AccessRole.DRIVER)
-    counters = await lock_counters(session, space_ids & roles.keys())
+    counters = await lock_counters(session, roles.keys())
     lapsed_ids = await find_lapsed_vehicle_ids(session, counters.keys())
     return {
         space_id: LockedSpace(

@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from radstand.database import Base, CreationTime, UuidPrimaryKey
@@ -26,3 +26,5 @@ class User(Base):
     email: Mapped[str] = mapped_column(unique=True)
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     created_at: Mapped[CreationTime]
+    # The operator replaces it after a database restore, which makes devices push everything again.
+    sync_epoch: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())

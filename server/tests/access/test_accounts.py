@@ -21,10 +21,8 @@ async def foreign_changes(client, other_client):
     vehicle_id, own_vehicle_id = await seed_vehicle(client), await seed_vehicle(other_client)
     values = build_field_values(vehicle_id)
     field_id = await seed_record(client, "customField", values)
-    vehicle_key, field_key = (
-        {"id": vehicle_id, "baseVersion": 1},
-        {"id": field_id, "baseVersion": 2},
-    )
+    vehicle_key = {"id": vehicle_id, "baseVersion": 1}
+    field_key = {"id": field_id, "baseVersion": 2}
     return {
         "edit_vehicle": build_change("vehicle", GOLF_VALUES | {"year": 2000}, **vehicle_key),
         "repeat_vehicle": build_change("vehicle", GOLF_VALUES, id=vehicle_id),
@@ -76,6 +74,12 @@ async def test_other_account_cannot_read_by_cursor(client, other_client):
     page = await installation.sync_changes()
 
     assert (page["records"]["vehicle"], page["mileages"]) == ([], [])
+
+
+async def test_other_account_cannot_read_by_space_id(client, other_client):
+    page = await Installation(other_client).sync_changes(spaceIds=[await seed_vehicle(client)])
+
+    assert (page["records"]["vehicle"], page["cursors"]) == ([], [])
 
 
 async def test_record_cannot_move_into_vehicle_of_other_account(client, other_client):

@@ -29,9 +29,10 @@ class Installation:
         self.id = str(uuid4())
         self.cursors = []
 
-    async def sync_changes(self, *changes):
+    async def sync_changes(self, *changes, **fields):
+        """fields add epoch or spaceIds to the request."""
         body = {"installationId": self.id, "cursors": self.cursors, "changes": changes}
-        response = await self.client.post("/sync", json=body)
+        response = await self.client.post("/sync", json=body | fields)
         page = response.raise_for_status().json()
         self.cursors = page["cursors"]
         return page

@@ -40,6 +40,15 @@ async def test_pull_is_paged_by_500_records(client):
     assert summaries == [(500, True), (1, False)]
 
 
+async def test_pull_is_limited_to_space_ids(client):
+    vehicle_id = await seed_vehicle(client)
+    await seed_vehicle(client)
+
+    page = await Installation(client).sync_changes(spaceIds=[vehicle_id])
+
+    assert [vehicle["id"] for vehicle in page["records"]["vehicle"]] == [vehicle_id]
+
+
 async def test_pull_reports_deletion(client):
     field_id = await seed_record(
         client, "customField", build_field_values(await seed_vehicle(client))

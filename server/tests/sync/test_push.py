@@ -1,5 +1,6 @@
 import json
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 
@@ -77,6 +78,14 @@ async def test_delayed_push_keeps_later_edit_of_same_installation(client):
     assert await get_nicknames(client) == ["Second"]
 
 
+async def test_push_with_outdated_epoch_writes_nothing(client):
+    await Installation(client).sync_changes(
+        build_change("vehicle", GOLF_VALUES), epoch=str(uuid4())
+    )
+
+    assert await pull_records(client, "vehicle") == []
+
+
 async def test_updated_at_is_capped_at_server_time(client):
     change = build_change("vehicle", GOLF_VALUES, updatedAt="2999-01-01T00:00:00Z")
 
@@ -102,10 +111,8 @@ async def test_deletion_that_overtakes_creation_is_final(client):
 
 
 async def test_repeated_deletion_is_accepted(client):
-    phone, deletion = (
-        Installation(client),
-        build_change("vehicle", None, id=await seed_vehicle(client)),
-    )
+    phone = Installation(client)
+    deletion = build_change("vehicle", None, id=await seed_vehicle(client))
     await phone.push_change(deletion)
 
     assert await phone.push_change(deletion) == "accepted"

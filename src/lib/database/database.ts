@@ -29,7 +29,10 @@ export async function openAccountDatabase(
   const database = drizzle(await files.openDatabase(buildFileName(accountId)));
   await migrate(database, migrations);
   if (!database.select().from(installation).get()) {
-    database.insert(installation).values({ id: randomUUID(), lastChangeNumber: 0 }).run();
+    database
+      .insert(installation)
+      .values({ id: randomUUID(), accountId, lastChangeNumber: 0 })
+      .run();
   }
   return database;
 }

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { SyncResponse } from '@/lib/api/generated';
+import type { SyncCursor, SyncResponse } from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
 import type { RecordMetadata } from '@/lib/database/record-columns';
-import { cursors, pendingChanges } from '@/lib/database/schema/sync';
+import { cursors, installation, pendingChanges } from '@/lib/database/schema/sync';
 import {
   deleteRows,
   isAnyOf,
@@ -18,12 +18,14 @@ import { type PendingChange, readPendingChanges } from './queue';
 import { removeRecords, removeSyncedVehicleRecords, storeRecords } from './record-storage';
 import { RECORD_TYPES, type RecordType } from './record-types';
 
-type Cursor = typeof cursors.$inferSelect;
-
 /** Removes the vehicles that are no longer accessible, or that the account now only drives. */
-function removeOutdatedSpaces(database: Database, stored: Cursor[], response: SyncResponse): void {
+function removeOutdatedSpaces(
+  database: Database,
+  sent: SyncCursor[],
+  response: SyncResponse,
+): void {
   const roles = new Map(response.cursors.map(({ spaceId, role }) => [spaceId, role]));
-  const spaceIds = stored
+  const spaceIds = sent
     .filter(({ spaceId, role }) => {
       const newRole = roles.get(spaceId);
       return newRole === undefined || (newRole === 'driver' && role !== 'driver');
@@ -37,23 +39,23 @@ function removeOutdatedSpaces(database: Database, stored: Cursor[], response: Sy
 }
 
 /** Queues the records again that were rejected because the server did not list their vehicle. */
-function requeueNewSpaces(database: Database, stored: Cursor[], response: SyncResponse): void {
-  const storedIds = new Set(stored.map(({ spaceId }) => spaceId));
-  const newIds = response.cursors.map(({ spaceId }) => spaceId).filter((id) => !storedIds.has(id));
+function requeueNewSpaces(database: Database, sent: SyncCursor[], response: SyncResponse): void {
+  const sentIds = new Set(sent.map(({ spaceId }) => spaceId));
+  const newIds = response.cursors.map(({ spaceId }) => spaceId).filter((id) => !sentIds.has(id));
   const { rejectionReason, vehicleId } = pendingChanges;
   const isAccessibleNow = and(eq(rejectionReason, 'not_accessible'), isAnyOf(vehicleId, newIds));
   updateRows(database, pendingChanges, { rejectionReason: null }, isAccessibleNow);
 }
 
-function storeCursors(database: Database, stored: Cursor[], response: SyncResponse): void {
-  const storedById = new Map(stored.map((cursor) => [cursor.spaceId, cursor]));
+function storeCursors(database: Database, sent: SyncCursor[], response: SyncResponse): void {
+  const sentById = new Map(sent.map((cursor) => [cursor.spaceId, cursor]));
   const mileages = new Map(
     response.mileages.map((item) => [item.vehicleId, item.highestMileageKm]),
   );
   const changedCursors = response.cursors
     .filter(({ spaceId, role, version }) => {
-      const storedCursor = storedById.get(spaceId);
-      return storedCursor?.version !== version || storedCursor.role !== role;
+      const sentCursor = sentById.get(spaceId);
+      return sentCursor?.version !== version || sentCursor.role !== role;
     })
     .map((cursor) => ({ ...cursor, serverMileageKm: mileages.get(cursor.spaceId) }));
   replaceRows(database, cursors, changedCursors);
@@ -88,18 +90,19 @@ function removeUnlistedRecords(database: Database, sent: PendingChange[], respon
 
 export function applyResponse(
   database: Database,
+  sentCursors: SyncCursor[],
   sentChanges: PendingChange[],
   response: SyncResponse,
 ): void {
   runTransaction(database, () => {
-    const storedCursors = database.select().from(cursors).all();
-    removeOutdatedSpaces(database, storedCursors, response);
-    storeCursors(database, storedCursors, response);
+    updateRows(database, installation, { epoch: response.epoch });
+    removeOutdatedSpaces(database, sentCursors, response);
+    storeCursors(database, sentCursors, response);
     for (const type of RECORD_TYPES) {
       applyResults(database, type, sentChanges, response);
       applyPull(database, type, response);
     }
-    requeueNewSpaces(database, storedCursors, response);
+    requeueNewSpaces(database, sentCursors, response);
     removeUnlistedRecords(database, sentChanges, response);
   });
 }

@@ -20,7 +20,7 @@ export function matchRecords(table: TrackingTable, type: RecordType, ids: string
   return and(eq(table.type, type), isAnyOf(table.recordId, ids));
 }
 
-function hasRowIn(table: TrackingTable, type: RecordType): SQL {
+export function hasRowIn(table: TrackingTable, type: RecordType): SQL {
   const isSameRecord = and(eq(table.type, type), eq(table.recordId, getRecordTable(type).id));
   return exists(sql`(select 1 from ${table} where ${isSameRecord})`);
 }

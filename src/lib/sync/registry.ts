@@ -31,3 +31,6 @@ export const RECORD_TABLES = {
   parkingSpot: parkingSpots,
   checklistEntry: checklistEntries,
 } satisfies { [Type in keyof RecordsByType]: { $inferSelect: RecordsByType[Type][number] } };
+
+/** The types that only the server creates. */
+export const PULL_ONLY_TYPES: (keyof RecordsByType)[] = ['auditPlan', 'auditResult', 'research'];

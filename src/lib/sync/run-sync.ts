@@ -1,14 +1,21 @@
-import type { RecordChange, SyncCursor, SyncRequest, SyncResponse } from '@/lib/api/generated';
+import type {
+  RecordChange,
+  SyncCursor,
+  SyncDigest,
+  SyncRequest,
+  SyncResponse,
+} from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
 import { cursors, installation } from '@/lib/database/schema/sync';
-import { updateRows } from '@/lib/database/statements';
+import { isAnyOf, updateRows } from '@/lib/database/statements';
 
 import { applyResponse } from './apply-response';
 import { computeCursorDigest } from './cursor-digest';
 import { type PendingChange, readInstallation, readNextChanges } from './queue';
+import { recoverFromServerRestore } from './server-restore';
 
 export interface SyncTransport {
-  fetchCursorDigest(): Promise<string>;
+  fetchDigest(): Promise<SyncDigest>;
   sendRequest(request: SyncRequest): Promise<SyncResponse>;
 }
 
@@ -24,23 +31,45 @@ function buildRecordChange(change: PendingChange): RecordChange {
   };
 }
 
-function readCursors(database: Database): SyncCursor[] {
+function readCursors(database: Database, spaceIds?: string[]): SyncCursor[] {
   const { spaceId, role, version } = cursors;
-  return database.select({ spaceId, role, version }).from(cursors).all();
+  const condition = spaceIds && isAnyOf(spaceId, spaceIds);
+  return database.select({ spaceId, role, version }).from(cursors).where(condition).all();
 }
 
+/** A push pulls only the spaces that it writes to, so its size is independent of the vehicle count. */
 function buildRequest(database: Database, changes: PendingChange[]): SyncRequest {
+  const { id, accountId, epoch } = readInstallation(database);
+  const vehicleIds = new Set(changes.flatMap(({ vehicleId }) => vehicleId ?? []));
+  const spaceIds = changes.length > 0 ? [accountId, ...vehicleIds] : undefined;
   return {
-    installationId: readInstallation(database).id,
-    cursors: readCursors(database),
+    installationId: id,
+    epoch,
+    spaceIds,
+    cursors: readCursors(database, spaceIds),
     changes: changes.map(buildRecordChange),
   };
 }
 
-async function hasServerChanges(database: Database, transport: SyncTransport): Promise<boolean> {
-  const storedCursors = readCursors(database);
-  if (storedCursors.length === 0) return true;
-  return (await transport.fetchCursorDigest()) !== (await computeCursorDigest(storedCursors));
+async function hasServerChanges(database: Database, digest: SyncDigest): Promise<boolean> {
+  if (digest.epoch !== readInstallation(database).epoch) return true;
+  return digest.cursorDigest !== (await computeCursorDigest(readCursors(database)));
+}
+
+/** Returns whether the server has further changes. */
+async function exchangePage(
+  database: Database,
+  transport: SyncTransport,
+  changes: PendingChange[],
+): Promise<boolean> {
+  const request = buildRequest(database, changes);
+  const response = await transport.sendRequest(request);
+  if (request.epoch && request.epoch !== response.epoch) {
+    recoverFromServerRestore(database, response.epoch);
+    return true;
+  }
+  applyResponse(database, request.cursors, changes, response);
+  return request.spaceIds ? hasServerChanges(database, response) : response.hasMore;
 }
 
 /**
@@ -50,12 +79,13 @@ async function hasServerChanges(database: Database, transport: SyncTransport): P
 export async function runSync(database: Database, transport: SyncTransport): Promise<void> {
   // The plan or the number of vehicles may have changed since the previous run.
   let changes = readNextChanges(database, { includeOverLimit: true });
-  let hasMore = changes.length > 0 || (await hasServerChanges(database, transport));
-  while (hasMore) {
-    const response = await transport.sendRequest(buildRequest(database, changes));
-    applyResponse(database, changes, response);
+  let hasMore =
+    changes.length > 0 ||
+    readInstallation(database).epoch === null ||
+    (await hasServerChanges(database, await transport.fetchDigest()));
+  while (hasMore || changes.length > 0) {
+    hasMore = await exchangePage(database, transport, changes);
     changes = readNextChanges(database, { includeOverLimit: false });
-    hasMore = response.hasMore || changes.length > 0;
   }
   updateRows(database, installation, { lastSyncedAt: new Date().toISOString() });
 }

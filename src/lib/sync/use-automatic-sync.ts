@@ -15,7 +15,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 function createTransport(signal: AbortSignal): SyncTransport {
   const options = { signal, timeout: REQUEST_TIMEOUT_MS };
   return {
-    fetchCursorDigest: async () => (await getSyncDigest(options)).data.cursorDigest,
+    fetchDigest: async () => (await getSyncDigest(options)).data,
     sendRequest: async (body) => (await syncRecords({ ...options, body })).data,
   };
 }

@@ -238,6 +238,8 @@ CREATE TABLE `cursors` (
 --> statement-breakpoint
 CREATE TABLE `installation` (
 	`id` text PRIMARY KEY NOT NULL,
+	`accountId` text NOT NULL,
+	`epoch` text,
 	`lastChangeNumber` integer NOT NULL,
 	`lastSyncedAt` text
 );

@@ -7,6 +7,9 @@ import type { RecordMetadata } from '../record-columns';
 /** Holds exactly one row. */
 export const installation = sqliteTable('installation', {
   id: text().primaryKey(),
+  accountId: text().notNull(),
+  /** Changes when the server's database is restored from a backup. Null before the first sync. */
+  epoch: text(),
   lastChangeNumber: integer().notNull(),
   lastSyncedAt: text(),
 });

@@ -1,0 +1,92 @@
+import { buildAuthHeaders } from '@/lib/api/client';
+import type { Credentials } from '@/lib/api/generated';
+import { createRecord, deleteRecords } from '@/lib/sync/records';
+
+import { createDevice, createSyncedDevices } from './test-device';
+import { devApi } from '../support/dev-api';
+import { buildTrip, seedFleet } from '../support/fleet';
+import { GOLF_VALUES, pullRecords, seedRecords } from '../support/seed-records';
+
+/** Returns the function that restores the account's current records on the server. */
+async function createBackup({ token }: Credentials) {
+  const options = { headers: buildAuthHeaders(token) };
+  await devApi.post('/backup', null, options);
+  return () => devApi.post('/backup/restore', null, options);
+}
+
+async function createDevicesWithBackup() {
+  const devices = await createSyncedDevices();
+  return { ...devices, restoreBackup: await createBackup(devices.credentials) };
+}
+
+it('pushes the records of a vehicle again that was added after the backup', async () => {
+  const { credentials, phone, restoreBackup } = await createDevicesWithBackup();
+  phone.addCustomField(createRecord(phone.database, 'vehicle', GOLF_VALUES), '5W-30');
+  await phone.runSync();
+  await restoreBackup();
+
+  await phone.runSync();
+
+  expect(await pullRecords(credentials, 'customField')).toMatchObject([{ value: '5W-30' }]);
+});
+
+it('reports no conflict for a record that the backup contains', async () => {
+  const { phone, restoreBackup } = await createDevicesWithBackup();
+  await restoreBackup();
+
+  await phone.runSync();
+
+  expect(phone.getVehicles()).toMatchObject([{ version: 1, syncState: 'synced' }]);
+});
+
+it('pulls a record whose version the cursor had passed before the restore', async () => {
+  const { vehicleId, phone, tablet, restoreBackup } = await createDevicesWithBackup();
+  phone.addCustomField(vehicleId, 'Before');
+  await phone.runSync();
+  await restoreBackup();
+  tablet.addCustomField(vehicleId, 'Since');
+  await tablet.runSync();
+
+  await phone.runSync();
+
+  expect(phone.getCustomFields()).toMatchObject([{ value: 'Before' }, { value: 'Since' }]);
+});
+
+it('reports a conflict although the base version has been assigned again', async () => {
+  const { phone, tablet, restoreBackup } = await createDevicesWithBackup();
+  phone.editVehicle({ nickname: 'Synced' });
+  await phone.runSync();
+  phone.editVehicle({ nickname: 'Queued' });
+  await restoreBackup();
+  tablet.editVehicle({ nickname: 'Tablet' });
+  await tablet.runSync();
+
+  await phone.runSync();
+
+  expect(phone.getConflicts()).toMatchObject([{ losingRecord: { nickname: 'Queued' } }]);
+});
+
+it('keeps a queued deletion', async () => {
+  const { credentials, vehicleId, phone, restoreBackup } = await createDevicesWithBackup();
+  deleteRecords(phone.database, 'vehicle', [vehicleId]);
+  await restoreBackup();
+
+  await phone.runSync();
+
+  expect(await pullRecords(credentials, 'vehicle')).toEqual([]);
+});
+
+it("does not push a driver's trip from the admin's device", async () => {
+  const { admin, driver, vehicleId } = await seedFleet();
+  await seedRecords(driver, 'trip', [buildTrip(vehicleId)]);
+  const phone = await createDevice(admin);
+  await phone.runSync();
+  const restoreBackup = await createBackup(admin);
+  await restoreBackup();
+  const sendRequest = jest.fn(phone.sendRequest);
+
+  await phone.runSync({ sendRequest });
+
+  const sentChanges = sendRequest.mock.calls.flatMap(([{ changes }]) => changes);
+  expect(sentChanges).toMatchObject([{ type: 'vehicle' }]);
+});
