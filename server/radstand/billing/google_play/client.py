@@ -2,10 +2,13 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any, TypeVar
+from functools import cache
+from typing import Any, TypeVar, cast
 
 import httpx
 import jwt
+from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, ValidationError
 
 from radstand.billing.errors import InvalidReceiptError, StoreUnavailableError
@@ -65,6 +68,12 @@ class GooglePlayClient:
             return payload_class.model_validate_json(response.content)
 
 
+@cache
+def load_private_key(pem: str) -> RSAPrivateKey:
+    """Loading validates the key, which blocks far longer than signing with it."""
+    return cast(RSAPrivateKey, load_pem_private_key(pem.encode(), password=None))
+
+
 async def create_client(resources: Resources) -> GooglePlayClient:
     """Sign in as the service account. The client is valid for one hour."""
     service_account = resources.settings.google_play_service_account
@@ -78,7 +87,8 @@ async def create_client(resources: Resources) -> GooglePlayClient:
         "iat": now,
         "exp": now + ASSERTION_LIFETIME,
     }
-    assertion = jwt.encode(claims, service_account.private_key.get_secret_value(), "RS256")
+    private_key = load_private_key(service_account.private_key.get_secret_value())
+    assertion = jwt.encode(claims, private_key, "RS256")
     with translate_errors():
         response = await resources.http_client.post(
             TOKEN_URL, data={"grant_type": GRANT_TYPE, "assertion": assertion}
