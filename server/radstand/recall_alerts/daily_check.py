@@ -2,7 +2,7 @@
 
 from datetime import datetime, time, timedelta
 
-from sqlalchemy import ColumnElement, and_, or_, select, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Text, and_, case, cast, func, or_, select, tuple_, update
 from sqlalchemy.orm import selectinload
 
 from radstand.database import acquire_advisory_lock, get_current_time
@@ -10,6 +10,7 @@ from radstand.german_time import GERMAN_TIME_ZONE
 from radstand.recall_alerts.models import RecallMonitor
 from radstand.recall_alerts.monitors import (
     MakeModelYear,
+    compute_results_digest,
     create_monitor,
     get_make_model_year,
     update_monitor,
@@ -28,18 +29,45 @@ CAR_COLUMNS = (Vehicle.make, Vehicle.model, Vehicle.year)
 ResultsByCar = dict[MakeModelYear, list[SourceResult]]
 
 
-def build_due_filter(now: datetime) -> ColumnElement[bool]:
+def build_outdated_filter(now: datetime) -> ColumnElement[bool]:
     check_date = (now.astimezone(GERMAN_TIME_ZONE) - timedelta(hours=CHECK_HOUR)).date()
     due_since = datetime.combine(check_date, time(CHECK_HOUR), GERMAN_TIME_ZONE)
+    return RecallMonitor.attempted_at < due_since
+
+
+def build_due_filter(now: datetime) -> ColumnElement[bool]:
     monitored_car = tuple_(RecallMonitor.make, RecallMonitor.model, RecallMonitor.year)
     return and_(
         ~Vehicle.is_sold,
         or_(
             RecallMonitor.vehicle_id.is_(None),
-            RecallMonitor.attempted_at < due_since,
+            build_outdated_filter(now),
             monitored_car != tuple_(*CAR_COLUMNS),
         ),
     )
+
+
+async def confirm_unchanged_results(
+    resources: Resources, results_by_car: ResultsByCar, now: datetime
+) -> None:
+    """Record the attempt in one statement, so that store_results loads only the other vehicles."""
+    digests = [compute_results_digest(car, results) for car, results in results_by_car.items()]
+    unchanged_ids = (
+        select(RecallMonitor.vehicle_id)
+        .where(build_outdated_filter(now))
+        .where(RecallMonitor.results_digest.in_(select(func.unnest(cast(digests, ARRAY(Text))))))
+        # Waiting for the deletion of several vehicles could deadlock.
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    was_complete = RecallMonitor.checked_at == RecallMonitor.attempted_at
+    checked_at = case((was_complete, now), else_=RecallMonitor.checked_at)
+    async with resources.session_factory.begin() as session:
+        connection = await session.connection()
+        await connection.execute(
+            update(RecallMonitor)
+            .where(RecallMonitor.vehicle_id.in_(unchanged_ids))
+            .values(attempted_at=now, checked_at=checked_at)
+        )
 
 
 async def store_results(resources: Resources, results_by_car: ResultsByCar, now: datetime) -> None:
@@ -78,4 +106,6 @@ async def check_vehicle_recalls(resources: Resources) -> None:
         )
         cars = {(make, model, year): identify_car(make, model, year) for make, model, year in rows}
         results = await check_cars(resources, cars.values())
-        await store_results(resources, {key: results[car] for key, car in cars.items()}, now)
+        results_by_car = {key: results[car] for key, car in cars.items()}
+        await confirm_unchanged_results(resources, results_by_car, now)
+        await store_results(resources, results_by_car, now)

@@ -46,6 +46,7 @@ class RecallMonitor(Base):
     # The sources that have responded since start_date.
     baseline_sources: Mapped[list[str]] = mapped_column(ARRAY(Text))
     attempted_at: Mapped[datetime]
+    results_digest: Mapped[str | None]
     # The last attempt in which both sources responded.
     checked_at: Mapped[datetime | None]
 

@@ -1,6 +1,8 @@
 """Decides which of a vehicle's campaigns are new."""
 
+import json
 from datetime import datetime
+from hashlib import sha256
 
 from radstand.german_time import get_german_date
 from radstand.recall_alerts.models import RecallMonitor, VehicleCampaign
@@ -14,6 +16,17 @@ MakeModelYear = tuple[str, str, int]
 
 def get_make_model_year(row: Vehicle | RecallMonitor) -> MakeModelYear:
     return row.make, row.model, row.year
+
+
+def compute_results_digest(car: MakeModelYear, results: list[SourceResult]) -> str:
+    """Two attempts with the same digest store the same campaigns."""
+    statuses = [result.status for result in results]
+    campaigns = sorted(
+        (recall.campaign_id, recall.category, recall.do_not_drive)
+        for result in results
+        for recall in result.recalls
+    )
+    return sha256(json.dumps([car, statuses, campaigns]).encode()).hexdigest()
 
 
 def create_monitor(vehicle: Vehicle) -> RecallMonitor:
@@ -82,5 +95,6 @@ def update_monitor(
     for result in available_results:
         apply_source_result(monitor, result)
     monitor.attempted_at = now
+    monitor.results_digest = compute_results_digest(get_make_model_year(vehicle), results)
     if len(available_results) == len(results):
         monitor.checked_at = now

@@ -38,8 +38,8 @@ async def run_daily_jobs(resources, day):
     await run_job(send_recall_alerts, resources, f"2026-03-{day:02} 09:00")
 
 
-async def list_open_campaign_ids(resources):
-    query = select(VehicleCampaign.campaign_id).where(IS_OPEN_CAMPAIGN)
+async def list_open_campaign_ids(resources, *conditions):
+    query = select(VehicleCampaign.campaign_id).where(IS_OPEN_CAMPAIGN, *conditions)
     async with resources.session_factory() as session:
         return sorted(await session.scalars(query))
 
@@ -109,6 +109,7 @@ async def test_vehicle_counts_as_unchecked_while_a_source_is_down(resources, kba
     kba.failure_status_code = 504
 
     await run_daily_jobs(resources, day=1)
+    await run_daily_jobs(resources, day=2)
 
     async with resources.session_factory() as session:
         assert list(await session.scalars(select(RecallMonitor.checked_at))) == [None]
@@ -168,6 +169,24 @@ async def test_do_not_drive_campaign_is_urgent(resources, stand_ins):
     await run_daily_jobs(resources, day=2)
 
     assert list_sent_values(stand_ins, "title") == ["Volkswagen Golf: Urgent recall"]
+
+
+async def test_unchanged_vehicle_is_checked_once_a_day(resources, kba):
+    await run_daily_jobs(resources, day=1)
+    await run_daily_jobs(resources, day=2)
+
+    await run_job(check_vehicle_recalls, resources, "2026-03-02 13:00")
+
+    assert len(kba.requests) == 2
+
+
+async def test_later_do_not_drive_advice_is_stored(resources, stand_ins):
+    await run_daily_jobs(resources, day=1)
+    stand_ins["nhtsa"].rows = [build_nhtsa_row(parkIt=True)]
+
+    await run_daily_jobs(resources, day=2)
+
+    assert await list_open_campaign_ids(resources, VehicleCampaign.do_not_drive) == ["23V123000"]
 
 
 async def test_two_workers_download_the_export_once(other_client, resources, kba):
