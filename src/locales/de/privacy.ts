@@ -15,13 +15,13 @@ export const privacy: typeof english = {
       title: 'Konto',
       summary: 'E-Mail-Adresse und Geräte',
       details:
-        'Deine E-Mail-Adresse brauchen wir für die Anmeldung; ohne sie gibt es kein Konto. Zu jedem Gerät speichern wir, wann es angemeldet und zuletzt genutzt wurde, und, wenn du Mitteilungen erlaubst, Push-Token, Plattform und Sprache. Wir merken uns auch, welche Mitteilung an welchen Token ging, damit keine doppelt kommt. Eine Anmeldung löschen wir beim Abmelden oder nach drei Jahren ohne Nutzung, alles andere mit deinem Konto.',
+        'Deine E-Mail-Adresse brauchen wir für die Anmeldung; ohne sie gibt es kein Konto. Zu jedem Gerät speichern wir, wann es angemeldet und zuletzt genutzt wurde, und, wenn du Mitteilungen erlaubst, Push-Token, Plattform und Sprache. Wir merken uns 30 Tage lang, welche Mitteilung an welchen Token ging, damit keine doppelt kommt. Eine Anmeldung löschen wir beim Abmelden oder nach drei Jahren ohne Nutzung, alles andere mit deinem Konto.',
     },
     garage: {
       title: 'Garage',
       summary: 'Fahrzeuge, Tagebuch und Fotos',
       details:
-        'Was du zu einem Fahrzeug einträgst, auch Kennzeichen, FIN, Kosten und Wartung, speichern wir, damit es auf allen deinen Geräten ankommt. Fotos speichern wir ohne Orts- und Kameradaten, den Fahrzeugschein nur, wenn du das einschaltest. Alles bleibt, bis du es löschst. Eine Importdatei liest unser Server, ohne sie zu speichern.',
+        'Was du zu einem Fahrzeug einträgst, auch Kennzeichen, FIN, Kosten, Wartung und Checklisten, speichern wir, damit es auf allen deinen Geräten ankommt. Fotos speichern wir ohne Orts- und Kameradaten, den Fahrzeugschein nur, wenn du das einschaltest. Alles bleibt, bis du es löschst. Eine Importdatei liest unser Server, ohne sie zu speichern.',
     },
     analyses: {
       title: 'Analysen',
@@ -57,7 +57,7 @@ export const privacy: typeof english = {
       title: 'Auf diesem Handy',
       summary: 'Eine Kopie für unterwegs',
       details:
-        'Deine Anmeldung, deine Sprache und eine Kopie deiner Einträge und Fotos liegen auf diesem Handy. Checklisten und Eingaben in den Tools gehen nicht an uns. Die Kopie bleibt beim Abmelden erhalten; sie verschwindet, wenn du dein Konto auf diesem Handy löschst oder die App deinstallierst. Die App liest keine Werbe-ID.',
+        'Deine Anmeldung, deine Sprache und eine Kopie deiner Einträge und Fotos liegen auf diesem Handy. Was du in die Rechner eingibst, geht nicht an uns. Die Kopie bleibt beim Abmelden erhalten; sie verschwindet, wenn du dein Konto auf diesem Handy löschst oder die App deinstallierst. Die App liest keine Werbe-ID.',
     },
   },
   legalBases: {
@@ -114,7 +114,7 @@ export const privacy: typeof english = {
       title: 'Expo, Apple, Google',
       summary: 'Mitteilungen, wenn du sie erlaubst',
       details:
-        'Dein Handy registriert sich bei Expo und bei Apple oder Google, die dabei seine IP-Adresse und eine Installations-ID sehen. Jede Mitteilung läuft über sie, mit Push-Token, Text (ein Termin oder eine Rückrufnummer) und der zufälligen ID des Fahrzeugs, aber ohne Kennzeichen oder Fahrzeugnamen. Diese Einwilligung (Art. 6 Abs. 1 lit. a DSGVO) kannst du jederzeit in den Einstellungen deines Handys widerrufen.',
+        'Dein Handy registriert sich bei Expo und bei Apple oder Google, die dabei seine IP-Adresse und eine Installations-ID sehen. Jede Mitteilung läuft über sie, mit Push-Token, der zufälligen ID des Fahrzeugs und ihrem Text: Spitzname oder Marke und Modell, dazu ein Termin oder eine Rückrufnummer. Kennzeichen und FIN stehen nie darin. Diese Einwilligung (Art. 6 Abs. 1 lit. a DSGVO) kannst du jederzeit in den Einstellungen deines Handys widerrufen.',
     },
     stores: {
       title: 'App Store, Google Play',

@@ -13,13 +13,13 @@ export const privacy = {
       title: 'Account',
       summary: 'E-mail address and devices',
       details:
-        'We need your e-mail address to sign you in; without it there is no account. For each device we keep the times of sign-in and last use and, if you allow notifications, its push token, platform and language. We also note which notification went to which token, so none arrives twice. A sign-in is removed when you sign out or after three years without use, the rest when you delete your account.',
+        'We need your e-mail address to sign you in; without it there is no account. For each device we keep the times of sign-in and last use and, if you allow notifications, its push token, platform and language. For 30 days we note which notification went to which token, so none arrives twice. A sign-in is removed when you sign out or after three years without use, the rest when you delete your account.',
     },
     garage: {
       title: 'Garage',
       summary: 'Vehicles, diary and photos',
       details:
-        'What you enter about a vehicle, including plate, VIN, costs and maintenance, is stored so that it reaches all your devices. Photos are stored without their location and camera data, a registration document only if you switch that on. It all stays until you delete it. A file that you import is read on our server and not kept.',
+        'What you enter about a vehicle, including plate, VIN, costs, maintenance and checklists, is stored so that it reaches all your devices. Photos are stored without their location and camera data, a registration document only if you switch that on. It all stays until you delete it. A file that you import is read on our server and not kept.',
     },
     analyses: {
       title: 'Analyses',
@@ -55,7 +55,7 @@ export const privacy = {
       title: 'On this phone',
       summary: 'A copy for offline use',
       details:
-        'Your sign-in, your language and a copy of your records and photos are stored on this phone. Checklists and what you type into the calculators aren’t sent to us. The copy stays when you sign out; deleting your account on this phone, or uninstalling the app, removes it. The app reads no advertising ID.',
+        'Your sign-in, your language and a copy of your records and photos are stored on this phone. What you type into the calculators isn’t sent to us. The copy stays when you sign out; deleting your account on this phone, or uninstalling the app, removes it. The app reads no advertising ID.',
     },
   },
   legalBases: {
@@ -110,7 +110,7 @@ export const privacy = {
       title: 'Expo, Apple, Google',
       summary: 'Notifications, if you allow them',
       details:
-        'Your phone registers with Expo and with Apple or Google, who see its IP address and an installation ID. Each notification passes through them with your push token, its text (a due date or a recall number) and the vehicle’s random ID, but no plate or vehicle name. You can withdraw this consent (Art. 6(1)(a) GDPR) at any time in your phone’s settings.',
+        'Your phone registers with Expo and with Apple or Google, who see its IP address and an installation ID. Each notification passes through them with your push token, the vehicle’s random ID and its text: the vehicle’s nickname, or make and model, with a due date or a recall number. It never contains a plate or VIN. You can withdraw this consent (Art. 6(1)(a) GDPR) at any time in your phone’s settings.',
     },
     stores: {
       title: 'App Store, Google Play',
