@@ -54,7 +54,7 @@ test('an unreadable link is refunded', async ({ page, t }) => {
   await expect(page.getByText('Listing could not be read — try a photo')).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, '10 credits');
-  await expect(page.getByText('Refund', { exact: true })).toBeVisible();
+  await expect(page.getByText('Refund: Price check')).toBeVisible();
 });
 
 test('a photo gives the verdict after an unreadable link', async ({ page, t }) => {

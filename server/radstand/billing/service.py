@@ -66,7 +66,7 @@ async def upsert_transaction(session: AsyncSession, purchase: VerifiedPurchase) 
 
 async def settle_credits(session: AsyncSession, transaction: StoreTransaction) -> int:
     """Post and return the difference between the transaction's value and its ledger entries."""
-    reference = {"user_id": transaction.user_id, "reference_id": str(transaction.id)}
+    reference = {"user_id": transaction.user_id, "reference_id": transaction.id}
     posted_count = await session.scalar(select(func.sum(LedgerEntry.delta)).filter_by(**reference))
     was_credited_to_deleted_user = transaction.was_credited and posted_count is None
     expected_count = 0 if await is_refunded(session, transaction) else transaction.credit_count

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from radstand.ledger.models import LedgerReason
+from radstand.research.models import ResearchKind
 from radstand.schemas import ApiModel
 
 
@@ -9,6 +10,8 @@ class CreditEntry(ApiModel):
     id: UUID
     delta: int
     reason: LedgerReason
+    # Null for a purchase, and for an analysis that has been deleted.
+    research_kind: ResearchKind | None
     created_at: datetime
 
 

@@ -1,4 +1,5 @@
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy.orm import Mapped
 
@@ -23,5 +24,6 @@ class LedgerEntry(Base):
     user_id: Mapped[UserForeignKey]
     delta: Mapped[int]
     reason: Mapped[LedgerReason]
-    reference_id: Mapped[str | None]
+    # The id of the analysis or store transaction.
+    reference_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]

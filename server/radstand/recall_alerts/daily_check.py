@@ -2,7 +2,19 @@
 
 from datetime import datetime, time, timedelta
 
-from sqlalchemy import ARRAY, ColumnElement, Text, and_, case, cast, func, or_, select, tuple_, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    and_,
+    case,
+    cast,
+    func,
+    or_,
+    select,
+    tuple_,
+    update,
+)
 from sqlalchemy.orm import selectinload
 
 from radstand.database import acquire_advisory_lock, get_current_time

@@ -27,7 +27,7 @@ MAX_REFUNDS_PER_HOUR = 60
 def build_ledger_entry(research: Research, reason: LedgerReason) -> LedgerEntry:
     delta = research.credits_spent if reason == LedgerReason.REFUND else -research.credits_spent
     return LedgerEntry(
-        user_id=research.user_id, delta=delta, reason=reason, reference_id=str(research.id)
+        user_id=research.user_id, delta=delta, reason=reason, reference_id=research.id
     )
 
 

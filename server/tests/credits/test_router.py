@@ -1,5 +1,7 @@
 import asyncio
 
+from tests.research.support import post_warning_photo
+
 
 async def get_entries(client, **params):
     response = await client.get("/credits", params=params)
@@ -34,3 +36,11 @@ async def test_ledger_excludes_other_accounts(client, create_signed_in_client):
     await create_signed_in_client(balance=15)
 
     assert await get_entries(client) == [("signup", 10)]
+
+
+async def test_entry_names_the_kind_of_its_analysis(client):
+    await post_warning_photo(client)
+
+    entries = (await client.get("/credits")).json()["entries"]
+
+    assert [entry["researchKind"] for entry in entries] == ["warning_light", None]

@@ -7,7 +7,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { CreditEntry } from '@/lib/api/generated';
+import { describeEntry } from '@/lib/credits/describe-entry';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { KIND_ICONS } from '@/lib/research/kind-icons';
 
 const REASON_ICONS = {
   signup: Gift,
@@ -17,13 +19,13 @@ const REASON_ICONS = {
   refund: Undo2,
 };
 
-export function LedgerRow({ entry: { reason, delta, createdAt } }: { entry: CreditEntry }) {
+export function LedgerRow({ entry }: { entry: CreditEntry }) {
   const { t, formatDate } = useLocale();
-  const isStoreRefund = reason === 'refund' && delta < 0;
+  const { reason, delta, researchKind, createdAt } = entry;
   return (
     <ListRow
-      icon={REASON_ICONS[reason]}
-      title={t(isStoreRefund ? 'credits.storeRefund' : `credits.reasons.${reason}`)}
+      icon={reason === 'analysis' && researchKind ? KIND_ICONS[researchKind] : REASON_ICONS[reason]}
+      title={describeEntry(entry, t)}
       subtitle={formatDate(createdAt, 'dateTime')}
       trailing={
         <Text variant="bodyStrong" tone={delta > 0 ? 'success' : 'default'}>

@@ -8,6 +8,7 @@ export const credits: typeof english = {
   available_one: '{{count}} Credit verfügbar',
   available_other: '{{count}} Credits verfügbar',
   storeRefund: 'Kauf erstattet',
+  analysisRefund: 'Erstattung: {{analysis}}',
   count_one: '{{count}} Credit',
   count_other: '{{count}} Credits',
   history: 'Verlauf',

@@ -6,6 +6,7 @@ export const credits = {
   available_one: '{{count}} credit available',
   available_other: '{{count}} credits available',
   storeRefund: 'Purchase refunded',
+  analysisRefund: 'Refund: {{analysis}}',
   count_one: '{{count}} credit',
   count_other: '{{count}} credits',
   history: 'History',
