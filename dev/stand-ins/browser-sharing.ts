@@ -1,5 +1,4 @@
 import type { Sharing } from '@/services/sharing';
-import axios from 'axios';
 
 function downloadFile(fileName: string, content: string | Blob): void {
   const link = document.createElement('a');
@@ -14,7 +13,9 @@ export const browserSharing: Sharing = {
   sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, html),
   shareTextFile: async (fileName, content) => downloadFile(fileName, content),
   async shareDownload(fileName, url, headers) {
-    const response = await axios.get<Blob>(url, { headers, responseType: 'blob' });
-    downloadFile(fileName, response.data);
+    const response = await fetch(url, { headers });
+    // The wording of expo-file-system, from which the app reads the status.
+    if (!response.ok) throw new Error(`response has status ${response.status}`);
+    downloadFile(fileName, await response.blob());
   },
 };

@@ -1,5 +1,6 @@
 import { configureApiClient } from '@/lib/api/client';
-import { clearCredentials, getToken, useSessionStore } from '@/lib/auth/session-store';
+import { getToken, useSessionStore } from '@/lib/auth/session-store';
+import { handleInvalidToken } from '@/lib/auth/sign-out';
 import { getCurrentLocale } from '@/lib/i18n/use-locale';
 import { usePreferencesStore } from '@/lib/preferences/preferences-store';
 import { setStoreStorage } from '@/lib/store-persistence';
@@ -10,7 +11,7 @@ export async function initializeApp(services: Services): Promise<void> {
     baseUrl: services.apiUrl,
     getToken,
     getLanguage: () => getCurrentLocale().language,
-    onInvalidToken: clearCredentials,
+    onInvalidToken: handleInvalidToken,
   });
   // The system can end the app before a screen has discarded its photos.
   void services.clearCaches();

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { seedVehicle } from '../support/seed-records';
 
 it.each([
@@ -28,7 +29,7 @@ it('rejects the current address in another case as the new one', async () => {
     await screen.findByLabelText('New e-mail address'),
     credentials.account.email.toUpperCase(),
   );
-  await userEvent.press(screen.getByLabelText('Send code'));
+  await pressButton('Send code');
 
   expect(await screen.findByText('This is already your address.')).toBeOnTheScreen();
 });
@@ -42,10 +43,22 @@ it('counts the vehicles of the export', async () => {
   expect(await screen.findByLabelText('Vehicles: 1')).toBeOnTheScreen();
 });
 
+it.each([
+  [429, 'That’s too many exports for now. Please try again in an hour.'],
+  [401, 'Sign in or sign up'],
+])('follows an export with status %s with "%s"', async (status, expectedText) => {
+  const { sharing } = await renderApp('/settings/export', await createAccount());
+  jest.mocked(sharing.shareDownload).mockRejectedValue(new Error(`response has status ${status}`));
+
+  await pressButton('Export ZIP file');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('says in the deletion dialog that a subscription must be cancelled in the store', async () => {
   await renderApp('/settings/delete-account', await createAccount());
 
-  await userEvent.press(await screen.findByLabelText('Delete account'));
+  await pressButton('Delete account');
 
   expect(await screen.findByText(/You must cancel it in the App Store/)).toBeOnTheScreen();
 });
@@ -55,11 +68,11 @@ it('deletes the photo files and caches with the account', async () => {
   const clearCaches = jest.fn();
   const services = await renderApp('/settings/delete-account', credentials, { clearCaches });
   const photoFiles = services.openPhotoFiles(credentials.account.id);
-  await userEvent.press(await screen.findByLabelText('Delete account'));
+  await pressButton('Delete account');
   await photoFiles.copyFile('photo-id', 'file:///picked.jpg');
   clearCaches.mockClear();
 
-  await userEvent.press(await screen.findByLabelText('Delete for good'));
+  await pressButton('Delete for good');
   await screen.findByText('Your account has been deleted.');
 
   expect(await photoFiles.listPhotoIds()).toEqual([]);
@@ -82,7 +95,7 @@ it('tells a driver that their records stay with the fleet', async () => {
 it('asks for confirmation when signing out from Settings', async () => {
   await renderApp('/settings', await createAccount());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
 });

@@ -36,13 +36,14 @@ it('signs in with a pasted code that contains spaces', async () => {
   expect(await screen.findByRole('button', { name: '10 credits' })).toBeOnTheScreen();
 });
 
-it('returns to sign-in when the stored token has been revoked', async () => {
+it('explains the return to sign-in after the stored token has been revoked', async () => {
   const credentials = await createAccount();
   await revokeSession(buildRequestOptions(credentials));
 
   await renderApp('/', credentials);
 
   expect(await screen.findByText('Sign in or sign up')).toBeOnTheScreen();
+  expect(screen.getByText('Your session has ended. Please sign in again.')).toBeOnTheScreen();
 });
 
 it('shows the not-found screen for an unknown link', async () => {

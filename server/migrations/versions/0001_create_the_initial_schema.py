@@ -137,7 +137,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("reference_id", sa.Text(), nullable=True),
+        sa.Column("reference_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_credit_ledger_user_id"), ondelete="CASCADE"
@@ -1077,6 +1077,7 @@ def upgrade() -> None:
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("baseline_sources", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("results_digest", sa.Text(), nullable=True),
         sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["vehicle_id"],

@@ -1,3 +1,4 @@
 import type { ErrorCode } from './generated';
 
-export type AppErrorCode = ErrorCode | 'network';
+export type AppErrorCode =
+  ErrorCode | 'download_interrupted' | 'download_limit_reached' | 'network' | 'server_unavailable';

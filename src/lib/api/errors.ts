@@ -6,7 +6,18 @@ import { errors } from '@/locales/en/errors';
 import type { AppErrorCode } from './error-code';
 import type { ErrorResponse } from './generated';
 
+/** A failure outside the generated client whose cause is known. */
+export class AppError extends Error {
+  constructor(
+    readonly code: AppErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
 export function getErrorCode(error: unknown): AppErrorCode {
+  if (error instanceof AppError) return error.code;
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return 'unexpected';
   if (!error.response) return 'network';
   // A proxy sends no code, and a newer server can send one that this version lacks.

@@ -1,7 +1,9 @@
 import { getErrorCode } from '@/lib/api/errors';
 import { revokeSession } from '@/lib/api/generated';
+import { showToast } from '@/lib/feedback/toast-store';
+import { getCurrentLocale } from '@/lib/i18n/use-locale';
 
-import { getToken, useSessionStore } from './session-store';
+import { clearCredentials, getToken, useSessionStore } from './session-store';
 
 /** Returns whether the server no longer accepts the token. */
 async function tryRevokeToken(token: string): Promise<boolean> {
@@ -31,4 +33,9 @@ export function signOut(): void {
     unrevokedTokens: [...unrevokedTokens, token],
   }));
   void revokePendingTokens();
+}
+
+export function handleInvalidToken(): void {
+  clearCredentials();
+  showToast(getCurrentLocale().t('errors.invalid_token'), 'danger');
 }

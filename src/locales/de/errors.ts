@@ -17,6 +17,10 @@ export const errors: typeof english = {
   business_required: 'Dafür ist ein aktives Business-Abo nötig.',
   checklist_changed: 'Jemand hat die Checkliste gerade geändert. Bitte öffne sie noch einmal.',
   database_unavailable: 'Radstand ist kurz nicht verfügbar. Bitte versuche es gleich noch einmal.',
+  download_interrupted:
+    'Der Download wurde unterbrochen. Prüfe Verbindung und freien Speicher und versuche es erneut.',
+  download_limit_reached:
+    'Du hast gerade sehr oft exportiert. Bitte versuche es in einer Stunde erneut.',
   email_in_use:
     'Diese Adresse gehört zu einem anderen Radstand-Konto. Geh zurück und gib eine andere ein.',
   email_unchanged: 'Das ist bereits deine Adresse.',
@@ -56,6 +60,8 @@ export const errors: typeof english = {
   purchase_refunded: 'Dieser Kauf wurde erstattet.',
   rate_limited: 'Zu viele Versuche. Bitte versuche es später erneut.',
   recall_sources_unavailable: 'Rückrufdaten brauchen eine Verbindung.',
+  server_unavailable:
+    'Unser Server hat gerade ein Problem. Bitte versuche es in ein paar Minuten erneut.',
   store_unavailable: 'Der Store ist gerade nicht erreichbar. Bitte versuche es später erneut.',
   type_codes_unavailable: 'Die HSN/TSN-Liste ist gerade nicht verfügbar.',
   unexpected: 'Da ist etwas schiefgelaufen. Bitte versuche es erneut.',

@@ -31,8 +31,6 @@ export const settings: typeof english = {
       'Von {{name}} enthält die Datei deine eigenen Einträge. Die aller Mitglieder exportieren Admins im Fuhrpark.',
     action: 'ZIP-Datei exportieren',
     pending: 'Lass Radstand geöffnet, bis die Datei fertig ist.',
-    failed:
-      'Der Download hat nicht geklappt. Prüfe Verbindung und freien Speicher oder versuche es später erneut.',
   },
   deletion: {
     title: 'Konto löschen',

@@ -17,6 +17,9 @@ export const errors: Record<AppErrorCode, string> = {
   business_required: 'This needs an active Business plan.',
   checklist_changed: 'Someone has just changed this checklist. Please open it again.',
   database_unavailable: 'Radstand is briefly unavailable. Please try again in a moment.',
+  download_interrupted:
+    'The download was interrupted. Check your connection and free storage, then try again.',
+  download_limit_reached: 'That’s too many exports for now. Please try again in an hour.',
   email_in_use: 'Another Radstand account uses this address. Go back and enter a different one.',
   email_unchanged: 'This is already your address.',
   image_too_large: 'This image is too large. Choose a smaller one.',
@@ -53,6 +56,7 @@ export const errors: Record<AppErrorCode, string> = {
   purchase_refunded: 'This purchase was refunded.',
   rate_limited: 'Too many attempts. Please try again later.',
   recall_sources_unavailable: 'Recall data needs a connection.',
+  server_unavailable: 'Our server has a problem right now. Please try again in a few minutes.',
   store_unavailable: 'The store can’t be reached right now. Please try again later.',
   type_codes_unavailable: 'The HSN/TSN list is unavailable right now.',
   unexpected: 'Something went wrong. Please try again.',

@@ -29,7 +29,6 @@ export const settings = {
       'From {{name}}, the file holds your own records. Admins export those of all members in the fleet.',
     action: 'Export ZIP file',
     pending: 'Keep Radstand open until the file is ready.',
-    failed: 'The download failed. Check your connection and free storage, or try again later.',
   },
   deletion: {
     title: 'Delete account',

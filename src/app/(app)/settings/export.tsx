@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import { ExportNotices } from '@/components/settings/export-notices';
 import { ExportSummaryPanel } from '@/components/settings/export-summary-panel';
 import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { ErrorState } from '@/components/ui/error-state';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -31,7 +31,7 @@ export default function DataExportScreen() {
 
   const footer = (
     <>
-      {dataExport.isError && <Notice status="danger" message={t('settings.export.failed')} />}
+      <ErrorNotice error={dataExport.error} />
       {dataExport.isPending && (
         <Text variant="small" tone="muted" align="center">
           {t('settings.export.pending')}
