@@ -12,7 +12,8 @@ from radstand.language import Language
 from radstand.research.schemas import CostRange
 from radstand.resources import Resources
 
-FUEL_QUANTITY_DECIMALS = 3
+MIN_QUANTITY = 0.01
+QUANTITY_DECIMALS = 3
 
 
 def build_line(invoice: InvoiceReply, line: LineReply) -> InvoiceLine:
@@ -31,14 +32,14 @@ def find_fuel_purchase(invoice: InvoiceReply) -> FuelPurchase | None:
     fuel_lines = [
         line
         for line in invoice.lines
-        if line.is_fuel and line.unit in {"litre", "kwh"} and (line.quantity or 0) > 0
+        if line.is_fuel and line.unit in {"litre", "kwh"} and (line.quantity or 0) >= MIN_QUANTITY
     ]
     if not fuel_lines:
         return None
     unit = fuel_lines[0].unit
     lines = [line for line in fuel_lines if line.unit == unit]
     return FuelPurchase(
-        quantity=round(sum(line.quantity or 0 for line in lines), FUEL_QUANTITY_DECIMALS),
+        quantity=round(sum(line.quantity or 0 for line in lines), QUANTITY_DECIMALS),
         unit=unit,
         amount_cents=convert_to_gross_cents(invoice, sum(line.total_cents for line in lines)),
     )

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { InvoiceDrawing } from '@/components/invoice/invoice-drawing';
-import { PhotoGuide } from '@/components/photo-input/photo-guide';
+import { AnalysisPhotoGuide } from '@/components/research/analysis-photo-guide';
 import { PhotoAnalysisScreen } from '@/components/research/photo-analysis-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useInvoiceAnalysis } from '@/lib/invoice/use-invoice-analysis';
@@ -13,12 +12,9 @@ export default function InvoiceCheckScreen() {
   return (
     <PhotoAnalysisScreen
       analysis={analysis}
+      guide={<AnalysisPhotoGuide kind="invoice" />}
       submitLabel={t('invoice.submit')}
       initialVehicleId={vehicleId}
-    >
-      <PhotoGuide title={t('invoice.guide.title')} description={t('invoice.guide.description')}>
-        <InvoiceDrawing />
-      </PhotoGuide>
-    </PhotoAnalysisScreen>
+    />
   );
 }

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { AnalysisScreen } from '@/components/research/analysis-screen';
+import { OutlineSection } from '@/components/research/outline-section';
 import { PhotoPrivacyNote } from '@/components/research/photo-privacy-note';
-import { Notice } from '@/components/ui/notice';
+import { ScanLimitNotice } from '@/components/vehicle-scan/scan-limit-notice';
 import { ScanPhotoInput } from '@/components/vehicle-scan/scan-photo-input';
 import { scanVehicle } from '@/lib/api/generated';
 import { multipartOptions } from '@/lib/api/multipart';
@@ -12,7 +13,7 @@ import { usePickedPhotos } from '@/lib/photo-input/use-picked-photos';
 import { openResult } from '@/lib/research/navigation';
 import { useAnalysis } from '@/lib/research/use-analysis';
 import { openScannedVehicleForm, retainDocumentPhoto } from '@/lib/vehicle-scan/document-photo';
-import { FREE_VEHICLE_LIMIT, useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
+import { useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
 
 export default function VehicleScanScreen() {
   const { t } = useLocale();
@@ -37,14 +38,9 @@ export default function VehicleScanScreen() {
       submitLabel={t('vehicleScan.submit')}
       canSubmit={photos.length > 0 && !(addsVehicle && isLimitReached)}
       onSubmit={() => analysis.start({ addsVehicle }, photos)}
+      secondary={<OutlineSection kind="scan" />}
     >
-      {isLimitReached && (
-        <Notice
-          status="warning"
-          title={t('garage.limit.title')}
-          message={t('vehicleScan.limitReached', { limit: FREE_VEHICLE_LIMIT })}
-        />
-      )}
+      {isLimitReached && <ScanLimitNotice />}
       <ScanPhotoInput photos={photos} onChange={setPhotos} />
       <PhotoPrivacyNote text={t('vehicleScan.privacy')} />
     </AnalysisScreen>

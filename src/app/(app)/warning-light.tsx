@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { PhotoGuide } from '@/components/photo-input/photo-guide';
-import { AnalysisDrawing } from '@/components/research/analysis-drawing';
+import { AnalysisPhotoGuide } from '@/components/research/analysis-photo-guide';
 import { PhotoAnalysisScreen } from '@/components/research/photo-analysis-screen';
 import { checkWarningLight } from '@/lib/api/generated';
 import { multipartOptions } from '@/lib/api/multipart';
@@ -18,15 +17,9 @@ export default function WarningLightScreen() {
   return (
     <PhotoAnalysisScreen
       analysis={analysis}
+      guide={<AnalysisPhotoGuide kind="warning_light" />}
       submitLabel={t('warningLight.submit')}
       initialVehicleId={vehicleId}
-    >
-      <PhotoGuide
-        title={t('warningLight.guide.title')}
-        description={t('warningLight.guide.description')}
-      >
-        <AnalysisDrawing kind="warning_light" />
-      </PhotoGuide>
-    </PhotoAnalysisScreen>
+    />
   );
 }

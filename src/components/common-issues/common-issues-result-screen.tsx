@@ -4,10 +4,8 @@ import { AdviceList } from '@/components/research/advice-list';
 import { AiBadge } from '@/components/research/ai-badge';
 import { AiNotice } from '@/components/research/ai-notice';
 import { ResultScreen } from '@/components/research/result-screen';
-import { Badge } from '@/components/ui/badge';
 import { List } from '@/components/ui/list';
 import { ResultHeadline } from '@/components/ui/result-headline';
-import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
@@ -18,11 +16,13 @@ import {
   formatModelFacts,
 } from '@/lib/common-issues/presentation';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { openRecallCheck } from '@/lib/recalls/navigation';
 import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 import { IssueDetails } from './issue-details';
 import { IssueMileageChart } from './issue-mileage-chart';
+import { ReliabilityScale } from './reliability-scale';
 
 interface CommonIssuesResultScreenProps {
   research: ResearchRecord;
@@ -33,22 +33,16 @@ export function CommonIssuesResultScreen({ research, result }: CommonIssuesResul
   const locale = useLocale();
   const { t } = locale;
   const vehicle = useVehicle(research.vehicleId);
-  const reliabilityBadge = buildReliabilityBadge(result.reliability, locale);
   const overview = (
     <>
       <ResultHeadline
         icon={KIND_ICONS.common_issues}
-        status={reliabilityBadge.status}
+        status={buildReliabilityBadge(result.reliability, locale).status}
         title={t('commonIssues.count', { count: result.issues.length })}
         subtitle={formatModelFacts(result.vehicle)}
       />
       <Text>{result.summary}</Text>
-      <Row justify="space-between">
-        <Text variant="label" tone="muted">
-          {t('commonIssues.reliabilityLabel')}
-        </Text>
-        <Badge {...reliabilityBadge} />
-      </Row>
+      <ReliabilityScale reliability={result.reliability} />
       <IssueMileageChart issues={result.issues} vehicleMileageKm={vehicle?.highestMileageKm} />
     </>
   );
@@ -67,19 +61,25 @@ export function CommonIssuesResultScreen({ research, result }: CommonIssuesResul
           </List>
         </Section>
       )}
-      <Section
-        title={t('commonIssues.buyerAdvice')}
-        accessory={<AiBadge content="text" />}
-        gap="none"
-      >
-        <AdviceList items={result.buyerAdvice} icon={Lightbulb} />
-      </Section>
+      {result.buyerAdvice.length > 0 && (
+        <Section
+          title={t('commonIssues.buyerAdvice')}
+          accessory={<AiBadge content="text" />}
+          gap="none"
+        >
+          <AdviceList items={result.buyerAdvice} icon={Lightbulb} />
+        </Section>
+      )}
     </>
   );
   return (
     <ResultScreen
       research={research}
       buildDocument={() => buildCommonIssuesDocument(result, locale)}
+      primaryAction={{
+        label: t('commonIssues.checkRecalls'),
+        onPress: () => openRecallCheck(result.vehicle, vehicle?.id),
+      }}
     >
       <SplitLayout primary={overview} secondary={details} />
       <AiNotice message={t('commonIssues.disclaimer')} />

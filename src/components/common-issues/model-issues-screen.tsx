@@ -1,5 +1,6 @@
 import { FormTextField } from '@/components/forms/form-text-field';
 import { AnalysisScreen } from '@/components/research/analysis-screen';
+import { OutlineSection } from '@/components/research/outline-section';
 import { ResultHeadline } from '@/components/ui/result-headline';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useCommonIssuesAnalysis } from '@/lib/common-issues/use-common-issues';
@@ -27,6 +28,7 @@ export function ModelIssuesScreen({ initialValues }: { initialValues: ModelParam
       analysis={analysis}
       submitLabel={t('commonIssues.submit')}
       onSubmit={form.handleSubmit((values) => analysis.start(values))}
+      secondary={<OutlineSection kind="common_issues" />}
     >
       <ResultHeadline
         icon={KIND_ICONS.common_issues}

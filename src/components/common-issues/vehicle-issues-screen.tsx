@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 
-import { AnalysisOutline } from '@/components/research/analysis-outline';
 import { AnalysisScreen } from '@/components/research/analysis-screen';
+import { OutlineSection } from '@/components/research/outline-section';
 import { VehicleBanner } from '@/components/research/vehicle-banner';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
@@ -29,13 +29,13 @@ export function VehicleIssuesScreen({ vehicle }: { vehicle: Vehicle }) {
       analysis={analysis}
       submitLabel={t('commonIssues.submit')}
       onSubmit={() => analysis.start({ vehicleId, make, model, year, engine })}
+      secondary={<OutlineSection kind="common_issues" />}
     >
       <VehicleBanner
         vehicle={vehicle}
         title={getModelName(vehicle)}
         subtitle={formatVehicleSummary(vehicle, locale)}
       />
-      <AnalysisOutline kind="common_issues" />
       {!engine && !vehicle.powerKw && <Notice message={t('commonIssues.engineMissing')} />}
       {recentResearch && (
         <List bordered>

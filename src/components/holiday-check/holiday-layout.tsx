@@ -1,16 +1,23 @@
 import { type ReactNode, useState } from 'react';
 
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Row } from '@/components/ui/row';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsTablet } from '@/theme/use-theme';
+
+import { ViewOption } from './view-option';
 
 const VIEW_NAMES = ['findings', 'issues', 'checklist'] as const;
 
 type ViewName = (typeof VIEW_NAMES)[number];
 
+interface HolidayLayoutProps {
+  header: ReactNode;
+  views: Record<ViewName, { figure: string; content: ReactNode }>;
+}
+
 /** Shows one view at a time on a phone, and all of them on a tablet. */
-export function HolidayLayout(views: Record<ViewName, ReactNode>) {
+export function HolidayLayout({ header, views }: HolidayLayoutProps) {
   const { t } = useLocale();
   const isTablet = useIsTablet();
   const [selectedName, setSelectedName] = useState<ViewName>('findings');
@@ -19,26 +26,34 @@ export function HolidayLayout(views: Record<ViewName, ReactNode>) {
       <SplitLayout
         primary={
           <>
-            {views.findings}
-            {views.issues}
+            {header}
+            {views.findings.content}
           </>
         }
-        secondary={views.checklist}
+        secondary={
+          <>
+            {views.issues.content}
+            {views.checklist.content}
+          </>
+        }
       />
     );
   }
   return (
     <>
-      <SegmentedControl<ViewName>
-        label={t('research.kinds.holiday')}
-        options={VIEW_NAMES.map((name) => ({
-          value: name,
-          label: t(`holidayCheck.views.${name}`),
-        }))}
-        value={selectedName}
-        onChange={setSelectedName}
-      />
-      {views[selectedName]}
+      {header}
+      <Row role="radiogroup" aria-label={t('research.kinds.holiday')} align="stretch">
+        {VIEW_NAMES.map((name) => (
+          <ViewOption
+            key={name}
+            label={t(`holidayCheck.views.${name}`)}
+            figure={views[name].figure}
+            isSelected={name === selectedName}
+            onPress={() => setSelectedName(name)}
+          />
+        ))}
+      </Row>
+      {views[selectedName].content}
     </>
   );
 }

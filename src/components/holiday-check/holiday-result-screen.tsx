@@ -3,20 +3,20 @@ import { router } from 'expo-router';
 import { RecallWarnings } from '@/components/recalls/recall-warnings';
 import { ResultScreen } from '@/components/research/result-screen';
 import { Notice } from '@/components/ui/notice';
-import { ResultHeadline } from '@/components/ui/result-headline';
 import type { HolidayCheckResult, ResearchRecord } from '@/lib/api/generated';
-import { buildChecklistBlocks } from '@/lib/checklists/checklist';
+import { buildChecklistBlocks, countProgress } from '@/lib/checklists/checklist';
 import { buildHolidayDocument } from '@/lib/holiday-check/holiday-document';
 import { useDueTasks } from '@/lib/holiday-check/use-due-tasks';
 import { useTripChecklist } from '@/lib/holiday-check/use-trip-checklist';
 import { getHolidayVerdict } from '@/lib/holiday-check/verdict';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useOpenRecalls } from '@/lib/recalls/repairs';
-import { KIND_ICONS } from '@/lib/research/kind-icons';
+import { DEFAULT_APPEARANCE } from '@/lib/vehicles/appearance';
 import { getModelName } from '@/lib/vehicles/names';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 import { DueTaskSection } from './due-task-section';
+import { HolidayBanner } from './holiday-banner';
 import { HolidayLayout } from './holiday-layout';
 import { KnownIssueSection } from './known-issue-section';
 import { OpenRecallSection } from './open-recall-section';
@@ -35,7 +35,7 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
   const openRecalls = useOpenRecalls(result.recallCheck?.recalls ?? [], vehicle?.id);
   const { sections, checklist } = useTripChecklist(research.vehicleId);
   const openRecallCheck = result.recallCheck && { ...result.recallCheck, recalls: openRecalls };
-  const checkTime = t('recalls.checkedAt', { time: formatDate(research.createdAt) });
+  const { checkedCount, itemCount } = countProgress(sections, checklist.entries);
   const repeatAction = {
     label: t('holidayCheck.repeat'),
     onPress: () => router.replace(`/holiday-check?vehicleId=${research.vehicleId}`),
@@ -46,6 +46,23 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
     return buildHolidayDocument({ result, openRecallCheck, dueTasks, checklistBlocks }, locale);
   }
 
+  const header = (
+    <>
+      <HolidayBanner
+        vehicle={vehicle ?? DEFAULT_APPEARANCE}
+        {...getHolidayVerdict(openRecallCheck, dueTasks.length, locale)}
+        subtitle={`${getModelName(result.vehicle)} · ${formatDate(research.createdAt)}`}
+      />
+      <RecallWarnings recalls={openRecalls} />
+      {result.commonIssuesErrorCode !== null && (
+        <Notice
+          status="warning"
+          title={t('holidayCheck.issuesNotCharged')}
+          message={t(`errors.${result.commonIssuesErrorCode}`)}
+        />
+      )}
+    </>
+  );
   const findings = (
     <>
       {vehicle && <DueTaskSection vehicle={vehicle} />}
@@ -58,23 +75,19 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
       buildDocument={buildDocument}
       primaryAction={vehicle ? repeatAction : undefined}
     >
-      <ResultHeadline
-        icon={KIND_ICONS.holiday}
-        {...getHolidayVerdict(openRecallCheck, dueTasks.length, locale)}
-        subtitle={`${getModelName(result.vehicle)} · ${checkTime}`}
-      />
-      <RecallWarnings recalls={openRecalls} />
-      {result.commonIssuesErrorCode !== null && (
-        <Notice
-          status="warning"
-          title={t('holidayCheck.issuesNotCharged')}
-          message={t(`errors.${result.commonIssuesErrorCode}`)}
-        />
-      )}
       <HolidayLayout
-        findings={findings}
-        issues={<KnownIssueSection result={result} />}
-        checklist={<TripChecklist vehicleId={research.vehicleId} />}
+        header={header}
+        views={{
+          findings: { figure: String(dueTasks.length + openRecalls.length), content: findings },
+          issues: {
+            figure: String(result.commonIssues?.result?.issues.length ?? '–'),
+            content: <KnownIssueSection result={result} />,
+          },
+          checklist: {
+            figure: `${checkedCount}/${itemCount}`,
+            content: <TripChecklist vehicleId={research.vehicleId} />,
+          },
+        }}
       />
     </ResultScreen>
   );

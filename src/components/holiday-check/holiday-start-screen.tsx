@@ -1,30 +1,18 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-
 import { AnalysisScreen } from '@/components/research/analysis-screen';
-import { CreditCostBadge } from '@/components/research/credit-cost-badge';
-import { VehicleBanner } from '@/components/research/vehicle-banner';
-import { List } from '@/components/ui/list';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { formatModelFacts } from '@/lib/common-issues/presentation';
 import { useIsOnline } from '@/lib/connectivity';
 import { useHolidayAnalysis } from '@/lib/holiday-check/use-holiday-analysis';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { KIND_ICONS } from '@/lib/research/kind-icons';
 import { getSyncedVehicleId } from '@/lib/research/synced-vehicle';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { DueTaskSection } from './due-task-section';
+import { HolidayBanner } from './holiday-banner';
+import { HolidayParts } from './holiday-parts';
 import { TripChecklist } from './trip-checklist';
 
-const FREE_PARTS = [
-  { name: 'recalls', icon: ShieldAlert },
-  { name: 'dueTasks', icon: CalendarClock },
-  { name: 'checklist', icon: ListChecks },
-] as const;
-
+/** While the check cannot run, it shows the parts that need no server. */
 export function HolidayStartScreen({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useLocale();
   const { analysis, hasRecentIssues } = useHolidayAnalysis(vehicle);
@@ -36,35 +24,21 @@ export function HolidayStartScreen({ vehicle }: { vehicle: Vehicle }) {
       submitLabel={t('holidayCheck.submit')}
       canSubmit={isSynced}
       onSubmit={() => analysis.start({ vehicleId: vehicle.id, maySpendCredit: !analysis.isFree })}
+      secondary={
+        isServerUsable ? (
+          <HolidayParts hasRecentIssues={hasRecentIssues} />
+        ) : (
+          <TripChecklist vehicleId={vehicle.id} />
+        )
+      }
     >
       {!isSynced && <Notice message={t('holidayCheck.vehicleNotSynced')} />}
-      <VehicleBanner
+      <HolidayBanner
         vehicle={vehicle}
         title={t('holidayCheck.heading')}
         subtitle={formatModelFacts(vehicle)}
       />
-      {isServerUsable ? (
-        <List>
-          {FREE_PARTS.map(({ name, icon }) => (
-            <ListRow
-              key={name}
-              icon={icon}
-              title={t(`holidayCheck.parts.${name}`)}
-              trailing={<CreditCostBadge isFree />}
-            />
-          ))}
-          <ListRow
-            icon={KIND_ICONS.common_issues}
-            title={t('research.kinds.common_issues')}
-            trailing={<CreditCostBadge isFree={hasRecentIssues} />}
-          />
-        </List>
-      ) : (
-        <>
-          <DueTaskSection vehicle={vehicle} />
-          <TripChecklist vehicleId={vehicle.id} />
-        </>
-      )}
+      {!isServerUsable && <DueTaskSection vehicle={vehicle} />}
     </AnalysisScreen>
   );
 }

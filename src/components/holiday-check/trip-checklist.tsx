@@ -6,7 +6,6 @@ import { ChecklistProgress } from '@/components/checklists/checklist-progress';
 import { ChecklistSections } from '@/components/checklists/checklist-sections';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
-import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { countProgress } from '@/lib/checklists/checklist';
 import { useTripChecklist } from '@/lib/holiday-check/use-trip-checklist';
@@ -24,7 +23,7 @@ export function TripChecklist({ vehicleId }: { vehicleId: string | null }) {
   }
 
   return (
-    <Panel gap="lg">
+    <Column gap="lg">
       <Column>
         <Text role="heading" variant="label" tone="muted">
           {t('holidayCheck.parts.checklist')}
@@ -50,6 +49,6 @@ export function TripChecklist({ vehicleId }: { vehicleId: string | null }) {
           />
         )}
       </Column>
-    </Panel>
+    </Column>
   );
 }

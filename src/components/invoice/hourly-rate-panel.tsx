@@ -5,6 +5,7 @@ import type { HourlyRate } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 import { MarketComparisonBar } from './market-comparison-bar';
+import { MarketComparisonCaption } from './market-comparison-caption';
 
 export function HourlyRatePanel({ hourlyRate }: { hourlyRate: HourlyRate }) {
   const { t, formatMoney } = useLocale();
@@ -21,7 +22,8 @@ export function HourlyRatePanel({ hourlyRate }: { hourlyRate: HourlyRate }) {
         </Text>
         <Text variant="figure">{formatMoney(comparison.amountCents)}</Text>
       </Row>
-      <MarketComparisonBar
+      <MarketComparisonBar comparison={comparison} />
+      <MarketComparisonCaption
         comparison={comparison}
         rangeLabel={t(`invoice.hourlyRate.references.${workshopType}`)}
       />

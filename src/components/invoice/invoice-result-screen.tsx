@@ -14,10 +14,12 @@ import { buildEntryDraft } from '@/lib/invoice/entry-draft';
 import { buildInvoiceDocument } from '@/lib/invoice/invoice-document';
 import { useVehicles } from '@/lib/vehicles/use-vehicles';
 
+import { FuelPurchasePanel } from './fuel-purchase-panel';
 import { HourlyRatePanel } from './hourly-rate-panel';
 import { InvoiceLines } from './invoice-lines';
 import { InvoiceVerdict } from './invoice-verdict';
 import { SumChecksPanel } from './sum-checks-panel';
+import { WrongSumNotice } from './wrong-sum-notice';
 
 const LINE_TYPES = ['part', 'labor', 'paintwork', 'other'] as const;
 
@@ -33,6 +35,8 @@ export function InvoiceResultScreen({ research, result }: InvoiceResultScreenPro
   const prices = (
     <>
       <InvoiceVerdict result={result} />
+      <WrongSumNotice result={result} />
+      <FuelPurchasePanel result={result} />
       {LINE_TYPES.map((type) => (
         <InvoiceLines key={type} result={result} type={type} />
       ))}

@@ -8,24 +8,27 @@ import type { InvoiceResult } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatSumCheck } from '@/lib/invoice/presentation';
 
-export function SumChecksPanel({ result }: { result: InvoiceResult }) {
+export function SumChecksPanel({ result: { sumChecks, currency } }: { result: InvoiceResult }) {
   const locale = useLocale();
-  const { t } = locale;
-  if (result.sumChecks.length === 0) return null;
+  const { t, formatMoney } = locale;
+  if (sumChecks.length === 0) return null;
   return (
     <Panel gap="md">
       <Text role="heading" variant="bodyStrong">
         {t('invoice.sums.title')}
       </Text>
-      {result.sumChecks.map((check) => {
+      {sumChecks.map((check) => {
         const status = check.isCorrect ? 'success' : 'danger';
+        const label = formatSumCheck(check, currency, locale);
         return (
-          <Row key={check.type} gap="md">
+          <Row key={check.type} accessible role="group" aria-label={label}>
             <Icon icon={STATUS_ICONS[status]} tone={status} />
-            <Column grow>
-              <Text variant="label">{t(`invoice.sums.${check.type}`)}</Text>
-              <Text variant="caption" tone={check.isCorrect ? 'muted' : 'danger'}>
-                {formatSumCheck(check, result.currency, locale)}
+            <Text variant="small" grow>
+              {t(`invoice.sums.${check.type}`)}
+            </Text>
+            <Column>
+              <Text variant="label" tone={check.isCorrect ? 'default' : 'danger'}>
+                {formatMoney(check.statedCents, currency)}
               </Text>
             </Column>
           </Row>

@@ -11,6 +11,9 @@ import type { LocalFile } from '@/services/upload-part';
 import { PhotoSourceButtons } from './photo-source-buttons';
 import { PhotoThumbnail } from './photo-thumbnail';
 
+const MAX_COLUMN_COUNT = 2;
+const SINGLE_PHOTO_ASPECT_RATIO = 4 / 3;
+
 interface PhotoInputProps {
   photos: LocalFile[];
   onChange(photos: LocalFile[]): void;
@@ -30,6 +33,7 @@ export function PhotoInput({
 }: PhotoInputProps) {
   const { t } = useLocale();
   const { camera } = useServices();
+  const columnCount = Math.min(photos.length, MAX_COLUMN_COUNT);
 
   function removePhoto(uri: string) {
     onChange(photos.filter((photo) => photo.uri !== uri));
@@ -42,12 +46,13 @@ export function PhotoInput({
         placeholder
       ) : (
         <>
-          <TileGrid>
+          <TileGrid phoneColumnCount={columnCount} tabletColumnCount={columnCount}>
             {photos.map(({ uri }, index) => (
               <PhotoThumbnail
                 key={uri}
                 uri={uri}
                 position={index + 1}
+                aspectRatio={columnCount === 1 ? SINGLE_PHOTO_ASPECT_RATIO : 1}
                 onRemove={() => removePhoto(uri)}
               />
             ))}

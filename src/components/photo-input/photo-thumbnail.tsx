@@ -1,31 +1,33 @@
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { artworkColors } from '@/theme/colors';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
-import { createThemedStyles } from '@/theme/use-theme';
 
 interface PhotoThumbnailProps {
   uri: string;
   /** Starts at 1. */
   position: number;
+  aspectRatio: number;
   onRemove(): void;
 }
 
-export function PhotoThumbnail({ uri, position, onRemove }: PhotoThumbnailProps) {
+export function PhotoThumbnail({ uri, position, aspectRatio, onRemove }: PhotoThumbnailProps) {
   const { t } = useLocale();
-  const styles = useStyles();
   return (
     <View>
       <Image
         source={{ uri }}
-        alt={t('photoInput.photo', { position })}
+        accessibilityLabel={t('photoInput.photo', { position })}
+        // Uncropped, so that the user sees whether an edge of a document is missing.
+        contentFit="contain"
         // A cached copy would outlive the discarded photo.
         cachePolicy="none"
-        style={styles.image}
+        style={[styles.image, { aspectRatio }]}
       />
       <View style={styles.removeButton}>
         <IconButton icon={X} label={t('photoInput.remove', { position })} onPress={onRemove} />
@@ -34,13 +36,7 @@ export function PhotoThumbnail({ uri, position, onRemove }: PhotoThumbnailProps)
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  image: {
-    aspectRatio: 1,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.base,
-    backgroundColor: colors.fill,
-  },
+const styles = StyleSheet.create({
+  image: { borderRadius: radius.base, backgroundColor: artworkColors.brand },
   removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-}));
+});

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { SplitLayout } from '@/components/ui/split-layout';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { AnalysisState } from '@/lib/research/use-analysis';
@@ -22,6 +23,8 @@ interface AnalysisScreenProps {
   failureActions?: ReactNode;
   /** The inputs. They unmount while the analysis runs, so the caller holds their state. */
   children: ReactNode;
+  /** Shown below the inputs on a phone, and beside them on a tablet. */
+  secondary?: ReactNode;
 }
 
 /** The input screen of a paid analysis, with its confirmation, progress and failure. */
@@ -32,6 +35,7 @@ export function AnalysisScreen({
   onSubmit,
   failureActions,
   children,
+  secondary,
 }: AnalysisScreenProps) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
@@ -43,6 +47,7 @@ export function AnalysisScreen({
   return (
     <Screen
       title={t(`research.kinds.${analysis.kind}`)}
+      width={secondary ? 'wide' : 'form'}
       footer={
         <Button
           label={analysis.isFree ? submitLabel : t('research.paidAction', { action: submitLabel })}
@@ -56,7 +61,7 @@ export function AnalysisScreen({
       ) : (
         <Notice icon={WifiOff} message={t('research.offline')} />
       )}
-      {children}
+      {secondary ? <SplitLayout primary={children} secondary={secondary} /> : children}
       <CreditConfirmation analysis={analysis} />
     </Screen>
   );

@@ -9,14 +9,15 @@ import type { Analysis } from '@/lib/research/use-analysis';
 import { useVehicle, useVehicles } from '@/lib/vehicles/use-vehicles';
 
 import { AnalysisScreen } from './analysis-screen';
+import { OutlineSection } from './outline-section';
 import { PhotoPrivacyNote } from './photo-privacy-note';
 
 interface PhotoAnalysisScreenProps {
   analysis: Analysis<{ vehicleId: string | null }>;
   submitLabel: string;
   initialVehicleId: string | undefined;
-  /** The PhotoGuide. */
-  children: ReactNode;
+  /** Shown while there is no photo. */
+  guide: ReactNode;
 }
 
 /** The input screen of an analysis that takes photos and, optionally, one of the user's cars. */
@@ -24,7 +25,7 @@ export function PhotoAnalysisScreen({
   analysis,
   submitLabel,
   initialVehicleId,
-  children,
+  guide,
 }: PhotoAnalysisScreenProps) {
   const { t } = useLocale();
   const [photos, setPhotos] = usePickedPhotos();
@@ -38,13 +39,18 @@ export function PhotoAnalysisScreen({
       submitLabel={submitLabel}
       canSubmit={photos.length > 0}
       onSubmit={() => analysis.start({ vehicleId: getSyncedVehicleId(vehicle) }, photos)}
+      secondary={
+        <>
+          <VehiclePicker
+            vehicleId={vehicle?.id ?? null}
+            noneLabel={t('research.otherVehicle')}
+            onChange={(selectedVehicle) => setSelectedId(selectedVehicle?.id ?? null)}
+          />
+          <OutlineSection kind={analysis.kind} />
+        </>
+      }
     >
-      <PhotoInput photos={photos} onChange={setPhotos} placeholder={children} />
-      <VehiclePicker
-        vehicleId={vehicle?.id ?? null}
-        noneLabel={t('research.otherVehicle')}
-        onChange={(selectedVehicle) => setSelectedId(selectedVehicle?.id ?? null)}
-      />
+      <PhotoInput photos={photos} onChange={setPhotos} placeholder={guide} />
       <PhotoPrivacyNote />
     </AnalysisScreen>
   );

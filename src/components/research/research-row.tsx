@@ -27,7 +27,7 @@ export function ResearchRow({ research }: { research: ResearchRecord }) {
         <IconPlate icon={KIND_ICONS[kind]} />
         <Column gap="xs" grow>
           <Row>
-            <Text variant="bodyMedium" numberOfLines={1} grow>
+            <Text variant="bodyMedium" numberOfLines={2} grow>
               {title}
             </Text>
             <Text variant="caption" tone="muted">

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
+import { CommonIssuesLink } from '@/components/common-issues/common-issues-link';
 import { ActionTile } from '@/components/ui/action-tile';
+import { Column } from '@/components/ui/column';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { useLocale } from '@/lib/i18n/use-locale';
 
@@ -11,16 +13,19 @@ import { CreditCostBadge } from './credit-cost-badge';
 export function ResearchTiles() {
   const { t } = useLocale();
   return (
-    <TileGrid>
-      <ActionTile
-        icon={ShieldAlert}
-        title={t('recalls.title')}
-        badge={<CreditCostBadge isFree />}
-        onPress={() => router.push('/recalls')}
-      />
-      <AnalysisTile kind="invoice" />
-      <AnalysisTile kind="warning_light" />
-      <AnalysisTile kind="scan" />
-    </TileGrid>
+    <Column gap="md">
+      <TileGrid tabletColumnCount={2}>
+        <ActionTile
+          icon={ShieldAlert}
+          title={t('recalls.title')}
+          badge={<CreditCostBadge isFree />}
+          onPress={() => router.push('/recalls')}
+        />
+        <AnalysisTile kind="invoice" />
+        <AnalysisTile kind="warning_light" />
+        <AnalysisTile kind="scan" />
+      </TileGrid>
+      <CommonIssuesLink />
+    </Column>
   );
 }

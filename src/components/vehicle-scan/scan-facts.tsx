@@ -1,31 +1,32 @@
-import { StyleSheet } from 'react-native';
-
 import { Badge } from '@/components/ui/badge';
-import { List } from '@/components/ui/list';
+import { Column } from '@/components/ui/column';
+import { Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import type { ScanResult } from '@/lib/api/generated';
+import { TileGrid } from '@/components/ui/tile-grid';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { listScanFacts } from '@/lib/vehicle-scan/presentation';
-import { spacing } from '@/theme/spacing';
+import type { ScanFact } from '@/lib/vehicle-scan/presentation';
 
-export function ScanFacts({ result }: { result: ScanResult }) {
-  const locale = useLocale();
+export function ScanFacts({ facts }: { facts: ScanFact[] }) {
+  const { t } = useLocale();
+  if (facts.length === 0) return null;
   return (
-    <List>
-      {listScanFacts(result, locale).map(({ label, value, isDoubtful }) => (
-        <Row key={label} gap="xs" justify="space-between" wrap style={styles.fact}>
-          <Row>
-            <Text variant="label" tone="muted">
+    <Panel>
+      <TileGrid tabletColumnCount={2} rowGap="lg">
+        {facts.map(({ field, label, value, isDoubtful }) => (
+          <Column key={field}>
+            <Text variant="caption" tone="muted">
               {label}
             </Text>
-            {isDoubtful && <Badge label={locale.t('vehicleForm.doubtful')} status="warning" />}
-          </Row>
-          <Text selectable>{value}</Text>
-        </Row>
-      ))}
-    </List>
+            <Row gap="xs" wrap>
+              <Text variant="bodyMedium" selectable>
+                {value}
+              </Text>
+              {isDoubtful && <Badge label={t('vehicleForm.doubtful')} status="warning" />}
+            </Row>
+          </Column>
+        ))}
+      </TileGrid>
+    </Panel>
   );
 }
-
-const styles = StyleSheet.create({ fact: { paddingVertical: spacing.md } });

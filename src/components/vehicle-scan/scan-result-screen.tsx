@@ -3,12 +3,18 @@ import { ModelChecks } from '@/components/research/model-checks';
 import { ResultScreen } from '@/components/research/result-screen';
 import { VehicleBanner } from '@/components/research/vehicle-banner';
 import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
 import { SplitLayout } from '@/components/ui/split-layout';
 import type { ResearchRecord, ScanResult } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openScannedVehicleForm, useDocumentPhotoCleanup } from '@/lib/vehicle-scan/document-photo';
-import { buildScanDocument, formatScannedName } from '@/lib/vehicle-scan/presentation';
+import {
+  buildScanDocument,
+  formatScannedName,
+  groupScanFacts,
+} from '@/lib/vehicle-scan/presentation';
 
+import { DocumentFacts } from './document-facts';
 import { ScanFacts } from './scan-facts';
 
 interface ScanResultScreenProps {
@@ -20,6 +26,7 @@ export function ScanResultScreen({ research, result }: ScanResultScreenProps) {
   const locale = useLocale();
   const { t } = locale;
   const { vehicle, source, typeCodeStatus } = result;
+  const { vehicleFacts, documentFacts } = groupScanFacts(result, locale);
   useDocumentPhotoCleanup(research.id);
   const overview = (
     <>
@@ -28,13 +35,21 @@ export function ScanResultScreen({ research, result }: ScanResultScreenProps) {
         title={formatScannedName(vehicle)}
         subtitle={t(`vehicleScan.sources.${source}`)}
       />
+      <ScanFacts facts={vehicleFacts} />
+    </>
+  );
+  const details = (
+    <>
+      <DocumentFacts facts={documentFacts} />
       {typeCodeStatus !== null && (
         <Notice
           status={typeCodeStatus === 'confirmed' ? 'success' : 'warning'}
           message={t(`vehicleScan.typeCodes.${typeCodeStatus}`)}
         />
       )}
-      <ModelChecks car={vehicle} />
+      <Section title={t('vehicleScan.moreChecks')} gap="none">
+        <ModelChecks car={vehicle} />
+      </Section>
     </>
   );
   return (
@@ -46,7 +61,7 @@ export function ScanResultScreen({ research, result }: ScanResultScreenProps) {
         onPress: () => openScannedVehicleForm(research.id, result),
       }}
     >
-      <SplitLayout primary={overview} secondary={<ScanFacts result={result} />} />
+      <SplitLayout primary={overview} secondary={details} />
       <AiNotice message={t('vehicleScan.disclaimer')} />
     </ResultScreen>
   );

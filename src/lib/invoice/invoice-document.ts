@@ -4,12 +4,14 @@ import type { DocumentBlock, LabelledValue, ShareableDocument } from '@/lib/docu
 import type { Locale } from '@/lib/i18n/locale';
 import { formatCostRange } from '@/lib/research/format-cost-range';
 
-import { explainRating, formatInvoiceFacts, formatSumCheck } from './presentation';
+import { explainRating, formatInvoiceFacts, formatSumCheck, listFuelFigures } from './presentation';
 
-function buildFigures(result: InvoiceResult, { t, formatMoney }: Locale): LabelledValue[] {
+function buildFigures(result: InvoiceResult, locale: Locale): LabelledValue[] {
+  const { t, formatMoney } = locale;
   const { totalCents, currency, rating, hourlyRate } = result;
   const figures = [
     { label: t('invoice.sums.total'), value: formatMoney(totalCents, currency) },
+    ...listFuelFigures(result, locale),
     rating && { label: t('invoice.rating'), value: t(`invoice.ratings.${rating}`) },
     hourlyRate && {
       label: t('invoice.hourlyRate.title'),
@@ -40,10 +42,7 @@ function buildLineTable({ lines, currency }: InvoiceResult, locale: Locale): Doc
 
 export function buildInvoiceDocument(result: InvoiceResult, locale: Locale): ShareableDocument {
   const { t } = locale;
-  const sumChecks = result.sumChecks.map(
-    (check) =>
-      `${t(`invoice.sums.${check.type}`)}: ${formatSumCheck(check, result.currency, locale)}`,
-  );
+  const sumChecks = result.sumChecks.map((check) => formatSumCheck(check, result.currency, locale));
   return {
     title: t('research.kinds.invoice'),
     subtitle: formatInvoiceFacts(result, locale),

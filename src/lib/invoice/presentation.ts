@@ -1,4 +1,6 @@
-import type { InvoiceRating, InvoiceResult, SumCheck } from '@/lib/api/generated';
+import type { InvoiceRating, InvoiceResult, MarketComparison, SumCheck } from '@/lib/api/generated';
+import { formatFuelQuantity } from '@/lib/diary/format-entry';
+import type { LabelledValue } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
 import { formatCostRange } from '@/lib/research/format-cost-range';
 import type { ResearchSummary } from '@/lib/research/types';
@@ -13,6 +15,27 @@ const RATING_STATUSES: Record<InvoiceRating, Status> = {
 
 export function buildRatingBadge(rating: InvoiceRating, { t }: Locale) {
   return { label: t(`invoice.ratings.${rating}`), status: RATING_STATUSES[rating] };
+}
+
+export function buildComparisonBadge(comparison: MarketComparison, locale: Locale) {
+  const badge = buildRatingBadge(comparison.level, locale);
+  if (comparison.level !== 'high') return badge;
+  const amount = locale.formatMoney(comparison.amountCents - comparison.marketRange.maxCents);
+  return { ...badge, label: locale.t('invoice.aboveRange', { amount }) };
+}
+
+export function listFuelFigures(
+  { fuel, currency }: Pick<InvoiceResult, 'fuel' | 'currency'>,
+  locale: Locale,
+): LabelledValue[] {
+  if (!fuel) return [];
+  const { t } = locale;
+  const unitPrice = locale.formatNumber(fuel.amountCents / 100 / fuel.quantity, 3);
+  const priceUnit = `${currency === 'EUR' ? '€' : currency}/${t(`diary.units.${fuel.unit}`)}`;
+  return [
+    { label: t('invoice.quantity'), value: formatFuelQuantity(fuel.quantity, fuel.unit, locale) },
+    { label: t('invoice.unitPrice'), value: `${unitPrice}\u00a0${priceUnit}` },
+  ];
 }
 
 export function summarizeInvoice(result: InvoiceResult, locale: Locale): ResearchSummary {
@@ -47,5 +70,6 @@ export function formatSumCheck(check: SumCheck, currency: string, locale: Locale
   const stated = locale.formatMoney(check.statedCents, currency);
   const expected = locale.formatMoney(check.expectedCents, currency);
   const outcome = check.isCorrect ? 'correct' : 'incorrect';
-  return locale.t(`invoice.sums.${outcome}`, { stated, expected });
+  const name = locale.t(`invoice.sums.${check.type}`);
+  return locale.t(`invoice.sums.${outcome}`, { name, stated, expected });
 }

@@ -4,7 +4,13 @@ import type { Locale } from '@/lib/i18n/locale';
 import { getModelName } from '@/lib/vehicles/names';
 import { formatPower } from '@/lib/vehicles/profile-facts';
 
-interface ScanFact {
+const TITLE_FIELDS: ScanField[] = ['make', 'model'];
+const DOCUMENT_FIELDS: ScanField[] = ['plate', 'inspectionDue', 'hsn', 'tsn', 'vin'];
+
+type ScanValues = Pick<ScanResult, 'vehicle' | 'doubtfulFields'>;
+
+export interface ScanFact {
+  field: ScanField;
   label: string;
   value: string;
   isDoubtful: boolean;
@@ -20,7 +26,7 @@ function getFieldLabel(field: ScanField, { t }: Locale): string {
   return t(`vehicles.fields.${field}`);
 }
 
-export function listScanFacts({ vehicle, doubtfulFields }: ScanResult, locale: Locale): ScanFact[] {
+function listScanFacts({ vehicle, doubtfulFields }: ScanValues, locale: Locale): ScanFact[] {
   const { t, formatDate } = locale;
   const { year, fuelType, powerKw, bodyType, paintColor, inspectionDue } = vehicle;
   const values: [ScanField, string | null][] = [
@@ -32,17 +38,27 @@ export function listScanFacts({ vehicle, doubtfulFields }: ScanResult, locale: L
     ['powerKw', powerKw ? formatPower(powerKw) : null],
     ['bodyType', bodyType && t(`vehicles.bodyTypes.${bodyType}`)],
     ['paintColor', paintColor && t(`vehicles.paintColors.${paintColor}`)],
+    ['plate', vehicle.plate],
+    ['inspectionDue', inspectionDue && formatDate(inspectionDue, 'monthYear')],
     ['hsn', vehicle.hsn],
     ['tsn', vehicle.tsn],
     ['vin', vehicle.vin],
-    ['plate', vehicle.plate],
-    ['inspectionDue', inspectionDue && formatDate(inspectionDue, 'monthYear')],
   ];
-  return values.flatMap(([field, value]) =>
-    value
-      ? [{ label: getFieldLabel(field, locale), value, isDoubtful: doubtfulFields.includes(field) }]
-      : [],
+  return values.flatMap(([field, value]) => {
+    const isDoubtful = doubtfulFields.includes(field);
+    return value ? [{ field, label: getFieldLabel(field, locale), value, isDoubtful }] : [];
+  });
+}
+
+/** Make and model form the title, so they are listed only to mark them as doubtful. */
+export function groupScanFacts(result: ScanValues, locale: Locale) {
+  const facts = listScanFacts(result, locale).filter(
+    ({ field, isDoubtful }) => isDoubtful || !TITLE_FIELDS.includes(field),
   );
+  return {
+    vehicleFacts: facts.filter(({ field }) => !DOCUMENT_FIELDS.includes(field)),
+    documentFacts: facts.filter(({ field }) => DOCUMENT_FIELDS.includes(field)),
+  };
 }
 
 export function buildScanDocument(result: ScanResult, locale: Locale): ShareableDocument {

@@ -22,6 +22,7 @@ export const commonIssues: typeof english = {
   buyerAdvice: 'Tipps für den Kauf',
   disclaimer:
     'Von einer KI zum Modell allgemein verfasst, keine Diagnose eines einzelnen Autos. Laufleistungen und Kosten sind geschätzt.',
+  checkRecalls: 'Rückrufe prüfen',
   submit: 'Mängel finden',
   heading: 'Was geht oft kaputt?',
   description: 'Schwachstellen des Modells, mit Kosten und Kauftipps.',

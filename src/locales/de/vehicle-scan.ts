@@ -19,12 +19,14 @@ export const vehicleScan: typeof english = {
     car: 'Am Foto des Autos erkannt',
     registration_document: 'Aus dem Fahrzeugschein gelesen',
   },
+  documentTitle: 'Fahrzeugschein',
+  moreChecks: 'Mehr zu diesem Modell',
   typeCodes: {
     confirmed: 'HSN und TSN passen laut KBA zu diesem Modell.',
     mismatch: 'Das KBA führt unter dieser HSN und TSN ein anderes Modell. Bitte prüfe sie.',
     not_listed: 'Diese HSN und TSN stehen nicht in der Liste des KBA. Bitte prüfe sie.',
   },
-  addToGarage: 'Zur Garage hinzufügen',
+  addToGarage: 'In die Garage',
   disclaimer:
     'Von einer KI gelesen, Fehler sind möglich. Prüfe die Angaben, bevor du dich darauf verlässt.',
 };

@@ -20,6 +20,7 @@ export const commonIssues = {
   buyerAdvice: 'Advice for buyers',
   disclaimer:
     'Written by AI about this model in general, not a diagnosis of one car. Mileages and costs are estimates.',
+  checkRecalls: 'Check recalls',
   submit: 'Find issues',
   heading: 'What tends to break?',
   description: 'A model’s weak points, with repair costs and advice for buyers.',

@@ -17,6 +17,8 @@ export const vehicleScan = {
     car: 'Identified from a photo of the car',
     registration_document: 'Read from the registration document',
   },
+  documentTitle: 'Registration document',
+  moreChecks: 'More about this model',
   typeCodes: {
     confirmed: 'HSN and TSN match this model in the KBA’s list.',
     mismatch: 'The KBA lists another model for this HSN and TSN. Please check them.',

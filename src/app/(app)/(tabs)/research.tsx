@@ -1,9 +1,9 @@
-import { CommonIssuesLink } from '@/components/common-issues/common-issues-link';
 import { CreditBadge } from '@/components/credits/credit-badge';
 import { PriceCheckCard } from '@/components/price/price-check-card';
 import { RecentResearch } from '@/components/research/recent-research';
 import { ResearchTiles } from '@/components/research/research-tiles';
 import { Column } from '@/components/ui/column';
+import { SplitLayout } from '@/components/ui/split-layout';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
 
@@ -13,10 +13,8 @@ export default function ResearchHubScreen() {
     <TabScreen title={t('common.tabs.research')} actions={<CreditBadge />}>
       <Column gap="md">
         <PriceCheckCard />
-        <ResearchTiles />
-        <CommonIssuesLink />
+        <SplitLayout primary={<ResearchTiles />} secondary={<RecentResearch />} />
       </Column>
-      <RecentResearch />
     </TabScreen>
   );
 }
