@@ -10,12 +10,12 @@ from dev.stand_ins.type_codes import TypeCodesStandIn
 
 def create_stand_ins() -> dict[str, StandIn]:
     """Return a new stand-in for every outside service, by name."""
-    stand_ins: dict[str, StandIn] = {}
-    stand_ins["google-play"] = GooglePlayStandIn()
-    stand_ins["ai"] = AiStandIn()
-    stand_ins["kba"] = KbaStandIn()
-    stand_ins["nhtsa"] = NhtsaStandIn()
-    stand_ins["type-codes"] = TypeCodesStandIn()
-    stand_ins["portals"] = PortalsStandIn()
-    stand_ins["expo-push"] = ExpoPushStandIn()
-    return stand_ins
+    return {
+        "ai": AiStandIn(),
+        "expo-push": ExpoPushStandIn(),
+        "google-play": GooglePlayStandIn(),
+        "kba": KbaStandIn(),
+        "nhtsa": NhtsaStandIn(),
+        "portals": PortalsStandIn(),
+        "type-codes": TypeCodesStandIn(),
+    }

@@ -8,22 +8,11 @@ INVALID_VALUE_PROBABILITY = 0.03
 KNOWN_VALUE_PROBABILITY = 0.85
 MAX_INTEGER = 2**63
 
-TEXTS = [
-    *[
-        "Golf",
-        "0",
-        "-",
-        "%_\\",
-        "'\"; --",
-        "=1+1",
-        "<b>{0}</b>",
-        "a\r\nb",
-        "../..",
-        "([*",
-        "ß" * 100,
-    ],
-    *["🚗", "İǅﬃ", "²", "٣٤", "\u0301", "\u200b", "\u202eflog", "\x1b\x7f", "\uffff"],
-]
+PLAIN_TEXTS = ["Golf", "0", "-"]
+METACHARACTER_TEXTS = ["%_\\", "'\"; --", "=1+1", "<b>{0}</b>", "a\r\nb", "../..", "([*"]
+UNICODE_TEXTS = ["ß" * 100, "🚗", "İǅﬃ", "²", "٣٤"]
+INVISIBLE_TEXTS = ["\u0301", "\u200b", "\u202eflog", "\x1b\x7f", "\uffff"]
+TEXTS = PLAIN_TEXTS + METACHARACTER_TEXTS + UNICODE_TEXTS + INVISIBLE_TEXTS
 STRINGS_BY_FORMAT = {
     "date": ["2026-03-02", "2024-02-29", "1886-01-01", "2199-12-31", "0001-01-01", "9999-12-31"],
     "date-time": [
@@ -39,11 +28,11 @@ STRINGS_BY_FORMAT = {
         "a'%+{}|@example.com",
     ],
 }
-INVALID_VALUES = [
-    *[None, True, -1, 1.5, 2**31, -(2**63), 10**400, float("inf"), float("nan")],
-    *["", " ", "a\x00b", "\ud800", "9" * 5000, "x" * 20_000, [], [[]], [None], {}, {"\x00": {}}],
-    *["2026-02-30", "0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"],
-]
+INVALID_NUMBERS = [None, True, -1, 1.5, 2**31, -(2**63), 10**400, float("inf"), float("nan")]
+INVALID_TEXTS = ["", " ", "a\x00b", "\ud800", "9" * 5000, "x" * 20_000]
+INVALID_CONTAINERS = [[], [[]], [None], {}, {"\x00": {}}]
+INVALID_DATES = ["2026-02-30", "0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"]
+INVALID_VALUES = INVALID_NUMBERS + INVALID_TEXTS + INVALID_CONTAINERS + INVALID_DATES
 
 
 @dataclass(frozen=True)

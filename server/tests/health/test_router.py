@@ -2,6 +2,7 @@ import httpx
 
 from dev.stand_ins.transport import StandInTransport
 from radstand.app import create_app
+from tests.support import get_error
 
 
 async def test_health_reports_reachable_database(anonymous_client):
@@ -18,4 +19,4 @@ async def test_health_returns_503_for_unreachable_database(settings, mailer):
     async with app.router.lifespan_context(app), client:
         response = await client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
