@@ -57,7 +57,7 @@ export function Button({
         grow && styles.grow,
       ]}
     >
-      {loading && <ActivityIndicator color={spinnerColor} />}
+      {loading && <ActivityIndicator aria-hidden color={spinnerColor} />}
       {icon && !loading && <Icon icon={icon} tone={tone} size={compact ? 'small' : 'medium'} />}
       <Text variant={compact ? 'label' : 'bodyStrong'} tone={tone} align="center">
         {label}

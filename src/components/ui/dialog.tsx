@@ -34,7 +34,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.md;
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.sm;
   const maxHeight = useWindowDimensions().height - paddingBottom - insets.top - spacing.xl;
   const justifyContent = useIsTablet() ? 'center' : 'flex-end';
   // The host lists dialogs without keys, so one would inherit its predecessor's back handler.
@@ -86,7 +86,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   anchor: { position: 'absolute' },
-  container: { ...StyleSheet.absoluteFill, paddingHorizontal: spacing.md },
+  container: { ...StyleSheet.absoluteFill, paddingHorizontal: spacing.sm },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   sheet: {
     width: '100%',

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme/spacing';
 
 import { Icon } from './icon';
 import { InputFrame } from './input-frame';
@@ -36,7 +38,7 @@ export function PickerButton({
       }}
     >
       <InputFrame isFocused={isOpen} hasError={hasError}>
-        <Text tone={valueText ? 'default' : 'muted'} numberOfLines={2} grow>
+        <Text tone={valueText ? 'default' : 'muted'} numberOfLines={2} grow style={styles.value}>
           {valueText ?? placeholder}
         </Text>
         <Icon icon={icon} tone="muted" />
@@ -44,3 +46,5 @@ export function PickerButton({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ value: { marginVertical: spacing.sm } });

@@ -16,6 +16,9 @@ import { STATUS_ICONS } from './notice';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.md;
+
+/** Shows the toast below the screen's header, so that the title and its buttons stay visible. */
 export function ToastHost() {
   const { t } = useLocale();
   const styles = useStyles();
@@ -35,7 +38,7 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.container, { top: insets.top + spacing.md }]}>
+    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT + spacing.md }]}>
       {toast && (
         <Animated.View
           role="status"
