@@ -1,16 +1,22 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
-import { buildDiaryEntry } from '../support/diary-records';
+import { buildDiaryEntry, type EntryOverrides } from '../support/diary-records';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
 import { seedRecords, seedVehicle } from '../support/seed-records';
 
-async function renderVehicleTab(tab: string) {
+const CLUTCH = { note: 'Clutch', mileageKm: 0, amountCents: 0 };
+const PURCHASE_AND_REPAIR: EntryOverrides[] = [
+  { category: 'purchase', date: '2025-01-10', amountCents: 1_490_000, mileageKm: 80_000 },
+  { category: 'repair', date: '2025-06-15', amountCents: 90_000, mileageKm: 89_000 },
+];
+
+async function renderVehicleTab(tab: string, entries: EntryOverrides[] = [CLUTCH]) {
   const credentials = await createAccount();
   const vehicleId = await seedVehicle(credentials);
-  const entry = buildDiaryEntry(vehicleId, { note: 'Clutch', mileageKm: 0, amountCents: 0 });
-  await seedRecords(credentials, 'diaryEntry', [entry]);
+  const records = entries.map((entry) => buildDiaryEntry(vehicleId, entry));
+  await seedRecords(credentials, 'diaryEntry', records);
   return renderApp(`/vehicles/${vehicleId}?tab=${tab}`, credentials);
 }
 
@@ -43,6 +49,26 @@ it('opens the share sheet with the vehicle PDF', async () => {
     expect(sharing.sharePdf).toHaveBeenCalledWith(
       'Radstand-Volkswagen-Golf.pdf',
       expect.stringContaining('Clutch'),
+    ),
+  );
+});
+
+it('counts the purchase toward the total but not toward the cost per km', async () => {
+  await renderVehicleTab('diary', PURCHASE_AND_REPAIR);
+
+  expect(await screen.findByLabelText('Total: €15,800.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('€0.10 per km')).toBeOnTheScreen();
+});
+
+it('omits the purchase price from the PDF', async () => {
+  const { sharing } = await renderVehicleTab('profile', PURCHASE_AND_REPAIR);
+
+  await pressButton('Export PDF');
+
+  await waitFor(() =>
+    expect(sharing.sharePdf).toHaveBeenCalledWith(
+      expect.any(String),
+      expect.not.stringMatching(/14,900|15,800/),
     ),
   );
 });

@@ -41,7 +41,7 @@ test('preview, import and undo', async ({ page, t }) => {
   await pickCsvFile(page, t('diaryImport.start.pickFile'), FILE_LINES);
   await saveState(page, t('diaryImport.preview.newestEntries'), 'preview');
   await pressButton(page, t('diaryImport.preview.confirm', { count: 63 }));
-  await saveState(page, t('diaryImport.done.description'), 'done');
+  await saveState(page, t('diaryImport.done.undoHint'), 'done');
   await pressButton(page, t('diaryImport.done.openDiary'));
   await saveState(page, 'Zahnriemen', 'diary');
   await pressButton(page, t('diaryImport.menu.button'));

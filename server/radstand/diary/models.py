@@ -16,6 +16,8 @@ class DiaryCategory(StrEnum):
     INSPECTION = auto()
     INSURANCE = auto()
     TAX = auto()
+    # The price of the vehicle itself, which is no running cost. Negative for its sale.
+    PURCHASE = auto()
     OTHER = auto()
 
 

@@ -14,17 +14,22 @@ CATEGORIES_BY_LABEL = {category.value: category for category in DiaryCategory} |
     "hu": DiaryCategory.INSPECTION,
     "versicherung": DiaryCategory.INSURANCE,
     "steuer": DiaryCategory.TAX,
+    "autokauf": DiaryCategory.PURCHASE,
+    "car purchase": DiaryCategory.PURCHASE,
     "sonstiges": DiaryCategory.OTHER,
 }
 
 # The first match wins: "Parking tax" is not a tax, and "Fuel filter" is not fuel.
 CATEGORY_KEYWORDS = {
+    DiaryCategory.PURCHASE: r"^((kauf|verkaufs|anschaffungs)preis|(purchase|sale) price)\b"
+    r"|^(auto|fahrzeug|pkw|kfz|\w*wagen) ?(ver)?kauf\b|^(car|vehicle) (purchase|sale)\b"
+    r"|^((ver)?kauf|anschaffung(skosten)?|anzahlung|down payment)($| (auto|fahrzeug|pkw|kfz)$)",
     DiaryCategory.INSPECTION: r"\b(hu|au|tuev|tuv|dekra|gtue|mot)\b|(haupt|abgas)untersuchung"
     r"|supervisory board|(technical|vehicle|safety) inspection",
     DiaryCategory.INSURANCE: r"versicherung|insurance|kasko|haftpflicht",
     DiaryCategory.OTHER: r"\bpark(en|ing|haus|platz|geb|schein|ticket)|maut|\btolls?\b|vignette"
     r"|wash\b|waesche|\bwasch(en|anlage|strasse)|pflege|cleaning|\bfines?\b|bussgeld|strafzettel"
-    r"|^sonstig|^misc|accessor|zubehoer|tuning|purchase price|kaufpreis|registration|zulassung"
+    r"|^sonstig|^misc|accessor|zubehoer|tuning|registration|zulassung"
     r"|financing|finanzierung|leasing|charging fee|grundgebuehr|digital services|^care$",
     DiaryCategory.TAX: r"steuern?\b|\btax(es)?\b",
     DiaryCategory.TYRES: r"reifen|\bt[iy]res?\b|raeder|radwechsel|felge|\bwheels\b",

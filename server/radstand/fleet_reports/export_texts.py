@@ -59,6 +59,7 @@ LABELS = {
     "inspection": ("HU", "Inspection"),
     "insurance": ("Versicherung", "Insurance"),
     "tax": ("Steuer", "Tax"),
+    "purchase": ("Autokauf", "Car purchase"),
     "other": ("Sonstiges", "Other"),
     "litre": ("l", "l"),
     "kwh": ("kWh", "kWh"),

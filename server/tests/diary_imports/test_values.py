@@ -125,6 +125,11 @@ def test_quantity_is_converted_to_litres(column_name, expected_litres):
         ("Parking tax", "other"),
         ("Fuel filter", "service"),
         ("Winterreifen", "tyres"),
+        ("Kauf Winterreifen", "tyres"),
+        ("Kaufpreis inkl. TÜV", "purchase"),
+        ("Purchase price", "purchase"),
+        ("Fahrzeugkauf", "purchase"),
+        ("Anschaffung", "purchase"),
     ],
 )
 def test_category_is_derived_from_text(text, expected_category):

@@ -5,14 +5,18 @@ import { IconButton } from '@/components/ui/icon-button';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import type { DiaryImport } from '@/lib/diary-import/imports';
+import { type DiaryImport, useDiaryImports } from '@/lib/diary-import/queries';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 import { UndoImportDialog } from './undo-import-dialog';
 
-export function EarlierImports({ imports }: { imports: DiaryImport[] }) {
+export function EarlierImports({ vehicleId }: { vehicleId: string }) {
   const { t, formatDate, formatMoney } = useLocale();
   const [selectedImport, setSelectedImport] = useState<DiaryImport | null>(null);
+  const imports = useDiaryImports(vehicleId);
+  if (imports.length === 0) return null;
+
+  const closeDialog = () => setSelectedImport(null);
   return (
     <Section title={t('diaryImport.undo.earlierImports')}>
       <List bordered>
@@ -36,7 +40,11 @@ export function EarlierImports({ imports }: { imports: DiaryImport[] }) {
         ))}
       </List>
       {selectedImport && (
-        <UndoImportDialog diaryImport={selectedImport} onClose={() => setSelectedImport(null)} />
+        <UndoImportDialog
+          diaryImport={selectedImport}
+          onUndone={closeDialog}
+          onCancel={closeDialog}
+        />
       )}
     </Section>
   );

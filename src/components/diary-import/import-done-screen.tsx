@@ -1,49 +1,77 @@
-import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
+import { ArtworkCard } from '@/components/artwork/artwork-card';
+import { CategorySplit } from '@/components/diary/category-split';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
-import { EmptyState } from '@/components/ui/empty-state';
-import { FactList } from '@/components/ui/fact-list';
+import { KeyFigure } from '@/components/ui/key-figure';
 import { Screen } from '@/components/ui/screen';
-import type { DiaryImport } from '@/lib/diary-import/imports';
+import { Text } from '@/components/ui/text';
+import { sumByCategory } from '@/lib/diary/cost-summary';
+import type { ImportResult } from '@/lib/diary-import/import-actions';
+import { formatImportPeriod, summarizeEntries } from '@/lib/diary-import/summary';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { navigateBack } from '@/lib/navigation';
+import { getVehicleArtwork, type VehicleAppearance } from '@/lib/vehicles/appearance';
 
 import { UndoImportDialog } from './undo-import-dialog';
 
-export function ImportDoneScreen({ diaryImport }: { diaryImport: DiaryImport }) {
-  const { t, formatMoney } = useLocale();
+interface ImportDoneScreenProps {
+  vehicle: VehicleAppearance;
+  result: ImportResult;
+  onUndone(): void;
+}
+
+export function ImportDoneScreen({ vehicle, result, onUndone }: ImportDoneScreenProps) {
+  const locale = useLocale();
+  const { t, formatMoney } = locale;
   const [isUndoOpen, setIsUndoOpen] = useState(false);
+  const { id, fileName, entries } = result;
+  const summary = summarizeEntries(entries);
   return (
     <Screen
       title={t('diaryImport.title')}
-      footer={
-        <Column gap="sm">
-          <Button
-            label={t('diaryImport.undo.action')}
-            icon={Undo2}
-            variant="plain"
-            onPress={() => setIsUndoOpen(true)}
-          />
-          <Button label={t('diaryImport.done.openDiary')} onPress={navigateBack} />
-        </Column>
-      }
+      footer={<Button label={t('diaryImport.done.openDiary')} onPress={navigateBack} />}
     >
-      <EmptyState
-        icon={Check}
-        status="success"
-        title={t('diaryImport.done.title', { count: diaryImport.entryCount })}
-        description={t('diaryImport.done.description')}
-      >
-        <FactList
-          bordered
-          facts={[{ label: t('diary.history.total'), value: formatMoney(diaryImport.totalCents) }]}
+      <ArtworkCard artwork={getVehicleArtwork(vehicle)}>
+        <Text role="heading" variant="title" tone="onArtwork">
+          {t('diaryImport.done.title', { count: entries.length })}
+        </Text>
+        {summary && (
+          <Text variant="label" tone="onArtwork">
+            {formatImportPeriod(summary, locale)}
+          </Text>
+        )}
+      </ArtworkCard>
+      {summary && (
+        <Column gap="xs">
+          <KeyFigure
+            size="large"
+            label={t('diary.history.total')}
+            value={formatMoney(summary.totalCents)}
+          />
+          <CategorySplit categoryCosts={sumByCategory(summary.costs)} />
+        </Column>
+      )}
+      <Column gap="sm">
+        <Button
+          label={t('diaryImport.undo.action')}
+          icon={Undo2}
+          variant="secondary"
+          compact
+          onPress={() => setIsUndoOpen(true)}
         />
-      </EmptyState>
+        <Text variant="caption" tone="muted" align="center">
+          {t('diaryImport.done.undoHint')}
+        </Text>
+      </Column>
       {isUndoOpen && (
-        <UndoImportDialog diaryImport={diaryImport} onClose={() => setIsUndoOpen(false)} />
+        <UndoImportDialog
+          diaryImport={{ id, fileName, entryCount: entries.length }}
+          onUndone={onUndone}
+          onCancel={() => setIsUndoOpen(false)}
+        />
       )}
     </Screen>
   );

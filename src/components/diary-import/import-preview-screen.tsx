@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { getErrorCode } from '@/lib/api/errors';
+import type { ImportResult } from '@/lib/diary-import/import-actions';
 import { type ImportFile, isFileTooLarge } from '@/lib/diary-import/import-file';
 import { findOpenQuestion, type ImportOptions } from '@/lib/diary-import/settings';
 import { useImportPreview } from '@/lib/diary-import/use-import-preview';
@@ -21,7 +22,7 @@ interface ImportPreviewScreenProps {
   vehicleId: string;
   file: ImportFile;
   onPickFile(): void;
-  onImported(importId: string): void;
+  onImported(result: ImportResult): void;
 }
 
 export function ImportPreviewScreen({
@@ -43,8 +44,9 @@ export function ImportPreviewScreen({
   const canImport = !!preview && !question && preview.newEntries.length > 0;
 
   function renderContent() {
-    if (isFileTooLarge(file))
+    if (isFileTooLarge(file)) {
       return <ImportFailure code="import_file_too_large" onRetry={refetch} />;
+    }
     if (error && !isFetching) return <ImportFailure code={getErrorCode(error)} onRetry={refetch} />;
     if (!preview) return <Skeleton heights={[72, 160, 56, 56]} />;
     if (question) {

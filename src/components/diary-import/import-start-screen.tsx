@@ -8,7 +8,6 @@ import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import type { DiaryImport } from '@/lib/diary-import/imports';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { getVehicleName } from '@/lib/vehicles/names';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
@@ -18,11 +17,10 @@ import { ImportArtwork } from './import-artwork';
 
 interface ImportStartScreenProps {
   vehicle: Vehicle;
-  imports: DiaryImport[];
   onPickFile(): void;
 }
 
-export function ImportStartScreen({ vehicle, imports, onPickFile }: ImportStartScreenProps) {
+export function ImportStartScreen({ vehicle, onPickFile }: ImportStartScreenProps) {
   const { t } = useLocale();
   return (
     <Screen
@@ -40,7 +38,7 @@ export function ImportStartScreen({ vehicle, imports, onPickFile }: ImportStartS
           {t('diaryImport.start.description', { name: getVehicleName(vehicle) })}
         </Text>
       </Column>
-      {imports.length > 0 && <EarlierImports imports={imports} />}
+      <EarlierImports vehicleId={vehicle.id} />
       <List>
         <ListRow
           icon={Smartphone}

@@ -1,13 +1,13 @@
-import { CostChart } from '@/components/diary/cost-chart';
+import { RunningCostChart } from '@/components/diary/running-cost-chart';
 import { Column } from '@/components/ui/column';
 import { Text } from '@/components/ui/text';
-import type { ImportSummary } from '@/lib/diary-import/summary';
+import { formatImportPeriod, type ImportSummary } from '@/lib/diary-import/summary';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export function PreviewFigures({ summary }: { summary: ImportSummary }) {
-  const { t, formatDate, formatMoney } = useLocale();
+  const locale = useLocale();
+  const { t, formatMoney } = locale;
   const total = formatMoney(summary.totalCents);
-  const periodDates = new Set([formatDate(summary.firstDate), formatDate(summary.lastDate)]);
   return (
     <Column gap="md">
       <Column>
@@ -18,10 +18,10 @@ export function PreviewFigures({ summary }: { summary: ImportSummary }) {
           {t('diaryImport.preview.entryCount', { count: summary.entryCount })}
         </Text>
         <Text variant="small" tone="muted">
-          {[...periodDates].join(' – ')}
+          {formatImportPeriod(summary, locale)}
         </Text>
       </Column>
-      <CostChart bars={summary.bars} groupCosts={summary.groupCosts} />
+      <RunningCostChart bars={summary.bars} costs={summary.costs} />
     </Column>
   );
 }

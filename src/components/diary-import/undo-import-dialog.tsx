@@ -1,20 +1,24 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { type DiaryImport, undoImport } from '@/lib/diary-import/imports';
-import { useBulkWrite } from '@/lib/diary-import/use-bulk-write';
+import { undoImport } from '@/lib/diary-import/import-actions';
+import type { DiaryImport } from '@/lib/diary-import/queries';
+import { useBatchedWrite } from '@/lib/diary-import/use-batched-write';
 import { showToast } from '@/lib/feedback/toast-store';
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { WriteProgress } from './write-progress';
+
 interface UndoImportDialogProps {
-  diaryImport: DiaryImport;
-  onClose(): void;
+  diaryImport: Pick<DiaryImport, 'id' | 'fileName' | 'entryCount'>;
+  onUndone(): void;
+  onCancel(): void;
 }
 
-export function UndoImportDialog({ diaryImport, onClose }: UndoImportDialogProps) {
+export function UndoImportDialog({ diaryImport, onUndone, onCancel }: UndoImportDialogProps) {
   const { t } = useLocale();
-  const undo = useBulkWrite(
-    (database) => undoImport(database, diaryImport.id),
+  const { progress, isPending, startWrite, cancelWrite } = useBatchedWrite(
+    (database, options) => undoImport(database, diaryImport.id, options),
     () => {
-      onClose();
+      onUndone();
       showToast(t('diaryImport.undo.done'));
     },
   );
@@ -24,9 +28,14 @@ export function UndoImportDialog({ diaryImport, onClose }: UndoImportDialogProps
       description={t('diaryImport.undo.description', { fileName: diaryImport.fileName })}
       confirmLabel={t('diaryImport.undo.confirm', { count: diaryImport.entryCount })}
       destructive
-      loading={undo.isPending}
-      onConfirm={() => undo.mutate()}
-      onClose={onClose}
-    />
+      loading={isPending}
+      onConfirm={startWrite}
+      onClose={() => {
+        cancelWrite();
+        onCancel();
+      }}
+    >
+      {progress && <WriteProgress {...progress} />}
+    </ConfirmDialog>
   );
 }

@@ -4,7 +4,7 @@ import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { FUEL_UNITS } from '@/lib/diary/consumption';
-import { sumAmounts } from '@/lib/diary/cost-summary';
+import { omitPurchases, sumAmounts } from '@/lib/diary/cost-summary';
 import { formatFuelQuantity } from '@/lib/diary/format-entry';
 import type { CostHistory } from '@/lib/diary/use-cost-history';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -26,7 +26,8 @@ export function CostFigures({
     return [{ value, label: t('diary.history.per100Km') }];
   });
   if (distanceKm > 0) {
-    rates.unshift({ value: formatMoney(totalCents / distanceKm), label: t('diary.history.perKm') });
+    const centsPerKm = sumAmounts(omitPurchases(costs)) / distanceKm;
+    rates.unshift({ value: formatMoney(centsPerKm), label: t('diary.history.perKm') });
   }
 
   return (

@@ -6,15 +6,15 @@ import { Column } from '@/components/ui/column';
 import { InlineButton } from '@/components/ui/inline-button';
 import { PeriodPicker } from '@/components/ui/period-picker';
 import { Row } from '@/components/ui/row';
-import { sumByCategory, sumByGroup } from '@/lib/diary/cost-summary';
+import { sumByCategory } from '@/lib/diary/cost-summary';
 import { updateDiaryFilter } from '@/lib/diary/filter-store';
 import type { CostHistory } from '@/lib/diary/use-cost-history';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsTablet } from '@/theme/use-theme';
 
 import { CategorySplit } from './category-split';
-import { CostChart } from './cost-chart';
 import { CostFigures } from './cost-figures';
+import { RunningCostChart } from './running-cost-chart';
 
 /** A phone switches between the chart and the categories; a tablet shows both. */
 export function CostOverview({ history }: { history: CostHistory }) {
@@ -42,9 +42,7 @@ export function CostOverview({ history }: { history: CostHistory }) {
         </Row>
         <CostFigures history={history} />
       </Column>
-      {(isTablet || !isSplitShown) && (
-        <CostChart bars={history.bars} groupCosts={sumByGroup(costs)} />
-      )}
+      {(isTablet || !isSplitShown) && <RunningCostChart bars={history.bars} costs={costs} />}
       {(isTablet || isSplitShown) && (
         <CategorySplit
           categoryCosts={sumByCategory(costs)}

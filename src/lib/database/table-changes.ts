@@ -1,5 +1,7 @@
 import type { Table } from 'drizzle-orm';
 
+import { waitForBatchedTransaction } from './batched-transaction';
+
 type Listener = (changedTables: Table[]) => void;
 
 const listeners = new Set<Listener>();
@@ -16,8 +18,8 @@ function notifyListeners(): void {
   for (const listener of listeners) listener(tables);
 }
 
-/** Transactions are synchronous, so the listeners run once, after the commit or rollback. */
+/** The listeners run once for a transaction, after its commit or rollback. */
 export function reportTableChange(table: Table): void {
-  if (changedTables.size === 0) void Promise.resolve().then(notifyListeners);
+  if (changedTables.size === 0) void waitForBatchedTransaction().then(notifyListeners);
   changedTables.add(table);
 }

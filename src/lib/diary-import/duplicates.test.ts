@@ -25,9 +25,9 @@ it('matches the exported row of an entry that was edited after its import', () =
 });
 
 it('matches a row whose mileage was read in another unit', () => {
-  expect(
-    findNewEntries([{ ...carWash, mileageKm: 1000 }], [{ ...carWash, mileageKm: 1609 }]),
-  ).toEqual([]);
+  const storedCarWash = { ...carWash, mileageKm: 1609 };
+
+  expect(findNewEntries([{ ...carWash, mileageKm: 1000 }], [storedCarWash])).toEqual([]);
 });
 
 it('matches a fill-up regardless of its note', () => {

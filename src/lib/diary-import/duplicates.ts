@@ -3,13 +3,14 @@ import type { EntryContent } from '@/lib/diary/entry-content';
 /** Keeps a key within the server's limit of 100 characters. */
 const MAX_KEY_NOTE_LENGTH = 60;
 
-type ExistingEntry = EntryContent & { importKey: string | null };
+type KeyFields = Pick<EntryContent, 'date' | 'category' | 'amountCents' | 'note'>;
+export type ExistingEntry = KeyFields & { importKey: string | null };
 
 /**
  * Omits the mileage, which depends on the unit chosen in the preview, and the note of a fill-up,
  * which differs between apps.
  */
-export function buildDuplicateKey({ date, category, amountCents, note }: EntryContent) {
+export function buildDuplicateKey({ date, category, amountCents, note }: KeyFields): string {
   const noteCharacters = category === 'fuel' ? [] : [...note];
   const noteStart = noteCharacters.slice(0, MAX_KEY_NOTE_LENGTH).join('');
   return [date, noteStart, amountCents].join('|');
@@ -30,10 +31,11 @@ function indexByKey(entries: ExistingEntry[]): Map<string, ExistingEntry[]> {
 }
 
 /** Each existing entry matches at most one of fileEntries, so identical rows stay separate. */
-export function findNewEntries<Entry extends EntryContent>(
+export function findNewEntries<Entry extends KeyFields>(
   fileEntries: Entry[],
   existingEntries: ExistingEntry[],
 ): Entry[] {
+  if (existingEntries.length === 0) return fileEntries;
   const entriesByKey = indexByKey(existingEntries);
   const matchedEntries = new Set<ExistingEntry>();
   return fileEntries.filter((fileEntry) => {

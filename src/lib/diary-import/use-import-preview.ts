@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { type ImportedEntry, type ImportPreview, previewDiaryImport } from '@/lib/api/generated';
 import { multipartOptions } from '@/lib/api/multipart';
 import { useDatabase } from '@/lib/database/database';
-import { readAllEntries } from '@/lib/diary/queries';
 import { useServices } from '@/services/services';
 
 import { findNewEntries } from './duplicates';
 import { type ImportFile, isFileTooLarge } from './import-file';
+import { readExistingEntries } from './queries';
 import type { ImportOptions } from './settings';
 
 export interface Preview extends ImportPreview {
@@ -30,7 +30,7 @@ export function useImportPreview(vehicleId: string, file: ImportFile, options: I
       const { data } = await previewDiaryImport({ body, signal, ...multipartOptions });
       return {
         ...data,
-        newEntries: findNewEntries(data.entries, readAllEntries(database, vehicleId)),
+        newEntries: findNewEntries(data.entries, readExistingEntries(database, vehicleId)),
       };
     },
     enabled: !isFileTooLarge(file),

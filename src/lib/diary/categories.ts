@@ -12,6 +12,7 @@ export const CATEGORY_GROUPS: Record<DiaryCategory, CostGroup> = {
   inspection: 'workshop',
   insurance: 'other',
   tax: 'other',
+  purchase: 'other',
   other: 'other',
 };
 

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Hammer from 'lucide-react-native/icons/hammer';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -18,5 +19,6 @@ export const CATEGORY_ICONS: Record<DiaryCategory, LucideIcon> = {
   inspection: BadgeCheck,
   insurance: Umbrella,
   tax: Landmark,
+  purchase: KeyRound,
   other: ReceiptText,
 };

@@ -11,18 +11,16 @@ import { sumBy } from '@/lib/sum-by';
 
 import { CATEGORY_GROUPS, COST_GROUPS, type CostGroup } from './categories';
 
-/** The entries of one category in one month. */
-export interface MonthlyCost {
-  month: CalendarMonth;
-  category: DiaryCategory;
-  amountCents: number;
-  minMileageKm: number | null;
-  maxMileageKm: number | null;
-}
-
 export interface CategoryCost {
   category: DiaryCategory;
   amountCents: number;
+}
+
+/** The entries of one category in one month. */
+export interface MonthlyCost extends CategoryCost {
+  month: CalendarMonth;
+  minMileageKm: number | null;
+  maxMileageKm: number | null;
 }
 
 export interface GroupCost {
@@ -32,6 +30,11 @@ export interface GroupCost {
 
 export function sumAmounts(costs: { amountCents: number }[]): number {
   return sumBy(costs, (cost) => cost.amountCents);
+}
+
+/** Returns the running costs: everything but the price of the vehicle itself. */
+export function omitPurchases<Cost extends CategoryCost>(costs: Cost[]): Cost[] {
+  return costs.filter((cost) => cost.category !== 'purchase');
 }
 
 /** Returns the categories that occur in costs, the most expensive first. */

@@ -8,7 +8,7 @@ import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { buildChartBars, type ChartBar } from './chart-bars';
 import { summarizeConsumption, type ConsumptionSummary } from './consumption';
-import { calculateDistanceKm, type MonthlyCost } from './cost-summary';
+import { calculateDistanceKm, type MonthlyCost, omitPurchases } from './cost-summary';
 import { useDiaryFilterStore } from './filter-store';
 import { readFillUps, readMonthlyCosts } from './queries';
 
@@ -52,7 +52,10 @@ export function useCostHistory({ id: vehicleId, mileageKm }: Vehicle): CostHisto
     category: filter?.category,
     hasEntriesOutsidePeriod: costs.length < allCosts.length,
     costs,
-    bars: buildChartBars(costs, period === 'allTime' ? { firstMonth, lastMonth } : range),
+    bars: buildChartBars(
+      omitPurchases(costs),
+      period === 'allTime' ? { firstMonth, lastMonth } : range,
+    ),
     distanceKm: calculateDistanceKm(allCosts, range, mileageKm, today),
     consumptions,
   };

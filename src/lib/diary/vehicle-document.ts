@@ -10,7 +10,7 @@ import { buildProfileFacts, formatVehicleSummary } from '@/lib/vehicles/profile-
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { CATEGORY_GROUPS } from './categories';
-import { sumAmounts, sumByCategory } from './cost-summary';
+import { omitPurchases, sumAmounts, sumByCategory } from './cost-summary';
 import { formatCategory, formatEntryText } from './format-entry';
 
 interface VehicleHistory {
@@ -24,9 +24,12 @@ function isWorkshopEntry(entry: DiaryEntry): boolean {
   return CATEGORY_GROUPS[entry.category] === 'workshop';
 }
 
-function buildFigures({ vehicle, entries }: VehicleHistory, locale: Locale): DocumentBlock {
+function buildFigures(
+  { highestMileageKm }: Vehicle,
+  entries: DiaryEntry[],
+  locale: Locale,
+): DocumentBlock {
   const { t, formatMileage, formatMoney, formatNumber } = locale;
-  const { highestMileageKm } = vehicle;
   const items = omitEmptyValues([
     {
       label: t('diary.form.mileage'),
@@ -83,10 +86,13 @@ function buildCostSection(entries: DiaryEntry[], { t, formatMoney }: Locale): Do
   return [{ type: 'heading', text: t('diary.pdf.costsByCategory') }, table];
 }
 
-/** Workshop entries come first and on their own, since they are what a buyer looks for. */
+/** The document is for a buyer, so it leads with the workshop entries and omits the purchase. */
 export function buildVehicleDocument(history: VehicleHistory, locale: Locale): ShareableDocument {
-  const { vehicle, customFields, entries } = history;
+  const { vehicle, customFields } = history;
   const { t } = locale;
+  const entries = omitPurchases(history.entries);
+  const notices = [t('diary.pdf.disclaimer')];
+  if (entries.length < history.entries.length) notices.push(t('diary.pdf.purchaseExcluded'));
   const runningCostEntries = entries.filter((entry) => !isWorkshopEntry(entry));
   const { drawingName, paint } = getVehicleArtwork(vehicle);
   return {
@@ -94,13 +100,13 @@ export function buildVehicleDocument(history: VehicleHistory, locale: Locale): S
     subtitle: formatVehicleSummary(vehicle, locale),
     headerSvg: buildDrawingSvg(drawingName, paint, ''),
     blocks: [
-      buildFigures(history, locale),
+      buildFigures(vehicle, entries, locale),
       { type: 'heading', text: t('garage.vehicle') },
       { type: 'facts', items: omitEmptyValues(buildProfileFacts(vehicle, customFields, locale)) },
+      ...buildCostSection(entries, locale),
       ...buildEntrySection(t('diary.pdf.workshopEntries'), entries.filter(isWorkshopEntry), locale),
       ...buildEntrySection(t('diary.pdf.runningCostEntries'), runningCostEntries, locale),
-      ...buildCostSection(entries, locale),
-      { type: 'notice', text: t('diary.pdf.disclaimer') },
+      { type: 'notice', text: notices.join(' ') },
     ],
   };
 }

@@ -6,6 +6,7 @@ const HEADER_BACKDROP = mixColors(artworkColors.blueBackdrop, artworkColors.whit
 
 export const DOCUMENT_STYLES = `
 @page { size: A4; margin: 16mm; }
+@page { @bottom-right { content: counter(page) ' / ' counter(pages); color: ${colors.textMuted}; font: 8pt sans-serif; } }
 body { margin: 0; color: ${colors.text}; font: 10.5pt/1.45 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; -webkit-print-color-adjust: exact; }
 header { overflow: hidden; margin-bottom: 16pt; padding: 18pt; border-radius: 9pt; background: ${artworkColors.brand}; color: ${artworkColors.white}; }
 header:has(img) { background: linear-gradient(100deg, ${artworkColors.brand} 45%, ${HEADER_BACKDROP}); }

@@ -5,6 +5,7 @@ import type {
   SyncRequest,
   SyncResponse,
 } from '@/lib/api/generated';
+import { waitForBatchedTransaction } from '@/lib/database/batched-transaction';
 import type { Database } from '@/lib/database/database';
 import { cursors, installation } from '@/lib/database/schema/sync';
 import { isAnyOf, updateRows } from '@/lib/database/statements';
@@ -64,6 +65,7 @@ async function exchangePage(
 ): Promise<boolean> {
   const request = buildRequest(database, changes);
   const response = await transport.sendRequest(request);
+  await waitForBatchedTransaction();
   if (request.epoch && request.epoch !== response.epoch) {
     recoverFromServerRestore(database, response.epoch);
     return true;
@@ -77,6 +79,7 @@ async function exchangePage(
  * Two runs on one database must not overlap.
  */
 export async function runSync(database: Database, transport: SyncTransport): Promise<void> {
+  await waitForBatchedTransaction();
   // The plan or the number of vehicles may have changed since the previous run.
   let changes = readNextChanges(database, { includeOverLimit: true });
   let hasMore =
@@ -85,6 +88,7 @@ export async function runSync(database: Database, transport: SyncTransport): Pro
     (await hasServerChanges(database, await transport.fetchDigest()));
   while (hasMore || changes.length > 0) {
     hasMore = await exchangePage(database, transport, changes);
+    await waitForBatchedTransaction();
     changes = readNextChanges(database, { includeOverLimit: false });
   }
   updateRows(database, installation, { lastSyncedAt: new Date().toISOString() });

@@ -108,11 +108,15 @@ export const diaryImport: typeof english = {
       description: 'Die Datei verrät nicht, wie sie Zahlen schreibt.',
     },
   },
+  progress: {
+    title: 'Import läuft',
+    count: '{{writtenCount, number}} von {{totalCount, number}}',
+    description: 'Wenn du abbrichst, bleibt dein Tagebuch, wie es war.',
+  },
   done: {
     title_one: '1 Eintrag importiert',
     title_other: '{{count, number}} Einträge importiert',
-    description:
-      'Deine Historie steht jetzt im Tagebuch. Du kannst den Import auch später noch zurücknehmen.',
+    undoHint: 'Das geht auch später noch.',
     openDiary: 'Zum Tagebuch',
   },
   undo: {

@@ -15,6 +15,7 @@ export const diary: typeof english = {
     inspection: 'HU',
     insurance: 'Versicherung',
     tax: 'Steuer',
+    purchase: 'Autokauf',
     other: 'Sonstiges',
   },
   charging: 'Laden',
@@ -30,6 +31,7 @@ export const diary: typeof english = {
     showCategories: 'Kategorien',
     showChart: 'Verlauf',
     groups: { workshop: 'Werkstatt', fuel: 'Tanken', other: 'Fixkosten & Sonstiges' },
+    purchaseExcluded: 'Der Autokauf ({{amount}}) zählt nicht zum Verlauf und zu den Kosten pro km.',
     removeFilter: 'Alle Kategorien anzeigen',
     noEntries: 'Keine Einträge in diesem Zeitraum.',
     showAllTime: 'Alle Einträge anzeigen',
@@ -74,6 +76,7 @@ export const diary: typeof english = {
     workshopEntries: 'Wartungs- und Reparaturhistorie',
     runningCostEntries: 'Laufende Kosten',
     subtotal: 'Zwischensumme',
+    purchaseExcluded: 'Der Kaufpreis ist nicht enthalten.',
     disclaimer: 'Alle Angaben stammen vom Halter und wurden von Radstand nicht geprüft.',
   },
 };

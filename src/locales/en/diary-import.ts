@@ -106,10 +106,15 @@ export const diaryImport = {
       description: 'The file doesn’t show how it writes numbers.',
     },
   },
+  progress: {
+    title: 'Importing your history',
+    count: '{{writtenCount, number}} of {{totalCount, number}}',
+    description: 'If you cancel, your diary stays as it was.',
+  },
   done: {
     title_one: '1 entry imported',
     title_other: '{{count, number}} entries imported',
-    description: 'Your history is now in the diary. You can also undo the import later.',
+    undoHint: 'You can also do this later.',
     openDiary: 'Show diary',
   },
   undo: {

@@ -13,6 +13,7 @@ export const diary = {
     inspection: 'Inspection',
     insurance: 'Insurance',
     tax: 'Tax',
+    purchase: 'Car purchase',
     other: 'Other',
   },
   charging: 'Charging',
@@ -28,6 +29,7 @@ export const diary = {
     showCategories: 'Categories',
     showChart: 'Chart',
     groups: { workshop: 'Workshop', fuel: 'Fuel', other: 'Fixed & other' },
+    purchaseExcluded: 'The chart and the cost per km leave out the car purchase ({{amount}}).',
     removeFilter: 'Show all categories',
     noEntries: 'No entries in this period.',
     showAllTime: 'Show all entries',
@@ -72,6 +74,7 @@ export const diary = {
     workshopEntries: 'Service and repair history',
     runningCostEntries: 'Running costs',
     subtotal: 'Subtotal',
+    purchaseExcluded: 'The purchase price is not included.',
     disclaimer: 'All details were entered by the owner and have not been verified by Radstand.',
   },
 };
