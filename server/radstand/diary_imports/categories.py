@@ -38,7 +38,8 @@ CATEGORY_KEYWORDS = {
     DiaryCategory.REPAIR: r"repar|repair|ersatzteil|spare part|werkstatt|workshop|brems|brake"
     r"|kupplung|clutch|batter|auspuff|exhaust|riemen|\bbelts?\b|pump|scheibe|steuerkette",
     DiaryCategory.FUEL: r"tank(en|ung|stelle|fuellung)|getankt|(kraft|treib)stoff|benzin|fuel"
-    r"|\b(sprit(kosten)?|tankkosten|diesel|super|e10|e5|petrol|gas|gasoline|lpg|cng|autogas|adblue|strom)\b"
+    r"|\b(sprit(kosten)?|tankkosten|diesel|super|e10|e5|petrol|gas|gasoline)\b"
+    r"|\b(lpg|cng|autogas|adblue|strom)\b"
     r"|\b(auf|ge)?laden\b|\blade(strom|vorgang|saeule)|charging|electricity",
 }
 CATEGORY_PATTERNS = {category: re.compile(words) for category, words in CATEGORY_KEYWORDS.items()}

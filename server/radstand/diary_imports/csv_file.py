@@ -74,12 +74,12 @@ def split_row(lines: list[str], line_index: int, delimiter: str) -> tuple[list[s
 
 
 def read_rows(lines: list[str], delimiter: str) -> Iterator[Row]:
-    """Yield the rows that are not empty."""
+    """Yield the rows that hold more than empty cells and dashes."""
     line_index = row_number = 0
     while line_index < len(lines):
         cells, line_count = split_row(lines, line_index, delimiter)
         line_index += line_count
         row_number += 1
         stripped_cells = [cell.strip() for cell in cells]
-        if any(stripped_cells):
+        if any(cell.strip("-–") for cell in stripped_cells):
             yield Row(row_number, stripped_cells)

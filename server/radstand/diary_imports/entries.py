@@ -4,7 +4,7 @@ from decimal import ROUND_HALF_UP
 from radstand.diary.models import DiaryCategory
 from radstand.diary_imports.amounts import detect_separator_rule, read_amount_cents
 from radstand.diary_imports.categories import find_category
-from radstand.diary_imports.dates import detect_date_order, parse_date
+from radstand.diary_imports.dates import parse_date
 from radstand.diary_imports.fill_ups import NO_FILL_UP, read_fill_up, read_quantity
 from radstand.diary_imports.notes import join_note_parts, read_note
 from radstand.diary_imports.numbers import parse_measurement
@@ -32,7 +32,6 @@ class EntryReader:
         self.options = options
         self.assumptions = assumptions
         self.distance_unit = Unit(options.distance_unit)
-        self.date_order = options.date_order or detect_date_order(table.read_texts(Field.DATE))
         self.dates_by_text: dict[str, datetime.date] = {}
         self.separator_rule = options.decimal_separator or detect_separator_rule(table)
 
@@ -66,7 +65,7 @@ class EntryReader:
     def read_date(self, row: Row) -> datetime.date:
         cell = self.table.read_cell(row, Field.DATE)
         if cell.text not in self.dates_by_text:
-            self.dates_by_text[cell.text] = parse_date(cell, self.date_order)
+            self.dates_by_text[cell.text] = parse_date(cell, self.options.date_order)
         return self.dates_by_text[cell.text]
 
     def read_category(self, row: Row, note: str) -> DiaryCategory:

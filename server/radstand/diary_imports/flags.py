@@ -1,6 +1,7 @@
 from radstand.diary_imports.row_errors import RowError
 from radstand.diary_imports.schemas import RowErrorCode
 from radstand.diary_imports.tables import Field, Row, Table
+from radstand.diary_imports.text import normalize_code
 
 # Drivvo writes yes and no in the language of its user.
 FLAG_WORDS = {
@@ -13,7 +14,7 @@ FLAGS_BY_WORD = {word: flag for flag, words in FLAG_WORDS.items() for word in wo
 def read_flag(table: Table, row: Row, field: Field) -> bool:
     """An empty cell is False."""
     text = table.read_text(row, field)
-    flag = FLAGS_BY_WORD.get(text.lower()) if text else False
+    flag = FLAGS_BY_WORD.get(normalize_code(text.lower())) if text else False
     if flag is None:
         raise RowError(RowErrorCode.INVALID_VALUE, table.read_cell(row, field))
     return flag

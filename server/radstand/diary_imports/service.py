@@ -1,4 +1,5 @@
 from radstand.diary_imports.csv_file import decode_file
+from radstand.diary_imports.dates import detect_date_order
 from radstand.diary_imports.entries import EntryReader
 from radstand.diary_imports.formats.detection import read_tables
 from radstand.diary_imports.formats.spreadsheet import list_unread_column_names
@@ -12,12 +13,20 @@ from radstand.diary_imports.schemas import (
     ImportPreview,
     ImportRowError,
 )
-from radstand.diary_imports.tables import Field
+from radstand.diary_imports.tables import Field, Table
+
+
+def resolve_date_order(options: ImportOptions, tables: list[Table]) -> ImportOptions:
+    """All tables of a file share one date order."""
+    date_texts = (text for table in tables for text in table.read_texts(Field.DATE))
+    date_order = options.date_order or detect_date_order(date_texts)
+    return options.model_copy(update={"date_order": date_order})
 
 
 def build_preview(content: bytes, options: ImportOptions) -> ImportPreview:
     """Return an entry or an error for every data row of the selected vehicle."""
     import_format, tables = read_tables(decode_file(content))
+    options = resolve_date_order(options, tables)
     entries: list[ImportedEntry] = []
     errors: list[ImportRowError] = []
     assumptions: set[ImportAssumption] = set()

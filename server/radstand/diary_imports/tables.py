@@ -6,6 +6,7 @@ from enum import StrEnum, auto
 
 from radstand.diary.models import DiaryCategory
 from radstand.diary_imports.schemas import RowErrorCode
+from radstand.diary_imports.text import normalize_code
 from radstand.diary_imports.units import Unit
 
 
@@ -39,6 +40,9 @@ class Row:
     def get_text(self, index: int) -> str:
         return self.cells[index] if index < len(self.cells) else ""
 
+    def has_numbers(self) -> bool:
+        return any(text[:1].isdigit() for text in self.cells)
+
 
 @dataclass(slots=True)
 class Cell:
@@ -60,7 +64,7 @@ class Column:
 
     def read_text(self, row: Row) -> str:
         text = row.get_text(self.index)
-        return self.translate(text) if self.translate else text
+        return self.translate(normalize_code(text)) if self.translate else text
 
 
 @dataclass

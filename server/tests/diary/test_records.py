@@ -33,7 +33,7 @@ async def test_fill_up_reaches_another_device_unchanged(client):
 
 
 @pytest.mark.parametrize("amount_cents", [0, -5000])
-async def test_free_entry_and_refund_are_accepted(client, amount_cents):
+async def test_non_positive_amount_is_accepted(client, amount_cents):
     entry = build_entry(await seed_vehicle(client), amountCents=amount_cents)
 
     outcome = await Installation(client).push_change(build_change("diaryEntry", entry))

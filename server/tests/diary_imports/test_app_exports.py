@@ -47,7 +47,7 @@ def test_spritmonitor_fill_up_type_sets_flags(fill_up_type, expected_flags):
     assert (entry.is_full_fill_up, entry.is_previous_fill_up_missed) == expected_flags
 
 
-@pytest.mark.parametrize(("fuel_code", "expected_unit"), [(1, "litre"), (19, "kwh"), (21, None)])
+@pytest.mark.parametrize(("fuel_code", "expected_unit"), [(1, "litre"), (19, "kwh"), ("19,00", "kwh"), (21, None)])
 def test_spritmonitor_fuel_code_sets_unit(fuel_code, expected_unit):
     preview = preview_lines(SPRITMONITOR_FUELINGS, f"1.2.26;9;9;40;70;EUR;1;{fuel_code}")
 
@@ -67,7 +67,7 @@ def test_spritmonitor_cost_type_is_code_or_name(cost_type):
     assert list_values(preview, "category") == ["inspection"]
 
 
-@pytest.mark.parametrize(("tank_number", "expected_litres"), [(1, 45.461), (2, 10)])
+@pytest.mark.parametrize(("tank_number", "expected_litres"), [(1, 45.461), (2, 10), ("2.0", 10)])
 def test_fuelio_tank_sets_unit(tank_number, expected_litres):
     preview = preview_lines(*FUELIO_VEHICLE, *FUELIO_LOG, f"2026-02-01,9,10,1,70,{tank_number},100")
 
@@ -112,6 +112,30 @@ def test_drivvo_unknown_section_is_reported():
     lines = [*DRIVVO_REFUELLING, "##Income", "Odometer (km),Date,Value", "900,2026-02-01,45"]
 
     assert list_error_codes(preview_lines(*lines)) == ["unsupported_section"]
+
+
+def test_drivvo_title_above_header_is_skipped():
+    marker, header = DRIVVO_REFUELLING
+
+    preview = preview_lines(marker, "My Golf", header, "900,2026-02-01,,1.5,60,40,Yes,,0,0,0,No,")
+
+    assert list_values(preview, "amountCents") == [6000]
+
+
+def test_drivvo_sections_share_date_order():
+    header = "Odometer (km),Date,Total cost"
+    lines = ["##Expense", header, "900,20/03/2026,5", "##Service", header, "950,10/04/2026,45"]
+
+    assert list_values(preview_lines(*lines), "date") == ["2026-03-20", "2026-04-10"]
+
+
+@pytest.mark.parametrize(("distance_unit", "expected_litres"), [("km", 10), ("mi", 37.854)])
+def test_drivvo_gallon_label_applies_only_with_miles(distance_unit, expected_litres):
+    header = f"Odometer ({distance_unit}),Date,Fuel,Price / gal,Total cost,Volume"
+
+    preview = preview_lines("##Refuelling", header, "900,2026-02-01,,1.5,15,10")
+
+    assert list_values(preview, "fuelQuantity") == [expected_litres]
 
 
 def test_lubelogger_fuel_cost_has_no_thousands_separator():

@@ -26,10 +26,14 @@ def test_unclosed_quote_does_not_absorb_later_rows():
     assert list_values(preview, "note") == ["Reifen", "Öl"]
 
 
-def test_row_number_counts_multiline_cell_once_and_includes_empty_rows():
-    preview = preview_lines("Datum;Betrag;Notiz", '01.02.2026;10;"a', 'b"', "", "x;20;")
+def test_row_number_counts_multiline_cell_once():
+    preview = preview_lines("Datum;Betrag;Notiz", '01.02.2026;10;"a', 'b"', "x;20;")
 
-    assert preview.errors[0].row_number == 4
+    assert preview.errors[0].row_number == 3
+
+
+def test_row_number_counts_empty_rows():
+    assert preview_lines("Datum;Betrag", "", "x;20").errors[0].row_number == 3
 
 
 @pytest.mark.parametrize("line", ["2026-02-01,72,58,Super", "2026-02-01,72,58,"])

@@ -20,7 +20,7 @@ def test_amount_is_the_total_paid_in_euros(header, line):
 
 
 def test_title_and_empty_rows_are_skipped():
-    preview = preview_lines("Kosten, Golf;", "", "Datum;Betrag", ";", "1.2.26;10", "  ")
+    preview = preview_lines("Kosten, Golf;", "", "Datum;Betrag", ";", "-;-", "1.2.26;10", "  ")
 
     assert (len(preview.entries), preview.errors) == (1, [])
 
@@ -56,6 +56,12 @@ def test_trip_distance_is_not_the_mileage():
     preview = preview_lines("Datum;km;Betrag", "1.2.26;640;70", "9.2.26;580;65")
 
     assert preview.unread_column_names == ["km"]
+
+
+def test_second_column_with_the_same_name_is_listed_as_unread():
+    preview = preview_lines("Datum;Betrag;Betrag", "1.2.26;70;20")
+
+    assert preview.unread_column_names == ["Betrag"]
 
 
 def test_repeated_header_may_reorder_columns():

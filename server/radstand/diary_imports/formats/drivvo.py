@@ -68,7 +68,7 @@ def adapt_fuel(table: Table, first_index: int) -> Table:
     columns = table.columns
     unit = find_unit(columns[Field.UNIT_PRICE].name, QUANTITY_UNITS)
     # The web export writes "Price / gal" for metric vehicles too, so the label proves nothing.
-    if unit is Unit.GALLON and Field.VEHICLE in columns and columns[Field.MILEAGE].unit is Unit.KM:
+    if unit is Unit.GALLON and columns[Field.MILEAGE].unit is Unit.KM:
         unit = None
     columns[Field.QUANTITY] = replace(columns[Field.QUANTITY], unit=unit)
     # The column "Charging type" is not a category.

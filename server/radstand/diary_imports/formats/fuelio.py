@@ -5,6 +5,7 @@ from radstand.diary_imports.formats.sections import split_sections
 from radstand.diary_imports.headers import build_column, has_column_names
 from radstand.diary_imports.schemas import RowErrorCode
 from radstand.diary_imports.tables import Field, Row, Table
+from radstand.diary_imports.text import normalize_code
 from radstand.diary_imports.units import Unit
 
 HEADER_NAME_SETS = [{"distunit", "fuelunit"}, {"data", "full"}, {"costtypeid"}]
@@ -25,7 +26,8 @@ def is_export(first_rows: list[Row]) -> bool:
 
 
 def build_record(table: Table, row: Row) -> Record:
-    return dict(zip(map(str.lower, table.header.cells), row.cells, strict=False))
+    cells = zip(table.header.cells, row.cells, strict=False)
+    return {name.lower(): normalize_code(text) for name, text in cells}
 
 
 def translate_fuel_type(code: str) -> str:

@@ -1,10 +1,18 @@
 import re
 from collections.abc import Iterable
+from itertools import takewhile
 
 from radstand.diary_imports.headers import build_table
 from radstand.diary_imports.tables import Row, Table
 
 MARKER_PATTERN = re.compile(r"#+ ?(\w[\w ]{0,40})")
+
+
+def skip_title_rows(rows: list[Row]) -> list[Row]:
+    """The header is the row with the most values above the first row with a number."""
+    text_rows = takewhile(lambda row: not row.has_numbers(), rows)
+    header = max(text_rows, key=lambda row: sum(map(bool, row.cells)), default=rows[0])
+    return rows[rows.index(header) :]
 
 
 def split_sections(rows: Iterable[Row]) -> list[tuple[str, Table]]:
@@ -17,4 +25,4 @@ def split_sections(rows: Iterable[Row]) -> list[tuple[str, Table]]:
         elif sections:
             _, section_rows = sections[-1]
             section_rows.append(row)
-    return [(name, build_table(section_rows)) for name, section_rows in sections if section_rows]
+    return [(name, build_table(skip_title_rows(section_rows))) for name, section_rows in sections if section_rows]

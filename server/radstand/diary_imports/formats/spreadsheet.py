@@ -21,13 +21,9 @@ def is_header(row: Row) -> bool:
     )
 
 
-def has_numbers(row: Row) -> bool:
-    return any(text[:1].isdigit() for text in row.cells)
-
-
 def is_next_header(row: Row, block: list[Row]) -> bool:
     """Below data rows, a header must repeat a column name; other text is an unreadable row."""
-    if has_numbers(row):
+    if row.has_numbers():
         return False
     repeats_name = any(name in block[0].cells for name in row.cells if name)
     return (repeats_name or len(block) == 1) and is_header(row)
@@ -82,6 +78,15 @@ def read_tables(rows: Iterable[Row]) -> list[Table]:
 
 
 def list_unread_column_names(tables: list[Table]) -> list[str]:
-    read_names = {column.name for table in tables for column in table.columns.values()}
-    names = dict.fromkeys(name for table in tables if table.rows for name in table.header.cells)
-    return [name[:MAX_VALUE_LENGTH] for name in names if name and name not in read_names]
+    """Compare indexes too, because a name can occur twice in a header."""
+    read_columns = {
+        (column.index, column.name) for table in tables for column in table.columns.values()
+    }
+    names = [
+        name[:MAX_VALUE_LENGTH]
+        for table in tables
+        if table.rows
+        for index, name in enumerate(table.header.cells)
+        if name and (index, name) not in read_columns
+    ]
+    return list(dict.fromkeys(names))
