@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
-import { buildDiaryEntry, type EntryOverrides } from '../support/diary-records';
+import { buildDiaryEntry, buildFullFillUp, type EntryOverrides } from '../support/diary-records';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
 import { seedRecords, seedVehicle } from '../support/seed-records';
@@ -71,4 +71,19 @@ it('omits the purchase price from the PDF', async () => {
       expect.not.stringMatching(/14,900|15,800/),
     ),
   );
+});
+
+it('keeps an edited AdBlue entry out of the consumption', async () => {
+  await renderVehicleTab('diary', [
+    buildFullFillUp('2025-06-01', 80_000, 40),
+    { ...buildFullFillUp('2025-06-10', 80_500, 10), fuelUnit: null, note: 'AdBlue' },
+    buildFullFillUp('2025-06-20', 81_000, 50),
+  ]);
+  await userEvent.press(await screen.findByText('AdBlue'));
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Canister');
+  await pressButton('Save');
+  await screen.findByText(/Canister/);
+
+  expect(screen.getByLabelText('5.0 l per 100 km')).toBeOnTheScreen();
 });

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
-import { buildMaintenanceItem } from '../support/diary-records';
+import { buildMaintenanceItem, type ItemOverrides } from '../support/diary-records';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
 import { seedRecords, seedVehicle } from '../support/seed-records';
 
-async function renderMaintenanceTab() {
+async function renderMaintenanceTab(overrides: ItemOverrides = {}) {
   const credentials = await createAccount();
   const vehicleId = await seedVehicle(credentials);
   await seedRecords(credentials, 'maintenanceItem', [
-    buildMaintenanceItem(vehicleId, { dueKm: 90_000 }),
+    buildMaintenanceItem(vehicleId, { dueKm: 90_000, ...overrides }),
   ]);
   await renderApp(`/vehicles/${vehicleId}?tab=maintenance`, credentials);
 }
@@ -35,4 +35,13 @@ it('takes a visit from proposed to booked to done', async () => {
   await pressButton('Mark as done');
 
   expect(await screen.findByText('Marked as done')).toBeOnTheScreen();
+});
+
+it('proposes a visit for a reopened item', async () => {
+  await renderMaintenanceTab({ status: 'done', completedDate: '2025-06-15' });
+  await pressButton(/Oil change/);
+
+  await pressButton('Reopen');
+
+  expect(await screen.findByText('Proposed visit')).toBeOnTheScreen();
 });

@@ -67,3 +67,16 @@ test('first item', async ({ page, t }) => {
   await pressButton(page, t('common.save'));
   await saveScreenshot(page, 'maintenance-overdue');
 });
+
+test('done item', async ({ page, t }) => {
+  const title = t('maintenance.templates.cabin_filter');
+  const items = [{ ...ITEMS.at(-1), title, intervalMonths: 12 }];
+  await openSeededVehicle(page, 'maintenance', { vehicle, items });
+  await expect(page.getByText(t('maintenance.nothingDue.title'))).toBeVisible();
+  await saveScreenshot(page, 'maintenance-all-done');
+
+  await page.getByText(title).click();
+  await saveScreenshot(page, 'maintenance-done-item');
+  await pressButton(page, t('maintenance.delete.action'));
+  await saveScreenshot(page, 'maintenance-delete');
+});

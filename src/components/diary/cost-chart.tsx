@@ -17,7 +17,8 @@ import { useGroupColors } from './use-group-colors';
 const MAX_BAR_HEIGHT = 120;
 const MIN_SEGMENT_HEIGHT = 3;
 const SEGMENT_GAP = 2;
-const MAX_FULL_YEAR_LABEL_COUNT = 7;
+const MAX_BAR_WIDTH = 56;
+const MAX_YEAR_LABEL_COUNT = 6;
 
 interface CostChartProps {
   bars: ChartBar[];
@@ -36,9 +37,10 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
   const maxCents = Math.max(...bars.map((bar) => sumAmounts(getSegments(bar))));
   const scaleHeight = scaleLinear([0, maxCents], [0, MAX_BAR_HEIGHT]);
 
-  function formatAxisLabel({ key, unit }: ChartBar) {
+  function formatAxisLabel({ key, unit }: ChartBar, index: number) {
     if (unit === 'month') return formatDate(key, 'monthInitial');
-    return bars.length > MAX_FULL_YEAR_LABEL_COUNT ? key.slice(2) : key;
+    const labelStep = Math.ceil(bars.length / MAX_YEAR_LABEL_COUNT);
+    return index % labelStep === Math.floor(labelStep / 2) ? key : '';
   }
 
   function describeBar(bar: ChartBar) {
@@ -48,8 +50,8 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
 
   return (
     <Column gap="sm">
-      <Row justify="space-around">
-        {bars.map((bar) => (
+      <Row gap="none" align="flex-start">
+        {bars.map((bar, index) => (
           <View
             key={bar.key}
             accessible
@@ -69,8 +71,8 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
               ))}
               {getSegments(bar).length === 0 && <View style={[styles.segment, styles.empty]} />}
             </View>
-            <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
-              {formatAxisLabel(bar)}
+            <Text variant="caption" tone="muted" align="center" style={styles.label}>
+              {formatAxisLabel(bar, index)}
             </Text>
           </View>
         ))}
@@ -87,8 +89,10 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  column: { flex: 1, gap: spacing.xs, maxWidth: 56 },
-  bar: { flexDirection: 'column-reverse', gap: SEGMENT_GAP, height: MAX_BAR_HEIGHT + spacing.sm },
+  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  // A year can be wider than its column.
+  label: { width: MAX_BAR_WIDTH },
+  bar: { flexDirection: 'column-reverse', gap: SEGMENT_GAP, width: '75%', maxWidth: MAX_BAR_WIDTH, height: MAX_BAR_HEIGHT + spacing.sm },
   segment: { minHeight: MIN_SEGMENT_HEIGHT, borderRadius: radius.badge },
   empty: { backgroundColor: colors.fill },
 }));

@@ -14,8 +14,9 @@ export function CostHistoryView({ history }: { history: CostHistory }) {
   const contentStyle = useContentStyle('wide');
   const overview = <CostOverview history={history} />;
 
-  if (!isTablet)
+  if (!isTablet) {
     return <EntryList history={history} header={overview} contentStyle={contentStyle} />;
+}
   return (
     <Row gap="xxl" align="stretch" style={[styles.columns, contentStyle]}>
       <Column grow>

@@ -4,6 +4,7 @@ import { Row } from '@/components/ui/row';
 import type { VehicleTabProps } from '@/components/vehicles/vehicle-screen';
 import { VehicleTabScreen } from '@/components/vehicles/vehicle-tab-screen';
 import { useCostHistory } from '@/lib/diary/use-cost-history';
+import { canEditVehicle } from '@/lib/vehicles/permissions';
 
 import { AddEntryButton } from './add-entry-button';
 import { CostHistoryView } from './cost-history-view';
@@ -18,14 +19,14 @@ export function DiaryTab({ vehicle, tabStrip }: VehicleTabProps) {
       scrollable={!history}
       footer={
         <Row>
-          {history && <CsvMenuButton vehicle={vehicle} />}
+          {history && canEditVehicle(vehicle) && <CsvMenuButton vehicle={vehicle} />}
           <Column grow>
             <AddEntryButton vehicle={vehicle} />
           </Column>
         </Row>
       }
     >
-      {history ? <CostHistoryView history={history} /> : <EmptyDiary vehicleId={vehicle.id} />}
+      {history ? <CostHistoryView history={history} /> : <EmptyDiary vehicle={vehicle} />}
     </VehicleTabScreen>
   );
 }

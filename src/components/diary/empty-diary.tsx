@@ -6,10 +6,12 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { openDiaryImport } from '@/lib/diary-import/navigation';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
+import { canEditVehicle } from '@/lib/vehicles/permissions';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { CostChartDrawing } from './cost-chart-drawing';
 
-export function EmptyDiary({ vehicleId }: { vehicleId: string }) {
+export function EmptyDiary({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useLocale();
   if (useFirstSyncStatus() === 'pending') return <Skeleton heights={[72, 160, 56, 56]} />;
   return (
@@ -18,12 +20,12 @@ export function EmptyDiary({ vehicleId }: { vehicleId: string }) {
       title={t('diary.empty.title')}
       description={t('diary.empty.description')}
     >
-      <Button
+      {canEditVehicle(vehicle) && <Button
         label={t('diaryImport.menu.import')}
         icon={Download}
         variant="secondary"
-        onPress={() => openDiaryImport(vehicleId)}
-      />
+        onPress={() => openDiaryImport(vehicle.id)}
+      />}
     </EmptyState>
   );
 }

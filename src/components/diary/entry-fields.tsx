@@ -1,16 +1,14 @@
 import { useWatch } from 'react-hook-form';
 
-import { FormChoiceField } from '@/components/forms/form-choice-field';
 import { FormDateField } from '@/components/forms/form-date-field';
 import { FormMileageField } from '@/components/forms/form-mileage-field';
 import { FormSwitchRow } from '@/components/forms/form-switch-row';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { List } from '@/components/ui/list';
-import { DIARY_CATEGORIES } from '@/lib/diary/categories';
-import { CATEGORY_ICONS } from '@/lib/diary/category-icons';
 import type { EntryForm } from '@/lib/diary/entry-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { CategoryField } from './category-field';
 import { FuelFields } from './fuel-fields';
 
 interface EntryFieldsProps {
@@ -22,21 +20,10 @@ export function EntryFields({ form, lastMileageKm }: EntryFieldsProps) {
   const { t } = useLocale();
   const { control } = form;
   const [category, fuelUnit] = useWatch({ control, name: ['category', 'fuelUnit'] });
-  const categoryOptions = DIARY_CATEGORIES.map((value) => ({
-    value,
-    label: t(`diary.categories.${value}`),
-    icon: CATEGORY_ICONS[value],
-  }));
 
   return (
     <>
-      <FormChoiceField
-        control={control}
-        name="category"
-        label={t('diary.form.category')}
-        variant="chips"
-        options={categoryOptions}
-      />
+      <CategoryField control={control} />
       {category === 'fuel' ? (
         <FuelFields form={form} />
       ) : (
@@ -56,7 +43,7 @@ export function EntryFields({ form, lastMileageKm }: EntryFieldsProps) {
         optional
       />
       <FormDateField control={control} name="date" label={t('diary.form.date')} />
-      {category === 'fuel' && (
+      {category === 'fuel' && fuelUnit !== null && (
         <List bordered>
           <FormSwitchRow
             control={control}

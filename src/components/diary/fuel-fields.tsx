@@ -20,7 +20,8 @@ export function FuelFields({ form }: { form: EntryForm }) {
   const locale = useLocale();
   const { t } = locale;
   const { control } = form;
-  const unit = t(`diary.units.${useWatch({ control, name: 'fuelUnit' })}`);
+  const fuelUnit = useWatch({ control, name: 'fuelUnit' });
+  const unitSymbol = fuelUnit ? t(`diary.units.${fuelUnit}`) : undefined;
   const [calculatedField, setCalculatedField] = useState<FuelField>('unitPrice');
 
   function updateCalculatedField(editedField: FuelField) {
@@ -42,7 +43,8 @@ export function FuelFields({ form }: { form: EntryForm }) {
         name="fuelUnit"
         label={t('diary.form.fuelUnit')}
         variant="segments"
-        options={FUEL_UNITS.map((value) => ({ value, label: t(`diary.form.fuelUnits.${value}`) }))}
+        hint={fuelUnit ? undefined : t('diary.form.uncountedHint')}
+        options={[...FUEL_UNITS, null].map((value) => ({ value, label: t(`diary.form.fuelUnits.${value ?? 'uncounted'}`) }))}
       />
       <Row gap="md" align="flex-start">
         <Column grow>
@@ -50,7 +52,7 @@ export function FuelFields({ form }: { form: EntryForm }) {
             {...fieldProps}
             name="fuelQuantity"
             label={t('diary.form.quantity')}
-            unit={unit}
+            unit={unitSymbol}
           />
         </Column>
         <Column grow>
@@ -58,7 +60,7 @@ export function FuelFields({ form }: { form: EntryForm }) {
             {...fieldProps}
             name="unitPrice"
             label={t('diary.form.unitPrice')}
-            unit={`€/${unit}`}
+            unit={unitSymbol ? `€/${unitSymbol}` : '€'}
           />
         </Column>
       </Row>

@@ -55,7 +55,7 @@ export function BookingFormScreen({ vehicle, visitId }: BookingFormScreenProps) 
       }
     >
       <Text tone="muted">{t('maintenance.booking.description')}</Text>
-      <FormDateField control={control} name="plannedDate" label={t('diary.form.date')} />
+      <FormDateField control={control} name="plannedDate" label={t('maintenance.booking.date')} />
       <FormTextField
         control={control}
         name="workshopName"

@@ -43,7 +43,7 @@ export function CompletionFormScreen({ vehicle, selection }: CompletionFormScree
   );
 
   if (items.length === 0) return <NotFoundScreen />;
-  if (write.isSuccess) return <FinishedVisitScreen vehicleId={vehicle.id} {...write.data} />;
+  if (write.isSuccess) return <FinishedVisitScreen vehicle={vehicle} {...write.data} />;
   return (
     <Screen
       title={t('maintenance.finish.title')}

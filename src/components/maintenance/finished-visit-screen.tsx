@@ -1,24 +1,29 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
+import { ArtworkCard } from '@/components/artwork/artwork-card';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { buildNewEntryHref } from '@/lib/diary/entry-draft';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatDueLimits } from '@/lib/maintenance/format-due';
 import { getItemIcon } from '@/lib/maintenance/templates';
 import type { FinishedVisit } from '@/lib/maintenance/visit-actions';
 import { navigateBack } from '@/lib/navigation';
+import { getVehicleArtwork } from '@/lib/vehicles/appearance';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 export function FinishedVisitScreen({
-  vehicleId,
+  vehicle,
+  doneItems,
   nextItems,
   diaryDraft,
-}: FinishedVisit & { vehicleId: string }) {
+}: FinishedVisit & { vehicle: Vehicle }) {
   const locale = useLocale();
   const { t } = locale;
   return (
@@ -28,21 +33,24 @@ export function FinishedVisitScreen({
         <>
           <Button
             label={t('maintenance.finish.addToDiary')}
-            onPress={() => router.replace(buildNewEntryHref(vehicleId, diaryDraft))}
+            onPress={() => router.replace(buildNewEntryHref(vehicle.id, diaryDraft))}
           />
           <Button label={t('maintenance.finish.skip')} variant="plain" onPress={navigateBack} />
         </>
       }
     >
-      <EmptyState
-        icon={Check}
-        status="success"
-        title={t('maintenance.finish.doneTitle')}
-        description={t('maintenance.finish.diaryOffer')}
-      />
+      <ArtworkCard artwork={getVehicleArtwork(vehicle)}>
+        <Text role="heading" variant="title" tone="onArtwork">
+          {t('maintenance.finish.doneTitle')}
+        </Text>
+        <Text variant="label" tone="onArtwork" numberOfLines={2}>
+          {doneItems.map((item) => item.title).join(', ')}
+        </Text>
+      </ArtworkCard>
+      <Notice icon={ReceiptText} message={t('maintenance.finish.diaryOffer')} />
       {nextItems.length > 0 && (
-        <Section title={t('maintenance.finish.nextItems')}>
-          <List bordered>
+        <Section title={t('maintenance.finish.nextItems')} gap="none">
+          <List>
             {nextItems.map((item) => (
               <ListRow
                 key={item.id}

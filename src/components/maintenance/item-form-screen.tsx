@@ -12,11 +12,13 @@ import { useLocalWrite } from '@/lib/database/use-local-write';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildItemInput, createItemSchema, type ItemValues } from '@/lib/maintenance/item-form';
+import { reopenItem } from '@/lib/maintenance/visit-actions';
 import { createRecord, deleteRecords, updateRecord } from '@/lib/sync/records';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
+import { DoneItemDetails } from './done-item-details';
 import { RecurrenceFields } from './recurrence-fields';
-import { TemplateChips } from './template-chips';
+import { TemplateField } from './template-field';
 
 interface ItemFormScreenProps {
   vehicle: Vehicle;
@@ -67,9 +69,17 @@ export function ItemFormScreen({ vehicle, original, draft = {} }: ItemFormScreen
         }
       }
     >
-      {!original && <TemplateChips form={form} mileageKm={vehicle.highestMileageKm} />}
+      {!original && <TemplateField form={form} mileageKm={vehicle.highestMileageKm} />}
       <FormTextField control={control} name="title" label={t('maintenance.form.title')} />
-      {original?.status !== 'done' && (
+      {original?.status === 'done' ? (
+        <DoneItemDetails
+          item={original}
+          isReopening={write.isPending || write.isSuccess}
+          onReopen={form.handleSubmit(({ title }) =>
+            write.mutate((database) => reopenItem(database, { ...original, title })),
+          )}
+        />
+      ) : (
         <>
           <FormDateField
             control={control}

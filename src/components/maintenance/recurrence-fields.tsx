@@ -9,20 +9,20 @@ import type { ItemForm } from '@/lib/maintenance/item-form';
 
 export function RecurrenceFields({ control }: { control: ItemForm['control'] }) {
   const { t } = useLocale();
-  const [isRepeated, intervalMonths, intervalKm] = useWatch({
+  const [isRecurring, intervalMonths, intervalKm] = useWatch({
     control,
-    name: ['isRepeated', 'intervalMonths', 'intervalKm'],
+    name: ['isRecurring', 'intervalMonths', 'intervalKm'],
   });
 
   return (
     <>
       <FormSwitchRow
         control={control}
-        name="isRepeated"
+        name="isRecurring"
         label={t('maintenance.form.isRecurring')}
         description={t('maintenance.form.isRecurringHint')}
       />
-      {isRepeated && (
+      {isRecurring && (
         <Row gap="md" align="flex-start">
           <Column grow>
             <FormTextField
@@ -45,7 +45,7 @@ export function RecurrenceFields({ control }: { control: ItemForm['control'] }) 
           </Column>
         </Row>
       )}
-      {isRepeated && !!intervalMonths && !intervalKm && (
+      {isRecurring && !!intervalMonths && !intervalKm && (
         <FormSwitchRow
           control={control}
           name="hasFixedSchedule"

@@ -11,7 +11,7 @@ export interface FillUp {
   isPreviousFillUpMissed: boolean;
 }
 
-/** What was used between two full fill-ups; entryId is the later one. */
+/** The quantity consumed between two full fill-ups; entryId is the later one. */
 export interface FuelInterval {
   entryId: string;
   quantity: number;

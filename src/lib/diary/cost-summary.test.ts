@@ -13,7 +13,7 @@ function buildReading(month: string, mileageKm: number | null): MonthlyCost {
   };
 }
 
-it('sums each category and sorts the most expensive first', () => {
+it('lists the category sums with the most expensive first', () => {
   const categoryCosts = sumByCategory([
     { category: 'fuel', amountCents: 6000 },
     { category: 'repair', amountCents: 102_015 },

@@ -38,7 +38,7 @@ export function createEntrySchema(locale: Locale, isRefund = false) {
     amount: createAmountCentsSchema(locale, isRefund ? -MAX_AMOUNT_EUROS : 0),
     mileageKm: makeOptional(createMileageSchema(locale)),
     note: createTextSchema(locale, MAX_LONG_TEXT_LENGTH),
-    fuelUnit: z.enum(FUEL_UNITS),
+    fuelUnit: z.enum(FUEL_UNITS).nullable(),
     // Hidden for other categories than fuel, so their content must not block saving.
     fuelQuantity: z.string(),
     unitPrice: z.string(),
@@ -94,7 +94,7 @@ export function fillEntryInput(
   locale: Locale,
 ): EntryInput {
   const { amountCents = null, mileageKm = null, fuelQuantity = null } = source;
-  const flags = 'id' in source && source.fuelUnit ? source : input;
+  const fillUp = 'id' in source && source.category === 'fuel' ? source : input;
   const filledInput = {
     ...input,
     category: source.category ?? input.category,
@@ -102,11 +102,11 @@ export function fillEntryInput(
     amount: amountCents === null ? input.amount : locale.formatNumber(amountCents / 100, 2),
     mileageKm: mileageKm === null ? input.mileageKm : locale.formatNumber(mileageKm),
     note: source.note ?? input.note,
-    fuelUnit: source.fuelUnit ?? input.fuelUnit,
+    fuelUnit: source.fuelUnit ?? fillUp.fuelUnit,
     fuelQuantity:
       fuelQuantity === null ? input.fuelQuantity : formatQuantityText(fuelQuantity, locale),
-    isFullFillUp: flags.isFullFillUp,
-    isPreviousFillUpMissed: flags.isPreviousFillUpMissed,
+    isFullFillUp: fillUp.isFullFillUp,
+    isPreviousFillUpMissed: fillUp.isPreviousFillUpMissed,
   };
   return { ...filledInput, unitPrice: calculateFuelText('unitPrice', filledInput, locale) };
 }

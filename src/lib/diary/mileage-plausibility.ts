@@ -30,8 +30,9 @@ export function findMileageWarning(
   if (previous && mileageKm < previous.mileageKm) {
     return { kind: 'belowPrevious', mileageKm, knownReading: previous };
   }
-  if (next && mileageKm > next.mileageKm)
+  if (next && mileageKm > next.mileageKm) {
     return { kind: 'aboveNext', mileageKm, knownReading: next };
+}
   if (!current || (previous && next)) return null;
 
   if (mileageKm > current.mileageKm + MAX_PLAUSIBLE_INCREASE_KM) {

@@ -15,13 +15,13 @@ it('requires a due date or a due mileage', () => {
   ]);
 });
 
-it('requires an interval for a repeated item', () => {
-  expect(parseInput({ isRepeated: true }).error?.issues).toMatchObject([
+it('requires an interval for a recurring item', () => {
+  expect(parseInput({ isRecurring: true }).error?.issues).toMatchObject([
     { path: ['intervalMonths'] },
   ]);
 });
 
-it('ignores the hidden intervals of an item that is not repeated', () => {
+it('ignores the hidden intervals of an item that does not recur', () => {
   expect(parseInput({ intervalMonths: 'abc' }).data?.intervalMonths).toBeNull();
 });
 
@@ -29,7 +29,7 @@ it.each([
   ['', true],
   ['15000', false],
 ])('with the distance interval "%s", sets hasFixedSchedule to %s', (intervalKm, expectedValue) => {
-  const { data } = parseInput({ isRepeated: true, intervalMonths: '12', intervalKm });
+  const { data } = parseInput({ isRecurring: true, intervalMonths: '12', intervalKm });
 
   expect(data?.hasFixedSchedule).toBe(expectedValue);
 });

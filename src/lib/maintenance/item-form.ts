@@ -12,7 +12,7 @@ import {
 } from '@/lib/forms/field-schemas';
 import type { Locale } from '@/lib/i18n/locale';
 
-import { calculateNextDueLimits, isRecurring } from './recurrence';
+import { calculateNextDueLimits, hasInterval } from './recurrence';
 import { TEMPLATE_NAMES, TEMPLATES } from './templates';
 
 const NO_RECURRENCE = { intervalMonths: null, intervalKm: null, hasFixedSchedule: false };
@@ -26,31 +26,31 @@ export function createItemSchema(locale: Locale) {
     title: createRequiredTextSchema(locale),
     dueDate: createDateSchema(locale).nullable(),
     dueKm: makeOptional(createMileageSchema(locale)),
-    isRepeated: z.literal(false),
-    // Hidden unless isRepeated, so their content must not block saving.
+    isRecurring: z.literal(false),
+    // Hidden unless isRecurring, so their content must not block saving.
     intervalMonths: z.string(),
     intervalKm: z.string(),
     hasFixedSchedule: z.boolean(),
   });
-  const repeatedItemSchema = singleItemSchema
+  const recurringItemSchema = singleItemSchema
     .extend({
-      isRepeated: z.literal(true),
+      isRecurring: z.literal(true),
       intervalMonths: makeOptional(createNumberSchema(locale, { min: 1, max: 240 })),
       intervalKm: makeOptional(createNumberSchema(locale, { min: 100, max: 500_000 })),
     })
-    .refine(isRecurring, {
+    .refine(hasInterval, {
       path: ['intervalMonths'],
       error: t('maintenance.form.intervalRequired'),
     });
   return z
-    .discriminatedUnion('isRepeated', [singleItemSchema, repeatedItemSchema])
+    .discriminatedUnion('isRecurring', [singleItemSchema, recurringItemSchema])
     .refine(({ dueDate, dueKm }) => dueDate !== null || dueKm !== null, {
       path: ['dueKm'],
       error: t('maintenance.form.dueRequired'),
     })
     .transform((input) => {
       const { template, title, dueDate, dueKm } = input;
-      const { intervalMonths, intervalKm } = input.isRepeated ? input : NO_RECURRENCE;
+      const { intervalMonths, intervalKm } = input.isRecurring ? input : NO_RECURRENCE;
       // An item that also recurs by distance is often done early, which restarts both intervals.
       const hasFixedSchedule = input.hasFixedSchedule && !!intervalMonths && !intervalKm;
       return { template, title, dueDate, dueKm, intervalMonths, intervalKm, hasFixedSchedule };
@@ -70,16 +70,16 @@ export function parseItemDraft(params: unknown): Partial<ItemValues> {
 export function buildItemInput(values: Partial<ItemValues>, { formatNumber }: Locale): ItemInput {
   const formatOptional = (value: number | null = null) =>
     value === null ? '' : formatNumber(value);
-  const isRepeated = isRecurring(values);
+  const isRecurring = hasInterval(values);
   return {
     template: values.template ?? null,
     title: values.title ?? '',
     dueDate: values.dueDate ?? null,
     dueKm: formatOptional(values.dueKm),
-    isRepeated,
+    isRecurring,
     intervalMonths: formatOptional(values.intervalMonths),
     intervalKm: formatOptional(values.intervalKm),
-    hasFixedSchedule: isRepeated ? !!values.hasFixedSchedule : true,
+    hasFixedSchedule: isRecurring ? !!values.hasFixedSchedule : true,
   };
 }
 

@@ -11,7 +11,7 @@ export type Recurrence = Pick<
 >;
 type RecurringItem = Recurrence & Pick<MaintenanceItem, 'dueDate'>;
 
-export function isRecurring({ intervalMonths, intervalKm }: Partial<Recurrence>): boolean {
+export function hasInterval({ intervalMonths, intervalKm }: Partial<Recurrence>): boolean {
   return !!intervalMonths || !!intervalKm;
 }
 
@@ -29,8 +29,9 @@ function calculateNextDueDate(
 ): CalendarDate | null {
   const { dueDate, intervalMonths, hasFixedSchedule } = item;
   if (intervalMonths === null) return null;
-  if (!hasFixedSchedule || dueDate === null)
+  if (!hasFixedSchedule || dueDate === null) {
     return addCalendarMonths(completedDate, intervalMonths);
+  }
 
   let monthCount = intervalMonths;
   while (addCalendarMonths(dueDate, monthCount) <= completedDate) monthCount += intervalMonths;

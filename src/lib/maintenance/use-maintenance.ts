@@ -1,6 +1,3 @@
-import { eq } from 'drizzle-orm';
-
-import type { Database } from '@/lib/database/database';
 import {
   type MaintenanceItem,
   maintenanceItems,
@@ -13,27 +10,18 @@ import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { type DueStatus, getDueStatus, sortByUrgency } from './due-status';
 import { buildMaintenancePlan, type MaintenancePlan } from './plan';
+import { readItems, readVisits } from './queries';
 
 interface DueMaintenanceItem {
   item: MaintenanceItem;
   status: DueStatus;
 }
 
-export function readItem(database: Database, itemId: string): MaintenanceItem | undefined {
-  return database.select().from(maintenanceItems).where(eq(maintenanceItems.id, itemId)).get();
-}
-
 export function useMaintenanceItems(vehicleId: string): MaintenanceItem[] {
   return useLocalQuery({
     key: ['maintenanceItems', vehicleId],
     tables: [maintenanceItems],
-    read: (database) =>
-      database
-        .select()
-        .from(maintenanceItems)
-        .where(eq(maintenanceItems.vehicleId, vehicleId))
-        .orderBy(maintenanceItems.title)
-        .all(),
+    read: (database) => readItems(database, vehicleId),
   });
 }
 
@@ -45,13 +33,7 @@ export function useMaintenancePlan(vehicle: Vehicle): MaintenancePlan {
   const visits = useLocalQuery({
     key: ['workshopVisits', vehicle.id],
     tables: [workshopVisits],
-    read: (database) =>
-      database
-        .select()
-        .from(workshopVisits)
-        .where(eq(workshopVisits.vehicleId, vehicle.id))
-        .orderBy(workshopVisits.plannedDate)
-        .all(),
+    read: (database) => readVisits(database, vehicle.id),
   });
   return buildMaintenancePlan(useMaintenanceItems(vehicle.id), visits, useCurrentReading(vehicle));
 }

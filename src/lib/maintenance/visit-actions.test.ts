@@ -1,9 +1,9 @@
 import { type Database, openAccountDatabase } from '@/lib/database/database';
-import { maintenanceItems, workshopVisits } from '@/lib/database/schema/maintenance';
 import { createRecords, deleteRecords } from '@/lib/sync/records';
 
 import { buildMaintenancePlan } from './plan';
-import { bookVisit, cancelVisit, finishVisit } from './visit-actions';
+import { readItems, readVisits } from './queries';
+import { bookVisit, cancelVisit, finishVisit, reopenItem } from './visit-actions';
 import { buildMaintenanceItem } from '../../../test/support/diary-records';
 import { createMemoryDatabaseFiles } from '../../../test/support/memory-database-files';
 
@@ -11,8 +11,7 @@ const CURRENT = { date: '2027-01-20', mileageKm: 57_000 };
 const BOOKING = { vehicleId: 'golf', plannedDate: '2027-01-20', workshopName: 'Auto Huber' };
 
 function readPlan(database: Database) {
-  const items = database.select().from(maintenanceItems).all();
-  return buildMaintenancePlan(items, database.select().from(workshopVisits).all(), CURRENT);
+  return buildMaintenancePlan(readItems(database, 'golf'), readVisits(database, 'golf'), CURRENT);
 }
 
 /** Books a recurring oil change and a single wiper replacement. */
@@ -88,4 +87,28 @@ it('drafts a diary entry that names the work and the workshop', async () => {
     category: 'service',
     note: 'Oil change, Wipers\nAuto Huber',
   });
+});
+
+it('replaces the successor of a reopened item', async () => {
+  const { database, booked } = await createBookedVisit();
+  finishVisit(database, { ...CURRENT, items: booked.items }, booked);
+
+  reopenItem(database, readPlan(database).doneItems[0]!);
+
+  expect(readPlan(database)).toMatchObject({
+    proposedItems: [{ title: 'Oil change', status: 'open', dueKm: 60_000, completedKm: null }],
+    laterItems: [],
+    doneItems: [{ title: 'Wipers' }],
+  });
+});
+
+it('keeps the successor of a reopened item if it is done too', async () => {
+  const { database, booked } = await createBookedVisit();
+  finishVisit(database, { ...CURRENT, items: booked.items }, booked);
+  const { proposedItems, doneItems } = readPlan(database);
+  finishVisit(database, { date: '2028-01-20', mileageKm: 71_000, items: proposedItems });
+
+  reopenItem(database, doneItems[0]!);
+
+  expect(readPlan(database).doneItems).toMatchObject([{ completedKm: 71_000 }, { title: 'Wipers' }]);
 });

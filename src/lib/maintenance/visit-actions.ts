@@ -4,10 +4,12 @@ import type { Database } from '@/lib/database/database';
 import type { MaintenanceItem, WorkshopVisit } from '@/lib/database/schema/maintenance';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { EntryDraft } from '@/lib/diary/entry-draft';
+import { getIds } from '@/lib/ids';
 import { createRecord, createRecords, deleteRecords, updateRecord } from '@/lib/sync/records';
 
 import type { BookedVisit } from './plan';
-import { calculateNextDueLimits, deriveNextItemId, isRecurring } from './recurrence';
+import { readItem } from './queries';
+import { calculateNextDueLimits, deriveNextItemId, hasInterval } from './recurrence';
 
 const OPEN_STATE = { status: 'open', visitId: null } as const;
 
@@ -22,13 +24,14 @@ interface Completion {
 }
 
 export interface FinishedVisit {
+  doneItems: MaintenanceItem[];
   /** The successors of the recurring items. */
   nextItems: MaintenanceItem[];
   diaryDraft: EntryDraft;
 }
 
-function reopenItems(database: Database, booked: BookedVisit, keptItems: MaintenanceItem[]): void {
-  const keptIds = keptItems.map((item) => item.id);
+function unbookItems(database: Database, booked: BookedVisit, keptItems: MaintenanceItem[]): void {
+  const keptIds = getIds(keptItems);
   for (const item of booked.items) {
     if (!keptIds.includes(item.id)) updateRecord(database, 'maintenanceItem', item, OPEN_STATE);
   }
@@ -43,7 +46,7 @@ export function bookVisit(
   const visitId = booked?.visit.id ?? randomUUID();
   if (booked) {
     updateRecord(database, 'workshopVisit', booked.visit, values);
-    reopenItems(database, booked, items);
+    unbookItems(database, booked, items);
   } else {
     createRecord(database, 'workshopVisit', { ...values, id: visitId, status: 'booked' });
   }
@@ -53,11 +56,11 @@ export function bookVisit(
 }
 
 export function cancelVisit(database: Database, booked: BookedVisit): void {
-  reopenItems(database, booked, []);
+  unbookItems(database, booked, []);
   deleteRecords(database, 'workshopVisit', [booked.visit.id]);
 }
 
-/** Reopens the items of booked that were not done. */
+/** The items of booked that were not done become open again. */
 export function finishVisit(
   database: Database,
   completion: Completion,
@@ -66,19 +69,36 @@ export function finishVisit(
   const { date, mileageKm, items } = completion;
   if (booked) {
     updateRecord(database, 'workshopVisit', booked.visit, { status: 'done' });
-    reopenItems(database, booked, items);
+    unbookItems(database, booked, items);
   }
   const doneState = { status: 'done', completedDate: date, completedKm: mileageKm } as const;
   for (const item of items) updateRecord(database, 'maintenanceItem', item, doneState);
 
-  const nextItems = items.filter(isRecurring).map((item) => ({
+  const nextItems = items.filter(hasInterval).map((item) => ({
     ...item,
     ...OPEN_STATE,
     ...calculateNextDueLimits(item, { date, mileageKm: mileageKm ?? 0 }),
     id: deriveNextItemId(item.id),
   }));
   createRecords(database, 'maintenanceItem', nextItems);
-  return { nextItems, diaryDraft: buildDiaryDraft(completion, booked) };
+  return { doneItems: items, nextItems, diaryDraft: buildDiaryDraft(completion, booked) };
+}
+
+/**
+ * Replaces a done item and its unfinished successor with an open copy. The copy has a new id,
+ * because the server never accepts the id of the deleted successor again.
+ */
+export function reopenItem(database: Database, item: MaintenanceItem): void {
+  const successor = readItem(database, deriveNextItemId(item.id));
+  const replacedItems = successor && successor.status !== 'done' ? [item, successor] : [item];
+  deleteRecords(database, 'maintenanceItem', getIds(replacedItems));
+  createRecord(database, 'maintenanceItem', {
+    ...item,
+    ...OPEN_STATE,
+    id: randomUUID(),
+    completedDate: null,
+    completedKm: null,
+  });
 }
 
 function buildDiaryDraft({ date, mileageKm, items }: Completion, booked?: BookedVisit): EntryDraft {

@@ -58,7 +58,8 @@ export const maintenance: typeof english = {
     },
   },
   steps: { proposed: 'Vorschlag', booked: 'Gebucht', done: 'Erledigt' },
-  nothingDue: 'Alles erledigt. Trag ein, was als Nächstes ansteht.',
+  nothingDue: { title: 'Alles erledigt', description: 'Trag ein, was als Nächstes ansteht.' },
+  nothingDone: 'Erledigte Arbeiten stehen hier mit Datum und Kilometerstand.',
   noItemSelected: 'Wähle mindestens eine Arbeit aus.',
   later: 'Später',
   finish: {
@@ -71,6 +72,10 @@ export const maintenance: typeof english = {
     nextItems: 'Wieder fällig',
     addToDiary: 'Ins Tagebuch eintragen',
     skip: 'Jetzt nicht',
+  },
+  reopen: {
+    action: 'Wieder öffnen',
+    recurringHint: 'Die nächste Fälligkeit entfällt dann, falls sie noch offen ist. Tagebucheinträge bleiben.',
   },
   form: {
     newTitle: 'Neue Wartung',

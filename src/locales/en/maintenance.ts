@@ -56,7 +56,8 @@ export const maintenance = {
     },
   },
   steps: { proposed: 'Proposed', booked: 'Booked', done: 'Done' },
-  nothingDue: 'Everything is done. Add what comes next.',
+  nothingDue: { title: 'All done', description: 'Add what comes next.' },
+  nothingDone: 'Finished work is listed here, with its date and mileage.',
   noItemSelected: 'Select at least one item.',
   later: 'Later',
   finish: {
@@ -68,6 +69,10 @@ export const maintenance = {
     nextItems: 'Due next',
     addToDiary: 'Add to diary',
     skip: 'Not now',
+  },
+  reopen: {
+    action: 'Reopen',
+    recurringHint: 'This also removes the next one, if it is still open. Diary entries stay.',
   },
   form: {
     newTitle: 'New maintenance item',

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ItemFormScreen } from '@/components/maintenance/item-form-screen';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { useDatabase } from '@/lib/database/database';
-import { readItem } from '@/lib/maintenance/use-maintenance';
+import { readItem } from '@/lib/maintenance/queries';
 import { useVehicle } from '@/lib/vehicles/use-vehicles';
 
 export default function EditMaintenanceItemScreen() {

@@ -1,19 +1,19 @@
 import { useWatch } from 'react-hook-form';
 
-import { ChipGroup } from '@/components/ui/chip-group';
 import { Field } from '@/components/ui/field';
+import { OptionStrip } from '@/components/ui/option-strip';
 import type { MaintenanceTemplate } from '@/lib/api/generated';
 import { getToday } from '@/lib/dates/calendar-date';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildTemplateInput, type ItemForm } from '@/lib/maintenance/item-form';
 import { getItemIcon, TEMPLATE_NAMES } from '@/lib/maintenance/templates';
 
-interface TemplateChipsProps {
+interface TemplateFieldProps {
   form: ItemForm;
   mileageKm: number | null;
 }
 
-export function TemplateChips({ form, mileageKm }: TemplateChipsProps) {
+export function TemplateField({ form, mileageKm }: TemplateFieldProps) {
   const locale = useLocale();
   const label = locale.t('maintenance.form.template');
   const selectedTemplate = useWatch({ control: form.control, name: 'template' });
@@ -33,7 +33,7 @@ export function TemplateChips({ form, mileageKm }: TemplateChipsProps) {
       label={label}
       hint={selectedTemplate ? locale.t('maintenance.form.templateHint') : undefined}
     >
-      <ChipGroup
+      <OptionStrip
         label={label}
         options={options}
         value={selectedTemplate}
