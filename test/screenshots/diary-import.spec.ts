@@ -81,7 +81,10 @@ test('failures and loading', async ({ page, t }) => {
 });
 
 test('progress', async ({ page, t }) => {
-  const lines = Array.from({ length: 30_000 }, (_, index) => `1.6.${2002 + (index % 25)};0,${80 + (index % 15)}`);
+  const lines = Array.from(
+    { length: 30_000 },
+    (_, index) => `1.6.${2002 + (index % 25)};0,${80 + (index % 15)}`,
+  );
   await openImport(page, t);
   await pickCsvFile(page, t('diaryImport.start.pickFile'), ['Datum;Betrag', ...lines]);
   await pressButton(page, t('diaryImport.preview.confirm', { count: lines.length }));

@@ -859,6 +859,7 @@ def upgrade() -> None:
                 "inspection",
                 "insurance",
                 "tax",
+                "purchase",
                 "other",
                 name="diarycategory",
                 native_enum=False,

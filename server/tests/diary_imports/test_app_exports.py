@@ -47,7 +47,9 @@ def test_spritmonitor_fill_up_type_sets_flags(fill_up_type, expected_flags):
     assert (entry.is_full_fill_up, entry.is_previous_fill_up_missed) == expected_flags
 
 
-@pytest.mark.parametrize(("fuel_code", "expected_unit"), [(1, "litre"), (19, "kwh"), ("19,00", "kwh"), (21, None)])
+@pytest.mark.parametrize(
+    ("fuel_code", "expected_unit"), [(1, "litre"), (19, "kwh"), ("19,00", "kwh"), (21, None)]
+)
 def test_spritmonitor_fuel_code_sets_unit(fuel_code, expected_unit):
     preview = preview_lines(SPRITMONITOR_FUELINGS, f"1.2.26;9;9;40;70;EUR;1;{fuel_code}")
 

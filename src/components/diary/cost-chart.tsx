@@ -92,7 +92,13 @@ const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   // A year can be wider than its column.
   label: { width: MAX_BAR_WIDTH },
-  bar: { flexDirection: 'column-reverse', gap: SEGMENT_GAP, width: '75%', maxWidth: MAX_BAR_WIDTH, height: MAX_BAR_HEIGHT + spacing.sm },
+  bar: {
+    flexDirection: 'column-reverse',
+    gap: SEGMENT_GAP,
+    width: '75%',
+    maxWidth: MAX_BAR_WIDTH,
+    height: MAX_BAR_HEIGHT + spacing.sm,
+  },
   segment: { minHeight: MIN_SEGMENT_HEIGHT, borderRadius: radius.badge },
   empty: { backgroundColor: colors.fill },
 }));

@@ -16,7 +16,7 @@ export function CostHistoryView({ history }: { history: CostHistory }) {
 
   if (!isTablet) {
     return <EntryList history={history} header={overview} contentStyle={contentStyle} />;
-}
+  }
   return (
     <Row gap="xxl" align="stretch" style={[styles.columns, contentStyle]}>
       <Column grow>

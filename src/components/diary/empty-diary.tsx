@@ -20,12 +20,14 @@ export function EmptyDiary({ vehicle }: { vehicle: Vehicle }) {
       title={t('diary.empty.title')}
       description={t('diary.empty.description')}
     >
-      {canEditVehicle(vehicle) && <Button
-        label={t('diaryImport.menu.import')}
-        icon={Download}
-        variant="secondary"
-        onPress={() => openDiaryImport(vehicle.id)}
-      />}
+      {canEditVehicle(vehicle) && (
+        <Button
+          label={t('diaryImport.menu.import')}
+          icon={Download}
+          variant="secondary"
+          onPress={() => openDiaryImport(vehicle.id)}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -30,7 +30,7 @@ interface EntryListProps {
 function renderItem(item: EntryListItem, { formatMoney }: Locale) {
   if (item.type === 'month') {
     return <MonthHeader month={item.key} subtotal={formatMoney(item.subtotalCents)} />;
-}
+  }
   return (
     <>
       {!item.isFirstOfMonth && <Separator />}

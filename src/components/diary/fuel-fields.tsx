@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormChoiceField } from '@/components/forms/form-choice-field';
+import { FormTextField } from '@/components/forms/form-text-field';
 import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { FUEL_UNITS } from '@/lib/diary/consumption';
@@ -12,8 +13,6 @@ import {
   type FuelField,
 } from '@/lib/diary/fuel-calculation';
 import { useLocale } from '@/lib/i18n/use-locale';
-
-import { FuelNumberField } from './fuel-number-field';
 
 /** Quantity, unit price and amount, of which any two give the third. */
 export function FuelFields({ form }: { form: EntryForm }) {
@@ -35,7 +34,11 @@ export function FuelFields({ form }: { form: EntryForm }) {
     form.clearErrors(field);
   }
 
-  const fieldProps = { control, onEdited: updateCalculatedField };
+  function getFieldProps(name: FuelField) {
+    const onChangeText = () => updateCalculatedField(name);
+    return { control, name, inputMode: 'decimal', onChangeText } as const;
+  }
+
   return (
     <>
       <FormChoiceField
@@ -44,29 +47,29 @@ export function FuelFields({ form }: { form: EntryForm }) {
         label={t('diary.form.fuelUnit')}
         variant="segments"
         hint={fuelUnit ? undefined : t('diary.form.uncountedHint')}
-        options={[...FUEL_UNITS, null].map((value) => ({ value, label: t(`diary.form.fuelUnits.${value ?? 'uncounted'}`) }))}
+        options={[...FUEL_UNITS, null].map((value) => ({
+          value,
+          label: t(`diary.form.fuelUnits.${value ?? 'uncounted'}`),
+        }))}
       />
       <Row gap="md" align="flex-start">
         <Column grow>
-          <FuelNumberField
-            {...fieldProps}
-            name="fuelQuantity"
+          <FormTextField
+            {...getFieldProps('fuelQuantity')}
             label={t('diary.form.quantity')}
             unit={unitSymbol}
           />
         </Column>
         <Column grow>
-          <FuelNumberField
-            {...fieldProps}
-            name="unitPrice"
+          <FormTextField
+            {...getFieldProps('unitPrice')}
             label={t('diary.form.unitPrice')}
             unit={unitSymbol ? `€/${unitSymbol}` : '€'}
           />
         </Column>
       </Row>
-      <FuelNumberField
-        {...fieldProps}
-        name="amount"
+      <FormTextField
+        {...getFieldProps('amount')}
         label={t('diary.form.amount')}
         unit="€"
         hint={t('diary.form.fuelHint')}

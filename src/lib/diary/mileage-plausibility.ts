@@ -32,7 +32,7 @@ export function findMileageWarning(
   }
   if (next && mileageKm > next.mileageKm) {
     return { kind: 'aboveNext', mileageKm, knownReading: next };
-}
+  }
   if (!current || (previous && next)) return null;
 
   if (mileageKm > current.mileageKm + MAX_PLAUSIBLE_INCREASE_KM) {

@@ -110,5 +110,8 @@ it('keeps the successor of a reopened item if it is done too', async () => {
 
   reopenItem(database, doneItems[0]!);
 
-  expect(readPlan(database).doneItems).toMatchObject([{ completedKm: 71_000 }, { title: 'Wipers' }]);
+  expect(readPlan(database).doneItems).toMatchObject([
+    { completedKm: 71_000 },
+    { title: 'Wipers' },
+  ]);
 });

@@ -75,7 +75,8 @@ export const maintenance: typeof english = {
   },
   reopen: {
     action: 'Wieder öffnen',
-    recurringHint: 'Die nächste Fälligkeit entfällt dann, falls sie noch offen ist. Tagebucheinträge bleiben.',
+    recurringHint:
+      'Die nächste Fälligkeit entfällt dann, falls sie noch offen ist. Tagebucheinträge bleiben.',
   },
   form: {
     newTitle: 'Neue Wartung',

@@ -25,4 +25,8 @@ def split_sections(rows: Iterable[Row]) -> list[tuple[str, Table]]:
         elif sections:
             _, section_rows = sections[-1]
             section_rows.append(row)
-    return [(name, build_table(skip_title_rows(section_rows))) for name, section_rows in sections if section_rows]
+    return [
+        (name, build_table(skip_title_rows(section_rows)))
+        for name, section_rows in sections
+        if section_rows
+    ]
