@@ -4,6 +4,7 @@ from fastapi import APIRouter, status
 
 from dev.accounts import sign_in_test_account
 from dev.backups import create_backup_router
+from dev.generated_fleet import generate_fleet
 from dev.mailer import FakeMailer, find_code
 from dev.stand_ins.ai.router import create_ai_router
 from dev.stand_ins.base import StandIn
@@ -37,6 +38,10 @@ def create_dev_router(stand_ins: dict[str, StandIn], mailer: FakeMailer) -> APIR
     @router.post("/accounts")
     async def create_account(options: AccountOptions, resources: AppResources) -> Credentials:
         return await sign_in_test_account(resources, options.email, options.plan, options.balance)
+
+    @router.post("/fleets")
+    async def create_fleet(vehicle_count: int, resources: AppResources) -> Credentials:
+        return await generate_fleet(resources, vehicle_count)
 
     @router.get("/mails")
     async def list_mails(recipient: str) -> list[SentMail]:
