@@ -1,102 +1,93 @@
-"""Streams a query as CSV for German Excel: UTF-8 with a BOM, semicolons and decimal commas."""
+"""Streams a query as CSV for German Excel: UTF-8 with a BOM, semicolons and decimal commas.
 
-import asyncio
+PostgreSQL formats and joins the lines; loading each value into Python takes twice as long.
+"""
+
 import codecs
-import re
-from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
-from dataclasses import dataclass, field
-from datetime import date, datetime
-from decimal import Decimal
-from functools import lru_cache
+from collections.abc import AsyncIterator, Sequence
+from dataclasses import dataclass
 from typing import Any
 
-from fastapi.responses import StreamingResponse
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    Integer,
+    Numeric,
+    Text,
+    case,
+    cast,
+    desc,
+    func,
+    literal,
+    select,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from radstand.batches import BatchQuery, RowQuery, SortColumns
+from radstand.batches import RowQuery, SortColumns
 from radstand.german_time import GERMAN_TIME_ZONE
 from radstand.resources import Resources
 
 BATCH_SIZE = 5000
-FORMULA_PREFIXES = ("=", "+", "-", "@")
-SPECIAL_CHARACTER_PATTERN = re.compile(r'[;"\r\n]')
-
-CsvValue = str | int | Decimal | date | datetime | None
-
-
-@dataclass(frozen=True)
-class CsvColumn:
-    title: str
-    # The text for each enum value.
-    labels: Mapping[Any, str] = field(default_factory=dict)
+DELIMITER = ";"
+LINE_END = "\r\n"
+FORMULA_PATTERN = r"^\s*[-=+@]"
+SPECIAL_CHARACTER_PATTERN = r'[;"\r\n]'
 
 
 @dataclass(frozen=True)
 class CsvTable:
-    # One for each column of query.
-    columns: Sequence[CsvColumn]
+    # One for each column of query. Titles are not escaped.
+    titles: Sequence[str]
     query: RowQuery
     sort_columns: SortColumns
 
 
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
+def escape_text(column: ColumnElement[str]) -> ColumnElement[str]:
+    """Prefix a formula with an apostrophe, and quote according to RFC 4180."""
+    text = case((column.regexp_match(FORMULA_PATTERN), func.concat("'", column)), else_=column)
+    quoted_text = func.concat('"', func.replace(text, '"', '""'), '"')
+    return case((column.regexp_match(SPECIAL_CHARACTER_PATTERN), quoted_text), else_=text)
 
 
-@lru_cache
-def format_date(value: date) -> str:
-    return f"{value:%d.%m.%Y}"
+def format_column(column: ColumnElement[Any]) -> ColumnElement[str]:
+    match column.type:
+        case Integer():
+            return cast(column, Text)
+        case Numeric():
+            return func.replace(cast(column, Text), ".", ",")
+        case Date():
+            return func.to_char(column, "DD.MM.YYYY")
+        case DateTime():
+            return func.to_char(func.timezone(GERMAN_TIME_ZONE.key, column), "DD.MM.YYYY HH24:MI")
+        case _:
+            return escape_text(cast(column, Text))
 
 
-def format_cell(value: CsvValue) -> str:
-    if value is None:
-        return ""
-    if isinstance(value, str):
-        return f"'{value}" if value.lstrip().startswith(FORMULA_PREFIXES) else value
-    if isinstance(value, int):
-        return str(value)
-    if isinstance(value, Decimal):
-        return f"{value:f}".replace(".", ",")
-    if isinstance(value, datetime):
-        local_time = value.astimezone(GERMAN_TIME_ZONE)
-        return f"{format_date(local_time.date())} {local_time.time().isoformat('minutes')}"
-    return format_date(value)
-
-
-def quote_cell(text: str) -> str:
-    """Follow RFC 4180. csv.writer would scan every repetition of a value again."""
-    return '"' + text.replace('"', '""') + '"' if SPECIAL_CHARACTER_PATTERN.search(text) else text
-
-
-def format_column(column: CsvColumn, values: Sequence[CsvValue]) -> list[str]:
-    """Format each distinct value once, because most values repeat within a batch."""
-    cells = {
-        value: quote_cell(column.labels.get(value) or format_cell(value)) for value in set(values)
-    }
-    return [cells[value] for value in values]
-
-
-def encode_lines(rows: Iterable[Iterable[str]]) -> bytes:
-    return "".join(";".join(cells) + "\r\n" for cells in rows).encode()
-
-
-def encode_rows(columns: Sequence[CsvColumn], rows: Iterable[Iterable[CsvValue]]) -> bytes:
-    """Ignore the values after the last of columns, which are the sort key."""
-    formatted_columns = map(format_column, columns, zip(*rows, strict=True))
-    return encode_lines(zip(*formatted_columns, strict=True))
+def select_batch(table: CsvTable, previous_key: Sequence[Any]) -> RowQuery:
+    """Select one row: the text of the lines after previous_key, and the key of the last one."""
+    cells = [func.coalesce(format_column(column), "") for column in table.query.selected_columns]
+    query = table.query.with_only_columns(
+        func.concat_ws(DELIMITER, *cells), *(column.label(None) for column in table.sort_columns)
+    )
+    if previous_key:
+        query = query.where(tuple_(*table.sort_columns) > tuple(previous_key))
+    batch = query.order_by(*table.sort_columns).limit(BATCH_SIZE).cte()
+    line, *key_columns = batch.c
+    text = select(func.string_agg(line, aggregate_order_by(literal(LINE_END), *key_columns)))
+    last_key = select(*key_columns).order_by(*map(desc, key_columns)).limit(1)
+    return select(text.scalar_subquery(), last_key.subquery())
 
 
 async def stream_csv(resources: Resources, table: CsvTable) -> AsyncIterator[bytes]:
-    header = [quote_cell(column.title) for column in table.columns]
-    yield codecs.BOM_UTF8 + encode_lines([header])
-    batch_query = BatchQuery(table.query, table.sort_columns, BATCH_SIZE)
-    async for rows in batch_query.read_batches(resources):
-        yield await asyncio.to_thread(encode_rows, table.columns, rows)
-
-
-def create_csv_response(resources: Resources, table: CsvTable, file_name: str) -> CsvResponse:
-    """file_name must be ASCII and contain no user input."""
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
-    return CsvResponse(stream_csv(resources, table), headers=headers)
+    """Each batch has its own session, so a slow download holds no database connection."""
+    yield codecs.BOM_UTF8 + f"{DELIMITER.join(table.titles)}{LINE_END}".encode()
+    key: list[Any] = []
+    while True:
+        async with resources.session_factory() as session:
+            batch = (await session.execute(select_batch(table, key))).first()
+        if batch is None:
+            return
+        text, *key = batch
+        yield f"{text}{LINE_END}".encode()

@@ -12,7 +12,7 @@ import {
   getMails,
 } from '../support/dev-api';
 import { buildDiaryEntry } from '../support/diary-records';
-import { buildTrip, createFleetOwner, seedFleet } from '../support/fleet';
+import { buildDamage, buildTrip, createFleetOwner, seedFleet } from '../support/fleet';
 import { captureSharedFile, expect, fillField, pressButton, test } from '../support/playwright';
 import { seedRecords } from '../support/seed-records';
 
@@ -128,24 +128,19 @@ test('a dialog returns the keyboard focus to its row', async ({ page }) => {
   await expect(rowButton).toBeFocused();
 });
 
-test('a damage report shows its photo', async ({ page }) => {
+async function seedDamageWithPhoto() {
   const { admin, driver, vehicleId } = await seedFleet();
   const photoIds = await seedRecords(driver, 'photo', [
     { vehicleId, kind: 'damage', isUploaded: false },
   ]);
   const body = { file: await openAsBlob('assets/icon.png') };
   await uploadPhotoFile({ ...buildRequestOptions(driver), path: { photo_id: photoIds[0]! }, body });
-  await seedRecords(driver, 'damage', [
-    {
-      vehicleId,
-      date: '2026-03-02',
-      area: 'rear',
-      description: 'Dent',
-      photoIds,
-      isRepaired: false,
-    },
-  ]);
-  await openDashboard(page, 'damages', admin);
+  await seedRecords(driver, 'damage', [buildDamage(vehicleId, { photoIds })]);
+  return admin;
+}
+
+test('a damage report shows its photo', async ({ page }) => {
+  await openDashboard(page, 'damages', await seedDamageWithPhoto());
 
   await openTableRow(page, 'Dent');
 
@@ -241,4 +236,13 @@ test('the cost export contains only the chosen period', async ({ page }) => {
   const file = await captureSharedFile(page, () => pressButton(page, 'Download: Costs'));
 
   expect(file.content.toString().match(/^[^;\r\n]+/gm)).toEqual(['\ufeffDate', '01.03.2026']);
+});
+
+test('the photo export contains a driver’s photo', async ({ page }) => {
+  await openDashboard(page, 'exports', await seedDamageWithPhoto());
+
+  const file = await captureSharedFile(page, () => pressButton(page, 'Download: Damage photos'));
+
+  expect(file.name).toBe('Radstand-Damage-photos.zip');
+  expect(file.content.toString()).toContain('M-BH-101-2026-03-02-Rear-');
 });

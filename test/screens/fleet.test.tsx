@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createAuditPlans, type Credentials } from '@/lib/api/generated';
 
 import { buildRequestOptions, createAccount } from '../support/dev-api';
-import { buildTrip, seedFleet } from '../support/fleet';
+import { buildDamage, buildTrip, seedFleet } from '../support/fleet';
 import { renderApp } from '../support/render-app';
 import { seedRecords } from '../support/seed-records';
 
@@ -13,16 +13,7 @@ let ids: Record<string, string | undefined>;
 beforeAll(async () => {
   const { admin, driver, vehicleId, memberId } = await seedFleet();
   const [tripId] = await seedRecords(driver, 'trip', [buildTrip(vehicleId)]);
-  const [damageId] = await seedRecords(driver, 'damage', [
-    {
-      vehicleId,
-      date: '2026-03-02',
-      area: 'rear',
-      description: 'Dent',
-      photoIds: [],
-      isRepaired: false,
-    },
-  ]);
+  const [damageId] = await seedRecords(driver, 'damage', [buildDamage(vehicleId)]);
   const { data: plans } = await createAuditPlans({
     ...buildRequestOptions(admin),
     body: {

@@ -61,3 +61,18 @@ export function buildTrip(
     ...overrides,
   };
 }
+
+export function buildDamage(
+  vehicleId: string,
+  overrides: Partial<RecordValues<'damage'>> = {},
+): RecordValues<'damage'> {
+  return {
+    vehicleId,
+    date: '2026-03-02',
+    area: 'rear',
+    description: 'Dent',
+    photoIds: [],
+    isRepaired: false,
+    ...overrides,
+  };
+}

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { ExportKind } from '@/lib/api/generated';
-import { EXPORT_KINDS, useExportForm } from '@/lib/fleet-reports/export-form';
+import { EXPORT_FILES, type ExportFile, useExportForm } from '@/lib/fleet-reports/export-form';
 import { ExportPeriodFields } from '~/components/exports/export-period-fields';
 import { PAGE_ICONS } from '~/components/shell/page-icons';
 import { Button } from '~/components/ui/button';
@@ -10,7 +9,7 @@ import { IconPlate } from '~/components/ui/icon-plate';
 import { Page } from '~/components/ui/page';
 import { Panel } from '~/components/ui/panel';
 import { TextPair } from '~/components/ui/text-pair';
-import { downloadCsv } from '~/lib/download-csv';
+import { downloadExport } from '~/lib/download-export';
 import { useLocale } from '~/lib/preferences';
 
 export function ExportsPage() {
@@ -18,7 +17,8 @@ export function ExportsPage() {
   const { t } = locale;
   const form = useExportForm(locale);
   const download = useMutation({
-    mutationFn: (kind: ExportKind) => form.handleSubmit((range) => downloadCsv(kind, range, t))(),
+    mutationFn: (kind: ExportFile) =>
+      form.handleSubmit((range) => downloadExport(kind, range, t))(),
   });
 
   return (
@@ -32,9 +32,9 @@ export function ExportsPage() {
         accessory={<small>{t('fleetReports.export.format')}</small>}
       >
         <ul className="list export-list">
-          {EXPORT_KINDS.map((kind) => (
+          {EXPORT_FILES.map((kind) => (
             <li key={kind}>
-              <IconPlate icon={PAGE_ICONS[kind]} />
+              <IconPlate icon={kind === 'photos' ? 'image' : PAGE_ICONS[kind]} />
               <TextPair
                 title={t(`fleetReports.export.kinds.${kind}`)}
                 subtitle={t(`fleetReports.export.contents.${kind}`)}

@@ -1,9 +1,5 @@
-import asyncio
 from collections.abc import AsyncIterator
-from contextlib import suppress
-from pathlib import Path
 from zipfile import ZIP_DEFLATED, ZipFile
-from zlib import Z_NO_COMPRESSION
 
 from pydantic_core import to_json
 
@@ -14,28 +10,7 @@ from radstand.data_export.texts import README_TEXTS
 from radstand.language import Language
 from radstand.resources import Resources
 from radstand.users.models import User
-
-
-class ChunkBuffer:
-    """An output without seek, to which ZipFile writes strictly in sequence."""
-
-    def __init__(self) -> None:
-        self.chunks: list[bytes] = []
-
-    def write(self, chunk: bytes, /) -> int:
-        self.chunks.append(chunk)
-        return len(chunk)
-
-    def flush(self) -> None:
-        pass
-
-    def close(self) -> None:
-        pass
-
-    def pop_bytes(self) -> bytes:
-        content = b"".join(self.chunks)
-        self.chunks.clear()
-        return content
+from radstand.zip_stream import ChunkBuffer, add_photo_file
 
 
 async def stream_json_array(resources: Resources, batch_query: BatchQuery) -> AsyncIterator[bytes]:
@@ -48,15 +23,6 @@ async def stream_json_array(resources: Resources, batch_query: BatchQuery) -> As
         yield separator + b",\n".join(to_json(record, indent=2) for record in records)
         separator = b",\n"
     yield b"]\n"
-
-
-async def add_photo_file(archive: ZipFile, path: Path) -> None:
-    # The user can delete a photo during the download.
-    with suppress(FileNotFoundError):
-        content = await asyncio.to_thread(path.read_bytes)
-        name = f"photos/{path.parent.name}/{path.name}"
-        # Not ZIP_STORED: Android's ZipInputStream rejects a stored entry of a streamed archive.
-        archive.writestr(name, content, compresslevel=Z_NO_COMPRESSION)
 
 
 async def stream_archive(
@@ -74,6 +40,6 @@ async def stream_archive(
         async with resources.session_factory() as session:
             photo_paths = await list_photo_paths(session, resources.settings, user)
         for path in photo_paths:
-            await add_photo_file(archive, path)
+            await add_photo_file(archive, path, f"photos/{path.parent.name}/{path.name}")
             yield buffer.pop_bytes()
     yield buffer.pop_bytes()

@@ -40,6 +40,11 @@ LABELS = {
     "area": ("Bereich", "Area"),
     "description": ("Beschreibung", "Description"),
     "photo_count": ("Fotos", "Photos"),
+    "audit": ("Prüfung", "Audit"),
+    "inspector": ("Geprüft von", "Checked by"),
+    "result": ("Ergebnis", "Result"),
+    "failed_items": ("Mängel", "Defects"),
+    "passed_items": ("In Ordnung", "OK"),
     "active": ("Aktiv", "Active"),
     "sold": ("Verkauft", "Sold"),
     "invited": ("Eingeladen", "Invited"),
@@ -67,11 +72,13 @@ LABELS = {
     "rear": ("Heck", "Rear"),
     "left": ("Linke Seite", "Left side"),
     "right": ("Rechte Seite", "Right side"),
-    "glass": ("Scheiben", "Glass"),
+    "glass": ("Glas", "Glass"),
     "wheels": ("Räder", "Wheels"),
     "interior": ("Innenraum", "Interior"),
     "open": ("Offen", "Open"),
     "repaired": ("Repariert", "Repaired"),
+    "passed": ("Ohne Mängel", "Passed"),
+    "failed": ("Mit Mängeln", "Failed"),
 }
 
 

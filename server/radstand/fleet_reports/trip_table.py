@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case, func, select, tuple_
@@ -43,11 +44,23 @@ def build_gap_column() -> ColumnElement[int]:
     return case((Trip.is_current, Trip.start_km - covered_km), else_=0)
 
 
+def build_unassignment_column() -> ColumnElement[datetime | None]:
+    """A trip is flagged if any of its revisions is a late record."""
+    revision = aliased(Trip)
+    original_id = func.coalesce(Trip.original_id, Trip.id)
+    return (
+        select(func.min(revision.unassigned_at))
+        .where((revision.id == original_id) | (revision.original_id == original_id))
+        .scalar_subquery()
+    )
+
+
 def select_last_revisions(organization_id: UUID, parameters: TripQuery) -> RowQuery:
     """Select the last revision of each trip, including cancellations."""
     query = (
         select(
-            Trip.__table__,
+            *(column for column in Trip.__table__.c if column.name != "unassigned_at"),
+            build_unassignment_column().label("unassigned_at"),
             columns.VEHICLE_LABEL,
             columns.AUTHOR_NAME.label("driver_name"),
             build_gap_column().label("gap_km"),

@@ -7,11 +7,7 @@ from fastapi import Depends
 from radstand.auth.dependencies import CurrentUser
 from radstand.error_codes import ErrorCode
 from radstand.errors import ForbiddenError, NotFoundError
-from radstand.memberships.models import (
-    FLEET_PLANS,
-    MemberRole,
-    Organization,
-)
+from radstand.memberships.models import FLEET_PLANS, MemberRole, Organization
 from radstand.memberships.service import FleetAccess, find_fleet_access
 from radstand.resources import AppResources
 from radstand.users.models import Plan

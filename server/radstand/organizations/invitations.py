@@ -10,6 +10,7 @@ from radstand.errors import ApiError, ConflictError, NotFoundError
 from radstand.language import Language
 from radstand.mail.service import send_mail
 from radstand.memberships.models import (
+    IS_CURRENT_ASSIGNMENT,
     IS_INVITED,
     Assignment,
     Membership,
@@ -95,8 +96,10 @@ async def resend_invitation(
     async with resources.session_factory.begin() as session:
         is_own = Membership.organization_id == organization.id
         invitation = await lock_invitation(session, invitation_id, is_own)
-        invitation.invited_at = get_current_time()
     await send_invitation_mail(resources, organization, invitation.invite_email, language)
+    async with resources.session_factory.begin() as session:
+        statement = update(Membership).where(Membership.id == invitation_id)
+        await session.execute(statement.values(invited_at=get_current_time()))
 
 
 async def list_received_invitations(session: AsyncSession, user: User) -> list[ReceivedInvitation]:
@@ -110,13 +113,11 @@ async def list_received_invitations(session: AsyncSession, user: User) -> list[R
     return [ReceivedInvitation.model_validate(row) for row in rows]
 
 
-async def accept_invitation(session: AsyncSession, user: User, invitation_id: UUID) -> None:
-    invitation = await lock_invitation(
-        session, invitation_id, Membership.invite_email == user.email
-    )
-    await check_has_no_organization(session, user.id)
-    # A returning member's earlier row is replaced. Its ended assignments still admit late records.
-    is_earlier_row = (Membership.user_id == user.id) & (
+async def replace_earlier_membership(
+    session: AsyncSession, invitation: Membership, user_id: UUID
+) -> None:
+    """Keep a returning member's name and their ended assignments, which admit late records."""
+    is_earlier_row = (Membership.user_id == user_id) & (
         Membership.organization_id == invitation.organization_id
     )
     await session.execute(
@@ -124,7 +125,21 @@ async def accept_invitation(session: AsyncSession, user: User, invitation_id: UU
         .where(Assignment.membership_id == Membership.id, is_earlier_row)
         .values(membership_id=invitation.id)
     )
-    await session.execute(delete(Membership).where(is_earlier_row))
+    deletion = delete(Membership).where(is_earlier_row)
+    earlier_name = await session.scalar(deletion.returning(Membership.name))
+    invitation.name = invitation.name or earlier_name
+
+
+async def accept_invitation(session: AsyncSession, user: User, invitation_id: UUID) -> None:
+    invitation = await lock_invitation(
+        session, invitation_id, Membership.invite_email == user.email
+    )
+    await check_has_no_organization(session, user.id)
+    # An assignment that ended before the acceptance never gave access, so it admits no late record.
+    await session.execute(
+        delete(Assignment).where(Assignment.membership_id == invitation.id, ~IS_CURRENT_ASSIGNMENT)
+    )
+    await replace_earlier_membership(session, invitation, user.id)
     invitation.user_id = user.id
     invitation.status = MemberStatus.ACTIVE
 

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from tests.organizations.support import COST_VALUES, DAMAGE_VALUES, TRIP_VALUES
 from tests.sync.support import GOLF_VALUES, seed_record
 
@@ -19,6 +21,14 @@ async def add_cost(fleet, **values):
 
 async def add_damage(fleet, **values):
     return await seed_record(fleet.driver, "damage", fleet.build_values(DAMAGE_VALUES, **values))
+
+
+async def add_audit_result(fleet):
+    """Add a result whose only item, "Brakes", has failed."""
+    path = f"/fleet/audit-plans/{await fleet.create_audit_plan()}/results"
+    items = [{"label": "Brakes", "isPassed": False}]
+    body = {"id": str(uuid4()), "date": "2026-03-02", "items": items}
+    (await fleet.admin.post(path, json=body)).raise_for_status()
 
 
 async def get_report(client, path, **parameters):

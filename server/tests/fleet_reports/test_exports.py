@@ -11,7 +11,7 @@ from radstand.fleet_reports.exports import ExportKind
 from radstand.memberships.models import MemberRole, MemberStatus
 from radstand.trips.models import TripPurpose
 from radstand.users.models import Plan
-from tests.fleet_reports.support import add_cost, add_damage, add_trip
+from tests.fleet_reports.support import add_audit_result, add_cost, add_damage, add_trip
 from tests.organizations.support import create_fleet_owner, set_plan
 
 
@@ -67,6 +67,20 @@ async def test_damage_export_keeps_formula_as_text(fleet):
     assert await export_columns(fleet.admin, "damages", "Description") == [["'=SUM(A1:A9)"]]
 
 
+async def test_refund_is_exported_as_a_negative_number(fleet):
+    await add_cost(fleet, amountCents=-500)
+
+    assert await export_columns(fleet.admin, "costs", "Cost (EUR)") == [["-5,00"]]
+
+
+async def test_audit_export_names_the_defects(fleet):
+    await add_audit_result(fleet)
+
+    rows = await export_columns(fleet.admin, "audits", "Audit", "Result", "Defects", "OK")
+
+    assert rows == [["Safety check", "Failed", "Brakes", ""]]
+
+
 async def test_lapsed_fleet_can_export(fleet, resources):
     await set_plan(resources, fleet.admin, Plan.FREE)
 
@@ -74,13 +88,20 @@ async def test_lapsed_fleet_can_export(fleet, resources):
 
 
 async def test_exports_hide_other_organizations(fleet, create_signed_in_client):
-    for add_record in [add_trip, add_cost, add_damage]:
+    for add_record in [add_trip, add_cost, add_damage, add_audit_result]:
         await add_record(fleet)
     other_admin = await create_fleet_owner(create_signed_in_client)
 
     row_counts = {kind: len(await export_columns(other_admin, kind)) for kind in ExportKind}
 
-    assert row_counts == {"vehicles": 0, "drivers": 1, "trips": 0, "costs": 0, "damages": 0}
+    assert row_counts == {
+        "vehicles": 0,
+        "drivers": 1,
+        "trips": 0,
+        "costs": 0,
+        "damages": 0,
+        "audits": 0,
+    }
 
 
 @pytest.mark.parametrize(

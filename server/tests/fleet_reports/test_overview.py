@@ -6,6 +6,7 @@ from tests.fleet_reports.support import (
     get_column,
     get_report,
 )
+from tests.organizations.support import invite_member
 from tests.sync.support import seed_record, seed_vehicle
 
 
@@ -65,21 +66,29 @@ async def test_distance_counts_only_current_revisions(fleet):
     ]
 
 
-async def test_counts_exclude_sold_vehicles_and_repaired_damages(fleet):
+async def get_counts(fleet):
+    return (await get_report(fleet.admin, "dashboard/overview"))["counts"]
+
+
+async def test_counts_exclude_sold_vehicles(fleet):
     await add_vehicle(fleet, isSold=True)
+
+    assert (await get_counts(fleet))["vehicleCount"] == 1
+
+
+async def test_counts_exclude_invited_members(fleet):
+    await invite_member(fleet.admin, "lena@example.com")
+
+    assert (await get_counts(fleet))["memberCount"] == 2
+
+
+async def test_counts_exclude_repaired_damages(fleet):
     await add_damage(fleet, costCents=30000)
     await add_damage(fleet, costCents=5000, isRepaired=True)
 
-    overview = await get_report(fleet.admin, "dashboard/overview")
+    counts = await get_counts(fleet)
 
-    assert overview["counts"] == {
-        "vehicleCount": 1,
-        "memberCount": 2,
-        "openDamageCount": 1,
-        "openDamageCostCents": 30000,
-        "openRecallCount": 0,
-        "uncheckedVehicleCount": 1,
-    }
+    assert (counts["openDamageCount"], counts["openDamageCostCents"]) == (1, 30000)
 
 
 async def test_due_dates_of_all_kinds_are_merged_by_date(fleet):

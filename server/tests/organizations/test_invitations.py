@@ -40,6 +40,17 @@ async def test_invitation_is_not_stored_if_its_mail_is_rate_limited(fleet, clien
     assert (response.status_code, await list_invitations(client)) == (429, [])
 
 
+async def test_rate_limited_resend_keeps_invitation_time(fleet):
+    path = f"/fleet/invitations/{await invite_member(fleet.admin, 'lena@example.com')}/resend"
+    for _ in range(4):
+        await fleet.admin.post(path)
+    members = (await fleet.admin.get("/fleet/members")).json()
+
+    await fleet.admin.post(path)
+
+    assert (await fleet.admin.get("/fleet/members")).json() == members
+
+
 async def test_withdrawn_invitation_cannot_be_accepted(fleet, client):
     invitation_id = await invite_member(fleet.admin, client.account.email)
     await fleet.admin.delete(f"/fleet/members/{invitation_id}")
@@ -83,3 +94,11 @@ async def test_returning_member_is_listed_once(fleet):
     assert [
         (member["status"], member["vehicleIds"]) for member in members if member["role"] == "driver"
     ] == [("active", [fleet.vehicle_id])]
+
+
+async def test_returning_member_keeps_name_if_invitation_has_none(fleet):
+    await fleet.admin.delete(f"/fleet/members/{fleet.member_id}")
+
+    await join_fleet(fleet.admin, fleet.driver)
+
+    assert (await fleet.driver.get("/fleet")).json()["organization"]["memberName"] == "Jonas Weber"

@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from radstand.database import get_current_time
 from radstand.memberships.models import Assignment
-from tests.organizations.support import COST_VALUES, DAMAGE_VALUES, TRIP_VALUES
+from tests.organizations.support import COST_VALUES, DAMAGE_VALUES, TRIP_VALUES, invite_member
 from tests.photos.support import seed_uploaded_photo
 from tests.sync.support import Installation, build_change, pull_records, seed_record
 
@@ -63,3 +63,14 @@ async def test_file_of_late_damage_photo_reaches_admin(fleet):
     photo_id = await seed_uploaded_photo(fleet.driver, fleet.vehicle_id, kind="damage")
 
     assert (await fleet.admin.get(f"/photos/{photo_id}/file")).status_code == 200
+
+
+async def test_vehicle_unassigned_before_joining_accepts_no_late_record(fleet, client):
+    member_id = await invite_member(
+        fleet.admin, client.account.email, vehicleIds=[fleet.vehicle_id]
+    )
+    await fleet.admin.delete(f"/fleet/members/{member_id}/vehicles/{fleet.vehicle_id}")
+    await client.post(f"/fleet/invitations/{member_id}/accept")
+    change = build_change("trip", fleet.build_values(TRIP_VALUES))
+
+    assert await Installation(client).push_change(change) == "not_accessible"

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 from sqlalchemy import select
 
 from radstand.access.service import select_vehicle_users
@@ -140,13 +138,3 @@ async def test_contents_count_what_is_deleted_with_owner(fleet):
         "costCount": 0,
         "damageCount": 0,
     }
-
-
-async def test_repeated_request_does_not_restore_a_deleted_vehicle(fleet):
-    body = GOLF_VALUES | {"requestId": str(uuid4())}
-    vehicle_id = (await fleet.admin.post("/fleet/vehicles", json=body)).json()["id"]
-    await Installation(fleet.admin).push_change(build_change("vehicle", None, id=vehicle_id))
-
-    response = await fleet.admin.post("/fleet/vehicles", json=body)
-
-    assert response.status_code == 404

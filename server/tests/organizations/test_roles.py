@@ -51,6 +51,7 @@ ROUTES = [
     ("POST /fleet/audit-plans/{plan_id}/results", COMPLETION, [404, 403, 403, 404, 201]),
     ("GET /fleet/costs/months", None, [404, 403, 403, 200, 200]),
     ("GET /fleet/costs/vehicles", None, [404, 403, 403, 200, 200]),
+    ("GET /fleet/exports/photos", None, [404, 403, 403, 200, 200]),
     ("GET /fleet/exports/trips", None, [404, 403, 403, 200, 200]),
     ("GET /fleet/dashboard/overview", None, [404, 403, 403, 200, 200]),
     ("GET /fleet/dashboard/due-dates?dueBy=2026-03-01", None, [404, 403, 403, 200, 200]),

@@ -2,7 +2,7 @@ import asyncio
 from uuid import uuid4
 
 from tests.organizations.support import create_fleet_owner
-from tests.sync.support import GOLF_VALUES
+from tests.sync.support import GOLF_VALUES, Installation, build_change
 
 REQUEST_BODY = GOLF_VALUES | {"requestId": str(uuid4())}
 
@@ -35,3 +35,13 @@ async def test_request_id_of_another_fleet_adds_a_separate_vehicle(create_signed
     vehicle = await add_vehicle(await create_fleet_owner(create_signed_in_client))
 
     assert vehicle["id"] != other_vehicle["id"]
+
+
+async def test_repeated_request_does_not_restore_a_deleted_vehicle(create_signed_in_client):
+    admin = await create_fleet_owner(create_signed_in_client)
+    vehicle_id = (await add_vehicle(admin))["id"]
+    await Installation(admin).push_change(build_change("vehicle", None, id=vehicle_id))
+
+    response = await admin.post("/fleet/vehicles", json=REQUEST_BODY)
+
+    assert response.status_code == 404

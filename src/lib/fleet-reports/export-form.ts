@@ -15,7 +15,19 @@ import { type DateRange, toDateRange } from './periods';
 const PRESETS = ['allTime', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
 
 export const EXPORT_PERIODS = [...PRESETS, 'custom'] as const;
-export const EXPORT_KINDS: ExportKind[] = ['trips', 'costs', 'damages', 'vehicles', 'drivers'];
+
+/** The photos are a ZIP archive; every other file is a CSV. */
+export type ExportFile = ExportKind | 'photos';
+
+export const EXPORT_FILES: ExportFile[] = [
+  'trips',
+  'costs',
+  'damages',
+  'audits',
+  'vehicles',
+  'drivers',
+  'photos',
+];
 
 /** Empty for all records. */
 export type ExportRange = Partial<DateRange>;
@@ -56,7 +68,7 @@ export function useExportForm(locale: Locale) {
 
 export type ExportForm = ReturnType<typeof useExportForm>;
 
-export function buildExportFileName(kind: ExportKind, range: ExportRange, t: Translate): string {
+export function buildExportFileName(kind: ExportFile, range: ExportRange, t: Translate): string {
   const title = [t(`fleetReports.export.kinds.${kind}`), range.startDate, range.endDate].join(' ');
-  return buildFileName(title, 'csv');
+  return buildFileName(title, kind === 'photos' ? 'zip' : 'csv');
 }

@@ -32,6 +32,8 @@ export const fleetReports: typeof english = {
       damages: 'Schäden',
       vehicles: 'Fahrzeuge',
       drivers: 'Fahrer',
+      audits: 'Prüfungen',
+      photos: 'Schadenfotos',
     },
     contents: {
       trips: 'Mit allen Korrekturen und Stornos',
@@ -39,6 +41,8 @@ export const fleetReports: typeof english = {
       damages: 'Mit Reparaturkosten und Status',
       vehicles: 'Mit Terminen, Strecke und Kosten',
       drivers: 'Mit Fahrzeugen und Strecke',
+      audits: 'Jedes Ergebnis mit seinen Mängeln',
+      photos: 'Als ZIP-Datei, nach Fahrzeug benannt',
     },
     format: 'Passend für deutsches Excel: Semikolon und Dezimalkomma.',
     failed:

@@ -16,6 +16,7 @@ export type IconName =
   | 'clipboard-check'
   | 'cloud-off'
   | 'download'
+  | 'image'
   | 'image-off'
   | 'layout-dashboard'
   | 'lock'

@@ -1,4 +1,6 @@
 import CarFront from 'lucide-react-native/icons/car-front';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Images from 'lucide-react-native/icons/images';
 import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -15,10 +17,9 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import type { ExportKind } from '@/lib/api/generated';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
-import { EXPORT_KINDS, useExportForm } from '@/lib/fleet-reports/export-form';
-import { useShareCsv } from '@/lib/fleet-reports/use-share-csv';
+import { EXPORT_FILES, type ExportFile, useExportForm } from '@/lib/fleet-reports/export-form';
+import { useShareExport } from '@/lib/fleet-reports/use-share-export';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 const ICONS = {
@@ -27,6 +28,8 @@ const ICONS = {
   damages: TriangleAlert,
   vehicles: CarFront,
   drivers: Users,
+  audits: ClipboardCheck,
+  photos: Images,
 };
 
 export default function FleetExportScreen() {
@@ -34,11 +37,11 @@ export default function FleetExportScreen() {
   const { t } = locale;
   const fleet = useAdminFleet();
   const { control, handleSubmit } = useExportForm(locale);
-  const share = useShareCsv();
+  const share = useShareExport();
   const pendingKind = share.isPending ? share.variables.kind : null;
   if (!fleet) return <MissingFleetScreen />;
 
-  const shareFile = (kind: ExportKind) => {
+  const shareFile = (kind: ExportFile) => {
     if (!pendingKind) void handleSubmit((range) => share.mutate({ kind, range }))();
   };
 
@@ -50,7 +53,7 @@ export default function FleetExportScreen() {
       <ExportPeriodFields control={control} />
       <Section title={t('fleetReports.export.files')}>
         <List bordered>
-          {EXPORT_KINDS.map((kind) => (
+          {EXPORT_FILES.map((kind) => (
             <ListRow
               key={kind}
               icon={ICONS[kind]}
