@@ -9,6 +9,8 @@ export interface RateSource {
   basisKey: TranslationKey;
   /** Both days are inclusive. */
   period?: { from: CalendarDate; until: CalendarDate };
+  /** The year of the latest rates, if period ends in a later one. */
+  tariffYear?: string;
   /** For a rule that has no end date. */
   checkedOn?: CalendarDate;
   /** The rates are projected, not published. */
@@ -27,10 +29,10 @@ export function describeValidity({ period, checkedOn }: RateSource, { t, formatD
 /** Returns one label for each reason why the rates are not current, published ones on date. */
 export function listRateCaveats(sources: RateSource[], date: CalendarDate, { t }: Locale) {
   const caveats = new Set<string>();
-  for (const { period, isExpected } of sources) {
+  for (const { period, tariffYear, isExpected } of sources) {
     if (isExpected) caveats.add(t('tools.validity.expected'));
     if (period && period.until < date) {
-      caveats.add(t('tools.validity.expired', { year: period.until.slice(0, 4) }));
+      caveats.add(t('tools.validity.expired', { year: tariffYear ?? period.until.slice(0, 4) }));
     }
   }
   return [...caveats];

@@ -6,6 +6,7 @@ import type { RateSource } from '../rate-source';
 const VIGNETTE_SOURCE: RateSource = {
   basisKey: 'tools.switzerland.vignetteBasis',
   period: { from: '2025-12-01', until: '2028-01-31' },
+  tariffYear: '2027',
 };
 
 export const TUNNEL_SOURCE: RateSource = {

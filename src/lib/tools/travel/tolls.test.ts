@@ -1,6 +1,9 @@
+import { locales } from '@/lib/i18n/locale';
+
 import { type AustrianJourney, calculateAustrianTolls, getVignetteLastDay } from './austria';
 import { calculateItalianToll } from './italy';
 import { calculateSwissTolls } from './switzerland';
+import { listRateCaveats } from '../rate-source';
 
 describe('Austria', () => {
   const journey: AustrianJourney = {
@@ -56,6 +59,14 @@ describe('Switzerland', () => {
     const tolls = calculateSwissTolls({ outboundDate, returnDate, hasTrailer, usesTunnel: false });
 
     expect(tolls.totalCents).toBe(expectedCents);
+  });
+
+  it('labels the price of the 2028 vignette as that of 2027', () => {
+    const journey = { outboundDate: '2028-07-01', returnDate: null };
+
+    const { sources } = calculateSwissTolls({ ...journey, hasTrailer: false, usesTunnel: false });
+
+    expect(listRateCaveats(sources, '2028-07-01', locales.en)).toEqual(['2027 rates']);
   });
 
   it.each([
