@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createAccount } from '../support/dev-api';
 import { buildSpotValues, SPOT_POSITION, USER_POSITION } from '../support/parking';
-import { expect, fillField, openApp, pressButton, test } from '../support/playwright';
+import { expect, fillField, openApp, pressButton, selectOption, test } from '../support/playwright';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
 import { saveScreenshot } from '../support/screenshots';
 import { seedRecords, seedVehicle } from '../support/seed-records';
@@ -40,7 +40,7 @@ test('find', async ({ page, context, t }) => {
 
 test('save', async ({ page, t }) => {
   await openParking(page);
-  await page.getByRole('radio', { name: 'Family' }).click();
+  await selectOption(page, 'Family');
   await saveScreenshot(page, 'parking-save');
   await pressButton(page, t('parking.saveWithNote'));
   await saveScreenshot(page, 'parking-note');
@@ -49,7 +49,7 @@ test('save', async ({ page, t }) => {
 test('no signal', async ({ page, context, t }) => {
   await context.setGeolocation(null);
   await openParking(page);
-  await page.getByRole('radio', { name: 'Family' }).click();
+  await selectOption(page, 'Family');
   await saveScreenshot(page, 'parking-searching');
   await page.getByText('Level 2, row F').click();
   await expect(page.getByText(t('parking.unknownDistance'))).toBeVisible();
@@ -67,6 +67,8 @@ test('stale fix', async ({ page, context, t }) => {
     expect(await page.getByText(t('parking.location.stale.title')).count()).toBeGreaterThan(0);
   }).toPass();
   await saveScreenshot(page, 'parking-stale');
+  await pressButton(page, t('parking.saveNew'));
+  await saveScreenshot(page, 'parking-stale-save');
 });
 
 test('location denied', async ({ page, context, t }) => {
@@ -77,8 +79,20 @@ test('location denied', async ({ page, context, t }) => {
   await saveScreenshot(page, 'parking-denied');
 
   await pressButton(page, t('parking.save'));
+  await pressButton(page, t('common.save'));
+  await saveScreenshot(page, 'parking-note-required');
   await fillField(page, t('parking.note.label'), 'P3, 214');
   await pressButton(page, t('common.save'));
   await pressButton(page, t('parking.find'));
   await saveScreenshot(page, 'parking-note-only');
+});
+
+test('location disabled', async ({ page, t }) => {
+  // The browser's location stand-in reports an insecure context as "disabled".
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'isSecureContext', { value: false }),
+  );
+  await openParking(page);
+  await expect(page.getByText(t('parking.location.disabled.title'))).toBeVisible();
+  await saveScreenshot(page, 'parking-disabled');
 });

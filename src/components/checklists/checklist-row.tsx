@@ -34,7 +34,7 @@ export function ChecklistRow({ item, entry, onChange }: ChecklistRowProps) {
 
   return (
     <View>
-      <Row gap="none">
+      <Row gap="none" style={styles.row}>
         <Column grow>
           <CheckboxRow
             label={item.label}
@@ -72,6 +72,8 @@ export function ChecklistRow({ item, entry, onChange }: ChecklistRowProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Aligns the icon, rather than its touch target, with the edge of the list.
+  row: { marginRight: -spacing.md },
   editor: { marginBottom: spacing.md },
   note: {
     marginBottom: spacing.md,

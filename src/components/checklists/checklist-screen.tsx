@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -18,7 +19,7 @@ import { useShareDocument } from '@/lib/documents/use-share-document';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 import { ChecklistProgress } from './checklist-progress';
-import { ChecklistSections } from './checklist-sections';
+import { ChecklistSectionPanel } from './checklist-section-panel';
 
 interface ChecklistScreenProps {
   title: string;
@@ -26,7 +27,7 @@ interface ChecklistScreenProps {
   subject: string | undefined;
   sections: ChecklistSection[];
   checklist: Checklist;
-  /** Shown above the first section. */
+  /** Shown above the sections, or beside them on a tablet. */
   children: ReactNode;
 }
 
@@ -41,7 +42,9 @@ export function ChecklistScreen({
   const { t } = locale;
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const progress = countProgress(sections, checklist.entries);
-  const splitIndex = Math.floor(sections.length / 2);
+  const firstIncompleteSection = sections.find(({ items }) =>
+    items.some(({ id }) => !checklist.entries[id]?.isChecked),
+  );
   const share = useShareDocument(() => ({
     title,
     subtitle: [subject, t('checklist.progress', progress)].filter(Boolean).join(' · '),
@@ -82,14 +85,18 @@ export function ChecklistScreen({
       }
     >
       <SplitLayout
-        primary={
-          <>
-            {children}
-            <ChecklistSections sections={sections.slice(0, splitIndex)} checklist={checklist} />
-          </>
-        }
+        primary={children}
         secondary={
-          <ChecklistSections sections={sections.slice(splitIndex)} checklist={checklist} />
+          <Column key={checklist.id} gap="md">
+            {sections.map((section) => (
+              <ChecklistSectionPanel
+                key={section.title}
+                section={section}
+                checklist={checklist}
+                isInitiallyExpanded={section === firstIncompleteSection}
+              />
+            ))}
+          </Column>
         }
       />
       {isConfirmingReset && (

@@ -20,6 +20,8 @@ export function SaveSpotButtons({ vehicleId, hasSpot }: SaveSpotButtonsProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const openDialog = () => setIsDialogOpen(true);
   const closeDialog = () => setIsDialogOpen(false);
+  const isSearching = status === 'searching';
+  const saveLabel = t(hasSpot ? 'parking.saveNew' : 'parking.save');
   const needsDialog = !['searching', 'good', 'weak'].includes(status);
   const hint = t(fix ? 'parking.note.staleHint' : 'parking.note.noFixHint');
 
@@ -40,10 +42,10 @@ export function SaveSpotButtons({ vehicleId, hasSpot }: SaveSpotButtonsProps) {
         <Button label={t('parking.saveWithNote')} variant="secondary" onPress={openDialog} />
       )}
       <Button
-        label={t(hasSpot ? 'parking.saveNew' : 'parking.save')}
+        label={isSearching ? t('parking.locating') : saveLabel}
         variant={hasSpot ? 'secondary' : 'primary'}
         grow
-        loading={status === 'searching'}
+        loading={isSearching}
         onPress={needsDialog ? openDialog : () => saveSpot('')}
       />
       {isDialogOpen && (

@@ -1,3 +1,5 @@
+import type { LucideIcon } from 'lucide-react-native';
+
 import type { DocumentBlock } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
 
@@ -10,6 +12,7 @@ export interface ChecklistItem {
 
 export interface ChecklistSection {
   title: string;
+  icon: LucideIcon;
   items: ChecklistItem[];
 }
 

@@ -8,6 +8,8 @@ export const checklist: typeof english = {
   checked: '✓ Abgehakt',
   open: 'Offen',
   note: 'Notiz',
+  notes_one: '1\u00a0Notiz',
+  notes_other: '{{count}}\u00a0Notizen',
   editNote: 'Notiz zu: {{label}}',
   closeNote: 'Notiz schließen: {{label}}',
   exportPdf: 'PDF exportieren',

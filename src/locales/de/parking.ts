@@ -4,6 +4,7 @@ export const parking: typeof english = {
   save: 'Parkplatz merken',
   saveNew: 'Neu merken',
   saveWithNote: 'Mit Notiz',
+  locating: 'Ortung\u00a0…',
   find: 'Finden',
   found: 'Gefunden',
   saved: 'Gemerkt',

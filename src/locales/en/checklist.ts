@@ -6,6 +6,8 @@ export const checklist = {
   checked: '✓ Checked',
   open: 'Open',
   note: 'Note',
+  notes_one: '1\u00a0note',
+  notes_other: '{{count}}\u00a0notes',
   editNote: 'Note on: {{label}}',
   closeNote: 'Close the note on: {{label}}',
   exportPdf: 'Export PDF',

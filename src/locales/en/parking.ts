@@ -2,6 +2,7 @@ export const parking = {
   save: 'Save spot',
   saveNew: 'Save new spot',
   saveWithNote: 'With note',
+  locating: 'Locating…',
   find: 'Find',
   found: 'Found it',
   saved: 'Spot saved',

@@ -1,10 +1,10 @@
 import { FormChoiceField } from '@/components/forms/form-choice-field';
 import { FormSwitchRow } from '@/components/forms/form-switch-row';
+import { JourneyCard } from '@/components/tools/journey-card';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { AustriaBreakdown } from '@/components/tools/travel/austria-breakdown';
 import { JourneyFields } from '@/components/tools/travel/journey-fields';
 import { TollSectionPicker } from '@/components/tools/travel/toll-section-picker';
-import { VignetteList } from '@/components/tools/travel/vignette-list';
 import { getToday } from '@/lib/dates/calendar-date';
 import { useLocale } from '@/lib/i18n/use-locale';
 import {
@@ -13,6 +13,7 @@ import {
   calculateAustrianTolls,
 } from '@/lib/tools/travel/austria';
 import { buildJourneyDefaults, createAustriaSchema } from '@/lib/tools/travel/forms';
+import { formatVignettePeriod } from '@/lib/tools/travel/journey';
 import { useToolForm } from '@/lib/tools/use-tool-form';
 
 export default function AustriaTollsScreen() {
@@ -35,17 +36,18 @@ export default function AustriaTollsScreen() {
       isValid={isValid}
       result={{ label: t('tools.journey.result'), value: formatMoney(tolls.totalCents) }}
       drawing={
-        <VignetteList
-          title={t('tools.austria.cheapest')}
-          vignettes={tolls.vignettes.map((vignette) => ({
-            ...vignette,
-            name: t(`tools.austria.vignettes.${vignette.type}`),
+        <JourneyCard
+          country="at"
+          caption={t('tools.austria.cheapest')}
+          items={tolls.vignettes.map((vignette) => ({
+            title: t(`tools.austria.vignettes.${vignette.type}`),
+            description: formatVignettePeriod(vignette, locale),
           }))}
         />
       }
       details={<AustriaBreakdown tolls={tolls} />}
       sources={tolls.sources}
-      usageDate={tolls.vignettes.at(-1)?.firstDay}
+      usageDate={input.returnDate ?? input.outboundDate}
     >
       <FormChoiceField
         control={control}

@@ -4,6 +4,7 @@ import { BreakdownRow } from '@/components/tools/breakdown-row';
 import { EnergyFields } from '@/components/tools/costs/energy-fields';
 import { FieldPair } from '@/components/tools/field-pair';
 import { GaragePrefill } from '@/components/tools/garage-prefill';
+import { JourneyCard } from '@/components/tools/journey-card';
 import { NumberField } from '@/components/tools/number-field';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -15,7 +16,7 @@ import { useToolForm } from '@/lib/tools/use-tool-form';
 
 export default function FuelCostsScreen() {
   const locale = useLocale();
-  const { t, formatMoney, formatMileage } = locale;
+  const { t, formatMoney } = locale;
   const { control, values, input, isValid, updateValues } = useToolForm(
     createTripCostsSchema(locale),
     {
@@ -26,6 +27,13 @@ export default function FuelCostsScreen() {
     },
   );
   const trip = calculateTripCosts(input);
+  const distance = formatQuantity(
+    locale,
+    trip.totalKm,
+    'km',
+    Number.isInteger(trip.totalKm) ? 0 : 1,
+  );
+  const quantity = formatQuantity(locale, trip.quantity, ENERGY_UNITS[input.energy.type], 1);
 
   return (
     <ToolScreen
@@ -33,12 +41,15 @@ export default function FuelCostsScreen() {
       isValid={isValid}
       result={{ label: t('tools.trip.result'), value: formatMoney(trip.totalCents) }}
       figures={[{ label: t('tools.trip.perPerson'), value: formatMoney(trip.centsPerPerson) }]}
+      drawing={
+        <JourneyCard
+          caption={t(input.isRoundTrip ? 'tools.roundTrip' : 'tools.oneWay')}
+          items={[{ title: `${distance} · ${quantity}` }]}
+        />
+      }
       details={
         <Breakdown>
-          <BreakdownRow
-            label={t('tools.trip.quantity', { distance: formatMileage(trip.totalKm) })}
-            value={formatQuantity(locale, trip.quantity, ENERGY_UNITS[input.energy.type], 1)}
-          />
+          <BreakdownRow label={t('tools.trip.quantity', { distance })} value={quantity} />
           <BreakdownRow
             label={t('tools.energy.co2')}
             value={formatQuantity(locale, trip.co2Kg, 'kg', 1)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ChecklistScreen } from '@/components/checklists/checklist-screen';
-import { InspectionDuePanel } from '@/components/tools/inspection-due-panel';
+import { InspectionCard } from '@/components/checklists/inspection-card';
 import { Text } from '@/components/ui/text';
 import { VehiclePicker } from '@/components/vehicles/vehicle-picker';
 import { buildChecklistSections } from '@/lib/checklists/sections';
@@ -27,13 +27,13 @@ export default function InspectionPreparationScreen() {
       sections={buildChecklistSections('inspection', locale)}
       checklist={checklist}
     >
+      <InspectionCard vehicle={vehicle} />
       <VehiclePicker
         vehicleId={vehicle?.id ?? null}
         noneLabel={t('tools.checklists.otherCar')}
         onChange={(selectedVehicle) => setVehicleId(selectedVehicle?.id)}
       />
-      {!!vehicle?.inspectionDue && <InspectionDuePanel dueDate={vehicle.inspectionDue} />}
-      <Text variant="small" tone="muted">
+      <Text variant="caption" tone="muted">
         {t('tools.checklists.inspectionBasis')}
       </Text>
     </ChecklistScreen>

@@ -4,6 +4,7 @@ import { FieldPair } from '@/components/tools/field-pair';
 import { NumberField } from '@/components/tools/number-field';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { ItalyBreakdown } from '@/components/tools/travel/italy-breakdown';
+import { ItalyCard } from '@/components/tools/travel/italy-card';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { createItalySchema } from '@/lib/tools/travel/forms';
 import {
@@ -36,6 +37,7 @@ export default function ItalyTollsScreen() {
       toolId="italy-tolls"
       isValid={isValid}
       result={{ label: t('tools.italy.result'), value: formatMoney(toll.totalCents) }}
+      drawing={<ItalyCard journey={input} />}
       details={<ItalyBreakdown toll={toll} mode={input.mode} />}
       sources={[toll.source]}
     >

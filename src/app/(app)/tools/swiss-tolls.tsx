@@ -1,14 +1,15 @@
 import { FormSwitchRow } from '@/components/forms/form-switch-row';
 import { Breakdown } from '@/components/tools/breakdown';
 import { BreakdownRow } from '@/components/tools/breakdown-row';
+import { JourneyCard } from '@/components/tools/journey-card';
 import { ToolScreen } from '@/components/tools/tool-screen';
 import { JourneyFields } from '@/components/tools/travel/journey-fields';
-import { VignetteList } from '@/components/tools/travel/vignette-list';
 import { List } from '@/components/ui/list';
 import { getToday } from '@/lib/dates/calendar-date';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { listRateCaveats } from '@/lib/tools/rate-source';
 import { buildJourneyDefaults, createSwitzerlandSchema } from '@/lib/tools/travel/forms';
+import { formatVignettePeriod } from '@/lib/tools/travel/journey';
 import {
   calculateSwissTolls,
   SWISS_VIGNETTE_CENTS,
@@ -34,11 +35,12 @@ export default function SwissTollsScreen() {
       isValid={isValid}
       result={{ label: t('tools.journey.result'), value: formatFrancs(tolls.totalCents) }}
       drawing={
-        <VignetteList
-          title={t(`tools.switzerland.${input.hasTrailer ? 'requiredTwice' : 'required'}`)}
-          vignettes={tolls.vignettes.map((vignette) => ({
-            ...vignette,
-            name: t('tools.switzerland.vignette', { year: vignette.year }),
+        <JourneyCard
+          country="ch"
+          caption={t(`tools.switzerland.${input.hasTrailer ? 'requiredTwice' : 'required'}`)}
+          items={tolls.vignettes.map((vignette) => ({
+            title: t('tools.switzerland.vignette', { year: vignette.year }),
+            description: formatVignettePeriod(vignette, locale),
           }))}
         />
       }

@@ -1,5 +1,6 @@
 import { ChecklistNoteField } from '@/components/checklists/checklist-note-field';
 import { ChecklistScreen } from '@/components/checklists/checklist-screen';
+import { JourneyCard } from '@/components/tools/journey-card';
 import { buildChecklistSections } from '@/lib/checklists/sections';
 import { useChecklist } from '@/lib/checklists/use-checklist';
 import { MAX_SHORT_TEXT_LENGTH } from '@/lib/forms/field-schemas';
@@ -21,6 +22,15 @@ export default function TestDriveScreen() {
       sections={buildChecklistSections('test_drive', locale)}
       checklist={checklist}
     >
+      <JourneyCard
+        caption={t('tools.catalog.test-drive.description')}
+        items={[
+          {
+            title: t('tools.checklists.testDrive.title'),
+            description: t('tools.checklists.testDrive.description'),
+          },
+        ]}
+      />
       <ChecklistNoteField
         note={carName}
         onSave={(note) => checklist.updateEntry(CAR_ITEM_ID, { note })}

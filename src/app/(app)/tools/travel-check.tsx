@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { JourneyCard } from '@/components/tools/journey-card';
 import { RateSourceList } from '@/components/tools/rate-source-list';
 import { CountryRuleList } from '@/components/tools/travel/country-rule-list';
 import { SpeedLimits } from '@/components/tools/travel/speed-limits';
@@ -23,6 +24,11 @@ export default function TravelCheckScreen() {
       <SplitLayout
         primary={
           <>
+            <JourneyCard
+              country={country}
+              caption={t('tools.travelCheck.caption')}
+              items={[{ title: t(`tools.countries.${country}.name`) }]}
+            />
             <SelectField<CountryCode>
               label={t('tools.travelCheck.country')}
               options={options}

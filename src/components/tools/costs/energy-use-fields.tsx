@@ -21,7 +21,7 @@ export function EnergyUseFields<Values extends FieldValues, Output>({
         control={control}
         name={`${name}.consumption` as FieldPath<Values>}
         label={t(`tools.energy.${source}.consumption`)}
-        unit={`${unit}/100\u00a0km`}
+        unit={unit}
       />
       <NumberField
         control={control}

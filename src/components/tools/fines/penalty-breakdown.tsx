@@ -35,7 +35,9 @@ export function PenaltyBreakdown({
         label={t(isWarning ? 'tools.penalty.warning' : 'tools.penalty.fine')}
         value={formatMoney(penalty.fineCents)}
       />
-      <BreakdownRow label={t('tools.penalty.fees')} value={formatMoney(penalty.feeCents)} />
+      {penalty.feeCents > 0 && (
+        <BreakdownRow label={t('tools.penalty.fees')} value={formatMoney(penalty.feeCents)} />
+      )}
       <BreakdownRow label={t('tools.total')} value={formatMoney(penalty.totalCents)} isTotal />
     </Breakdown>
   );

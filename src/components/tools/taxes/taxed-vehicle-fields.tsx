@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 
 import { FormChoiceField } from '@/components/forms/form-choice-field';
 import { FormDateField } from '@/components/forms/form-date-field';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { usesCo2Tariff, usesEmissionClassTariff } from '@/lib/tools/taxes/vehicle-tax';
 import type { VehicleTaxValues } from '@/lib/tools/taxes/vehicle-tax-form';
@@ -18,6 +19,8 @@ interface TaxedVehicleFieldsProps<Output> {
 export function TaxedVehicleFields<Output>({ control, vehicle }: TaxedVehicleFieldsProps<Output>) {
   const { t } = useLocale();
   const { kind, firstRegistration } = vehicle;
+  if (kind === 'historicCar' || kind === 'historicMotorcycle') return null;
+
   const isCombustionCar = kind === 'petrol' || kind === 'diesel';
   const isTaxedByWeight = ['electric', 'motorhome', 'van', 'trailer'].includes(kind);
 
@@ -25,8 +28,8 @@ export function TaxedVehicleFields<Output>({ control, vehicle }: TaxedVehicleFie
     return {
       control,
       name: `vehicle.${name}` as const,
-      label: t(`tools.vehicleTax.fields.${name}`),
-      hint: t('tools.documentField', { field: documentField }),
+      // Not a hint, which the error of an empty field would replace.
+      label: `${t(`tools.vehicleTax.fields.${name}`)} (${documentField})`,
     };
   }
 
@@ -66,6 +69,9 @@ export function TaxedVehicleFields<Output>({ control, vehicle }: TaxedVehicleFie
       {kind === 'trailer' && (
         <NumberField {...getFieldProps('noseWeightKg', '13')} unit="kg" optional />
       )}
+      <Text variant="caption" tone="muted">
+        {t('tools.vehicleTax.fieldHint')}
+      </Text>
     </>
   );
 }

@@ -19,7 +19,7 @@ export function ItalyBreakdown({ toll, mode }: { toll: ItalianToll; mode: 'dista
         />
       ))}
       <BreakdownRow
-        label={t('tools.italy.oneWay')}
+        label={t('tools.oneWay')}
         detail={t(`tools.italy.${mode}.detail`)}
         value={formatMoney(toll.oneWayCents)}
         isTotal={toll.totalCents === toll.oneWayCents}

@@ -43,7 +43,7 @@ interface DistanceJourney {
   distanceKm: Record<(typeof TERRAINS)[number], number>;
 }
 
-type ItalianJourney = (DistanceJourney | { mode: 'route'; routeIndex: number }) & {
+export type ItalianJourney = (DistanceJourney | { mode: 'route'; routeIndex: number }) & {
   isRoundTrip: boolean;
 };
 

@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { countDaysBetween, type CalendarDate } from '@/lib/dates/calendar-date';
+import type { Locale } from '@/lib/i18n/locale';
 
 export interface Journey {
   outboundDate: CalendarDate;
@@ -18,4 +19,12 @@ export function getAnnualVignette(date: CalendarDate) {
   const calendarYear = parseISO(date).getFullYear();
   const year = date >= `${calendarYear}-12-01` ? calendarYear + 1 : calendarYear;
   return { year, firstDay: `${year - 1}-12-01`, lastDay: `${year + 1}-01-31` };
+}
+
+export function formatVignettePeriod(
+  { firstDay, lastDay }: { firstDay: CalendarDate; lastDay: CalendarDate },
+  { formatDate }: Locale,
+): string {
+  if (firstDay === lastDay) return formatDate(firstDay);
+  return `${formatDate(firstDay)} – ${formatDate(lastDay)}`;
 }

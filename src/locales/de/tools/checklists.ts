@@ -7,9 +7,18 @@ export const checklists: typeof english = {
   inspectionTitle: 'HU-Vorbereitung',
   inspectionBasis:
     'Prüfbereiche der Hauptuntersuchung (StVZO §\u00a029, Anlage VIIIa). Die Liste enthält, was du selbst prüfen kannst.',
-  inspectionDue: 'HU fällig im {{month}}',
-  stickerValid: 'Die Plakette gilt bis zum Ende dieses Monats.',
-  stickerExpired: 'Die Plakette ist abgelaufen. Mach bald einen Termin.',
+  inspection: {
+    unknown: {
+      title: 'Im ersten Anlauf zur Plakette',
+      description: 'Behebe kleine Mängel, bevor der Prüfer sie findet.',
+    },
+    due: { title: 'Fällig im {{month}}', description: 'Die Plakette gilt bis zum Monatsende.' },
+    overdue: {
+      title: 'War fällig im {{month}}',
+      description: 'Die Plakette ist abgelaufen. Mach bald einen Termin.',
+    },
+  },
+  testDrive: { title: 'Nimm dir Zeit', description: 'Bei Tageslicht und mit kaltem Motor.' },
   sections: {
     papers: 'Papiere',
     exterior: 'Außen',

@@ -4,8 +4,8 @@ export const costs: typeof english = {
   energy: {
     basis: 'CO₂ pro Liter: Benzin 2,39\u00a0kg, Diesel 2,68\u00a0kg (EBeV 2030, Anlage\u00a02)',
     type: 'Antrieb',
-    fuel: { consumption: 'Spritverbrauch', price: 'Spritpreis' },
-    electricity: { consumption: 'Stromverbrauch', price: 'Strompreis' },
+    fuel: { consumption: 'Sprit auf 100 km', price: 'Spritpreis' },
+    electricity: { consumption: 'Strom auf 100 km', price: 'Strompreis' },
     co2: 'CO₂ aus dem Auspuff',
   },
   trip: {

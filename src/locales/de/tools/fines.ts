@@ -43,7 +43,7 @@ export const fines: typeof english = {
     tooFast: '{{excessKmh}} km/h zu schnell',
     withinLimit: 'Nicht zu schnell',
     tolerance: 'Nach {{toleranceKmh}} km/h Toleranz',
-    note: 'Üblich sind 3\u00a0km/h Toleranz, über 100\u00a0km/h 3\u00a0%. Beim Nachfahren sind es 5\u00a0km/h oder 5\u00a0%.',
+    note: 'Üblich sind 3\u00a0km/h Toleranz, über Tempo 100 sind es 3\u00a0%. Beim Nachfahren gelten 5\u00a0km/h oder 5\u00a0%.',
   },
   offences: {
     kind: 'Verstoß',
@@ -79,7 +79,7 @@ export const fines: typeof english = {
     notes: {
       redLight: 'Bei Vorsatz verdoppelt sich das Bußgeld.',
       distance:
-        'Als Faustregel genügt der halbe Tachowert in Metern. Feste Stufen gelten über 80\u00a0km/h, unterhalb der Hälfte davon. Sonst beurteilt die Polizei, was zu dicht ist.',
+        'Als Faustregel genügt der halbe Tachowert in Metern. Ist es bei mehr als 80\u00a0km/h weniger als ein Viertel des Tachowerts, gelten feste Sätze. Sonst beurteilt die Polizei, was zu dicht ist.',
       phone: 'Für andere elektronische Geräte gelten dieselben Sätze.',
       alcohol:
         'Ein Bußgeld gibt es ab 0,5\u00a0‰, in der Probezeit und unter 21 bei jedem Alkohol. Mit Ausfallerscheinungen ist die Fahrt ab 0,3\u00a0‰ eine Straftat.',

@@ -26,6 +26,7 @@ export const taxes: typeof english = {
       noseWeightKg: 'Stützlast',
       powerKw: 'Leistung',
     },
+    fieldHint: 'In Klammern steht das Feld im Fahrzeugschein.',
     emissionClasses: {
       euro3: 'Euro 3 oder besser',
       euro2: 'Euro 2',
@@ -87,7 +88,7 @@ export const taxes: typeof english = {
   companyCar: {
     result: 'Vorteil pro Monat',
     basis: 'Einkommensteuergesetz §\u00a06 Abs.\u00a01 Nr.\u00a04 und §\u00a08 Abs.\u00a02',
-    tax: 'Steuer, etwa',
+    tax: 'Steuer ca.',
     listPrice: 'Bruttolistenpreis',
     listPriceHint: 'Neupreis mit Extras',
     range: 'E-Reichweite',

@@ -53,6 +53,7 @@ export const travel: typeof english = {
     result: 'Geschätzte Maut',
     rateBasis: 'Tarife von Autostrade per l’Italia und der A22, mit Mehrwertsteuer',
     routeBasis: 'Preiserhebung von Altroconsumo, Januar 2026',
+    caption: 'Deine Strecke',
     mode: 'Berechnen nach',
     distance: {
       label: 'Kilometern',
@@ -77,12 +78,12 @@ export const travel: typeof english = {
       axles4: '4 Achsen, mit Anhänger gezählt',
       axles5: '5 oder mehr Achsen',
     },
-    oneWay: 'Einfache Fahrt',
   },
   travelCheck: {
     speedBasis: 'Tempolimits: nationales Verkehrsrecht laut OpenStreetMap-Wiki',
     tollBasis: 'Maut: Tarife der Betreiber',
     country: 'Land',
+    caption: 'Verkehrsregeln',
     speedLimits: 'Tempolimits',
     roads: {
       town: 'Innerorts',

@@ -5,9 +5,21 @@ export const checklists = {
   inspectionTitle: 'Inspection preparation',
   inspectionBasis:
     'The areas of the general inspection (StVZO §\u00a029, annex VIIIa). The list covers what you can check yourself.',
-  inspectionDue: 'Inspection due in {{month}}',
-  stickerValid: 'The sticker is valid until the end of that month.',
-  stickerExpired: 'The sticker has expired. Book an appointment soon.',
+  inspection: {
+    unknown: {
+      title: 'Pass at the first attempt',
+      description: 'Fix small defects before the inspector finds them.',
+    },
+    due: {
+      title: 'Due in {{month}}',
+      description: 'The sticker is valid until the end of that month.',
+    },
+    overdue: {
+      title: 'Was due in {{month}}',
+      description: 'The sticker has expired. Book an appointment soon.',
+    },
+  },
+  testDrive: { title: 'Take your time', description: 'Go in daylight, and ask for a cold engine.' },
   sections: {
     papers: 'Papers',
     exterior: 'Outside',

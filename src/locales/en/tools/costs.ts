@@ -2,8 +2,8 @@ export const costs = {
   energy: {
     basis: 'CO₂ per litre: petrol 2.39\u00a0kg, diesel 2.68\u00a0kg (EBeV 2030, annex\u00a02)',
     type: 'Drive',
-    fuel: { consumption: 'Fuel consumption', price: 'Fuel price' },
-    electricity: { consumption: 'Power consumption', price: 'Electricity price' },
+    fuel: { consumption: 'Fuel per 100 km', price: 'Fuel price' },
+    electricity: { consumption: 'Power per 100 km', price: 'Electricity price' },
     co2: 'CO₂ from the exhaust',
   },
   trip: {

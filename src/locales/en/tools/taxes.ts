@@ -24,6 +24,7 @@ export const taxes = {
       noseWeightKg: 'Nose weight',
       powerKw: 'Power',
     },
+    fieldHint: 'The codes in brackets are the fields of your registration document.',
     emissionClasses: {
       euro3: 'Euro 3 or better',
       euro2: 'Euro 2',

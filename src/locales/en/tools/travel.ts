@@ -51,6 +51,7 @@ export const travel = {
     result: 'Estimated toll',
     rateBasis: 'Tariffs of Autostrade per l’Italia and the A22, including VAT',
     routeBasis: 'Altroconsumo’s price survey of January 2026',
+    caption: 'Your route',
     mode: 'Calculate by',
     distance: {
       label: 'Distance',
@@ -75,12 +76,12 @@ export const travel = {
       axles4: '4 axles, including the trailer’s',
       axles5: '5 or more axles',
     },
-    oneWay: 'One way',
   },
   travelCheck: {
     speedBasis: 'Speed limits: national traffic law, as listed by the OpenStreetMap wiki',
     tollBasis: 'Tolls: the operators’ tariffs',
     country: 'Country',
+    caption: 'Rules of the road',
     speedLimits: 'Speed limits',
     roads: { town: 'In town', rural: 'Rural road', expressway: 'Expressway', motorway: 'Motorway' },
     toll: 'Tolls',
