@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createAccount } from '../support/dev-api';
 import { buildSpotValues, SPOT_POSITION, USER_POSITION } from '../support/parking';
-import { expect, fillField, openApp, pressButton, test } from '../support/playwright';
+import { expect, fillField, openApp, pressButton, selectOption, test } from '../support/playwright';
 import { pullRecords, seedRecords, seedVehicle } from '../support/seed-records';
 
 test.use({ permissions: ['geolocation'], geolocation: SPOT_POSITION });
@@ -72,10 +72,10 @@ test('keeps a spot for each vehicle', async ({ page, context }) => {
   await seedVehicle(credentials, { nickname: 'Family' });
   await openApp(page, '/parking', credentials);
 
-  await page.getByRole('radio', { name: 'Daily' }).click();
+  await selectOption(page, 'Daily');
   await pressButton(page, 'Save spot');
   await context.setGeolocation(USER_POSITION);
-  await page.getByRole('radio', { name: 'Family' }).click();
+  await selectOption(page, 'Family');
   await pressButton(page, 'Save spot');
   await page.getByText('Daily · parked just now').click();
 
