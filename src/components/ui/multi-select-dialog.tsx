@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useLocale } from '@/lib/i18n/use-locale';
-import { matchesSearch, MIN_SEARCHABLE_COUNT } from '@/lib/search';
+import { MIN_SEARCHABLE_COUNT } from '@/lib/search';
 
 import { Button } from './button';
 import { CheckboxRow } from './checkbox-row';
@@ -12,9 +12,7 @@ import type { Option } from './option';
 import { SearchField } from './search-field';
 import { ShowMoreButton } from './show-more-button';
 import { Text } from './text';
-
-// The dialog's list is not virtualized.
-const PAGE_SIZE = 30;
+import { useOptionSearch } from './use-option-search';
 
 interface MultiSelectDialogProps {
   title: string;
@@ -37,11 +35,7 @@ export function MultiSelectDialog({
 }: MultiSelectDialogProps) {
   const { t } = useLocale();
   const [values, setValues] = useState(initialValues);
-  const [query, setQuery] = useState('');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const matches = options.filter(({ label, description }) =>
-    matchesSearch([label, description], query),
-  );
+  const { query, setQuery, matches, visibleMatches, showMore } = useOptionSearch(options);
   const matchedValues = matches.map(({ value }) => value);
 
   function setChecked(changedValues: string[], isChecked: boolean) {
@@ -72,7 +66,7 @@ export function MultiSelectDialog({
             onChange={(isChecked) => setChecked(matchedValues, isChecked)}
           />
         )}
-        {matches.slice(0, visibleCount).map(({ value, label, description }) => (
+        {visibleMatches.map(({ value, label, description }) => (
           <CheckboxRow
             key={value}
             label={label}
@@ -82,9 +76,7 @@ export function MultiSelectDialog({
           />
         ))}
       </List>
-      {matches.length > visibleCount && (
-        <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
+      {matches.length > visibleMatches.length && <ShowMoreButton onPress={showMore} />}
     </Dialog>
   );
 }

@@ -26,6 +26,7 @@ export function OptionList<Value extends OptionValue>({
               title={option.label}
               subtitle={option.description}
               icon={option.icon}
+              leading={option.leading}
               trailing={option.value === value && <Icon icon={Check} />}
             />
           </Touchable>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 
 export type OptionValue = string | number | boolean | null;
 
@@ -7,6 +8,8 @@ export interface Option<Value extends OptionValue> {
   label: string;
   description?: string;
   icon?: LucideIcon;
+  /** A picture in place of the icon, in an OptionList. */
+  leading?: ReactNode;
 }
 
 /** The props of every control that selects one option. */

@@ -9,17 +9,19 @@ import { Column } from './column';
 interface SplitLayoutProps {
   primary: ReactNode;
   secondary: ReactNode;
+  /** Keeps one column on a tablet too. */
+  stacked?: boolean;
 }
 
 /** Two columns on a tablet, one on a phone. */
-export function SplitLayout({ primary, secondary }: SplitLayoutProps) {
-  const isTablet = useIsTablet();
+export function SplitLayout({ primary, secondary, stacked }: SplitLayoutProps) {
+  const isSplit = useIsTablet() && !stacked;
   return (
-    <Column gap="lg" style={isTablet && styles.sideBySide}>
-      <Column gap="lg" grow={isTablet}>
+    <Column gap="lg" style={isSplit && styles.sideBySide}>
+      <Column gap="lg" grow={isSplit}>
         {primary}
       </Column>
-      <Column gap="lg" grow={isTablet}>
+      <Column gap="lg" grow={isSplit}>
         {secondary}
       </Column>
     </Column>
