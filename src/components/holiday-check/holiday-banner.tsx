@@ -1,20 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Backdrop } from '@/components/artwork/backdrop';
+import { VehicleDrawing } from '@/components/artwork/vehicle-drawing';
 import { Column } from '@/components/ui/column';
 import { IconPlate } from '@/components/ui/icon-plate';
 import { STATUS_ICONS } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
-import type { VehicleAppearance } from '@/lib/vehicles/appearance';
+import { getVehicleArtwork, type VehicleAppearance } from '@/lib/vehicles/appearance';
 import { artworkColors, type Status } from '@/theme/colors';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
-import { LANDSCAPE_HEIGHT, LandscapeDrawing } from './landscape-drawing';
-
-const VEHICLE_WIDTH = 200;
+import { LandscapeDrawing } from './landscape-drawing';
 
 interface HolidayBannerProps {
   vehicle: VehicleAppearance;
@@ -25,6 +23,7 @@ interface HolidayBannerProps {
 }
 
 export function HolidayBanner({ vehicle, title, subtitle, status }: HolidayBannerProps) {
+  const { drawingName, paint } = getVehicleArtwork(vehicle);
   return (
     <View style={styles.banner}>
       <Backdrop color={artworkColors.blueBackdrop} horizon={0.95} />
@@ -41,7 +40,7 @@ export function HolidayBanner({ vehicle, title, subtitle, status }: HolidayBanne
       </Row>
       <View aria-hidden style={styles.scene}>
         <LandscapeDrawing />
-        <VehicleThumbnail vehicle={vehicle} width={VEHICLE_WIDTH} />
+        <VehicleDrawing name={drawingName} paintColor={paint} style={styles.vehicle} />
       </View>
     </View>
   );
@@ -50,5 +49,6 @@ export function HolidayBanner({ vehicle, title, subtitle, status }: HolidayBanne
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.base, overflow: 'hidden' },
   headline: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  scene: { alignItems: 'center', justifyContent: 'flex-end', height: LANDSCAPE_HEIGHT },
+  scene: { alignItems: 'center', justifyContent: 'flex-end', aspectRatio: 2.55 },
+  vehicle: { width: '58%' },
 });

@@ -57,8 +57,8 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
       {result.commonIssuesErrorCode !== null && (
         <Notice
           status="warning"
-          title={t('holidayCheck.issuesNotCharged')}
-          message={t(`errors.${result.commonIssuesErrorCode}`)}
+          title={t('holidayCheck.issuesNotChecked')}
+          message={`${t(`errors.${result.commonIssuesErrorCode}`)} ${t('holidayCheck.notCharged')}`}
         />
       )}
     </>

@@ -4,8 +4,6 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { artworkColors } from '@/theme/colors';
 import { mixColors } from '@/theme/mix-colors';
 
-export const LANDSCAPE_HEIGHT = 140;
-
 const { black, blueBackdrop, gold, greenBackdrop, silverPaint, white } = artworkColors;
 
 const FAR_MOUNTAINS_PATH =
@@ -16,12 +14,10 @@ const NEAR_MOUNTAINS_PATH = 'M0 92l70-24l56 16l70-22l84 30l76-26l70 24l64-16l110
 const HILLS_PATH = 'M0 104q90-20 180-4t170 0t250 2v38H0z';
 const TREE_PATH = 'M0-34l7 13H4l7 11H7l7 10h-28l7-10h-4l7-11h-3z';
 const TREES = [
-  { x: 62, scale: 1 },
   { x: 146, scale: 0.8 },
   { x: 172, scale: 1.15 },
   { x: 428, scale: 0.9 },
   { x: 456, scale: 1.25 },
-  { x: 520, scale: 0.8 },
 ];
 
 /** A road in the mountains. It fills its parent, and is cropped at both sides. */
@@ -30,7 +26,7 @@ export function LandscapeDrawing() {
     <Svg
       width="100%"
       height="100%"
-      viewBox={`0 0 600 ${LANDSCAPE_HEIGHT}`}
+      viewBox="0 0 600 140"
       preserveAspectRatio="xMidYMax slice"
       style={StyleSheet.absoluteFill}
     >

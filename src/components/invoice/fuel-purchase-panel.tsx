@@ -1,7 +1,6 @@
 import Fuel from 'lucide-react-native/icons/fuel';
 import Zap from 'lucide-react-native/icons/zap';
 
-import { Column } from '@/components/ui/column';
 import { IconPlate } from '@/components/ui/icon-plate';
 import { KeyFigure } from '@/components/ui/key-figure';
 import { Panel } from '@/components/ui/panel';
@@ -15,12 +14,10 @@ export function FuelPurchasePanel({ result }: { result: InvoiceResult }) {
   if (!result.fuel) return null;
   return (
     <Panel>
-      <Row gap="md">
+      <Row gap="xl" wrap>
         <IconPlate icon={result.fuel.unit === 'kwh' ? Zap : Fuel} status="info" />
         {listFuelFigures(result, locale).map((figure) => (
-          <Column key={figure.label} grow>
-            <KeyFigure {...figure} />
-          </Column>
+          <KeyFigure key={figure.label} {...figure} />
         ))}
       </Row>
     </Panel>

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { artworkColors } from '@/theme/colors';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
+import { useIsTablet } from '@/theme/use-theme';
 
 const CORNERS_PATH =
   'M2 26V12Q2 2 12 2H26M214 2H228Q238 2 238 12V26M238 114V128Q238 138 228 138H214M26 138H12Q2 138 2 128V114';
@@ -20,8 +21,9 @@ interface PhotoGuideProps {
 
 /** A viewfinder that shows what to photograph. */
 export function PhotoGuide({ title, description, children }: PhotoGuideProps) {
+  const isTablet = useIsTablet();
   return (
-    <Column gap="lg" align="center" style={styles.guide}>
+    <Column gap="lg" align="center" style={[styles.guide, isTablet && styles.tabletGuide]}>
       <View aria-hidden style={styles.viewfinder}>
         {children}
         <Svg viewBox="0 0 240 140" style={StyleSheet.absoluteFill}>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.base,
     backgroundColor: artworkColors.brand,
   },
+  tabletGuide: { justifyContent: 'center', minHeight: 360 },
   viewfinder: { width: 240, height: 140, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,22 +1,25 @@
 import { PhotoGuide } from '@/components/photo-input/photo-guide';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
-import { Screen } from '@/components/ui/screen';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { navigateBack } from '@/lib/navigation';
 
 import { AnalysisDrawing } from './analysis-drawing';
+import { AnalysisLayout } from './analysis-layout';
 import { AnalysisProgressBar } from './analysis-progress-bar';
 import { OutlineSection } from './outline-section';
 import { ScanLine } from './scan-line';
 
 export function AnalysisProgressScreen({ kind }: { kind: ResearchKind }) {
   const { t } = useLocale();
-  const progress = (
-    <>
+  return (
+    <AnalysisLayout
+      kind={kind}
+      footer={<Button label={t('research.leave')} variant="secondary" onPress={navigateBack} />}
+      secondary={<OutlineSection kind={kind} />}
+    >
       <PhotoGuide
         title={t(`research.progress.${kind}`)}
         description={t('research.progressDuration')}
@@ -30,15 +33,6 @@ export function AnalysisProgressScreen({ kind }: { kind: ResearchKind }) {
           {t('research.progressHint')}
         </Text>
       </Column>
-    </>
-  );
-  return (
-    <Screen
-      title={t(`research.kinds.${kind}`)}
-      width="wide"
-      footer={<Button label={t('research.leave')} variant="secondary" onPress={navigateBack} />}
-    >
-      <SplitLayout primary={progress} secondary={<OutlineSection kind={kind} />} />
-    </Screen>
+    </AnalysisLayout>
   );
 }

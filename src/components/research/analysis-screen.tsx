@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { AnalysisState } from '@/lib/research/use-analysis';
 
 import { AnalysisFailureNotice } from './analysis-failure-notice';
+import { AnalysisLayout } from './analysis-layout';
 import { AnalysisProgressScreen } from './analysis-progress-screen';
 import { CreditConfirmation } from './credit-confirmation';
 
@@ -23,7 +22,7 @@ interface AnalysisScreenProps {
   failureActions?: ReactNode;
   /** The inputs. They unmount while the analysis runs, so the caller holds their state. */
   children: ReactNode;
-  /** Shown below the inputs on a phone, and beside them on a tablet. */
+  /** Shown below or beside the inputs. */
   secondary?: ReactNode;
 }
 
@@ -45,9 +44,9 @@ export function AnalysisScreen({
   }
 
   return (
-    <Screen
-      title={t(`research.kinds.${analysis.kind}`)}
-      width={secondary ? 'wide' : 'form'}
+    <AnalysisLayout
+      kind={analysis.kind}
+      secondary={secondary}
       footer={
         <Button
           label={analysis.isFree ? submitLabel : t('research.paidAction', { action: submitLabel })}
@@ -61,8 +60,8 @@ export function AnalysisScreen({
       ) : (
         <Notice icon={WifiOff} message={t('research.offline')} />
       )}
-      {secondary ? <SplitLayout primary={children} secondary={secondary} /> : children}
+      {children}
       <CreditConfirmation analysis={analysis} />
-    </Screen>
+    </AnalysisLayout>
   );
 }

@@ -26,7 +26,7 @@ export function ResearchRow({ research }: { research: ResearchRecord }) {
       <Row gap="md" style={styles.row}>
         <IconPlate icon={KIND_ICONS[kind]} />
         <Column gap="xs" grow>
-          <Row>
+          <Row align="baseline">
             <Text variant="bodyMedium" numberOfLines={2} grow>
               {title}
             </Text>

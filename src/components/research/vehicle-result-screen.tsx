@@ -1,8 +1,6 @@
 import { useState } from 'react';
 
-import { Dialog } from '@/components/ui/dialog';
-import { List } from '@/components/ui/list';
-import { ListRow } from '@/components/ui/list-row';
+import { OptionDialog } from '@/components/ui/option-dialog';
 import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { getVehicleName } from '@/lib/vehicles/names';
@@ -35,11 +33,6 @@ export function VehicleResultScreen({
     onPress: () => (analyzedVehicle ? onAction(analyzedVehicle.id) : setIsChoosing(true)),
   };
 
-  function chooseVehicle(vehicleId: string) {
-    setIsChoosing(false);
-    onAction(vehicleId);
-  }
-
   return (
     <ResultScreen
       research={research}
@@ -48,19 +41,18 @@ export function VehicleResultScreen({
     >
       {children}
       {isChoosing && (
-        <Dialog title={t('research.chooseVehicle')} onClose={() => setIsChoosing(false)}>
-          <List>
-            {choices.map((vehicle) => (
-              <ListRow
-                key={vehicle.id}
-                title={getVehicleName(vehicle)}
-                subtitle={vehicle.plate}
-                trailing={<VehicleThumbnail vehicle={vehicle} />}
-                onPress={() => chooseVehicle(vehicle.id)}
-              />
-            ))}
-          </List>
-        </Dialog>
+        <OptionDialog
+          title={t('research.chooseVehicle')}
+          options={choices.map((vehicle) => ({
+            value: vehicle.id,
+            label: getVehicleName(vehicle),
+            description: vehicle.plate ?? undefined,
+            leading: <VehicleThumbnail vehicle={vehicle} />,
+          }))}
+          value={null}
+          onChange={onAction}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </ResultScreen>
   );

@@ -1,6 +1,5 @@
 import { Badge } from '@/components/ui/badge';
 import { Column } from '@/components/ui/column';
-import { Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { TileGrid } from '@/components/ui/tile-grid';
@@ -11,22 +10,20 @@ export function ScanFacts({ facts }: { facts: ScanFact[] }) {
   const { t } = useLocale();
   if (facts.length === 0) return null;
   return (
-    <Panel>
-      <TileGrid tabletColumnCount={2} rowGap="lg">
-        {facts.map(({ field, label, value, isDoubtful }) => (
-          <Column key={field}>
-            <Text variant="caption" tone="muted">
-              {label}
+    <TileGrid tabletColumnCount={2} rowGap="lg">
+      {facts.map(({ field, label, value, isDoubtful }) => (
+        <Column key={field}>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+          <Row gap="xs" wrap>
+            <Text variant="bodyMedium" selectable>
+              {value}
             </Text>
-            <Row gap="xs" wrap>
-              <Text variant="bodyMedium" selectable>
-                {value}
-              </Text>
-              {isDoubtful && <Badge label={t('vehicleForm.doubtful')} status="warning" />}
-            </Row>
-          </Column>
-        ))}
-      </TileGrid>
-    </Panel>
+            {isDoubtful && <Badge label={t('vehicleForm.doubtful')} status="warning" />}
+          </Row>
+        </Column>
+      ))}
+    </TileGrid>
   );
 }

@@ -74,10 +74,15 @@ export function buildCommonIssuesDocument(
   locale: Locale,
 ): ShareableDocument {
   const { t } = locale;
+  const reliability = t(`commonIssues.reliability.${result.reliability}`);
   return {
     title: t('research.kinds.common_issues'),
     subtitle: formatModelFacts(result.vehicle),
     blocks: [
+      {
+        type: 'figures',
+        items: [{ label: t('commonIssues.reliabilityLabel'), value: reliability }],
+      },
       { type: 'paragraph', text: result.summary },
       ...result.issues.flatMap((issue) => buildIssueBlocks(issue, locale)),
       ...buildListSection(t('commonIssues.buyerAdvice'), result.buyerAdvice),

@@ -17,7 +17,8 @@ interface HolidayReport {
 }
 
 function buildIssueSection({ commonIssues }: HolidayCheckResult, locale: Locale): DocumentBlock[] {
-  if (!commonIssues?.result) return [];
+  if (!commonIssues?.result)
+    return [{ type: 'notice', text: locale.t('holidayCheck.issuesNotChecked') }];
   return [
     { type: 'heading', text: locale.t('research.kinds.common_issues') },
     { type: 'notice', text: locale.t('commonIssues.disclaimer') },
@@ -30,6 +31,7 @@ export function buildHolidayDocument(
   locale: Locale,
 ): ShareableDocument {
   const { t } = locale;
+  const verdict = getHolidayVerdict(openRecallCheck, dueTasks.length, locale);
   const taskLines = dueTasks.map((task) => `${task.title}: ${formatDueLimits(task, locale)}`);
   const recallBlocks: DocumentBlock[] = openRecallCheck
     ? buildRecallDocument(result.vehicle, openRecallCheck, locale).blocks
@@ -38,7 +40,7 @@ export function buildHolidayDocument(
     title: t('research.kinds.holiday'),
     subtitle: formatModelFacts(result.vehicle),
     blocks: [
-      { type: 'notice', text: getHolidayVerdict(openRecallCheck, dueTasks.length, locale).title },
+      { type: 'figures', items: [{ label: t('holidayCheck.heading'), value: verdict.title }] },
       ...buildListSection(t('holidayCheck.parts.dueTasks'), taskLines),
       { type: 'heading', text: t('holidayCheck.parts.recalls') },
       ...recallBlocks,

@@ -21,8 +21,15 @@ function buildFigures(result: InvoiceResult, locale: Locale): LabelledValue[] {
   return figures.filter((figure) => figure !== null);
 }
 
-function buildLineTable({ lines, currency }: InvoiceResult, locale: Locale): DocumentBlock {
+function buildLineBlock({ lines, currency }: InvoiceResult, locale: Locale): DocumentBlock {
   const { t, formatMoney } = locale;
+  if (lines.every((line) => !line.comparison)) {
+    const items = lines.map(({ description, grossCents }) => ({
+      label: description,
+      value: formatMoney(grossCents, currency),
+    }));
+    return { type: 'facts', items };
+  }
   return {
     type: 'table',
     columns: [
@@ -49,7 +56,7 @@ export function buildInvoiceDocument(result: InvoiceResult, locale: Locale): Sha
     blocks: [
       { type: 'figures', items: buildFigures(result, locale) },
       { type: 'paragraph', text: explainRating(result, locale) },
-      buildLineTable(result, locale),
+      buildLineBlock(result, locale),
       ...buildListSection(t('invoice.sums.title'), sumChecks),
       ...buildListSection(t('invoice.questions'), result.questions),
       { type: 'notice', text: t('invoice.disclaimer') },

@@ -1,6 +1,8 @@
 import type { ScanField, ScannedVehicle, ScanResult } from '@/lib/api/generated';
 import type { ShareableDocument } from '@/lib/documents/document';
 import type { Locale } from '@/lib/i18n/locale';
+import { getVehicleArtwork } from '@/lib/vehicles/appearance';
+import { buildDrawingSvg } from '@/lib/vehicles/drawings';
 import { getModelName } from '@/lib/vehicles/names';
 import { formatPower } from '@/lib/vehicles/profile-facts';
 
@@ -67,9 +69,11 @@ export function buildScanDocument(result: ScanResult, locale: Locale): Shareable
     label,
     value: isDoubtful ? `${value} (${t('vehicleForm.doubtful')})` : value,
   }));
+  const { drawingName, paint } = getVehicleArtwork(result.vehicle);
   return {
     title: t('research.kinds.scan'),
     subtitle: formatScannedName(result.vehicle),
+    headerSvg: buildDrawingSvg(drawingName, paint, ''),
     blocks: [
       { type: 'facts', items: facts },
       { type: 'notice', text: t('vehicleScan.disclaimer') },

@@ -26,8 +26,9 @@ export const holidayCheck: typeof english = {
   inspectionUnknown:
     'Im Profil fehlt der HU-Termin. Sieh auf die Plakette am hinteren Kennzeichen.',
   recallsNotChecked: 'Rückrufe nicht geprüft',
-  issuesNotCharged: 'Mängel nicht geprüft, kein Credit verbraucht',
-  issuesSkipped: 'Typische Mängel kosten 1 Credit. Prüfe erneut, um sie aufzunehmen.',
+  issuesNotChecked: 'Mängel nicht geprüft',
+  notCharged: 'Das hat dich keinen Credit gekostet.',
+  issuesSkipped: 'Typische Mängel kosten 1 Credit. Starte den Check dafür noch einmal.',
   vehicleNotSynced:
     'Rückrufe und typische Mängel kommen dazu, sobald dieses Auto synchronisiert ist.',
   checklist: {

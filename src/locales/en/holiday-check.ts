@@ -23,7 +23,8 @@ export const holidayCheck = {
   inspectionUnknown:
     'This car’s profile has no inspection date. Check the sticker on the rear plate.',
   recallsNotChecked: 'Recalls were not checked',
-  issuesNotCharged: 'Common issues not checked, no credit spent',
+  issuesNotChecked: 'Issues were not checked',
+  notCharged: 'No credit was spent.',
   issuesSkipped: 'Common issues cost 1 credit. Check again to include them.',
   vehicleNotSynced: 'Recalls and common issues can be added once this car has synced.',
   checklist: {
