@@ -35,6 +35,8 @@ BRAKE_SAMPLE = {
     "description": "Beispiel (sample): Ein Bremsschlauch kann scheuern und undicht werden.",
     "remedy": "Die Werkstatt ersetzt den Bremsschlauch.",
 }
+# Models of the invented make "Sample", for long lists.
+CAMPAIGN_COUNTS_BY_MODEL = {"S20": 20, "S200": 200}
 
 
 def build_kba_row(**cells: str) -> dict[str, str]:
@@ -58,6 +60,14 @@ def build_sample_rows() -> list[dict[str, str]]:
     return rows
 
 
+def build_long_list_rows() -> list[dict[str, str]]:
+    return [
+        build_kba_row(reference=str(index), make="SAMPLE", models=model)
+        for model, campaign_count in CAMPAIGN_COUNTS_BY_MODEL.items()
+        for index in range(1, campaign_count + 1)
+    ]
+
+
 def serialize_export(rows: list[dict[str, str]]) -> bytes:
     output = io.StringIO()
     writer = csv.DictWriter(output, [column.value for column in KbaColumn], delimiter=";")
@@ -73,7 +83,7 @@ class KbaStandIn(StandIn):
 
     def __init__(self) -> None:
         super().__init__()
-        self.rows = build_sample_rows()
+        self.rows = build_sample_rows() + build_long_list_rows()
         self.body: bytes | None = None
 
     def build_response(self, request: httpx.Request) -> httpx.Response:

@@ -17,14 +17,19 @@ from radstand.listings.portals import (
 )
 from radstand.vehicle_names.words import format_name
 
+SAMPLE_NAMES = ["expensive", "fair", "bargain", "suspicious", "ended", "popular"]
 SAMPLE_LINKS = {
     name: f"https://www.autoscout24.de/angebote/sample-{name}-{UUID(int=listing_id)}"
-    for listing_id, name in enumerate(["expensive", "fair", "bargain", "suspicious", "ended"], 1)
+    for listing_id, name in enumerate(SAMPLE_NAMES, 1)
 }
-PRICE_EUROS_BY_LINK = {
-    SAMPLE_LINKS["fair"]: 10_400,
-    SAMPLE_LINKS["bargain"]: 8600,
-    SAMPLE_LINKS["suspicious"]: 5500,
+# A search for this model gives POPULAR_OFFER_FACTOR times the usual number of offers.
+POPULAR_MODEL = "Polo"
+POPULAR_OFFER_FACTOR = 10
+CARS_BY_LINK = {
+    SAMPLE_LINKS["fair"]: SampleCar(price_euros=10_400),
+    SAMPLE_LINKS["bargain"]: SampleCar(price_euros=8600),
+    SAMPLE_LINKS["suspicious"]: SampleCar(price_euros=5500),
+    SAMPLE_LINKS["popular"]: SampleCar(model=POPULAR_MODEL),
 }
 LISTING_RENDERERS = {
     AUTOSCOUT24: pages.render_autoscout24_listing,
@@ -55,16 +60,24 @@ def build_searched_car(url: httpx.URL, make_slug: str, model_slug: str) -> Sampl
     )
 
 
+def build_offered_cars(searched_car: SampleCar) -> list[SampleCar]:
+    copy_count = POPULAR_OFFER_FACTOR if searched_car.model == POPULAR_MODEL else 1
+    return [
+        replace(car, mileage_km=car.mileage_km + copy_index * 100)
+        for copy_index in range(copy_count)
+        for car in build_similar_cars(searched_car)
+    ]
+
+
 def render_page(url: httpx.URL) -> str | None:
     portal = PORTAL_BY_HOST[url.host]
     if parse_link(str(url)).listing_id:
-        price_euros = PRICE_EUROS_BY_LINK.get(str(url), SAMPLE_CAR.price_euros)
-        car = replace(SAMPLE_CAR, price_euros=price_euros)
+        car = CARS_BY_LINK.get(str(url), SAMPLE_CAR)
         if render_listing := LISTING_RENDERERS.get(portal.name):
             return render_listing(car)
         return pages.render_json_ld(pages.build_json_ld_car(car, portal.currency))
     if match := SEARCH_PATH_PATTERN.match(url.path):
-        cars = build_similar_cars(build_searched_car(url, match[1], match[2]))
+        cars = build_offered_cars(build_searched_car(url, match[1], match[2]))
         if portal.name == KLEINANZEIGEN:
             return pages.render_kleinanzeigen_results(cars[KLEINANZEIGEN_OFFERS])
         del cars[KLEINANZEIGEN_OFFERS]
