@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
 import { renderApp } from '../support/render-app';
@@ -36,4 +36,34 @@ it('shows a field error for a corrected price below the minimum', async () => {
   await pressButton('Recompute');
 
   expect(await screen.findByText('Enter a value from 100 to 10,000,000.')).toBeOnTheScreen();
+});
+
+it('warns of fraud for a price far below the market', async () => {
+  await checkLink(SAMPLE_LINKS.suspicious);
+
+  expect(await screen.findByText(/fraud or hidden damage/)).toBeOnTheScreen();
+});
+
+it('counts the offers that are cheaper than the checked car', async () => {
+  await checkLink(SAMPLE_LINKS.fair);
+
+  await pressButton('11 offers');
+
+  expect(await screen.findByText('8 are cheaper')).toBeOnTheScreen();
+});
+
+it('opens the recall check for the checked car', async () => {
+  await checkLink(SAMPLE_LINKS.fair);
+
+  await userEvent.press(await screen.findByText('Recall check'));
+
+  expect(await screen.findByText('2 recalls found')).toBeOnTheScreen();
+});
+
+it('prefills the vehicle form with the checked car', async () => {
+  await checkLink(SAMPLE_LINKS.fair);
+
+  await pressButton('Add to garage');
+
+  expect(await screen.findByLabelText('Model')).toHaveDisplayValue('Golf');
 });

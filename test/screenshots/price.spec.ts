@@ -6,6 +6,7 @@ import {
   fillField,
   openApp,
   pressButton,
+  selectOption,
   test,
 } from '../support/playwright';
 import { checkAdvertText, checkLink, openPriceCheck } from '../support/price-check';
@@ -20,14 +21,18 @@ test('price check inputs', async ({ page, context, t }) => {
   await page.getByText(t('price.card.title')).click();
   await saveScreenshot(page, 'price-link');
 
-  await page.getByRole('radio', { name: t('price.input.sources.photo') }).click();
+  await fillField(page, t('price.input.link'), 'https://example.com/golf');
+  await expect(page.getByText(t('price.input.linkStatus.unknown_portal'))).toBeVisible();
+  await saveScreenshot(page, 'price-unknown-portal');
+
+  await selectOption(page, t('price.input.sources.photo'));
   await saveScreenshot(page, 'price-photo');
 
   await denyCamera(page);
   await pressButton(page, t('photoInput.sources.camera'));
   await saveScreenshot(page, 'price-camera-denied');
 
-  await page.getByRole('radio', { name: t('price.input.sources.text') }).click();
+  await selectOption(page, t('price.input.sources.text'));
   await context.setOffline(true);
   await saveScreenshot(page, 'price-text-offline');
 });
@@ -77,6 +82,9 @@ test('fair price with a selected offer', async ({ page, t }) => {
   await offerChart.tap();
   await expect(page.getByRole('link', { name: 'Golf' })).toBeVisible();
   await saveScreenshot(page, 'price-fair');
+
+  await pressButton(page, t('price.comparison.offerCount', { offerCount: 11 }));
+  await saveScreenshot(page, 'price-offers-fair');
 });
 
 test('suspiciously low price', async ({ page, t }) => {
@@ -91,8 +99,14 @@ test('AI estimate', async ({ page, t }) => {
   await saveScreenshot(page, 'price-estimate');
 });
 
-test('missing mileage', async ({ page, t }) => {
+test('missing mileage', async ({ page, context, t }) => {
   await checkAdvertText(page, t, 'Škoda Octavia Combi, EZ 03/2019, Diesel, 9.990 € VB');
   await expect(page.getByText(t('price.reasoning'))).toBeVisible();
   await saveScreenshot(page, 'price-missing-mileage');
+
+  await pressButton(page, t('price.correction.add'));
+  await context.setOffline(true);
+  await pressButton(page, t('price.correction.submit'));
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await saveScreenshot(page, 'price-correction-offline');
 });

@@ -4,7 +4,7 @@ import type { Translate } from '@/lib/i18n/locale';
 
 import { startPaidAnalysis } from './analyses';
 import { createAccount } from './dev-api';
-import { fillField, openApp } from './playwright';
+import { fillField, openApp, selectOption } from './playwright';
 
 export async function openPriceCheck(page: Page, t: Translate) {
   await openApp(page, '/research', await createAccount());
@@ -23,7 +23,7 @@ export async function checkLink(page: Page, t: Translate, link: string) {
 
 export async function checkAdvertText(page: Page, t: Translate, text: string) {
   await openPriceCheck(page, t);
-  await page.getByRole('radio', { name: t('price.input.sources.text') }).click();
+  await selectOption(page, t('price.input.sources.text'));
   await fillField(page, t('price.input.text'), text);
   await submitPriceCheck(page, t);
 }

@@ -4,6 +4,7 @@ import { AdvertTextInput } from '@/components/price/advert-text-input';
 import { LinkInput } from '@/components/price/link-input';
 import { ListingPhotoInput } from '@/components/price/listing-photo-input';
 import { AnalysisScreen } from '@/components/research/analysis-screen';
+import { OutlineSection } from '@/components/research/outline-section';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { checkPrice } from '@/lib/api/generated';
@@ -33,6 +34,7 @@ export default function PriceCheckScreen() {
       submitLabel={t('price.input.submit')}
       canSubmit={input.canSubmit}
       onSubmit={() => analysis.start({ listingText }, photos)}
+      secondary={<OutlineSection kind="price" />}
       failureActions={
         canTryPhoto && (
           <Button

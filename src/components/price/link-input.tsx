@@ -1,15 +1,15 @@
-import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
 
 import { PhotoInput } from '@/components/photo-input/photo-input';
 import { PhotoPrivacyNote } from '@/components/research/photo-privacy-note';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { type ListingInput, MAX_LISTING_TEXT_LENGTH } from '@/lib/price/use-listing-input';
 
+import { AdvertBanner } from './advert-banner';
 import { PasteButton } from './paste-button';
-import { PriceCheckIntroduction } from './price-check-introduction';
 
 export function LinkInput({ input }: { input: ListingInput }) {
   const { t } = useLocale();
@@ -43,17 +43,22 @@ export function LinkInput({ input }: { input: ListingInput }) {
       )}
       {status === 'refused' ? (
         <>
-          <Notice
-            status="info"
-            icon={Images}
+          <AdvertBanner
             title={t('price.input.refused.title', { portal })}
-            message={t('price.input.refused.message')}
+            description={t('price.input.refused.message')}
           />
-          <PhotoInput photos={input.photos} onChange={input.setPhotos} />
+          <PhotoInput
+            photos={input.photos}
+            onChange={input.setPhotos}
+            placeholder={<Text variant="small">{t('price.input.guide.description')}</Text>}
+          />
           <PhotoPrivacyNote />
         </>
       ) : (
-        <PriceCheckIntroduction />
+        <AdvertBanner
+          title={t('price.input.portals.title')}
+          description={t('price.input.portals.description')}
+        />
       )}
     </>
   );

@@ -3,21 +3,18 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChartLegend } from '@/components/ui/chart-legend';
-import { Dialog } from '@/components/ui/dialog';
-import { Icon } from '@/components/ui/icon';
-import { List } from '@/components/ui/list';
+import { InlineButton } from '@/components/ui/inline-button';
 import { Panel } from '@/components/ui/panel';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import type { PriceCheckResult } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { getVerdictStatus } from '@/lib/price/presentation';
-import { sizes } from '@/theme/sizes';
 import { spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/use-theme';
 
 import { OfferChart } from './offer-chart';
+import { OfferListDialog } from './offer-list-dialog';
 import { OfferRow } from './offer-row';
 
 interface MarketComparisonProps {
@@ -39,16 +36,19 @@ export function MarketComparison({ result, checkedAt }: MarketComparisonProps) {
         <Text role="heading" variant="bodyStrong">
           {t('price.comparison.title')}
         </Text>
-        <Touchable onPress={() => setIsListOpen(true)} style={styles.listButton}>
-          <Text variant="small" tone="muted">
-            {t('price.comparison.offerCount', { offerCount: result.offers.length })}
-          </Text>
-          <Icon icon={ChevronRight} tone="muted" size="small" />
-        </Touchable>
+        <InlineButton
+          label={t('price.comparison.offerCount', { offerCount: result.offers.length })}
+          icon={ChevronRight}
+          onPress={() => setIsListOpen(true)}
+        />
       </Row>
       <ChartLegend
-        labels={[t('price.comparison.thisCar'), t('price.comparison.listTitle')]}
-        colors={[markerColor, colors.neutral.solid]}
+        labels={[
+          t('price.comparison.thisCar'),
+          t('price.comparison.offers'),
+          t('price.comparison.fairRange'),
+        ]}
+        colors={[markerColor, colors.textMuted, colors.info.solid]}
       />
       <OfferChart
         result={result}
@@ -57,35 +57,18 @@ export function MarketComparison({ result, checkedAt }: MarketComparisonProps) {
         onSelect={(offer) => setSelectedUrl(offer?.url)}
       />
       {selectedOffer ? (
-        <OfferRow offer={selectedOffer} />
+        <OfferRow offer={selectedOffer} askingPriceCents={result.listing.askingPriceCents} />
       ) : (
         <Text variant="caption" tone="muted" style={styles.hint}>
           {t('price.comparison.hint', { date: formatDate(checkedAt) })}
         </Text>
       )}
-      {isListOpen && (
-        <Dialog title={t('price.comparison.listTitle')} onClose={() => setIsListOpen(false)}>
-          <Text variant="small" tone="muted">
-            {t('price.comparison.adjustedHint')}
-          </Text>
-          <List>
-            {result.offers.map((offer) => (
-              <OfferRow key={offer.url} offer={offer} />
-            ))}
-          </List>
-        </Dialog>
-      )}
+      {isListOpen && <OfferListDialog result={result} onClose={() => setIsListOpen(false)} />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.xs },
-  listButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget,
-  },
   hint: { paddingBottom: spacing.sm },
 });

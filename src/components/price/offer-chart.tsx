@@ -9,10 +9,11 @@ import { useColors } from '@/theme/use-theme';
 
 import { ChartAxes } from './chart-axes';
 import { CheckedCarMarker } from './checked-car-marker';
+import { FairRangeBand } from './fair-range-band';
 
 const CHART_HEIGHT = 168;
-const DOT_RADIUS = 4.5;
-const SELECTED_DOT_RADIUS = 7;
+const DOT_RADIUS = 2.5;
+const SELECTED_DOT_RADIUS = 6;
 
 interface OfferChartProps {
   result: PriceCheckResult;
@@ -26,9 +27,13 @@ export function OfferChart({ result, markerColor, selectedOffer, onSelect }: Off
   const { t, formatRoundedMoney } = useLocale();
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const { listing, offers } = result;
+  const { listing, offers, fairRange } = result;
   const checkedCar = { mileageKm: listing.mileageKm, priceCents: listing.askingPriceCents };
-  const layout = buildChartLayout([...offers, checkedCar], width, CHART_HEIGHT);
+  const fairLimits = [fairRange.minCents, fairRange.maxCents].map((priceCents) => ({
+    mileageKm: null,
+    priceCents,
+  }));
+  const layout = buildChartLayout([...offers, checkedCar, ...fairLimits], width, CHART_HEIGHT);
   const pricesCents = offers.map((offer) => offer.priceCents);
 
   return (
@@ -49,13 +54,16 @@ export function OfferChart({ result, markerColor, selectedOffer, onSelect }: Off
     >
       <Svg aria-hidden width={width} height={CHART_HEIGHT}>
         <ChartAxes layout={layout} />
+        <FairRangeBand result={result} layout={layout} />
         {offers.map((offer) => (
           <Circle
             key={offer.url}
             cx={layout.getX(offer.mileageKm)}
             cy={layout.getY(offer.priceCents)}
             r={offer === selectedOffer ? SELECTED_DOT_RADIUS : DOT_RADIUS}
-            fill={offer === selectedOffer ? colors.info.solid : colors.neutral.solid}
+            fill={offer === selectedOffer ? colors.page : colors.textMuted}
+            stroke={colors.textMuted}
+            strokeWidth={2}
           />
         ))}
         <CheckedCarMarker listing={listing} layout={layout} color={markerColor} />

@@ -10,10 +10,10 @@ import { Section } from '@/components/ui/section';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import type { PriceCheckResult, ResearchRecord } from '@/lib/api/generated';
+import { useCopyText } from '@/lib/feedback/use-copy-text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { listListingFacts } from '@/lib/price/presentation';
 import { buildPriceDocument } from '@/lib/price/price-document';
-import { useCopyMessage } from '@/lib/price/use-copy-message';
 
 import { CorrectionDialog } from './correction-dialog';
 import { MarketComparison } from './market-comparison';
@@ -32,7 +32,8 @@ export function PriceResultScreen({ research, result }: PriceResultScreenProps) 
   const locale = useLocale();
   const { t } = locale;
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const copyMessage = useCopyMessage(result.sellerMessage);
+  const copyMessage = useCopyText(result.sellerMessage, t('price.negotiation.copied'));
+  const [conclusion, ...details] = result.reasoning;
   const correctButton = (
     <Button
       label={t('price.correction.open')}
@@ -67,8 +68,9 @@ export function PriceResultScreen({ research, result }: PriceResultScreenProps) 
         secondary={
           <>
             <Section title={t('price.reasoning')} gap="sm">
-              {result.reasoning.map((paragraph, index) => (
-                <Text key={paragraph} tone={index === 0 ? 'default' : 'muted'}>
+              <Text>{conclusion}</Text>
+              {details.map((paragraph) => (
+                <Text key={paragraph} variant="small" tone="muted">
                   {paragraph}
                 </Text>
               ))}

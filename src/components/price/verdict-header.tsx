@@ -26,7 +26,7 @@ export function VerdictHeader({ result }: { result: PriceCheckResult }) {
   return (
     <Column gap="xs">
       <Text variant="small" tone="muted">
-        {formatCarLine(listing.title, listing, locale)}
+        {formatCarLine(listing, locale)}
       </Text>
       <Row
         accessible

@@ -3,7 +3,8 @@ import { scaleLinear } from 'd3-scale';
 const MIN_MILEAGE_MARGIN_KM = 2000;
 const MIN_PRICE_MARGIN_CENTS = 20_000;
 const MARGIN_SHARE = 0.1;
-const TICK_COUNT = 3;
+const PRICE_TICK_COUNT = 3;
+const MILEAGE_TICK_COUNT = 5;
 const MIN_MILEAGE_TICK_SPACING = 84;
 
 export const PLOT_INSETS = { top: 8, bottom: 24, left: 64 };
@@ -13,7 +14,7 @@ interface PricePoint {
   priceCents: number;
 }
 
-/** The checked car can lack a mileage. */
+/** A point without a mileage extends only the price axis. */
 interface PartialPricePoint {
   mileageKm: number | null;
   priceCents: number;
@@ -56,14 +57,14 @@ export function buildChartLayout(
     PLOT_INSETS.top,
   ]);
   const mileageTicks: number[] = [];
-  for (const tick of getX.ticks(TICK_COUNT)) {
+  for (const tick of getX.ticks(MILEAGE_TICK_COUNT)) {
     const previousTick = mileageTicks.at(-1);
     const isOverlapping =
       previousTick !== undefined && getX(tick) - getX(previousTick) < MIN_MILEAGE_TICK_SPACING;
     const isClipped = getX(tick) > width - MIN_MILEAGE_TICK_SPACING / 2;
     if (tick >= 0 && !isOverlapping && !isClipped) mileageTicks.push(tick);
   }
-  const priceTicks = getY.ticks(TICK_COUNT).filter((tick) => tick >= 0);
+  const priceTicks = getY.ticks(PRICE_TICK_COUNT).filter((tick) => tick >= 0);
   return { width, height, getX, getY, mileageTicks, priceTicks };
 }
 

@@ -33,14 +33,14 @@ export function formatPriceDifference(result: PriceCheckResult, locale: Locale):
   });
 }
 
-/** Appends the car's year and mileage, as far as they are known, to name. */
-export function formatCarLine(
-  name: string,
-  car: Listing | ComparableOffer,
-  locale: Locale,
-): string {
+/** Omits an unknown year or mileage. */
+export function formatYearAndMileage(car: Listing | ComparableOffer, locale: Locale): string {
   const mileage = car.mileageKm !== null && locale.formatMileage(car.mileageKm);
-  return [name, car.year, mileage].filter(Boolean).join(' · ');
+  return [car.year, mileage].filter(Boolean).join(' · ');
+}
+
+export function formatCarLine(car: Listing | ComparableOffer, locale: Locale): string {
+  return [car.title, formatYearAndMileage(car, locale)].filter(Boolean).join(' · ');
 }
 
 export function listWarnings(result: PriceCheckResult): PriceWarning[] {

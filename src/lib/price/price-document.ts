@@ -48,7 +48,7 @@ function buildOfferBlocks(offers: ComparableOffer[], locale: Locale): DocumentBl
         { label: t('price.comparison.adjusted'), content: 'number' },
       ],
       rows: offers.map((offer) => [
-        `${formatCarLine(offer.title, offer, locale)} · ${offer.portalName}`,
+        `${formatCarLine(offer, locale)} · ${offer.portalName}`,
         formatRoundedMoney(offer.priceCents),
         formatRoundedMoney(offer.adjustedPriceCents),
       ]),
@@ -79,7 +79,7 @@ export function buildPriceDocument(
   if (offers.length > 0) blocks.push(...buildOfferBlocks(offers, locale));
   return {
     title: `${t('research.kinds.price')}: ${listing.make} ${listing.model}`,
-    subtitle: `${formatCarLine(listing.title, listing, locale)} · ${locale.formatDate(checkedAt)}`,
+    subtitle: `${formatCarLine(listing, locale)} · ${locale.formatDate(checkedAt)}`,
     blocks,
   };
 }

@@ -27,9 +27,8 @@ export const price: typeof english = {
         'Diese Seite kennen wir nicht. Ein Foto oder der Text des Inserats geht immer.',
     },
     refused: {
-      title: 'Nutze für {{portal}} Screenshots',
-      message:
-        'Dieses Portal lässt uns seine Seiten nicht öffnen. Füge bis zu vier Screenshots mit Preis, Modell, Erstzulassung und Kilometerstand hinzu.',
+      title: '{{portal}} geht per Screenshot',
+      message: 'Dieses Portal lässt uns seine Seiten nicht öffnen.',
     },
     portals: {
       title: 'Über 30 Portale',
@@ -85,11 +84,17 @@ export const price: typeof english = {
     title: 'Marktvergleich',
     offerCount: '{{offerCount}} Angebote',
     thisCar: 'Dieses Auto',
+    offers: 'Angebote',
+    fairRange: 'Fair',
     chartLabel: 'Preis nach Kilometerstand: {{offerCount}} Angebote von {{min}} bis {{max}}',
     hint: 'Angebotspreise vom {{date}}. Tippe auf einen Punkt, um das Angebot zu sehen.',
     listTitle: 'Ähnliche Angebote',
     adjusted: 'Umgerechnet',
-    adjustedPrice: 'umgerechnet {{price}}',
+    priceOnPortal: '{{price}} bei {{portal}}',
+    cheaper_one: '{{count}} ist günstiger',
+    cheaper_other: '{{count}} sind günstiger',
+    notCheaper_one: '{{count}} kostet mindestens so viel',
+    notCheaper_other: '{{count}} kosten mindestens so viel',
     adjustedHint:
       'Umgerechnet heißt: So viel würde das Angebot mit Alter, Laufleistung und Motor dieses Autos kosten.',
     offer: 'Angebot',

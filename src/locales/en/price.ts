@@ -24,8 +24,7 @@ export const price = {
     },
     refused: {
       title: 'Use screenshots for {{portal}}',
-      message:
-        'This portal doesn’t let us open its pages. Add up to four screenshots that show the price, model, year and mileage.',
+      message: 'This portal doesn’t let us open its pages.',
     },
     portals: {
       title: 'More than 30 portals',
@@ -79,11 +78,17 @@ export const price = {
     title: 'Market comparison',
     offerCount: '{{offerCount}} offers',
     thisCar: 'This car',
+    offers: 'Offers',
+    fairRange: 'Fair range',
     chartLabel: 'Price over mileage: {{offerCount}} offers from {{min}} to {{max}}',
     hint: 'Asking prices on {{date}}. Tap a dot to see its offer.',
     listTitle: 'Similar offers',
     adjusted: 'Adjusted',
-    adjustedPrice: 'adjusted {{price}}',
+    priceOnPortal: '{{price}} on {{portal}}',
+    cheaper_one: '{{count}} is cheaper',
+    cheaper_other: '{{count}} are cheaper',
+    notCheaper_one: '{{count}} costs as much or more',
+    notCheaper_other: '{{count}} cost as much or more',
     adjustedHint: 'Adjusted is what the offer would cost with this car’s age, mileage and engine.',
     offer: 'Offer',
   },
