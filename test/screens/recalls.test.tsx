@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 import { router } from 'expo-router';
 
 import { client } from '@/lib/api/generated/client.gen';
@@ -7,6 +8,13 @@ import { createAccount } from '../support/dev-api';
 import { GOLF_RESULT_PATH } from '../support/recalls';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
+import { seedVehicle } from '../support/seed-records';
+
+async function renderVehicleCheck(vehicleValues: { vin?: string } = {}) {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials, vehicleValues);
+  await renderApp(`${GOLF_RESULT_PATH}&vehicleId=${vehicleId}`, credentials);
+}
 
 it('checks a car that is chosen from the suggestions', async () => {
   await renderApp('/recalls', await createAccount());
@@ -25,6 +33,32 @@ it('shows the hotline in the detail view', async () => {
   await userEvent.press(await screen.findByText('Airbags'));
 
   expect(await screen.findByText('030 23125000')).toBeOnTheScreen();
+});
+
+it('shows the next 10 campaigns on request', async () => {
+  await renderApp('/recalls/result?make=Sample&model=S20&year=2017', await createAccount());
+
+  await pressButton('Show more');
+
+  expect(screen.getAllByText('Airbags')).toHaveLength(20);
+});
+
+it('copies the VIN of the checked vehicle', async () => {
+  const copyText = jest.spyOn(Clipboard, 'setStringAsync');
+  await renderVehicleCheck({ vin: 'WVWZZZAUZHW000001' });
+
+  await pressButton('Copy my VIN');
+
+  expect(copyText).toHaveBeenCalledWith('WVWZZZAUZHW000001');
+});
+
+it('counts a campaign that is marked as repaired', async () => {
+  await renderVehicleCheck();
+
+  await userEvent.press(await screen.findByText('Airbags'));
+  await pressButton('Mark as repaired');
+
+  expect(await screen.findByText('1 of 2 repaired')).toBeOnTheScreen();
 });
 
 it('opens the form for a link without a year', async () => {

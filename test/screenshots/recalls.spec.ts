@@ -1,6 +1,6 @@
 import { configureStandIn, createAccount } from '../support/dev-api';
 import { expect, openApp, pressButton, test } from '../support/playwright';
-import { buildRecall, buildRecallCheck, GOLF_RESULT_PATH } from '../support/recalls';
+import { buildRecall, buildRecallCheck, buildUsRecall, GOLF_RESULT_PATH } from '../support/recalls';
 import { saveScreenshot } from '../support/screenshots';
 import { seedVehicle } from '../support/seed-records';
 
@@ -23,7 +23,7 @@ test('recall form and offline state', async ({ page, context, t }) => {
 
 test('recall list, details and repair mark', async ({ page, t }) => {
   const credentials = await createAccount();
-  const vehicleId = await seedVehicle(credentials);
+  const vehicleId = await seedVehicle(credentials, { vin: 'WVWZZZAUZHW000001' });
   await configureStandIn('kba', { delaySeconds: 2 });
   await openApp(page, `${GOLF_RESULT_PATH}&vehicleId=${vehicleId}`, credentials);
   await expect(page.getByRole('heading', { name: t('recalls.title') })).toBeVisible();
@@ -48,6 +48,9 @@ test('recall warnings', async ({ page, t }) => {
   const check = buildRecallCheck([
     buildRecall({ match: 'previous_year', productionStartYear: 2014, productionEndYear: 2016 }),
     buildRecall({ campaignId: '1002', doNotDrive: true, parkOutside: true }),
+    buildRecall({ campaignId: '1003', match: 'related_model' }),
+    buildUsRecall(),
+    buildUsRecall({ campaignId: '23V124000' }),
   ]);
   await page.route(/\/recalls\?/, (route) => route.fulfill({ json: check }));
   await openApp(page, GOLF_RESULT_PATH, await createAccount());
@@ -55,9 +58,18 @@ test('recall warnings', async ({ page, t }) => {
   await saveScreenshot(page, 'recalls-warnings');
 });
 
+test('both recall sources unavailable', async ({ page, t }) => {
+  await configureStandIn('kba', { failureStatusCode: 503 });
+  await configureStandIn('nhtsa', { failureStatusCode: 504 });
+  await openApp(page, GOLF_RESULT_PATH, await createAccount());
+  await expect(page.getByText(t('recalls.connection.sourcesDown'))).toBeVisible();
+  await saveScreenshot(page, 'recalls-unavailable');
+});
+
 for (const { name, query, failureStatusCode } of [
   { name: 'recalls-clear', query: 'make=Mercedes&model=SL&year=1985' },
   { name: 'recalls-unlisted', query: 'make=Skoda&model=Oktavia&year=2017' },
+  { name: 'recalls-unlisted-make', query: 'make=Hundai&model=i30&year=2017' },
   { name: 'recalls-incomplete', query: 'make=VW&model=Golf&year=1985', failureStatusCode: 504 },
 ]) {
   test(name, async ({ page, t }) => {

@@ -19,6 +19,17 @@ export function buildRecall(overrides: Partial<Recall> = {}): Recall {
   };
 }
 
+export function buildUsRecall(overrides: Partial<Recall> = {}): Recall {
+  return buildRecall({
+    campaignId: '23V123000',
+    source: 'us',
+    summary: 'A brake hose can chafe and leak.',
+    remedy: 'Dealers will replace the hose.',
+    modelYear: 2017,
+    ...overrides,
+  });
+}
+
 export function buildRecallCheck(
   recalls: Recall[],
   kbaStatus: RecallSourceStatus = 'ok',

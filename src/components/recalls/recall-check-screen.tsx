@@ -1,10 +1,10 @@
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useRecallCheck } from '@/lib/recalls/use-recall-check';
 import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
 
 import { RecallErrorState } from './recall-error-state';
+import { RecallLoadingState } from './recall-loading-state';
 import { RecallReport } from './recall-report';
 import { ShareRecallsButton } from './share-recalls-button';
 import { VinCheckButton } from './vin-check-button';
@@ -26,7 +26,7 @@ export function RecallCheckScreen({ car, vehicleId }: RecallCheckScreenProps) {
       onRefresh={refetch}
     >
       {error && <RecallErrorState error={error} onRetry={refetch} />}
-      {!error && !check && <Skeleton heights={[56, 60, 180, 180]} />}
+      {!error && !check && <RecallLoadingState car={car} />}
       {check && (
         <RecallReport
           car={car}

@@ -11,7 +11,9 @@ import type { Recall } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { callPhoneNumber, openWebPage } from '@/lib/links';
 import { parsePhoneNumber } from '@/lib/recalls/campaign';
+import { COMPONENT_POSITIONS } from '@/lib/recalls/component-positions';
 
+import { ComponentBanner } from './component-banner';
 import { RecallBadges } from './recall-badges';
 import { RecallFacts } from './recall-facts';
 import { RecallWarnings } from './recall-warnings';
@@ -39,6 +41,7 @@ export function RecallDetailDialog({
   ].filter(({ text }) => text);
   return (
     <Dialog title={t(`recalls.categories.${recall.category}`)} footer={footer} onClose={onClose}>
+      {recall.category in COMPONENT_POSITIONS && <ComponentBanner categories={[recall.category]} />}
       <RecallBadges recall={recall} isRepaired={isRepaired} />
       {!isRepaired && <RecallWarnings recalls={[recall]} />}
       {paragraphs.map(({ title, text }) => (

@@ -1,19 +1,26 @@
-import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { RecallCheck } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { VinNotice } from './vin-notice';
+
 const FIRST_KBA_YEAR = 2004;
 
-export function RecallFootnotes({ year, check }: { year: number; check: RecallCheck }) {
+interface RecallFootnotesProps {
+  year: number;
+  vehicleId: string | undefined;
+  check: RecallCheck;
+}
+
+export function RecallFootnotes({ year, vehicleId, check }: RecallFootnotesProps) {
   const { t, formatDate } = useLocale();
   const { recognizedMake: make, recognizedModel: model } = check;
   return (
     <>
       {year <= FIRST_KBA_YEAR && (
-        <Notice status="info" message={t('recalls.coverageNote', { year: FIRST_KBA_YEAR })} />
+        <Text variant="small">{t('recalls.coverageNote', { year: FIRST_KBA_YEAR })}</Text>
       )}
-      <Notice message={t('recalls.vinNotice')} />
+      <VinNotice vehicleId={vehicleId} />
       {make !== null && model !== null && (
         <Text variant="caption" tone="muted">
           {t('recalls.scopeNote', { make, model })}

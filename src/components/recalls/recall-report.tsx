@@ -4,8 +4,9 @@ import { useOpenRecalls } from '@/lib/recalls/repairs';
 import type { MakeModelYear } from '@/lib/vehicle-names/make-model-year';
 import { useIsTablet } from '@/theme/use-theme';
 
+import { ComponentBanner } from './component-banner';
+import { FilteredRecallList } from './filtered-recall-list';
 import { RecallFootnotes } from './recall-footnotes';
-import { RecallList } from './recall-list';
 import { RecallVerdict } from './recall-verdict';
 import { RecallWarnings } from './recall-warnings';
 import { SourceStatuses } from './source-statuses';
@@ -39,15 +40,16 @@ export function RecallReport({ car, vehicleId, check, isFetching, onRetry }: Rec
     </>
   );
   const campaigns = check.recalls.length > 0 && (
-    <RecallList recalls={check.recalls} vehicleId={vehicleId} />
+    <FilteredRecallList recalls={check.recalls} vehicleId={vehicleId} />
   );
-  const footnotes = <RecallFootnotes year={car.year} check={check} />;
+  const footnotes = <RecallFootnotes year={car.year} vehicleId={vehicleId} check={check} />;
   if (isTablet && campaigns) {
     return (
       <SplitLayout
         primary={
           <>
             {overview}
+            <ComponentBanner categories={openRecalls.map(({ category }) => category)} />
             {footnotes}
           </>
         }

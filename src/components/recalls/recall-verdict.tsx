@@ -49,17 +49,17 @@ export function RecallVerdict({
   const count = check.recalls.length;
   const repairedCount = count - openRecalls.length;
   const title = formatRecallVerdict(check, locale);
-  const subtitle = `${formatMakeModelYear(car)} · ${isFetching ? t('recalls.checking') : checkTime}`;
+  const subtitleParts = [formatMakeModelYear(car), isFetching ? t('recalls.checking') : checkTime];
   useEffect(() => playSuccessHaptic(), []);
   if (getRecallVerdict(check) === 'clear') {
-    return <AllClearCard vehicleId={vehicleId} title={title} subtitle={subtitle} />;
+    return <AllClearCard vehicleId={vehicleId} title={title} subtitle={subtitleParts.join('\n')} />;
   }
 
   return (
     <ResultHeadline
       {...selectAppearance({ ...check, recalls: openRecalls })}
       title={title}
-      subtitle={subtitle}
+      subtitle={subtitleParts.join(' · ')}
     >
       {repairedCount > 0 && (
         <Badge status="success" label={t('recalls.repair.progress', { repairedCount, count })} />

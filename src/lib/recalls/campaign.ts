@@ -4,6 +4,8 @@ import type { Locale } from '@/lib/i18n/locale';
 
 const MAX_NEW_RECALL_AGE_DAYS = 90;
 
+export const RECALL_SOURCES = ['de', 'us'] as const;
+
 /** Moves do-not-drive campaigns to the top and otherwise keeps the order. */
 export function sortRecallsByUrgency(recalls: Recall[]): Recall[] {
   return [

@@ -3,6 +3,8 @@ import { suggestMakes, suggestModels } from './suggestions';
 it.each([
   ['sko', ['Škoda']],
   ['volks', ['VW']],
+  ['MG4', ['MG']],
+  ['octa', ['Škoda']],
   ['xyz', []],
 ])('suggests makes for "%s"', (makeText, expectedMakes) => {
   expect(suggestMakes(makeText)).toEqual(expectedMakes);

@@ -15,13 +15,18 @@ function listMakeKeys(make: Make): string[] {
   return [make.name, make.fullName, ...make.aliases].map(normalizeName);
 }
 
-/** Returns the makes that start with makeText, the most common first. */
+function listModelKeys(make: Make): string[] {
+  return make.models.map(normalizeName);
+}
+
+/** Returns the makes that start with makeText, or else those with such a model; most common first. */
 export function suggestMakes(makeText: string): string[] {
   const typedKey = normalizeName(makeText);
-  return catalog
-    .filter((make) => listMakeKeys(make).some((key) => key.startsWith(typedKey)))
-    .map((make) => make.name)
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const findMakes = (listKeys: (make: Make) => string[]) =>
+    catalog.filter((make) => listKeys(make).some((key) => key.startsWith(typedKey)));
+  const namedMakes = findMakes(listMakeKeys);
+  const makes = namedMakes.length > 0 ? namedMakes : findMakes(listModelKeys);
+  return makes.map((make) => make.name).slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Returns the make's models that start with modelText, then those that contain it. */

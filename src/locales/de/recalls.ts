@@ -6,7 +6,7 @@ export const recalls: typeof english = {
   free: 'Gratis',
   form: {
     heading: 'Gibt es Rückrufe?',
-    description: 'Aktuelle Behördendaten aus Deutschland und den USA, kostenlos.',
+    description: 'Gratis, mit amtlichen Daten aus Deutschland und den USA',
     garage: 'Aus deiner Garage',
     submit: 'Rückrufe prüfen',
   },
@@ -18,6 +18,7 @@ export const recalls: typeof english = {
     make_not_listed: 'Marke nicht gelistet',
     model_not_listed: 'Modell nicht gelistet',
   },
+  loading: 'Prüfung läuft …',
   checking: 'wird geprüft …',
   checkedJustNow: 'gerade geprüft',
   checkedAt: 'geprüft am {{time}}',
@@ -26,6 +27,7 @@ export const recalls: typeof english = {
     campaigns_one: '{{count}} Rückruf',
     campaigns_other: '{{count}} Rückrufe',
     noCampaigns: 'Kein Rückruf',
+    loading: 'Wird abgefragt …',
     unavailable: 'Nicht geprüft',
     make_not_listed: 'Marke nicht gelistet',
     model_not_listed: 'Modell nicht gelistet',
@@ -59,8 +61,9 @@ export const recalls: typeof english = {
     message: 'Betroffene Autos können im Stand in Brand geraten. Halte Abstand zu Gebäuden.',
   },
   markets: { de: 'Deutschland', us: 'US-Markt' },
+  filter: { label: 'Markt', all: 'Alle', de: 'Deutschland', us: 'USA' },
   usMarketNote:
-    'Dieser Rückruf gilt für in den USA verkaufte Autos und muss europäische nicht betreffen. Der Text ist das englische Original.',
+    'Dieser Rückruf gilt für in den USA verkaufte Autos und betrifft europäische nicht unbedingt. Der Text ist das englische Original.',
   new: 'Neu',
   matches: { previous_year: 'Im Vorjahr gebaut', related_model: 'Verwandtes Modell' },
   matchNotes: {
@@ -99,6 +102,8 @@ export const recalls: typeof english = {
   coverageNote: 'Die Daten des KBA beginnen {{year}}. Frühere deutsche Rückrufe fehlen.',
   scopeNote: 'Geprüft als {{make}} {{model}}, mit allen Motoren und Ausstattungen.',
   vinNotice: 'Verbindlich ist nur die Abfrage der Fahrgestellnummer (FIN) beim Hersteller.',
+  copyVin: 'Meine FIN kopieren',
+  vinCopied: 'FIN kopiert',
   checkVin: 'FIN bei {{make}} prüfen',
   openKba: 'KBA-Datenbank öffnen',
   attribution:

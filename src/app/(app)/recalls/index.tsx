@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { Keyboard } from 'react-native';
 
+import { ComponentBanner } from '@/components/recalls/component-banner';
 import { GarageRecallLinks } from '@/components/recalls/garage-recall-links';
 import { Button } from '@/components/ui/button';
-import { ResultHeadline } from '@/components/ui/result-headline';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -33,12 +33,14 @@ export default function RecallFormScreen() {
       title={t('recalls.title')}
       footer={<Button label={t('recalls.form.submit')} onPress={submitForm} />}
     >
-      <ResultHeadline
-        icon={ShieldAlert}
-        status="neutral"
-        title={t('recalls.form.heading')}
-        subtitle={t('recalls.form.description')}
-      />
+      <ComponentBanner categories={['fuel_system', 'airbags', 'brakes']}>
+        <Text role="heading" variant="title" tone="onArtwork">
+          {t('recalls.form.heading')}
+        </Text>
+        <Text variant="small" tone="onArtwork">
+          {t('recalls.form.description')}
+        </Text>
+      </ComponentBanner>
       <MakeModelYearFields form={form} onSubmitEditing={submitForm} />
       <GarageRecallLinks />
     </Screen>
