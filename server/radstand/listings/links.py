@@ -59,17 +59,18 @@ def parse_link(link_text: str) -> Link:
     return Link(str(url), portal, portal.find_listing_id(url.path) or parameter_id or None)
 
 
-def list_redirect_targets(link: Link) -> list[Link]:
+def list_redirect_targets(link: Link) -> list[str]:
     """Search engines, web mail and messengers wrap a link in a query parameter of their own."""
     parameters = parse_qsl(link.url.partition("?")[2])
-    return [parse_link(value) for _, value in parameters if value.startswith("http")]
+    return [value for _, value in parameters if value.startswith("http")]
 
 
 def find_link(text: str) -> Link | None:
     """Return the first link to a listing, else the first to a portal, else the first link."""
     matches = LINK_PATTERN.findall(LINK_START_PATTERN.sub(" ", text))[:MAX_LINK_COUNT]
     links = [parse_link(match.rstrip(TRAILING_PUNCTUATION)) for match in matches]
-    links += [target for link in links for target in list_redirect_targets(link)]
+    targets = [target for link in links for target in list_redirect_targets(link)]
+    links += map(parse_link, targets[:MAX_LINK_COUNT])
     return min(links, key=lambda link: (not link.listing_id, not link.portal), default=None)
 
 

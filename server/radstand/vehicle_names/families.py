@@ -3,7 +3,7 @@
 import re
 from functools import cache, lru_cache
 
-from radstand.vehicle_names.makes import MAKES_BY_KEY, Make, find_make
+from radstand.vehicle_names.makes import MAKES_BY_KEY, MAX_MAKE_WORD_COUNT, Make, find_make
 from radstand.vehicle_names.model_aliases import (
     DEFAULT_MODELS,
     DESIGNATION_PATTERNS,
@@ -27,7 +27,6 @@ UNSPACED_PREFIX_PATTERN = re.compile(r"^(CROSS|GRAND|NEW|E)(?=[A-Z]{4})")
 UNSPACED_SUFFIX_PATTERN = re.compile(
     r"(?<=[A-Z]{4})([IVX]+|[A-Z]\d?|MK\d|GT[IDE]?|RS|ST|[CK]OMBI|CABRIO|TURNIER|VARIANT)$"
 )
-MAX_MAKE_WORD_COUNT = 3
 
 
 @lru_cache(maxsize=4096)
@@ -53,7 +52,7 @@ def format_model_name(make: Make | None, model: str) -> str:
 
 
 def split_model_words(make: Make | None, model: str) -> list[str]:
-    """Return the words of model without a leading make and without the engine displacement."""
+    """Return the words of model without a leading make and without IGNORED_TEXT_PATTERN."""
     words = split_words(IGNORED_TEXT_PATTERN.sub(" ", model.strip()))
     for word_count in range(MAX_MAKE_WORD_COUNT, 0, -1):
         key = "".join(words[:word_count])

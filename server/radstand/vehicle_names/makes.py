@@ -11,6 +11,7 @@ COMPANY_SUFFIX_PATTERN = re.compile(
     r"( (AG|GMBH|INC|LTD|SPA|CORP|CORPORATION|COMPANY|GROUP|MOTORS?|AUTO|AUTOMOBILES?|AUTOMOTIVE"
     r"|CARS?|VANS|PKW|NUTZFAHRZEUGE|EUROPE|DEUTSCHLAND|USA|(?<=BMW )[IM]))+$"
 )
+MAX_MAKE_WORD_COUNT = 4
 LETTERS_PATTERN = re.compile(r"[^\W\d_]+")
 
 # The parent or sister make, under which owners, portals and authorities also file a make's cars.
@@ -70,7 +71,7 @@ def find_related_make(make: Make) -> Make | None:
 
 def split_make(text: str) -> tuple[Make, str] | None:
     """Split "Alfa Romeo Giulia", "VW-Golf" or "MG4" into its leading make and the remainder."""
-    for match in reversed(list(LETTERS_PATTERN.finditer(text))):
+    for match in reversed(list(LETTERS_PATTERN.finditer(text))[:MAX_MAKE_WORD_COUNT]):
         if make := MAKES_BY_KEY.get(normalize_name(text[: match.end()])):
             return make, text[match.end() :].strip(" -/,:")
     return None

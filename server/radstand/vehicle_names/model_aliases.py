@@ -15,7 +15,7 @@ DESIGNATION_PATTERNS = {
     "Mercedes-Benz": [
         (r"MARCO ?POLO", "Marco Polo"),
         (r"^(?:AMG |MAYBACH )?([ABCEGRSTVX]) ?\d\d0?(?!\d)", r"\1-Klasse"),
-        (r"^(?:CLASS?E |KLASA )?([ABCEGMRSVX])\b(?! \d{3}| VITO| SPRINTER| CITAN)", r"\1-Klasse"),
+        (r"^(?:[CK]LASS?[EA] )?([ABCEGMRSVX])\b(?! \d{3}| VITO| SPRINTER| CITAN)", r"\1-Klasse"),
         (r"^[2-5]\d0 ?[CT]?E\b(?! \d{3})", "E-Klasse"),
         (r"^\d{3} ?SE[CL]?\b", "S-Klasse"),
         (r"^\d{3} ?(SLK?|CLK?)\b", r"\1"),
@@ -27,7 +27,7 @@ DESIGNATION_PATTERNS = {
     "Mini": [(r"\b(COUNTRYMAN|CLUBMAN|PACEMAN|ACEMAN|CABRIO)", r"\1")],
     "Porsche": [(r"\b(BOXSTER|CAYMAN)\b", r"\1")],
     "Tesla": [(r"^(?:MODELL? ?|M)?([3SXY])(?![A-Z])", r"Model \1")],
-    "VW": [(r"SPORTSVAN", "Golf Sportsvan")],
+    "VW": [(r"SPORTS?VAN", "Golf Sportsvan")],
 }
 
 # The model that is meant by the make's name alone.
@@ -56,6 +56,7 @@ MODEL_ALIASES = {
         "C-Max": ["Focus C-Max"],
         "Mustang Mach-E": ["Mach-E"],
         "Ka": ["StreetKa"],
+        "Tourneo Custom": ["Transit Tourneo Custom"],
         "Transit Custom": ["Nugget", "Transit Nugget"],
     },
     "Hyundai": {"Kona": ["Kauai"]},
@@ -79,6 +80,7 @@ MODEL_ALIASES = {
     },
     "Mitsubishi": {"ASX": ["Outlander Sport"]},
     "Nissan": {"NV200": ["Evalia", "eNV200"]},
+    "Opel": {"Zafira Life": ["Zafira-e Life"]},
     "Peugeot": {
         "208": ["e208", "208e"],
         "308": ["e308"],
