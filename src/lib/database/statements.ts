@@ -39,10 +39,14 @@ export function replaceRows<Table extends SQLiteTable>(
   if (rows.length === 0) return;
   const columns = Object.entries<Column>(getTableColumns(table));
   const names = columns.map(([, column]) => sql.identifier(column.name));
-  const values = columns.map(([key]) => sql`value ->> ${key}`);
+  const values = columns.map((_, index) => `tuple ->> '$[${index}]'`);
+  const tuples = rows.map((row) => columns.map(([key]) => Reflect.get(row, key)));
+  // Materializing the tuples as JSONB parses each one once instead of once per column.
   database.run(sql`
+    with tuples as materialized (
+      select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
     insert or replace into ${table} (${sql.join(names, sql`, `)})
-    select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(rows)})`);
+    select ${sql.raw(values.join(', '))} from tuples`);
   reportTableChange(table);
 }
 
