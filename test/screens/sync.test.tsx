@@ -2,22 +2,43 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { deleteRecords } from '@/lib/sync/records';
 
+import { createAccount } from '../support/dev-api';
+import { createMemoryPhotoFiles } from '../support/memory-photo-files';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
-import { pullRecords } from '../support/seed-records';
+import { pullRecords, seedRecords, seedVehicle } from '../support/seed-records';
 import { createSyncedDevices } from '../sync/test-device';
 
-it('syncs the version that the user keeps in a conflict', async () => {
+it.each([
+  ['Keep this one', 'blue'],
+  ['Keep the other', 'red'],
+])('syncs the version that "%s" selects in a conflict', async (buttonName, paintColor) => {
   const { credentials, phone, tablet } = await createSyncedDevices();
   tablet.editVehicle({ paintColor: 'red' });
   await tablet.runSync();
   phone.editVehicle({ paintColor: 'blue' });
   await renderApp('/sync', credentials, { databaseFiles: phone.files });
 
-  await pressButton('Keep the other');
+  await pressButton(buttonName);
 
   await screen.findByRole('heading', { name: 'Up to date' });
-  expect(await pullRecords(credentials, 'vehicle')).toMatchObject([{ paintColor: 'red' }]);
+  expect(await pullRecords(credentials, 'vehicle')).toMatchObject([{ paintColor }]);
+});
+
+it('counts a pending upload only on the device that has the file', async () => {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials);
+  const photo = { vehicleId, kind: 'vehicle', isUploaded: false } as const;
+  const [localId] = await seedRecords(credentials, 'photo', [photo, photo]);
+  const files = createMemoryPhotoFiles();
+  await files.copyFile(localId!, 'file:///a.jpg');
+
+  await renderApp('/sync', credentials, {
+    openPhotoFiles: () => files,
+    createUploadPart: () => new Promise(() => {}),
+  });
+
+  expect(await screen.findByText(/1 photo isn’t backed up/)).toBeOnTheScreen();
 });
 
 describe('a rejected change', () => {

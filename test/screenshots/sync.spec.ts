@@ -75,6 +75,7 @@ test('a vehicle over the free limit', async ({ page, t }) => {
   await fillField(page, t('vehicleNames.make'), 'Fiat');
   await fillField(page, t('vehicleNames.model'), 'Panda');
   await fillField(page, t('vehicleNames.year'), '2015');
+  await saveScreenshot(page, 'sync-limit-form');
   await pressButton(page, t('common.save'));
   await expect(page.getByText(t('sync.rejection.title'), { exact: true }).last()).toBeVisible();
   await saveScreenshot(page, 'sync-limit-vehicle');

@@ -70,13 +70,18 @@ describe('a vehicle over the free limit', () => {
     return { credentials, phone };
   }
 
-  it('stays on the device together with its records', async () => {
+  it('stays on the device with its records', async () => {
+    const { phone } = await addFourthVehicle();
+
+    expect([phone.getVehicles().length, phone.getCustomFields().length]).toEqual([4, 1]);
+  });
+
+  it('forms one rejection group with its records', async () => {
     const { phone } = await addFourthVehicle();
 
     expect(readRejectionGroups(phone.database)).toMatchObject([
       { reason: 'vehicle_limit_reached', changes: [{ type: 'vehicle' }, { type: 'customField' }] },
     ]);
-    expect([phone.getVehicles().length, phone.getCustomFields().length]).toEqual([4, 1]);
   });
 
   it('syncs with its records after an upgrade', async () => {

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { STATUS_ICONS } from '@/components/ui/notice';
@@ -8,6 +6,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { RejectionGroup } from '@/lib/sync/rejections';
+import { openUnlimitedPlan } from '@/lib/vehicles/navigation';
 import { FREE_VEHICLE_LIMIT } from '@/lib/vehicles/vehicle-limit';
 
 import { ChangeList } from './change-list';
@@ -34,7 +33,7 @@ export function RejectionCard({ group }: { group: RejectionGroup }) {
           label={t('garage.limit.showPlans')}
           variant="secondary"
           compact
-          onPress={() => router.push('/credits?plan=personal_pro')}
+          onPress={openUnlimitedPlan}
         />
       ) : (
         <RejectionActions group={group} />

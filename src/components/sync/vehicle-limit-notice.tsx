@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsOverVehicleLimit } from '@/lib/sync/rejections';
+import { openUnlimitedPlan } from '@/lib/vehicles/navigation';
 import { FREE_VEHICLE_LIMIT } from '@/lib/vehicles/vehicle-limit';
 
 export function VehicleLimitNotice({ vehicleId }: { vehicleId: string }) {
@@ -19,11 +19,7 @@ export function VehicleLimitNotice({ vehicleId }: { vehicleId: string }) {
         limit: FREE_VEHICLE_LIMIT,
       })}
     >
-      <Button
-        label={t('garage.limit.showPlans')}
-        compact
-        onPress={() => router.push('/credits?plan=personal_pro')}
-      />
+      <Button label={t('garage.limit.showPlans')} compact onPress={openUnlimitedPlan} />
     </Notice>
   );
 }

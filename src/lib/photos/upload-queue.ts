@@ -18,20 +18,26 @@ const REJECTION_CODES: AppErrorCode[] = [
   'photo_limit_reached',
 ];
 
-/** Uploads the file of each photo whose record has reached the server, oldest first. */
+/** The photos of which the server has the record but not the file, oldest first. */
+export function readPendingPhotoIds(database: Database): string[] {
+  const isPending = and(eq(photos.isUploaded, false), eq(photos.syncState, 'synced'));
+  return getIds(
+    database
+      .select({ id: photos.id })
+      .from(photos)
+      .where(isPending)
+      .orderBy(photos.createdAt)
+      .all(),
+  );
+}
+
 export async function uploadPendingPhotos(
   database: Database,
   files: PhotoFiles,
   uploadFile: (photoId: string, uri: string) => Promise<void>,
 ): Promise<void> {
-  const pendingPhotos = database
-    .select({ id: photos.id })
-    .from(photos)
-    .where(and(eq(photos.isUploaded, false), eq(photos.syncState, 'synced')))
-    .orderBy(photos.createdAt)
-    .all();
-
-  for (const { id } of pendingPhotos) {
+  const pendingIds = readPendingPhotoIds(database);
+  for (const id of pendingIds) {
     const uri = await files.findUri(id);
     // Without a file here, the upload is another device's.
     if (uri === null) continue;
@@ -49,5 +55,5 @@ export async function uploadPendingPhotos(
     eq(photos.kind, 'damage'),
     notInArray(photos.vehicleId, accessibleIds),
   );
-  deleteRows(database, photos, and(isAnyOf(photos.id, getIds(pendingPhotos)), isInaccessible));
+  deleteRows(database, photos, and(isAnyOf(photos.id, pendingIds), isInaccessible));
 }

@@ -12,3 +12,8 @@ export function openVehicleEditor(vehicleId: string): void {
 export function openCustomFieldForm(vehicleId: string, fieldId?: string): void {
   router.push({ pathname: '/vehicles/[vehicleId]/custom-field', params: { vehicleId, fieldId } });
 }
+
+/** Preselects the cheapest plan without a vehicle limit. */
+export function openUnlimitedPlan(): void {
+  router.push('/credits?plan=personal_pro');
+}
