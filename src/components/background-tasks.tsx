@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
 import { useAutomaticFleetRefresh } from '@/lib/fleet/use-fleet-query';
@@ -7,8 +9,7 @@ import { usePhotoFileSync } from '@/lib/photos/use-photo-file-sync';
 import { usePendingResearchSync } from '@/lib/research/use-pending-research-sync';
 import { useAutomaticSync } from '@/lib/sync/use-automatic-sync';
 
-/** Work that runs for as long as an account is signed in, whichever screen is open. */
-export function BackgroundTasks() {
+function RunningTasks() {
   useAutomaticFleetRefresh();
   useAutomaticSync();
   usePendingResearchSync();
@@ -18,4 +19,10 @@ export function BackgroundTasks() {
   useSupersededSpotDeletion();
   useUnfinishedPurchaseDelivery();
   return null;
+}
+
+/** Work that starts after the first screen has rendered, and runs until the account signs out. */
+export function BackgroundTasks() {
+  const isStarted = useDeferredValue(true, false);
+  return isStarted && <RunningTasks />;
 }

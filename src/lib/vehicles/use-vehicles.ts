@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { AccessRole } from '@/lib/api/generated';
 import type { Database } from '@/lib/database/database';
@@ -13,15 +13,24 @@ export type Vehicle = typeof vehicles.$inferSelect & {
   role: AccessRole;
 };
 
-export function readVehicles(database: Database): Vehicle[] {
+const FIELDS: Record<keyof Vehicle, SQLWrapper> = {
+  ...getTableColumns(vehicles),
+  isSold: sql`json(iif(${vehicles.isSold}, 'true', 'false'))`,
+  highestMileageKm,
   // A vehicle without a cursor has not synced yet.
-  const role = sql<AccessRole>`coalesce(${cursors.role}, 'owner')`;
+  role: sql`coalesce(${cursors.role}, 'owner')`,
+};
+
+/** Each row is read as one JSON text, because converting its columns one by one is slower. */
+export function readVehicles(database: Database): Vehicle[] {
+  const members = Object.entries(FIELDS).map(([name, value]) => sql`${name}, ${value}`);
   return database
-    .select({ ...getTableColumns(vehicles), highestMileageKm, role })
+    .select({ json: sql<string>`json_object(${sql.join(members, sql`, `)})` })
     .from(vehicles)
     .leftJoin(cursors, eq(cursors.spaceId, vehicles.id))
     .orderBy(vehicles.createdAt, vehicles.id)
-    .all();
+    .all()
+    .map(({ json }) => JSON.parse(json) as Vehicle);
 }
 
 /** All vehicles, also sold ones, oldest first. */
