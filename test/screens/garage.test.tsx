@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { getToday } from '@/lib/dates/calendar-date';
 import { openVehicleForm } from '@/lib/vehicles/vehicle-draft';
 
 import { createAccount } from '../support/dev-api';
+import { buildDiaryEntry, buildMaintenanceItem } from '../support/diary-records';
 import { renderApp } from '../support/render-app';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
 import { pressButton } from '../support/screen-actions';
@@ -33,6 +35,30 @@ it('opens the profile from a tile', async () => {
   await pressButton(/VW Golf 1.4 TSI/);
 
   expect(await screen.findByText('0603 / BVM')).toBeOnTheScreen();
+});
+
+it('shows the costs of the last 12 months for a single vehicle', async () => {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials);
+  await seedRecords(credentials, 'diaryEntry', [
+    buildDiaryEntry(vehicleId, { date: getToday(), amountCents: 12_000 }),
+    buildDiaryEntry(vehicleId, { date: '2020-01-01', amountCents: 5000 }),
+  ]);
+
+  await renderApp('/', credentials);
+
+  expect(await screen.findByText('€120.00')).toBeOnTheScreen();
+});
+
+it('opens the maintenance tab from a due item in the garage', async () => {
+  const credentials = await createAccount();
+  const item = buildMaintenanceItem(await seedVehicle(credentials), { dueDate: '2020-03-01' });
+  await seedRecords(credentials, 'maintenanceItem', [item]);
+  await renderApp('/', credentials);
+
+  await pressButton(/1 Mar 2020/);
+
+  expect(await screen.findByRole('tab', { name: 'Maintenance' })).toBeSelected();
 });
 
 it('explains the limit of the free plan at three vehicles', async () => {

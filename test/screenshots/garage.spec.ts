@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { getToday } from '@/lib/dates/calendar-date';
+
 import { createAccount } from '../support/dev-api';
+import { buildDiaryEntry, buildMaintenanceItem } from '../support/diary-records';
 import { choosePhotos, denyCamera } from '../support/photos';
 import { expect, fillField, openApp, pressButton, test } from '../support/playwright';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
@@ -48,10 +51,29 @@ test('garage', async ({ page, t }) => {
   await saveScreenshot(page, 'vehicle-sold');
 });
 
+test('garage with one vehicle, then two', async ({ page }) => {
+  const credentials = await createAccount();
+  const vehicleId = await seedVehicle(credentials, SAMPLE_VEHICLES[0]);
+  const entry = buildDiaryEntry(vehicleId, { date: getToday(), amountCents: 276_040 });
+  const item = buildMaintenanceItem(vehicleId, { dueKm: 90_000 });
+  await seedRecords(credentials, 'diaryEntry', [entry]);
+  await seedRecords(credentials, 'maintenanceItem', [item]);
+  await openApp(page, '/', credentials);
+  await expect(page.getByText('M RS 417')).toBeVisible();
+  await saveScreenshot(page, 'garage-single');
+
+  await seedVehicle(credentials, { ...SAMPLE_VEHICLES[1], inspectionDue: null });
+  await page.reload();
+  await expect(page.getByText('M KL 2081')).toBeVisible();
+  await saveScreenshot(page, 'garage-pair');
+});
+
 test('garage before the first sync', async ({ page, context, t }) => {
   await page.route('**/sync', () => {});
-  await openApp(page, '/', await createAccount());
+  await openApp(page, '/vehicles/not-synced-yet', await createAccount());
   await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await saveScreenshot(page, 'vehicle-loading');
+  await pressButton(page, t('common.back'));
   await saveScreenshot(page, 'garage-loading');
 
   await context.setOffline(true);
@@ -62,9 +84,15 @@ test('garage before the first sync', async ({ page, context, t }) => {
 test('vehicle limit', async ({ page, t }) => {
   const credentials = await createAccount();
   for (const values of SAMPLE_VEHICLES.slice(0, 3)) await seedVehicle(credentials, values);
+  const soldId = await seedVehicle(credentials, { isSold: true });
   await openApp(page, '/vehicles/add', credentials);
   await expect(page.getByText(t('garage.limit.title'))).toBeVisible();
   await saveScreenshot(page, 'garage-limit');
+
+  await page.goto(`/vehicles/${soldId}`);
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('profile.sold.undo'));
+  await saveScreenshot(page, 'vehicle-limit');
 });
 
 test('adding a vehicle', async ({ page, context, t }) => {
@@ -107,6 +135,10 @@ test('vehicle profile', async ({ page, t }) => {
 
   await pressButton(page, t('common.moreActions'));
   await saveScreenshot(page, 'vehicle-menu');
+  await pressButton(page, t('profile.sold.action'));
+  await saveScreenshot(page, 'vehicle-sell');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.moreActions'));
   await pressButton(page, t('profile.delete.action'));
   await saveScreenshot(page, 'vehicle-delete');
   await pressButton(page, t('common.cancel'));
@@ -114,8 +146,12 @@ test('vehicle profile', async ({ page, t }) => {
   await pressButton(page, /Tyre size/);
   await saveScreenshot(page, 'vehicle-custom-field');
   await pressButton(page, t('common.back'));
-  await pressButton(page, t('common.back'));
-  await saveScreenshot(page, 'garage-single');
+
+  await pressButton(page, t('common.edit'));
+  await fillField(page, t('vehicleNames.year'), '17');
+  await fillField(page, t('vehicles.fields.vin'), 'WVWZZZAUZHW12345O');
+  await pressButton(page, t('common.save'));
+  await saveScreenshot(page, 'vehicle-edit-errors');
 });
 
 test('photos', async ({ page, context, t }) => {
@@ -134,6 +170,9 @@ test('photos', async ({ page, context, t }) => {
   await choosePhotos(page, t('photoInput.sources.gallery'));
   await page.getByText(t('photos.notUploaded')).click();
   await saveScreenshot(page, 'photo-viewer');
+  await pressButton(page, t('photos.delete.action'));
+  await saveScreenshot(page, 'photo-viewer-delete');
+  await pressButton(page, t('common.cancel'));
 
   await pressButton(page, t('photos.useAsCover'));
   await pressButton(page, t('common.back'));

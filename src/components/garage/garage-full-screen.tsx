@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { VehicleGroupBanner } from '@/components/artwork/vehicle-group-banner';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
@@ -11,6 +9,7 @@ import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatMakeModelYear } from '@/lib/vehicle-names/make-model-year';
 import { getVehicleName } from '@/lib/vehicles/names';
+import { openUnlimitedPlan, openVehicle } from '@/lib/vehicles/navigation';
 import { FREE_VEHICLE_LIMIT, useCountedVehicles } from '@/lib/vehicles/vehicle-limit';
 
 export function GarageFullScreen() {
@@ -19,12 +18,7 @@ export function GarageFullScreen() {
   return (
     <Screen
       title={t('garage.addVehicle')}
-      footer={
-        <Button
-          label={t('garage.limit.showPlans')}
-          onPress={() => router.push('/credits?plan=personal_pro')}
-        />
-      }
+      footer={<Button label={t('garage.limit.showPlans')} onPress={openUnlimitedPlan} />}
     >
       <VehicleGroupBanner title={t('garage.limit.title')}>
         <Text variant="small" tone="onArtwork">
@@ -42,7 +36,7 @@ export function GarageFullScreen() {
               leading={<VehicleThumbnail vehicle={vehicle} />}
               title={getVehicleName(vehicle)}
               subtitle={formatMakeModelYear(vehicle)}
-              onPress={() => router.push(`/vehicles/${vehicle.id}`)}
+              onPress={() => openVehicle(vehicle.id)}
             />
           ))}
         </List>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { InspectionSticker } from '@/components/artwork/inspection-sticker';
@@ -19,7 +20,14 @@ import { VehicleBadge } from './vehicle-badge';
 // React Native ignores minimumFontScale, so a longer name would shrink until it is unreadable.
 const MAX_FITTED_NAME_LENGTH = 16;
 
-export function VehicleTile({ vehicle, layout }: { vehicle: Vehicle; layout: PictureLayout }) {
+interface VehicleTileProps {
+  vehicle: Vehicle;
+  layout: PictureLayout;
+  /** Shown beside the caption. */
+  accessory?: ReactNode;
+}
+
+export function VehicleTile({ vehicle, layout, accessory }: VehicleTileProps) {
   const { formatMileage } = useLocale();
   const { inspectionDue, plate, highestMileageKm } = vehicle;
   const name = vehicle.nickname ?? vehicle.model;
@@ -52,17 +60,20 @@ export function VehicleTile({ vehicle, layout }: { vehicle: Vehicle; layout: Pic
         </Row>
         {plate !== null && <NumberPlate plate={plate} />}
       </VehiclePicture>
-      <Column gap="xs">
-        <Text variant="label" numberOfLines={2}>
-          {getModelName(vehicle)}
-        </Text>
-        {highestMileageKm !== null && (
-          <Text variant="caption" tone="muted">
-            {formatMileage(highestMileageKm)}
+      <Row gap="md" align="flex-start">
+        <Column gap="xs" grow>
+          <Text variant="label" numberOfLines={3}>
+            {getModelName(vehicle)}
           </Text>
-        )}
-        <VehicleBadge vehicle={vehicle} />
-      </Column>
+          {highestMileageKm !== null && (
+            <Text variant="caption" tone="muted">
+              {formatMileage(highestMileageKm)}
+            </Text>
+          )}
+          <VehicleBadge vehicle={vehicle} />
+        </Column>
+        {accessory}
+      </Row>
     </Touchable>
   );
 }

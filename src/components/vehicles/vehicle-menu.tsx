@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -16,7 +15,7 @@ import { useEditableOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useRecordDeletion, useRecordUpdate } from '@/lib/sync/use-record-mutations';
 import { getVehicleName } from '@/lib/vehicles/names';
-import { openVehicleEditor } from '@/lib/vehicles/navigation';
+import { openUnlimitedPlan, openVehicleEditor } from '@/lib/vehicles/navigation';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 import { FREE_VEHICLE_LIMIT, useIsVehicleLimitReached } from '@/lib/vehicles/vehicle-limit';
 
@@ -48,7 +47,7 @@ export function VehicleMenu({ vehicle }: { vehicle: Vehicle }) {
 
   function openPlans() {
     closeDialog();
-    router.push('/credits?plan=personal_pro');
+    openUnlimitedPlan();
   }
 
   const moveAction = {

@@ -19,6 +19,10 @@ export const URGENCY_STATUSES: Record<Urgency, Status> = {
 };
 
 export interface DueItem {
+  kind: 'inspection' | 'insurance' | 'maintenance' | 'audit';
+  title: string;
+  dueText: string;
+  /** A short form of title and dueText, for a badge. */
   label: string;
   urgency: Urgency;
   /** An estimate for an item that is due at a mileage. */
@@ -40,19 +44,35 @@ export function formatShortDueDate(
 }
 
 function buildInspectionItem(dueDate: CalendarDate, today: CalendarDate, locale: Locale): DueItem {
+  const { t, formatDate } = locale;
   const urgency = getInspectionUrgency(dueDate, today);
-  const date = locale.formatDate(dueDate, 'shortMonthYear');
-  return { label: locale.t(`garage.inspectionDue.${urgency}`, { date }), urgency, dueDate };
+  return {
+    kind: 'inspection',
+    title: t('garage.upcoming.inspection'),
+    dueText: formatDate(dueDate, 'monthYear'),
+    label: t(`garage.inspectionDue.${urgency}`, { date: formatDate(dueDate, 'shortMonthYear') }),
+    urgency,
+    dueDate,
+  };
+}
+
+function getInsuranceUrgency(remainingDays: number): Urgency {
+  if (remainingDays < 0) return 'overdue';
+  return remainingDays <= INSURANCE_WARNING_DAYS ? 'soon' : 'later';
 }
 
 function buildInsuranceItem(dueDate: CalendarDate, today: CalendarDate, locale: Locale): DueItem {
-  const dayCount = countDaysBetween(today, dueDate);
-  if (dayCount < 0) {
-    return { label: locale.t('garage.insuranceOverdue'), urgency: 'overdue', dueDate };
-  }
-  const date = formatShortDueDate(dueDate, dayCount, locale);
-  const urgency = dayCount <= INSURANCE_WARNING_DAYS ? 'soon' : 'later';
-  return { label: locale.t('garage.insuranceDue', { date }), urgency, dueDate };
+  const { t, formatDate } = locale;
+  const remainingDays = countDaysBetween(today, dueDate);
+  const date = formatShortDueDate(dueDate, remainingDays, locale);
+  return {
+    kind: 'insurance',
+    title: t('garage.upcoming.insurance'),
+    dueText: formatDate(dueDate),
+    label: t(remainingDays < 0 ? 'garage.insuranceOverdue' : 'garage.insuranceDue', { date }),
+    urgency: getInsuranceUrgency(remainingDays),
+    dueDate,
+  };
 }
 
 export function buildProfileDueItems(
@@ -66,11 +86,11 @@ export function buildProfileDueItems(
   return items;
 }
 
-/** Returns the most urgent item, and the earliest of equally urgent ones. */
-export function findNextDueItem(items: DueItem[]): DueItem | undefined {
+/** Sorts by urgency, then by dueDate. */
+export function sortDueItems(items: DueItem[]): DueItem[] {
   return [...items].sort(
     (first, second) =>
       URGENCY_ORDER.indexOf(first.urgency) - URGENCY_ORDER.indexOf(second.urgency) ||
       first.dueDate.localeCompare(second.dueDate),
-  )[0];
+  );
 }

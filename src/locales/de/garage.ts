@@ -13,6 +13,15 @@ export const garage: typeof english = {
   },
   insuranceDue: 'Versicherung {{date}}',
   insuranceOverdue: 'Versicherung überfällig',
+  recentCosts: 'Kosten, 12 Monate',
+  actions: { logCosts: 'Kosten eintragen', logMileage: 'km-Stand eintragen' },
+  upcoming: {
+    title: 'Das steht an',
+    inspection: 'HU',
+    insurance: 'Versicherung',
+    soon: 'Bald fällig',
+    overdue: 'Überfällig',
+  },
   empty: {
     title: 'Leg dein erstes Fahrzeug\u00a0an',
     description: 'Marke, Modell und Baujahr genügen.',

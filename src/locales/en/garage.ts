@@ -10,6 +10,15 @@ export const garage = {
   },
   insuranceDue: 'Insurance {{date}}',
   insuranceOverdue: 'Insurance overdue',
+  recentCosts: 'Costs, 12 months',
+  actions: { logCosts: 'Log costs', logMileage: 'Log mileage' },
+  upcoming: {
+    title: 'Coming up',
+    inspection: 'Inspection',
+    insurance: 'Insurance',
+    soon: 'Due soon',
+    overdue: 'Overdue',
+  },
   empty: {
     title: 'Add your first vehicle',
     description: 'Make, model and year are all it takes.',

@@ -4,9 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { CreditBadge } from '@/components/credits/credit-badge';
 import { FleetGarage } from '@/components/fleet/fleet-garage';
 import { GarageScopeSwitch } from '@/components/fleet/garage-scope-switch';
-import { InvitationCards } from '@/components/fleet/invitation-cards';
-import { EmptyGarage } from '@/components/garage/empty-garage';
-import { VehicleGrid } from '@/components/garage/vehicle-grid';
+import { PersonalGarage } from '@/components/garage/personal-garage';
 import { SyncIndicator } from '@/components/sync/sync-indicator';
 import { IconButton } from '@/components/ui/icon-button';
 import { TabScreen } from '@/components/ui/tab-screen';
@@ -26,16 +24,9 @@ export default function GarageScreen() {
   const vehicles = useVehicles().filter(
     (vehicle) => isFleetVehicle(vehicle) === (scope === 'fleet'),
   );
-  const hasGrid = vehicles.length > 0 && organization?.role !== 'driver';
-  const invitations = !!fleet?.invitations.length && <InvitationCards />;
-  const personalGarage = hasGrid ? (
-    <VehicleGrid vehicles={vehicles}>{invitations}</VehicleGrid>
-  ) : (
-    <>
-      {invitations}
-      <EmptyGarage />
-    </>
-  );
+  const hasGrid = organization
+    ? organization.role === 'admin' && vehicles.length > 0
+    : vehicles.length > 1;
   return (
     <TabScreen
       title={t('common.tabs.garage')}
@@ -46,7 +37,7 @@ export default function GarageScreen() {
         <>
           <SyncIndicator />
           <CreditBadge />
-          {hasGrid && (scope === 'personal' || addsToFleet) && (
+          {vehicles.length > 0 && (scope === 'personal' || addsToFleet) && (
             <IconButton
               icon={Plus}
               label={t('garage.addVehicle')}
@@ -60,7 +51,7 @@ export default function GarageScreen() {
       {organization ? (
         <FleetGarage organization={organization} vehicles={vehicles} />
       ) : (
-        personalGarage
+        <PersonalGarage vehicles={vehicles} />
       )}
     </TabScreen>
   );
