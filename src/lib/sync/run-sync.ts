@@ -9,6 +9,7 @@ import { waitForBatchedTransaction } from '@/lib/database/batched-transaction';
 import type { Database } from '@/lib/database/database';
 import { cursors, installation } from '@/lib/database/schema/sync';
 import { isAnyOf, updateRows } from '@/lib/database/statements';
+import { deferTableChanges } from '@/lib/database/table-changes';
 
 import { applyResponse } from './apply-response';
 import { computeCursorDigest } from './cursor-digest';
@@ -70,7 +71,8 @@ async function exchangePage(
     recoverFromServerRestore(database, response.epoch);
     return true;
   }
-  applyResponse(database, request.cursors, changes, response);
+  // Otherwise, every active local query would run again after each page.
+  deferTableChanges(() => applyResponse(database, request.cursors, changes, response));
   return request.spaceIds ? hasServerChanges(database, response) : response.hasMore;
 }
 
