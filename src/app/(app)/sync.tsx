@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useConflicts } from '@/lib/sync/conflicts';
@@ -31,30 +30,27 @@ export default function SyncScreen() {
       onPress={requestSync}
     />
   );
-  const statusSections = (
-    <Column gap="xl">
-      <SyncSummary />
-      {conflicts.length > 0 && (
-        <Section title={t('sync.conflict.title')}>
-          {conflicts.map((conflict) => (
-            <ConflictCard key={conflict.id} conflict={conflict} />
-          ))}
-        </Section>
-      )}
-      {rejectionGroups.length > 0 && (
-        <Section title={t('sync.rejection.title')}>
-          {rejectionGroups.map((group) => (
-            <RejectionCard key={group.key} group={group} />
-          ))}
-        </Section>
-      )}
-      <QueuedChangesSection />
-    </Column>
-  );
-
   return (
-    <Screen title={t('sync.title')} footer={syncButton} width="wide">
-      <SplitLayout primary={statusSections} secondary={<OfflineRecordsSection />} />
+    <Screen title={t('sync.title')} footer={syncButton}>
+      <Column gap="xl">
+        <SyncSummary />
+        {conflicts.length > 0 && (
+          <Section title={t('sync.conflict.title')}>
+            {conflicts.map((conflict) => (
+              <ConflictCard key={conflict.id} conflict={conflict} />
+            ))}
+          </Section>
+        )}
+        {rejectionGroups.length > 0 && (
+          <Section title={t('sync.rejection.title')}>
+            {rejectionGroups.map((group) => (
+              <RejectionCard key={group.key} group={group} />
+            ))}
+          </Section>
+        )}
+        <QueuedChangesSection />
+        <OfflineRecordsSection />
+      </Column>
     </Screen>
   );
 }

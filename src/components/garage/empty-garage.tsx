@@ -4,6 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet } from 'react-native';
 
 import { VehiclePicture } from '@/components/artwork/vehicle-picture';
 import { Button } from '@/components/ui/button';
@@ -12,12 +13,13 @@ import { IconPlate } from '@/components/ui/icon-plate';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Skeleton } from '@/components/ui/skeleton';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
+import { sizes } from '@/theme/sizes';
 
+const SKELETON_COUNT = 4;
 const SKELETON_HEIGHTS = [206, 56];
 const BENEFITS = [
   { name: 'reminders', icon: BellRing },
@@ -31,43 +33,42 @@ export function EmptyGarage() {
   if (firstSyncStatus === 'pending') {
     return (
       <TileGrid>
-        <Skeleton heights={SKELETON_HEIGHTS} />
-        <Skeleton heights={SKELETON_HEIGHTS} />
+        {Array.from({ length: SKELETON_COUNT }, (_, index) => (
+          <Skeleton key={index} heights={SKELETON_HEIGHTS} />
+        ))}
       </TileGrid>
     );
   }
 
   return (
-    <>
+    <Column gap="lg" style={styles.content}>
       {firstSyncStatus === 'failed' && <Notice icon={WifiOff} message={t('garage.notLoaded')} />}
-      <SplitLayout
-        primary={
-          <VehiclePicture vehicle={{ bodyType: 'hatchback', paintColor: 'blue' }} layout="wide" />
-        }
-        secondary={
-          <Column gap="xl">
-            <Column gap="xs">
-              <Text role="heading" variant="title">
-                {t('garage.empty.title')}
-              </Text>
-              <Text tone="muted">{t('garage.empty.description')}</Text>
-            </Column>
-            <Button
-              label={t('garage.addVehicle')}
-              icon={Plus}
-              onPress={() => router.push('/vehicles/add')}
-            />
-            <Column gap="md">
-              {BENEFITS.map(({ name, icon }) => (
-                <Row key={name} gap="md">
-                  <IconPlate icon={icon} />
-                  <Text variant="label">{t(`garage.empty.${name}`)}</Text>
-                </Row>
-              ))}
-            </Column>
-          </Column>
-        }
-      />
-    </>
+      <VehiclePicture vehicle={{ bodyType: 'hatchback', paintColor: 'blue' }} layout="wide" />
+      <Column gap="xl">
+        <Column gap="xs">
+          <Text role="heading" variant="title">
+            {t('garage.empty.title')}
+          </Text>
+          <Text tone="muted">{t('garage.empty.description')}</Text>
+        </Column>
+        <Button
+          label={t('garage.addVehicle')}
+          icon={Plus}
+          onPress={() => router.push('/vehicles/add')}
+        />
+        <Column gap="md">
+          {BENEFITS.map(({ name, icon }) => (
+            <Row key={name} gap="md">
+              <IconPlate icon={icon} />
+              <Text variant="label">{t(`garage.empty.${name}`)}</Text>
+            </Row>
+          ))}
+        </Column>
+      </Column>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { alignSelf: 'center', width: '100%', maxWidth: sizes.dialogWidth },
+});

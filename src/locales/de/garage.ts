@@ -38,12 +38,12 @@ export const garage: typeof english = {
   limit: {
     title: 'Deine Garage ist voll',
     description:
-      'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge; verkaufte zählen nicht mit. Mit Personal Pro gibt es kein Limit.',
+      'Im kostenlosen Tarif ist Platz für {{limit}}\u00a0Fahrzeuge; verkaufte zählen nicht mit. Mit Personal Pro gibt es kein Limit.',
     soldTitle: 'Eins davon verkauft?',
     soldHint: 'Öffne es und markiere es als verkauft. Die Historie bleibt.',
     deviceOnly:
-      'Im kostenlosen Tarif ist Platz für {{limit}} Fahrzeuge. Dieses bleibt nur auf diesem Gerät, bis du den Tarif wechselst oder ein anderes als verkauft markierst.',
-    badge: 'Nur auf diesem Gerät',
+      'Im kostenlosen Tarif ist Platz für {{limit}}\u00a0Fahrzeuge. Dieses bleibt nur auf diesem Gerät, bis du den Tarif wechselst oder ein anderes als verkauft markierst.',
+    badge: 'Nur lokal',
     showPlans: 'Tarife ansehen',
   },
 };

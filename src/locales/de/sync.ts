@@ -89,7 +89,7 @@ export const sync: typeof english = {
       vehicle_limit_reached: {
         title: 'Deine Garage ist voll',
         message:
-          'Der kostenlose Tarif synchronisiert {{limit}} Fahrzeuge. Dieses folgt samt Einträgen von selbst, sobald du den Tarif wechselst oder ein anderes als verkauft markierst.',
+          'Der kostenlose Tarif synchronisiert {{limit}}\u00a0Fahrzeuge. Dieses folgt samt Einträgen von selbst, sobald du den Tarif wechselst oder ein anderes als verkauft markierst.',
       },
       plan_lapsed: {
         title: 'Das Abo des Fuhrparks ist abgelaufen',

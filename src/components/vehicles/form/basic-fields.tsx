@@ -1,10 +1,16 @@
+import { FormMileageField } from '@/components/forms/form-mileage-field';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Section } from '@/components/ui/section';
 import { MakeModelYearFields } from '@/components/vehicle-names/make-model-year-fields';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { VehicleFormApi } from '@/lib/vehicles/vehicle-schema';
 
-export function BasicFields({ form }: { form: VehicleFormApi }) {
+interface BasicFieldsProps {
+  form: VehicleFormApi;
+  lastMileageKm: number | null;
+}
+
+export function BasicFields({ form, lastMileageKm }: BasicFieldsProps) {
   const { t } = useLocale();
   return (
     <Section title={t('garage.vehicle')} gap="lg">
@@ -25,12 +31,11 @@ export function BasicFields({ form }: { form: VehicleFormApi }) {
         autoCorrect={false}
         optional
       />
-      <FormTextField
+      <FormMileageField
         control={form.control}
         name="mileageKm"
         label={t('vehicles.fields.mileageKm')}
-        unit="km"
-        inputMode="numeric"
+        lastMileageKm={lastMileageKm}
         optional
       />
     </Section>

@@ -29,6 +29,8 @@ import { TechnicalFields } from './technical-fields';
 interface VehicleFormProps {
   title: string;
   draft: VehicleDraft;
+  /** A diary entry or a trip can make it higher than the reading that the form edits. */
+  lastMileageKm?: number | null;
   /** Shows HSN and TSN first, and fills in make and model from them. */
   startsWithTypeCode?: boolean;
   /** Stores the values and leaves the screen. */
@@ -40,6 +42,7 @@ interface VehicleFormProps {
 export function VehicleForm({
   title,
   draft,
+  lastMileageKm = null,
   startsWithTypeCode,
   onSave,
   children,
@@ -82,7 +85,7 @@ export function VehicleForm({
               <TypeCodeLookup form={form} />
             </Column>
           )}
-          <BasicFields form={form} />
+          <BasicFields form={form} lastMileageKm={lastMileageKm} />
           <DueDateFields form={form} />
           <AppearanceFields form={form} />
           <TechnicalFields form={form} hasTypeCode={!startsWithTypeCode} />

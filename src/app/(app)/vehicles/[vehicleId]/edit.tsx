@@ -26,6 +26,7 @@ export default function EditVehicleScreen() {
     <VehicleForm
       title={t('profile.edit')}
       draft={{ values: originalVehicle }}
+      lastMileageKm={originalVehicle.highestMileageKm}
       onSave={saveVehicle}
     />
   );
