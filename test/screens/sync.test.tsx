@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { addPhoto } from '@/lib/photos/local-photos';
 import { deleteRecords } from '@/lib/sync/records';
 
-import { createAccount } from '../support/dev-api';
 import { createMemoryPhotoFiles } from '../support/memory-photo-files';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
-import { pullRecords, seedRecords, seedVehicle } from '../support/seed-records';
+import { pullRecords, seedRecords } from '../support/seed-records';
 import { createSyncedDevices } from '../sync/test-device';
 
 it.each([
@@ -26,14 +26,13 @@ it.each([
 });
 
 it('counts a pending upload only on the device that has the file', async () => {
-  const credentials = await createAccount();
-  const vehicleId = await seedVehicle(credentials);
-  const photo = { vehicleId, kind: 'vehicle', isUploaded: false } as const;
-  const [localId] = await seedRecords(credentials, 'photo', [photo, photo]);
+  const { credentials, vehicleId, phone } = await createSyncedDevices();
   const files = createMemoryPhotoFiles();
-  await files.copyFile(localId!, 'file:///a.jpg');
+  await addPhoto(phone.database, files, { vehicleId, kind: 'vehicle', sourceUri: 'file:///a.jpg' });
+  await seedRecords(credentials, 'photo', [{ vehicleId, kind: 'vehicle', isUploaded: false }]);
 
   await renderApp('/sync', credentials, {
+    databaseFiles: phone.files,
     openPhotoFiles: () => files,
     createUploadPart: () => new Promise(() => {}),
   });

@@ -7,7 +7,6 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { type Photo, usePhotoUri } from '@/lib/photos/use-photos';
-import { spacing } from '@/theme/spacing';
 import { useColors } from '@/theme/use-theme';
 
 interface PhotoImageProps {
@@ -48,5 +47,5 @@ export function PhotoImage({ photo, contentFit }: PhotoImageProps) {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { ...StyleSheet.absoluteFill, justifyContent: 'center', padding: spacing.md },
+  placeholder: { flex: 1, justifyContent: 'center' },
 });
