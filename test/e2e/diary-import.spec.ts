@@ -41,7 +41,7 @@ async function undoImport(page: Page) {
   await pressButton(page, 'Remove 2 entries');
 }
 
-test('the preview shows the count, the total and the period', async ({ page }) => {
+test('the preview summarizes the readable rows', async ({ page }) => {
   await openPreview(page, FILE_LINES);
 
   await expect(page.getByRole('heading', { name: '2 new entries' })).toBeVisible();

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../support/dev-api';
 import { buildDiaryEntry } from '../support/diary-records';
+import { seedFleet } from '../support/fleet';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
 import { seedRecords, seedVehicle } from '../support/seed-records';
@@ -39,4 +40,14 @@ it('opens the share sheet with the CSV export', async () => {
       expect.stringContaining('Clutch'),
     ),
   );
+});
+
+it('offers a driver no CSV menu', async () => {
+  const { driver, vehicleId } = await seedFleet();
+  await seedRecords(driver, 'diaryEntry', [buildDiaryEntry(vehicleId, { note: 'Clutch' })]);
+
+  await renderApp(`/vehicles/${vehicleId}?tab=diary`, driver);
+  await screen.findByText('Clutch');
+
+  expect(screen.queryByRole('button', { name: 'CSV' })).not.toBeOnTheScreen();
 });

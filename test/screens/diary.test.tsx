@@ -53,7 +53,7 @@ it('opens the share sheet with the vehicle PDF', async () => {
   );
 });
 
-it('counts the purchase toward the total but not toward the cost per km', async () => {
+it('leaves the purchase out of the cost per km only', async () => {
   await renderVehicleTab('diary', PURCHASE_AND_REPAIR);
 
   expect(await screen.findByLabelText('Total: €15,800.00')).toBeOnTheScreen();

@@ -44,6 +44,7 @@ test('workshop visit', async ({ page, t }) => {
   await fillField(page, t('maintenance.booking.workshop'), 'Autohaus Muster');
   await saveScreenshot(page, 'maintenance-booking');
   await pressButton(page, t('common.save'));
+  await expect(page.getByText(t('maintenance.booked.title'))).toBeVisible();
   await saveScreenshot(page, 'maintenance-booked');
 
   await pressButton(page, t('maintenance.booked.finish'));
@@ -65,6 +66,7 @@ test('first item', async ({ page, t }) => {
   await fillField(page, t('maintenance.form.dueKm'), '80000');
   await saveScreenshot(page, 'maintenance-form');
   await pressButton(page, t('common.save'));
+  await expect(page.getByText(t('maintenance.proposed.title'))).toBeVisible();
   await saveScreenshot(page, 'maintenance-overdue');
 });
 

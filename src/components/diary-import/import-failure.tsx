@@ -6,6 +6,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { AppErrorCode } from '@/lib/api/error-code';
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { ExampleTable } from './example-table';
+
 const FILE_ERROR_CODES: AppErrorCode[] = [
   'import_file_too_large',
   'import_file_unreadable',
@@ -14,9 +16,10 @@ const FILE_ERROR_CODES: AppErrorCode[] = [
 
 export function ImportFailure({ code, onRetry }: { code: AppErrorCode; onRetry(): void }) {
   const { t } = useLocale();
+  const picture = code === 'import_header_not_found' ? { drawing: <ExampleTable /> } : { icon: code === 'network' ? WifiOff : FileX };
   return (
     <EmptyState
-      icon={code === 'network' ? WifiOff : FileX}
+      {...picture}
       status="warning"
       title={t('diaryImport.failed')}
       description={t(`errors.${code}`)}

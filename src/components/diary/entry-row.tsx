@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Column } from '@/components/ui/column';
@@ -9,6 +10,9 @@ import type { DiaryEntry } from '@/lib/database/schema/diary';
 import { CATEGORY_ICONS } from '@/lib/diary/category-icons';
 import { formatCategory, formatEntryText, formatFuelQuantity } from '@/lib/diary/format-entry';
 import { useLocale } from '@/lib/i18n/use-locale';
+
+/** In a narrower window the details would wrap, so only the icon shows the category. */
+const MIN_WIDTH_FOR_CATEGORY = 375;
 
 interface EntryRowProps {
   entry: DiaryEntry;
@@ -22,8 +26,9 @@ export function EntryRow({ entry, consumption }: EntryRowProps) {
   const { id, fuelUnit, mileageKm, syncState } = entry;
   const category = formatCategory(entry, locale);
   const [firstLine] = formatEntryText(entry, locale).split('\n');
+  const isCategoryShown = useWindowDimensions().width >= MIN_WIDTH_FOR_CATEGORY;
   const details = [
-    firstLine && category,
+    isCategoryShown && firstLine && category,
     formatDate(entry.date, 'dayMonth'),
     mileageKm !== null && formatMileage(mileageKm),
   ];

@@ -31,7 +31,7 @@ export const diary: typeof english = {
     showCategories: 'Kategorien',
     showChart: 'Verlauf',
     groups: { workshop: 'Werkstatt', fuel: 'Tanken', other: 'Fixkosten & Sonstiges' },
-    purchaseExcluded: 'Der Autokauf ({{amount}}) zählt nicht zum Verlauf und zu den Kosten pro km.',
+    purchaseExcluded: 'Diagramm und Kosten pro km ohne den Autokauf ({{amount}}).',
     removeFilter: 'Alle Kategorien anzeigen',
     noEntries: 'Keine Einträge in diesem Zeitraum.',
     showAllTime: 'Alle Einträge anzeigen',
