@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { DiaryEntryRecord } from '@/lib/api/generated';
 
-import { pickCsvFile, selectCsvMenuItem } from '../support/diary-import';
+import { pickCsvFile, selectCsvMenuItem, startPausedImport } from '../support/diary-import';
 import { openSeededVehicle } from '../support/diary-page';
 import { buildDiaryEntry, buildFullFillUp, type EntryOverrides } from '../support/diary-records';
 import {
@@ -21,6 +21,7 @@ const FILE_LINES = [
   '31.02.2026;Reifen;80,00;Einlagerung',
   '20.03.2026;Wartung;120,00;Ölwechsel',
 ];
+const LARGE_FILE_LINES = ['Datum;Betrag', ...Array<string>(5000).fill('15.01.2026;10,00')];
 
 async function openPreview(page: Page, lines: string[]) {
   const account = await openSeededVehicle(page, 'diary');
@@ -119,7 +120,7 @@ test('a file can be imported again after an undo', async ({ page }) => {
 });
 
 test('an import of 5,000 rows can be undone after a visit to the diary', async ({ page }) => {
-  await openPreview(page, ['Datum;Betrag', ...Array<string>(5000).fill('15.01.2026;10,00')]);
+  await openPreview(page, LARGE_FILE_LINES);
   await pressButton(page, 'Import 5,000 entries');
   await pressButton(page, 'Show diary');
   await selectCsvMenuItem(page, 'Import history');
@@ -128,6 +129,17 @@ test('an import of 5,000 rows can be undone after a visit to the diary', async (
   await pressButton(page, 'Remove 5,000 entries');
 
   await expect(page.getByText('Import undone')).toBeVisible();
+});
+
+test('a cancelled import leaves the diary empty', async ({ page }) => {
+  await openPreview(page, LARGE_FILE_LINES);
+  await startPausedImport(page, 'Import 5,000 entries');
+
+  await pressButton(page, 'Cancel');
+  await page.clock.resume();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('What does your car really cost?')).toBeVisible();
 });
 
 test('undoing an import from another device keeps the other entries', async ({ page }) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/lib/i18n/locale';
 
-import { pickCsvFile, selectCsvMenuItem } from '../support/diary-import';
+import { pickCsvFile, selectCsvMenuItem, startPausedImport } from '../support/diary-import';
 import { openSeededVehicle } from '../support/diary-page';
 import { expect, pressButton, test } from '../support/playwright';
 import { SAMPLE_VEHICLES } from '../support/sample-vehicles';
@@ -81,15 +81,12 @@ test('failures and loading', async ({ page, t }) => {
 });
 
 test('progress', async ({ page, t }) => {
-  const lines = Array.from(
-    { length: 30_000 },
-    (_, index) => `1.6.${2002 + (index % 25)};0,${80 + (index % 15)}`,
-  );
+  const lines = Array.from({ length: 5000 }, (_, index) => {
+    const yearIndex = index % 25;
+    return `1.6.${2002 + yearIndex};${8 + ((yearIndex * 3) % 7)},40;Tanken`;
+  });
   await openImport(page, t);
-  await pickCsvFile(page, t('diaryImport.start.pickFile'), ['Datum;Betrag', ...lines]);
-  await pressButton(page, t('diaryImport.preview.confirm', { count: lines.length }));
-  await page.getByRole('dialog').waitFor();
-  // Each batch waits for a timer.
-  await page.clock.pauseAt('2027-01-09T13:00:00+01:00');
+  await pickCsvFile(page, t('diaryImport.start.pickFile'), ['Datum;Betrag;Art', ...lines]);
+  await startPausedImport(page, t('diaryImport.preview.confirm', { count: lines.length }));
   await saveState(page, t('diaryImport.progress.title'), 'progress');
 });

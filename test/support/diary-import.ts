@@ -19,3 +19,11 @@ export async function selectCsvMenuItem(page: Page, title: string) {
   await pressButton(page, 'CSV');
   await page.getByRole('button', { name: title }).click();
 }
+
+/** Confirms an import, and pauses it after a few batches. Each batch waits for a timer. */
+export async function startPausedImport(page: Page, buttonName: string) {
+  await page.getByRole('button', { name: buttonName }).waitFor();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await pressButton(page, buttonName);
+  await page.clock.runFor(3);
+}

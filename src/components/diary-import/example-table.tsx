@@ -42,6 +42,6 @@ export function ExampleTable() {
 }
 
 const styles = StyleSheet.create({
-  table: { minWidth: 220 },
+  table: { minWidth: 240 },
   row: { paddingVertical: spacing.sm },
 });

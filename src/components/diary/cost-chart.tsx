@@ -10,11 +10,11 @@ import { type GroupCost, sumAmounts } from '@/lib/diary/cost-summary';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
-import { createThemedStyles } from '@/theme/use-theme';
+import { createThemedStyles, useIsTablet } from '@/theme/use-theme';
 
 import { useGroupColors } from './use-group-colors';
 
-const MAX_BAR_HEIGHT = 120;
+const MAX_BAR_HEIGHTS = { phone: 120, tablet: 190 };
 const MIN_SEGMENT_HEIGHT = 3;
 const SEGMENT_GAP = 2;
 const MAX_BAR_WIDTH = 56;
@@ -34,8 +34,9 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
   const { t, formatDate, formatMoney } = useLocale();
   const styles = useStyles();
   const groupColors = useGroupColors();
+  const maxBarHeight = MAX_BAR_HEIGHTS[useIsTablet() ? 'tablet' : 'phone'];
   const maxCents = Math.max(...bars.map((bar) => sumAmounts(getSegments(bar))));
-  const scaleHeight = scaleLinear([0, maxCents], [0, MAX_BAR_HEIGHT]);
+  const scaleHeight = scaleLinear([0, maxCents], [0, maxBarHeight]);
 
   function formatAxisLabel({ key, unit }: ChartBar, index: number) {
     if (unit === 'month') return formatDate(key, 'monthInitial');
@@ -59,7 +60,7 @@ export function CostChart({ bars, groupCosts }: CostChartProps) {
             aria-label={describeBar(bar)}
             style={styles.column}
           >
-            <View style={styles.bar}>
+            <View style={[styles.bar, { height: maxBarHeight + spacing.sm }]}>
               {getSegments(bar).map(({ group, amountCents }) => (
                 <View
                   key={group}
@@ -97,7 +98,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SEGMENT_GAP,
     width: '75%',
     maxWidth: MAX_BAR_WIDTH,
-    height: MAX_BAR_HEIGHT + spacing.sm,
   },
   segment: { minHeight: MIN_SEGMENT_HEIGHT, borderRadius: radius.badge },
   empty: { backgroundColor: colors.fill },

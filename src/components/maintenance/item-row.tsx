@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { MaintenanceItem } from '@/lib/database/schema/maintenance';
 import type { MileageReading } from '@/lib/diary/mileage-plausibility';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { getDueStatus } from '@/lib/maintenance/due-status';
+import { getDueStatus, isDistanceUnknown } from '@/lib/maintenance/due-status';
 import { formatCompletion, formatDueLimits } from '@/lib/maintenance/format-due';
 import { getItemIcon } from '@/lib/maintenance/templates';
 import { URGENCY_STATUSES } from '@/lib/vehicles/due-dates';
@@ -39,7 +39,7 @@ export function ItemRow({ item, current, isEditable }: ItemRowProps) {
           <Text variant="small" tone="muted" grow>
             {dueStatus ? formatDueLimits(item, locale) : formatCompletion(item, locale)}
           </Text>
-          {dueStatus && <DueBadge status={dueStatus} />}
+          {dueStatus && !isDistanceUnknown(item, dueStatus) && <DueBadge status={dueStatus} />}
         </Row>
       </Column>
     </Row>

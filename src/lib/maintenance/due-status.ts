@@ -30,6 +30,11 @@ export function getDueStatus({ dueDate, dueKm }: DueLimits, current: MileageRead
     : { level, estimatedDays, unit: 'km', remaining: remainingKm };
 }
 
+/** A vehicle without a mileage counts as being at 0 km, so the remaining distance says nothing. */
+export function isDistanceUnknown({ dueKm }: DueLimits, { unit, remaining }: DueStatus): boolean {
+  return unit === 'km' && remaining === dueKm;
+}
+
 function getDueLevel(estimatedDays: number): Urgency {
   if (estimatedDays < 0) return 'overdue';
   return estimatedDays <= DUE_WINDOW_DAYS ? 'soon' : 'later';

@@ -1,7 +1,7 @@
 import { locales } from '@/lib/i18n/locale';
 
 import { getDueStatus } from './due-status';
-import { formatDueLimits, formatDueStatus } from './format-due';
+import { formatDueLimits, formatDueStatus, formatTileLabel } from './format-due';
 
 const CURRENT = { date: '2027-01-09', mileageKm: 84_000 };
 
@@ -24,4 +24,15 @@ it.each([
   ['2027-03-01', 90_000, '01.03.2027 oder 90.000\u00a0km'],
 ])('formats the limits %s and %s', (dueDate, dueKm, expectedText) => {
   expect(formatDueLimits({ dueDate, dueKm }, locales.de)).toBe(expectedText);
+});
+
+it.each([
+  [84_000, 'Oil change in 6,000\u00a0km'],
+  [0, 'Oil change at 90,000\u00a0km'],
+])('labels the tile of a vehicle at %d km as "%s"', (mileageKm, expectedText) => {
+  const item = { title: 'Oil change', dueDate: null, dueKm: 90_000 };
+
+  const label = formatTileLabel(item, getDueStatus(item, { ...CURRENT, mileageKm }), locales.en);
+
+  expect(label).toBe(expectedText);
 });

@@ -4,7 +4,7 @@ import type { MileageReading } from '@/lib/diary/mileage-plausibility';
 import type { Locale } from '@/lib/i18n/locale';
 import { formatShortDueDate } from '@/lib/vehicles/due-dates';
 
-import { type DueLimits, type DueStatus, getDueStatus } from './due-status';
+import { type DueLimits, type DueStatus, getDueStatus, isDistanceUnknown } from './due-status';
 
 const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 const MAX_DAYS_SHOWN = 60;
@@ -58,15 +58,18 @@ export function formatCompletion(
 
 /** For the garage tile, for example "Oil change overdue" or "Oil change 1 Mar". */
 export function formatTileLabel(
-  { title, dueDate }: MaintenanceItem,
-  { unit, remaining }: DueStatus,
+  item: DueLimits & { title: string },
+  status: DueStatus,
   locale: Locale,
 ): string {
+  const { title, dueDate } = item;
+  const { unit, remaining } = status;
   const { t, formatMileage } = locale;
   if (remaining < 0) return t('maintenance.tile.overdue', { title });
   if (remaining === 0) return t('maintenance.tile.due', { title });
   if (unit === 'days' && dueDate) {
     return `${title} ${formatShortDueDate(dueDate, remaining, locale)}`;
   }
-  return t('maintenance.tile.inDistance', { title, distance: formatMileage(remaining) });
+  const key = isDistanceUnknown(item, status) ? 'atMileage' : 'inDistance';
+  return t(`maintenance.tile.${key}`, { title, distance: formatMileage(remaining) });
 }

@@ -33,6 +33,7 @@ export const maintenance: typeof english = {
   tile: {
     overdue: '{{title}} überfällig',
     due: '{{title}} fällig',
+    atMileage: '{{title}} bei {{distance}}',
     inDistance: '{{title}} in {{distance}}',
   },
   proposed: {

@@ -31,6 +31,7 @@ export const maintenance = {
   tile: {
     overdue: '{{title}} overdue',
     due: '{{title}} due',
+    atMileage: '{{title}} at {{distance}}',
     inDistance: '{{title}} in {{distance}}',
   },
   proposed: {
