@@ -13,6 +13,7 @@ from tests.diary_imports.support import list_error_codes, list_values, preview_l
         ("Datum;Liter;Preis", "1.2.26;40;1,759"),
         ("Datum;Liter;€/l", "1.2.26;40;1,759"),
         ("Datum;Betrag CHF;Betrag EUR", "1.2.26;66,00;70,36"),
+        ("Datum;Betrag;Betrag", "1.2.26;0;70,36"),
     ],
 )
 def test_amount_is_the_total_paid_in_euros(header, line):

@@ -16,7 +16,10 @@ const FILE_ERROR_CODES: AppErrorCode[] = [
 
 export function ImportFailure({ code, onRetry }: { code: AppErrorCode; onRetry(): void }) {
   const { t } = useLocale();
-  const picture = code === 'import_header_not_found' ? { drawing: <ExampleTable /> } : { icon: code === 'network' ? WifiOff : FileX };
+  const picture =
+    code === 'import_header_not_found'
+      ? { drawing: <ExampleTable /> }
+      : { icon: code === 'network' ? WifiOff : FileX };
   return (
     <EmptyState
       {...picture}

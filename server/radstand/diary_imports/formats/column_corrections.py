@@ -1,6 +1,7 @@
 """Reassigns spreadsheet columns whose values contradict their name."""
 
 import re
+from dataclasses import replace
 from itertools import accumulate
 
 from radstand.diary_imports.headers import find_columns
@@ -66,7 +67,19 @@ def remove_trip_distance(table: Table) -> None:
         del table.columns[Field.MILEAGE]
 
 
+def replace_unused_columns(table: Table) -> None:
+    """Of several columns with one name, read the first that has a value other than 0."""
+    for field, column in table.columns.items():
+        used_indexes = (
+            index
+            for index, name in enumerate(table.header.cells)
+            if name == column.name and any(row.get_text(index).strip("0.,") for row in table.rows)
+        )
+        table.columns[field] = replace(column, index=next(used_indexes, column.index))
+
+
 def correct_columns(table: Table) -> None:
+    replace_unused_columns(table)
     if Field.MILEAGE in table.columns:
         remove_trip_distance(table)
     if Field.AMOUNT in table.columns:

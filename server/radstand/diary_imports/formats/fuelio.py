@@ -27,7 +27,7 @@ def is_export(first_rows: list[Row]) -> bool:
 
 def build_record(table: Table, row: Row) -> Record:
     cells = zip(table.header.cells, row.cells, strict=False)
-    return {name.lower(): normalize_code(text) for name, text in cells}
+    return {name.lower().replace(" ", ""): normalize_code(text) for name, text in cells}
 
 
 def translate_fuel_type(code: str) -> str:
