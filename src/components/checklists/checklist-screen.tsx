@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/column';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -27,7 +26,7 @@ interface ChecklistScreenProps {
   subject: string | undefined;
   sections: ChecklistSection[];
   checklist: Checklist;
-  /** Shown above the sections, or beside them on a tablet. */
+  /** Shown above the first section. */
   children: ReactNode;
 }
 
@@ -62,6 +61,15 @@ export function ChecklistScreen({
     setIsConfirmingReset(false);
   }
 
+  const [firstPanel, ...otherPanels] = sections.map((section) => (
+    <ChecklistSectionPanel
+      key={`${checklist.id}:${section.title}`}
+      section={section}
+      checklist={checklist}
+      isInitiallyExpanded={section === firstIncompleteSection}
+    />
+  ));
+
   return (
     <Screen
       title={title}
@@ -85,19 +93,13 @@ export function ChecklistScreen({
       }
     >
       <SplitLayout
-        primary={children}
-        secondary={
-          <Column key={checklist.id} gap="md">
-            {sections.map((section) => (
-              <ChecklistSectionPanel
-                key={section.title}
-                section={section}
-                checklist={checklist}
-                isInitiallyExpanded={section === firstIncompleteSection}
-              />
-            ))}
-          </Column>
+        primary={
+          <>
+            {children}
+            {firstPanel}
+          </>
         }
+        secondary={otherPanels}
       />
       {isConfirmingReset && (
         <ConfirmDialog

@@ -9,7 +9,6 @@ import { closeFindScreen } from '@/lib/parking/navigation';
 import { getSpotCoordinates } from '@/lib/parking/spots';
 import { useCurrentLocation } from '@/lib/parking/use-location';
 import { useSpotReplacement } from '@/lib/parking/use-spots';
-import { useIsTablet } from '@/theme/use-theme';
 
 import { GuidancePanel } from './guidance-panel';
 import { LocationNotice } from './location-notice';
@@ -22,7 +21,6 @@ import { SpotCard } from './spot-card';
 export function FindScreen({ spot }: { spot: ParkingSpot }) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  const isTablet = useIsTablet();
   const { fix } = useCurrentLocation();
   const replacement = useSpotReplacement(spot.vehicleId);
   const coordinates = getSpotCoordinates(spot);
@@ -50,7 +48,7 @@ export function FindScreen({ spot }: { spot: ParkingSpot }) {
         </>
       }
     >
-      {coordinates && isOnline && <GuidancePanel destination={coordinates} compact={!isTablet} />}
+      {coordinates && isOnline && <GuidancePanel destination={coordinates} compact />}
       {coordinates && <LocationNotice />}
       <SpotCard spot={spot} />
     </ParkingScreen>

@@ -31,10 +31,10 @@ export function ParkingIllustration({ vehicleId, title, description }: ParkingIl
     <View style={styles.panel}>
       <Backdrop color={backdrop} horizon={HORIZON} />
       <Column style={styles.caption}>
-        <Text role="heading" variant="title" tone="onArtwork">
+        <Text role="heading" variant="title" tone="onArtwork" align="center">
           {title}
         </Text>
-        <Text variant="small" tone="onArtwork">
+        <Text variant="small" tone="onArtwork" align="center">
           {description}
         </Text>
       </Column>
@@ -52,7 +52,7 @@ export function ParkingIllustration({ vehicleId, title, description }: ParkingIl
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, overflow: 'hidden', padding: spacing.lg, borderRadius: radius.base },
-  caption: { flexGrow: 4 },
+  caption: { flexGrow: 4, justifyContent: 'center' },
   drawing: { flex: 1, maxWidth: 420 },
   post: { width: 3, height: 72, marginBottom: spacing.sm, backgroundColor: artworkColors.ink },
   bottomSpacer: { flexGrow: 1 },

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/row';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useIsTablet } from '@/theme/use-theme';
+import { sizes } from '@/theme/sizes';
 
 interface ParkingScreenProps {
   /** The map, or what replaces it. It takes the remaining space. */
@@ -21,12 +21,6 @@ interface ParkingScreenProps {
 export function ParkingScreen({ panel, children, buttons, headerAction }: ParkingScreenProps) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  const isTablet = useIsTablet();
-  const buttonRow = (
-    <Row gap="md" align="stretch">
-      {buttons}
-    </Row>
-  );
   return (
     <TabScreen
       title={t('common.tabs.parking')}
@@ -36,24 +30,20 @@ export function ParkingScreen({ panel, children, buttons, headerAction }: Parkin
           {headerAction}
         </>
       }
-      footer={!isTablet && buttonRow}
-    >
-      {isTablet ? (
-        <Row gap="xl" align="stretch" style={styles.columns}>
-          <Column grow>{panel}</Column>
-          <Column gap="lg" style={styles.sidebar}>
-            {children}
-            {buttonRow}
-          </Column>
+      footer={
+        <Row gap="md" align="stretch">
+          {buttons}
         </Row>
-      ) : (
-        <>
-          {panel}
-          {children}
-        </>
-      )}
+      }
+    >
+      {panel}
+      <Column gap="lg" style={styles.details}>
+        {children}
+      </Column>
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({ columns: { flexGrow: 1 }, sidebar: { width: 380 } });
+const styles = StyleSheet.create({
+  details: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth },
+});

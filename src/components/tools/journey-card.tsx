@@ -72,7 +72,7 @@ export function JourneyCard({ country, caption, items }: JourneyCardProps) {
           viewBox={`0 0 600 ${LANDSCAPE_HEIGHT}`}
           preserveAspectRatio="xMidYMax slice"
         >
-          <Path d={landscape.farPath} fill={white} opacity={0.28} />
+          <Path d={landscape.farPath} fill={white} opacity={0.42} />
           {landscape.snowPath !== null && (
             <Path d={landscape.snowPath} fill={white} opacity={0.9} />
           )}

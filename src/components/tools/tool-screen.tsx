@@ -10,14 +10,13 @@ import type { ToolId } from '@/lib/tools/catalog';
 import { listRateCaveats, type RateSource } from '@/lib/tools/rate-source';
 import { motion } from '@/theme/motion';
 import { spacing } from '@/theme/spacing';
-import { useIsTablet } from '@/theme/use-theme';
 
 import { RateSourceList } from './rate-source-list';
 import { ResultSummary, type ResultSummaryProps } from './result-summary';
 
 interface ToolScreenProps extends Omit<ResultSummaryProps, 'caveats'> {
   toolId: ToolId;
-  /** Shown above the fields on a phone, so its height must not depend on typed input. */
+  /** Shown above the fields, so its height must not depend on typed input. */
   drawing?: ReactNode;
   /** The breakdown and the notes. */
   details: ReactNode;
@@ -39,15 +38,9 @@ export function ToolScreen({
   ...summaryProps
 }: ToolScreenProps) {
   const locale = useLocale();
-  const isTablet = useIsTablet();
   const today = getToday();
   const rateDate = usageDate && usageDate > today ? usageDate : today;
   const { isValid } = summaryProps;
-  const drawingView = !!drawing && (
-    <Column gap="lg" aria-hidden={!isValid} style={[styles.drawing, !isValid && styles.stale]}>
-      {drawing}
-    </Column>
-  );
 
   return (
     <Screen
@@ -60,13 +53,20 @@ export function ToolScreen({
       <SplitLayout
         primary={
           <Column gap="lg" style={styles.column}>
-            {!isTablet && drawingView}
+            {!!drawing && (
+              <Column
+                gap="lg"
+                aria-hidden={!isValid}
+                style={[styles.drawing, !isValid && styles.stale]}
+              >
+                {drawing}
+              </Column>
+            )}
             {children}
           </Column>
         }
         secondary={
           <Column gap="lg" style={styles.column}>
-            {isTablet && drawingView}
             {isValid && details}
             <RateSourceList sources={sources} />
           </Column>

@@ -37,10 +37,10 @@ export const checklists: typeof english = {
   },
   items: {
     registration: {
-      label: 'Fahrzeugschein und Brief liegen vor',
+      label: 'Schein und Brief liegen vor',
       hint: 'Der Verkäufer ist Halter oder hat eine Vollmacht',
     },
-    vin: { label: 'Die FIN stimmt', hint: 'Am Auto mit Feld E vergleichen' },
+    vin: { label: 'Die FIN stimmt', hint: 'Am Auto mit Feld\u00a0E vergleichen' },
     inspectionReport: { label: 'Letzter HU-Bericht', hint: 'Mängel und Kilometerstand lesen' },
     serviceHistory: {
       label: 'Lückenloses Serviceheft',

@@ -19,7 +19,7 @@ export const checklists = {
       description: 'The sticker has expired. Book an appointment soon.',
     },
   },
-  testDrive: { title: 'Take your time', description: 'Go in daylight, and ask for a cold engine.' },
+  testDrive: { title: 'Take your time', description: 'In daylight, with a cold engine.' },
   sections: {
     papers: 'Papers',
     exterior: 'Outside',
@@ -41,7 +41,7 @@ export const checklists = {
       label: 'Both registration documents',
       hint: 'The seller is the keeper or has written authority',
     },
-    vin: { label: 'The VIN matches', hint: 'Compare the car with field E' },
+    vin: { label: 'The VIN matches', hint: 'Compare the car with field\u00a0E' },
     inspectionReport: {
       label: 'Latest inspection report',
       hint: 'Read the defects and the mileage',
