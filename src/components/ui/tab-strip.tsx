@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { sizes } from '@/theme/sizes';
 import { spacing } from '@/theme/spacing';
@@ -9,6 +9,8 @@ import type { SelectionProps } from './option';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const MIN_WIDTH_FOR_FULL_SIZE_LABELS = 360;
+
 /** Switches between the views of one screen. It scrolls sideways when the labels do not fit. */
 export function TabStrip<Value extends string>({
   options,
@@ -16,6 +18,8 @@ export function TabStrip<Value extends string>({
   onChange,
 }: SelectionProps<Value>) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const textVariant = width < MIN_WIDTH_FOR_FULL_SIZE_LABELS ? 'captionMedium' : 'label';
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToTab({ nativeEvent }: LayoutChangeEvent) {
@@ -44,7 +48,7 @@ export function TabStrip<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Text variant="label" tone={isSelected ? 'default' : 'muted'}>
+              <Text variant={textVariant} tone={isSelected ? 'default' : 'muted'}>
                 {option.label}
               </Text>
             </Touchable>
