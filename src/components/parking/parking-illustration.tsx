@@ -30,6 +30,7 @@ export function ParkingIllustration({ vehicleId, title, description }: ParkingIl
   return (
     <View style={styles.panel}>
       <Backdrop color={backdrop} horizon={HORIZON} />
+      <View style={styles.spacer} />
       <Column style={styles.caption}>
         <Text role="heading" variant="title" tone="onArtwork" align="center">
           {title}
@@ -45,15 +46,16 @@ export function ParkingIllustration({ vehicleId, title, description }: ParkingIl
           <View style={styles.post} />
         </Column>
       </Row>
-      <View style={styles.bottomSpacer} />
+      <View style={styles.spacer} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, overflow: 'hidden', padding: spacing.lg, borderRadius: radius.base },
-  caption: { flexGrow: 4, justifyContent: 'center' },
+  // Any lower, white text has too little contrast on the yellow backdrop.
+  caption: { flexGrow: 3 },
   drawing: { flex: 1, maxWidth: 420 },
   post: { width: 3, height: 72, marginBottom: spacing.sm, backgroundColor: artworkColors.ink },
-  bottomSpacer: { flexGrow: 1 },
+  spacer: { flexGrow: 1 },
 });
