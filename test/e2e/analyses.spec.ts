@@ -14,6 +14,7 @@ import { choosePhotos, denyCamera } from '../support/photos';
 import {
   captureSharedFile,
   expect,
+  fillField,
   getField,
   openApp,
   pressButton,
@@ -125,9 +126,9 @@ test('a warning light prefills a maintenance item', async ({ page }) => {
 test('Research finds the common issues of a model that is not in the garage', async ({ page }) => {
   await openApp(page, '/research', await createAccount());
   await pressButton(page, /^Common issues/);
-  await getField(page, 'Make').fill('VW');
-  await getField(page, 'Model').fill('Golf');
-  await getField(page, 'Year').fill('2017');
+  await fillField(page, 'Make', 'VW');
+  await fillField(page, 'Model', 'Golf');
+  await fillField(page, 'Year', '2017');
 
   await startPaidAnalysis(page, 'Find issues');
 
@@ -168,7 +169,7 @@ test('a holiday check at a balance of 0 counts the unrepaired recalls', async ({
   await pressButton(page, 'Start check');
   await pressButton(page, 'Start for free');
 
-  await expect(page.getByText('1 thing to sort out')).toBeVisible();
+  await expect(page.getByText('1 thing to do')).toBeVisible();
 });
 
 test('sending again after a lost response charges once', async ({ page }) => {

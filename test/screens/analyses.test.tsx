@@ -15,7 +15,11 @@ import { multipartOptions } from '@/lib/api/multipart';
 import { buildRequestOptions, createAccount } from '../support/dev-api';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/screen-actions';
-import { seedVehicle } from '../support/seed-records';
+import { GOLF_VALUES, seedRecords, seedVehicle } from '../support/seed-records';
+
+function buildPhoto() {
+  return new File([readFileSync('assets/icon.png')], 'photo.png');
+}
 
 /** Opens Credits above a running analysis, as a link would, and waits until it is charged. */
 async function finishAnalysisBelowCredits() {
@@ -46,10 +50,10 @@ it.each([
   ['Worth asking', checkInvoice],
   ['Possible causes', checkWarningLight],
   ['3 known issues', checkCommonIssues],
-  ['2 things to sort out', checkHolidayReadiness],
+  ['2 things to do', checkHolidayReadiness],
 ])('renders the result with "%s"', async (expectedText, requestAnalysis) => {
   const credentials = await createAccount();
-  const photos = [new File([readFileSync('assets/icon.png')], 'photo.png')];
+  const photos = [buildPhoto()];
   const body = { researchId: randomUUID(), vehicleId: await seedVehicle(credentials), photos };
   await requestAnalysis({ body, ...multipartOptions, ...buildRequestOptions(credentials) });
 
@@ -64,4 +68,29 @@ it('does not replace a screen that was opened during the analysis', async () => 
   await pressButton('Back');
 
   expect(await screen.findByText('3 known issues')).toBeOnTheScreen();
+});
+
+it('asks for a vehicle if the analysis had none', async () => {
+  const credentials = await createAccount();
+  await seedVehicle(credentials);
+  const body = { researchId: randomUUID(), photos: [buildPhoto()] };
+  await checkInvoice({ body, ...multipartOptions, ...buildRequestOptions(credentials) });
+  await renderApp(`/research/${body.researchId}`, credentials);
+
+  await pressButton('Add to diary');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Volkswagen Golf' }));
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('603.33');
+});
+
+it('searches the vehicles of a large garage', async () => {
+  const credentials = await createAccount({ plan: 'personal_pro' });
+  await seedRecords(credentials, 'vehicle', Array(30).fill(GOLF_VALUES));
+  await seedVehicle(credentials, { nickname: 'Camper' });
+  await renderApp('/invoice-check', credentials);
+  await pressButton(/^Vehicle:/);
+
+  fireEvent.changeText(await screen.findByLabelText('Search'), 'camp');
+
+  expect(await screen.findByRole('radio')).toHaveTextContent('Camper');
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import { analyzePhoto, overrideAiReply, startPaidAnalysis } from '../support/analyses';
 import { configureStandIn, createAccount } from '../support/dev-api';
@@ -194,6 +195,22 @@ test('holiday check with failing parts', async ({ page, context, t }) => {
   await startPaidAnalysis(page, t('holidayCheck.submit'), t);
   await saveWhenVisible(page, t('holidayCheck.recallsNotChecked'), 'holiday-partial');
   await saveHolidayView(page, t('holidayCheck.views.issues'), 'holiday-ai-failure');
+});
+
+test('holiday check with nothing open', async ({ page, t }) => {
+  const credentials = await createAccount({ balance: 0 });
+  const vehicleId = await seedVehicle(credentials, SAMPLE_VEHICLES[1]);
+  const repairs = ['000001', '000002'].map((campaignId) => ({ vehicleId, campaignId }));
+  await seedRecords(credentials, 'recallRepair', repairs);
+  await openApp(page, `/holiday-check?vehicleId=${vehicleId}`, credentials);
+  await pressButton(page, t('holidayCheck.submit'));
+  await pressButton(page, t('research.confirmation.confirmFree'));
+  await saveWhenVisible(page, t('holidayCheck.verdict.ready'), 'holiday-ready');
+});
+
+test('result that does not exist', async ({ page, t }) => {
+  await openApp(page, `/research/${randomUUID()}`, await createAccount());
+  await saveWhenVisible(page, t('errors.not_found'), 'research-missing');
 });
 
 test('Research hub before the first sync', async ({ page }) => {

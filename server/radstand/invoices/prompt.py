@@ -17,7 +17,8 @@ Transcribe amounts exactly as printed, in cents (1.249,50 is 124950). Never corr
 a printed amount, even if it looks wrong: the app checks the arithmetic itself.
 - title: the main work or purchase, in at most four words. issuer: the business's name.
 - date: the invoice date as YYYY-MM-DD. countryCode and currency: ISO codes, such as DE and EUR.
-- category: inspection only for the statutory HU or AU; service for scheduled maintenance.
+- category: inspection only for the statutory HU or AU; service for scheduled maintenance; \
+purchase only for the price of the car itself.
 - workshopType: brand for a manufacturer's dealer or service partner; independent for other \
 workshops and chains; otherwise unknown.
 - linePricesIncludeVat: false if VAT is added below the lines, as on most workshop invoices.

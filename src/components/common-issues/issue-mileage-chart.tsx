@@ -34,7 +34,7 @@ export function IssueMileageChart({ issues, vehicleMileageKm }: IssueMileageChar
       </Row>
       {rows.map((row, index) => (
         <Column key={index} gap="xs">
-          <Row justify="space-between" gap="none" wrap>
+          <Row justify="space-between" gap="xs" wrap>
             <Text variant="label">{row.title}</Text>
             <Text variant="caption" tone="muted">
               {formatMileageRange(row, locale)}

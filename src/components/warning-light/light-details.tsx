@@ -34,8 +34,12 @@ export function LightDetails({ light }: { light: WarningLight }) {
             </Section>
           )}
           {light.causes.length > 0 && (
-            <Section title={t('warningLight.causes')} accessory={<AiBadge content="estimate" />}>
-              <List bordered>
+            <Section
+              title={t('warningLight.causes')}
+              accessory={<AiBadge content="estimate" />}
+              gap="none"
+            >
+              <List>
                 {light.causes.map(({ description, repairCost }, index) => (
                   <Row key={index} gap="md" style={styles.cause}>
                     <Text grow>{description}</Text>

@@ -21,8 +21,8 @@ function buildIssueSection({ commonIssues }: HolidayCheckResult, locale: Locale)
     return [{ type: 'notice', text: locale.t('holidayCheck.issuesNotChecked') }];
   return [
     { type: 'heading', text: locale.t('research.kinds.common_issues') },
-    { type: 'notice', text: locale.t('commonIssues.disclaimer') },
     ...commonIssues.result.issues.flatMap((issue) => buildIssueBlocks(issue, locale)),
+    { type: 'notice', text: locale.t('commonIssues.disclaimer') },
   ];
 }
 

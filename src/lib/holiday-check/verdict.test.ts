@@ -1,32 +1,25 @@
-import type { RecallCheck, RecallSourceStatus } from '@/lib/api/generated';
 import { locales } from '@/lib/i18n/locale';
 
 import { getHolidayVerdict } from './verdict';
-
-function buildEmptyCheck(kbaStatus: RecallSourceStatus): RecallCheck {
-  return {
-    recalls: [],
-    sources: [{ source: 'de', status: kbaStatus, suggestions: [] }],
-    recognizedMake: null,
-    recognizedModel: null,
-    manufacturerUrl: null,
-    checkedAt: '2026-07-01T10:00:00Z',
-  };
-}
+import { buildRecall, buildRecallCheck } from '../../../test/support/recalls';
 
 it('gives the all-clear if nothing is open', () => {
-  expect(getHolidayVerdict(buildEmptyCheck('ok'), 0, locales.en).status).toBe('success');
+  expect(getHolidayVerdict(buildRecallCheck([]), 0, locales.en).status).toBe('success');
 });
 
 it('counts due tasks as open items', () => {
-  expect(getHolidayVerdict(buildEmptyCheck('ok'), 2, locales.en).title).toBe(
-    '2 things to sort out',
-  );
+  expect(getHolidayVerdict(buildRecallCheck([]), 2, locales.en).title).toBe('2 things to do');
 });
 
-it.each([null, buildEmptyCheck('unavailable'), buildEmptyCheck('model_not_listed')])(
+it.each([null, buildRecallCheck([], 'unavailable'), buildRecallCheck([], 'model_not_listed')])(
   'gives no all-clear if the recalls were not checked (%#)',
   (check) => {
     expect(getHolidayVerdict(check, 0, locales.en).title).toBe('Check incomplete');
   },
 );
+
+it('rates a do-not-drive recall as dangerous', () => {
+  const check = buildRecallCheck([buildRecall({ doNotDrive: true })]);
+
+  expect(getHolidayVerdict(check, 0, locales.en).status).toBe('danger');
+});

@@ -62,7 +62,8 @@ export const research: typeof english = {
     text: 'KI-Text',
     estimate: 'KI-Schätzung',
   },
-  costRange: '{{min}}–{{max}}\u00a0€',
+  // The word joiner prevents a line break after the dash.
+  costRange: '{{min}}–\u2060{{max}}\u00a0€',
   pdf: 'PDF',
   recent: 'Zuletzt',
   today: 'heute',

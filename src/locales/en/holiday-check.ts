@@ -13,9 +13,9 @@ export const holidayCheck = {
     noCredits: 'You have no credits, so common issues are left out. Everything else is free.',
   },
   verdict: {
-    open_one: '{{count}} thing to sort out',
-    open_other: '{{count}} things to sort out',
-    ready: 'Nothing to sort out',
+    open_one: '{{count}} thing to do',
+    open_other: '{{count}} things to do',
+    ready: 'Nothing open',
     incomplete: 'Check incomplete',
   },
   inspection: 'Inspection (HU)',

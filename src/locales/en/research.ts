@@ -59,7 +59,8 @@ export const research = {
     text: 'AI text',
     estimate: 'AI estimate',
   },
-  costRange: '€{{min}}–{{max}}',
+  // The word joiner prevents a line break after the dash.
+  costRange: '€{{min}}–\u2060{{max}}',
   pdf: 'PDF',
   recent: 'Recent',
   today: 'today',
