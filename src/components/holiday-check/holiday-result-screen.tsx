@@ -32,7 +32,8 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
   const { t, formatDate } = locale;
   const vehicle = useVehicle(research.vehicleId);
   const dueTasks = useDueTasks(vehicle);
-  const openRecalls = useOpenRecalls(result.recallCheck?.recalls ?? [], vehicle?.id);
+  const recalls = result.recallCheck?.recalls ?? [];
+  const openRecalls = useOpenRecalls(recalls, vehicle?.id);
   const { sections, checklist } = useTripChecklist(research.vehicleId);
   const openRecallCheck = result.recallCheck && { ...result.recallCheck, recalls: openRecalls };
   const { checkedCount, itemCount } = countProgress(sections, checklist.entries);
@@ -66,7 +67,11 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
   const findings = (
     <>
       {vehicle && <DueTaskSection vehicle={vehicle} />}
-      <OpenRecallSection openRecallCheck={openRecallCheck} vehicleId={vehicle?.id} />
+      <OpenRecallSection
+        openRecallCheck={openRecallCheck}
+        repairedCount={recalls.length - openRecalls.length}
+        vehicleId={vehicle?.id}
+      />
     </>
   );
   return (

@@ -8,10 +8,15 @@ import { useLocale } from '@/lib/i18n/use-locale';
 
 interface OpenRecallSectionProps {
   openRecallCheck: RecallCheck | null;
+  repairedCount: number;
   vehicleId: string | undefined;
 }
 
-export function OpenRecallSection({ openRecallCheck: check, vehicleId }: OpenRecallSectionProps) {
+export function OpenRecallSection({
+  openRecallCheck: check,
+  repairedCount,
+  vehicleId,
+}: OpenRecallSectionProps) {
   const { t, formatDate } = useLocale();
   return (
     <Section title={t('holidayCheck.parts.recalls')}>
@@ -19,6 +24,9 @@ export function OpenRecallSection({ openRecallCheck: check, vehicleId }: OpenRec
         <>
           <SourceStatuses check={check} />
           {check.recalls.length > 0 && <RecallList recalls={check.recalls} vehicleId={vehicleId} />}
+          {repairedCount > 0 && (
+            <Notice message={t('holidayCheck.repairedRecalls', { count: repairedCount })} />
+          )}
           <Text variant="caption" tone="muted">
             {t('recalls.vinNotice')}{' '}
             {t('recalls.attribution', { date: formatDate(check.checkedAt) })}

@@ -25,6 +25,8 @@ export const holidayCheck: typeof english = {
   nothingDue: 'Von deinen Einträgen wird demnächst nichts fällig.',
   inspectionUnknown:
     'Im Profil fehlt der HU-Termin. Sieh auf die Plakette am hinteren Kennzeichen.',
+  repairedRecalls_one: 'Nicht mitgezählt: ein Rückruf, den du als erledigt markiert hast.',
+  repairedRecalls_other: 'Nicht mitgezählt: {{count}} Rückrufe, die du als erledigt markiert hast.',
   recallsNotChecked: 'Rückrufe nicht geprüft',
   issuesNotChecked: 'Mängel nicht geprüft',
   notCharged: 'Das hat dich keinen Credit gekostet.',

@@ -22,6 +22,8 @@ export const holidayCheck = {
   nothingDue: 'Nothing you have entered is due soon.',
   inspectionUnknown:
     'This car’s profile has no inspection date. Check the sticker on the rear plate.',
+  repairedRecalls_one: 'Not counted: one recall that you marked as repaired.',
+  repairedRecalls_other: 'Not counted: {{count}} recalls that you marked as repaired.',
   recallsNotChecked: 'Recalls were not checked',
   issuesNotChecked: 'Issues were not checked',
   notCharged: 'No credit was spent.',
