@@ -1,11 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAuditPlans, type Credentials } from '@/lib/api/generated';
+import { getToday } from '@/lib/dates/calendar-date';
+import { requestSync } from '@/lib/sync/sync-store';
 
 import { buildRequestOptions, createAccount } from '../support/dev-api';
 import { buildDamage, buildTrip, seedFleet } from '../support/fleet';
 import { renderApp } from '../support/render-app';
-import { seedRecords } from '../support/seed-records';
+import { pressButton } from '../support/screen-actions';
+import { pullRecords, seedRecords } from '../support/seed-records';
 
 let accounts: Record<'admin' | 'driver' | 'outsider' | 'subscriber', Credentials>;
 let ids: Record<string, string | undefined>;
@@ -60,4 +63,48 @@ it.each([
   await renderApp(path, accounts[accountName]);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('saves a correction as a revision if the vehicle is unassigned while the form is open', async () => {
+  const { admin, driver, vehicleId, unassignVehicle } = await seedFleet();
+  const [originalId] = await seedRecords(driver, 'trip', [buildTrip(vehicleId)]);
+  await renderApp(`/fleet/trips/${originalId}?vehicleId=${vehicleId}`, driver);
+  await pressButton('Correct trip');
+  fireEvent.changeText(await screen.findByDisplayValue('1,040'), '1045');
+  await unassignVehicle();
+  act(requestSync);
+  await waitFor(() =>
+    expect(screen.queryAllByText('History', { includeHiddenElements: true }).length).toBe(0),
+  );
+
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await pullRecords(admin, 'trip')).toContainEqual(
+      expect.objectContaining({ originalId, endKm: 1045 }),
+    ),
+  );
+});
+
+it('shows an admin the distance that a member has driven', async () => {
+  const { admin, driver, vehicleId, memberId } = await seedFleet();
+  await seedRecords(driver, 'trip', [
+    buildTrip(vehicleId, { date: getToday() }),
+    buildTrip(vehicleId, { date: getToday(), purpose: 'commute' }),
+  ]);
+  await seedRecords(admin, 'trip', [buildTrip(vehicleId, { date: getToday() })]);
+
+  await renderApp(`/fleet/members/${memberId}`, admin);
+
+  expect(await screen.findByText('80 km')).toBeOnTheScreen();
+});
+
+it('offers the export before the fleet is deleted', async () => {
+  await renderApp('/fleet', accounts.admin);
+  await pressButton('More actions');
+  await pressButton('Delete fleet');
+
+  await pressButton('Export fleet data');
+
+  expect(await screen.findByText('Damage photos')).toBeOnTheScreen();
 });

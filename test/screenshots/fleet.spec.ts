@@ -1,9 +1,17 @@
 import type { Page } from '@playwright/test';
 
+import { API_URL } from '../support/addresses';
 import { createAccount } from '../support/dev-api';
 import { buildTrip, createFleetOwner, seedFleet } from '../support/fleet';
 import { choosePhotos } from '../support/photos';
-import { captureSharedFile, fillField, openApp, pressButton, test } from '../support/playwright';
+import {
+  captureSharedFile,
+  fillField,
+  openApp,
+  pressButton,
+  selectOption,
+  test,
+} from '../support/playwright';
 import { savePdf, saveScreenshot } from '../support/screenshots';
 import { seedRecords } from '../support/seed-records';
 
@@ -28,6 +36,11 @@ test('admin', async ({ page, context, t }) => {
   await pressButton(page, t('common.back'));
   await saveAfterPress(page, 'Brandl', 'home');
   await saveAfterPress(page, `.* ${t('fleet.members.title')}$`, 'members');
+  await saveAfterPress(page, 'Jonas', 'member');
+  await saveAfterPress(page, t('common.moreActions'), 'member-menu');
+  await saveAfterPress(page, t('fleet.confirmations.remove.action'), 'member-remove');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.back'));
   await saveAfterPress(page, 'Lena', 'member-invited');
   await saveAfterPress(page, t('fleet.members.assignVehicles'), 'assign');
   await pressButton(page, t('common.done'));
@@ -38,6 +51,18 @@ test('admin', async ({ page, context, t }) => {
   await saveAfterPress(page, t('fleet.members.send'), 'invite-offline');
 });
 
+test('organization dialogs', async ({ page, context, t }) => {
+  await openDemoFleet(page);
+  await pressButton(page, /^Brandl/);
+  await pressButton(page, t('common.moreActions'));
+  await saveAfterPress(page, t('fleet.rename'), 'rename');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.moreActions'));
+  await saveAfterPress(page, t('fleet.confirmations.delete.action'), 'delete');
+  await context.setOffline(true);
+  await saveAfterPress(page, t('common.cancel'), 'home-offline');
+});
+
 test('mileage log', async ({ page, t }) => {
   await openDemoFleet(page);
   await pressButton(page, /^Brandl/);
@@ -45,6 +70,8 @@ test('mileage log', async ({ page, t }) => {
   // A tab on a phone, and a heading on a tablet.
   await page.getByText(t('trips.totals.drivers'), { exact: true }).last().click();
   await saveScreenshot(page, 'fleet-trips-drivers');
+  await saveAfterPress(page, t('trips.log'), 'vehicle-choice');
+  await pressButton(page, t('common.close'));
   await pressButton(page, t('common.back'));
   await pressButton(page, t('trips.title'));
   await saveAfterPress(page, 'Service 1', 'log');
@@ -58,6 +85,11 @@ test('audits', async ({ page, t }) => {
   await openApp(page, '/fleet/audits', await createAccount({ email: 'fleet@example.com' }));
   await page.getByRole('button', { name: /^Service 1/ }).waitFor();
   await saveScreenshot(page, 'fleet-audits');
+  await selectOption(page, t('audits.results.title'));
+  await saveScreenshot(page, 'fleet-audit-results');
+  await saveAfterPress(page, t('audits.results.failed', { count: 1 }), 'audit-result');
+  await pressButton(page, t('common.close'));
+  await selectOption(page, t('audits.upcoming'));
   await saveAfterPress(page, t('audits.add'), 'audit-templates');
   await saveAfterPress(page, t('audits.templates.driver_check.title'), 'audit-form');
   await pressButton(page, t('common.back'));
@@ -75,6 +107,7 @@ test('driver', async ({ page, t }) => {
   await openDemoFleet(page, 'driver@example.com');
   await saveScreenshot(page, 'fleet-driver-garage');
   await saveAfterPress(page, t('trips.log'), 'trip-form');
+  await saveAfterPress(page, t('common.save'), 'trip-form-errors');
   await pressButton(page, t('common.back'));
   await saveAfterPress(page, 'Brandl', 'driver-home');
   await saveAfterPress(page, `.*${t('damages.title')}$`, 'damages');
@@ -83,6 +116,9 @@ test('driver', async ({ page, t }) => {
   await pressButton(page, t('damages.edit'));
   await choosePhotos(page, t('photoInput.sources.gallery'));
   await saveScreenshot(page, 'fleet-damage-form');
+  await pressButton(page, t('common.save'));
+  const file = await captureSharedFile(page, () => pressButton(page, t('fleet.exportPdf')));
+  await savePdf(page, 'fleet-damage', String(file.content));
 });
 
 test('invitation', async ({ page, t }) => {
@@ -102,10 +138,15 @@ for (const [name, plan] of [
   });
 }
 
+test('loading', async ({ page }) => {
+  await page.route(`${API_URL}/fleet`, () => {});
+  await openApp(page, '/fleet', await createAccount());
+  await page.getByRole('progressbar').waitFor();
+  await saveScreenshot(page, 'fleet-loading');
+});
+
 test('load error', async ({ page, t }) => {
-  await page.route('**/fleet', (route) =>
-    route.request().isNavigationRequest() ? route.continue() : route.abort(),
-  );
+  await page.route(`${API_URL}/fleet`, (route) => route.abort());
   await openApp(page, '/fleet', await createAccount());
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await saveScreenshot(page, 'fleet-error');
@@ -129,4 +170,11 @@ test('lapsed plan and late record', async ({ page, t }) => {
   await openApp(page, '/', await fleet.setPlan('free'));
   await saveAfterPress(page, 'Brandl', 'lapsed');
   await saveAfterPress(page, t('trips.title'), 'late');
+  await pressButton(page, new RegExp(`^${t('trips.purposes.private')}`));
+  await pressButton(page, t('trips.cancel.action'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('trips.cancel.action') })
+    .click();
+  await saveScreenshot(page, 'fleet-trip-cancelled');
 });

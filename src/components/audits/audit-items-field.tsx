@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { AuditCompletionInput, AuditCompletionValues } from '@/lib/audits/audit-forms';
 import { useLocale } from '@/lib/i18n/use-locale';
 
-const SWITCH_WIDTH = 148;
+const SWITCH_WIDTH = 164;
 
 export function AuditItemsField({
   control,

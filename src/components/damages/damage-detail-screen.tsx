@@ -1,10 +1,12 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 
+import { FleetVehicleRow } from '@/components/fleet/fleet-vehicle-row';
 import { LateRecordNotice } from '@/components/fleet/late-record-notice';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { FactList } from '@/components/ui/fact-list';
+import { List } from '@/components/ui/list';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SplitLayout } from '@/components/ui/split-layout';
@@ -13,9 +15,9 @@ import { useAccount } from '@/lib/auth/use-account';
 import { formatDamageStatus } from '@/lib/damages/describe-damage';
 import { canEditDamage, useDamagePhotos, type VehicleDamage } from '@/lib/damages/use-damages';
 import { useShareDamageReport } from '@/lib/damages/use-share-damage-report';
-import { formatModelAndPlate } from '@/lib/fleet/fleet-vehicles';
 import { getAuthorId, usePersonNames } from '@/lib/fleet/people';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { openVehicle } from '@/lib/vehicles/navigation';
 
 import { DamageDiagram } from './damage-diagram';
 import { DamageMenu } from './damage-menu';
@@ -50,21 +52,16 @@ export function DamageDetailScreen({ damage }: { damage: VehicleDamage }) {
             <Column align="center">
               <DamageDiagram area={area} isRepaired={isRepaired} width={260} />
             </Column>
-            <Column gap="xs">
-              <Row justify="space-between" wrap>
-                <Text role="heading" variant="title">
-                  {t(`damages.areas.${area}`)}
-                </Text>
-                <Badge
-                  size="large"
-                  status={isRepaired ? 'success' : 'warning'}
-                  label={formatDamageStatus(damage, locale)}
-                />
-              </Row>
-              <Text variant="small" tone="muted">
-                {formatModelAndPlate(damage.vehicle)}
+            <Row justify="space-between" wrap>
+              <Text role="heading" variant="title">
+                {t(`damages.areas.${area}`)}
               </Text>
-            </Column>
+              <Badge
+                size="large"
+                status={isRepaired ? 'success' : 'warning'}
+                label={formatDamageStatus(damage, locale)}
+              />
+            </Row>
             <Text>{damage.description}</Text>
             <LateRecordNotice unassignedAt={damage.unassignedAt} />
           </>
@@ -72,6 +69,12 @@ export function DamageDetailScreen({ damage }: { damage: VehicleDamage }) {
         secondary={
           <>
             <DamagePhotos photos={photos} />
+            <List bordered>
+              <FleetVehicleRow
+                vehicle={damage.vehicle}
+                onPress={() => openVehicle(damage.vehicleId)}
+              />
+            </List>
             <FactList
               bordered
               facts={[

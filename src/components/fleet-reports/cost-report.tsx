@@ -1,8 +1,8 @@
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 
 import { CategorySplit } from '@/components/diary/category-split';
 import { CostChart } from '@/components/diary/cost-chart';
+import { CostChartDrawing } from '@/components/diary/cost-chart-drawing';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -30,7 +30,7 @@ export function CostReport({ months }: { months: MonthRange }) {
   if (costs.length === 0) {
     return (
       <EmptyState
-        icon={Wallet}
+        drawing={<CostChartDrawing />}
         title={t('fleetReports.costs.empty.title')}
         description={t('fleetReports.costs.empty.description')}
       />

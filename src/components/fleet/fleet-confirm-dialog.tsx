@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useFleetMutation } from '@/lib/fleet/use-fleet-query';
@@ -41,6 +44,14 @@ export function FleetConfirmDialog({
       onConfirm={() => mutation.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     >
+      {action === 'delete' && (
+        <Button
+          label={t('fleet.confirmations.delete.export')}
+          variant="secondary"
+          compact
+          onPress={() => router.push('/fleet/export')}
+        />
+      )}
       <ErrorNotice error={mutation.error} />
     </ConfirmDialog>
   );

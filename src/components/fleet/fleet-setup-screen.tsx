@@ -12,6 +12,7 @@ import { createRequiredTextSchema } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 
+import { FleetFeatureList } from './fleet-feature-list';
 import { InvitationCards } from './invitation-cards';
 
 export function FleetSetupScreen() {
@@ -47,6 +48,7 @@ export function FleetSetupScreen() {
         autoCapitalize="words"
         onSubmitEditing={submitForm}
       />
+      <FleetFeatureList />
     </Screen>
   );
 }

@@ -7,15 +7,15 @@ import { useToday } from '@/lib/dates/use-today';
 import { useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTripTotals } from '@/lib/trips/queries';
 import { sumDistances } from '@/lib/trips/totals';
+import { useMonthTotals } from '@/lib/trips/use-trips';
 
 export function FleetSummary({ organization }: { organization: FleetOrganization }) {
   const { t, formatNumber, formatMileage } = useLocale();
   const vehicleCount = useFleetVehicles().length;
   const activeMembers = useAdminFleet()?.members.filter(({ status }) => status === 'active');
   const month = getMonth(useToday());
-  const totals = useTripTotals({ firstMonth: month, lastMonth: month });
+  const totals = useMonthTotals({ firstMonth: month, lastMonth: month }, {});
   return (
     <VehicleGroupBanner title={organization.name}>
       <Row gap="xl" wrap>

@@ -10,6 +10,7 @@ import {
   removeMember,
   updateMember,
 } from '@/lib/api/generated';
+import { useAccount } from '@/lib/auth/use-account';
 import { getMemberName } from '@/lib/fleet/people';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { navigateBack } from '@/lib/navigation';
@@ -25,6 +26,9 @@ interface MemberMenuProps {
 export function MemberMenu({ member, organization }: MemberMenuProps) {
   const { t } = useLocale();
   const [dialogName, setDialogName] = useState<'rename' | 'role' | 'removal' | null>(null);
+  const accountId = useAccount().id;
+  // An admin leaves through the fleet's menu, because this screen needs their role.
+  const isRoleFixed = member.userId === organization.ownerId || member.userId === accountId;
   const name = getMemberName(member);
   const path = { member_id: member.id };
   const otherRole = member.role === 'admin' ? 'driver' : 'admin';
@@ -54,10 +58,7 @@ export function MemberMenu({ member, organization }: MemberMenuProps) {
 
   return (
     <>
-      <ActionMenu
-        title={name}
-        actions={member.userId === organization.ownerId ? [renameAction] : allActions}
-      />
+      <ActionMenu title={name} actions={isRoleFixed ? [renameAction] : allActions} />
       {dialogName === 'rename' && (
         <RenameDialog
           title={t('fleet.members.rename')}

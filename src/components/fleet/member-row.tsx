@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Avatar } from '@/components/ui/avatar';
 import { ListRow } from '@/components/ui/list-row';
+import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
 import type { FleetMember } from '@/lib/api/generated';
 import { formatVehicleNames, useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
 import { getMemberName } from '@/lib/fleet/people';
@@ -23,6 +24,7 @@ export function MemberRow({ member }: { member: FleetMember }) {
       title={name}
       titleAccessory={<MemberBadge member={member} />}
       subtitle={vehicleText || emptyText}
+      trailing={vehicles[0] && <VehicleThumbnail vehicle={vehicles[0]} />}
       onPress={() => router.push(`/fleet/members/${member.id}`)}
     />
   );

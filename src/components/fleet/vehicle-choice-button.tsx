@@ -6,8 +6,16 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { OptionList } from '@/components/ui/option-list';
 import { SearchField } from '@/components/ui/search-field';
+import { ShowMoreButton } from '@/components/ui/show-more-button';
+import { Text } from '@/components/ui/text';
 import { buildVehicleOption, searchVehicles, useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
+import { useLocale } from '@/lib/i18n/use-locale';
 import { MIN_SEARCHABLE_COUNT } from '@/lib/search';
+
+import { AddFleetVehicleButton } from './add-fleet-vehicle-button';
+
+// The dialog's list is not virtualized.
+const PAGE_SIZE = 30;
 
 interface VehicleChoiceButtonProps {
   label: string;
@@ -17,9 +25,12 @@ interface VehicleChoiceButtonProps {
 }
 
 export function VehicleChoiceButton({ label, vehicleId, pathname }: VehicleChoiceButtonProps) {
+  const { t } = useLocale();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [query, setQuery] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const vehicles = useFleetVehicles();
+  const matches = searchVehicles(vehicles, query);
   const onlyVehicleId = vehicleId ?? (vehicles.length === 1 ? vehicles[0]?.id : undefined);
 
   function openForm(selectedId: string) {
@@ -27,7 +38,7 @@ export function VehicleChoiceButton({ label, vehicleId, pathname }: VehicleChoic
     router.push({ pathname, params: { vehicleId: selectedId } });
   }
 
-  if (vehicles.length === 0) return null;
+  if (vehicles.length === 0) return <AddFleetVehicleButton />;
   return (
     <>
       <Button
@@ -41,10 +52,14 @@ export function VehicleChoiceButton({ label, vehicleId, pathname }: VehicleChoic
             <SearchField initialQuery={query} onSearch={setQuery} />
           )}
           <OptionList
-            options={searchVehicles(vehicles, query).map(buildVehicleOption)}
+            options={matches.slice(0, visibleCount).map(buildVehicleOption)}
             value={null}
             onChange={openForm}
           />
+          {matches.length === 0 && <Text tone="muted">{t('common.noMatches')}</Text>}
+          {matches.length > visibleCount && (
+            <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+          )}
         </Dialog>
       )}
     </>

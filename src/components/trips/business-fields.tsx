@@ -7,9 +7,9 @@ import { useAccount } from '@/lib/auth/use-account';
 import type { Trip } from '@/lib/database/schema/fleet';
 import { MAX_SHORT_TEXT_LENGTH } from '@/lib/forms/field-schemas';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTripLog } from '@/lib/trips/queries';
 import type { TripForm } from '@/lib/trips/trip-form';
 import type { LogEntry } from '@/lib/trips/trip-log';
+import { useTripLog } from '@/lib/trips/use-trips';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -17,11 +17,8 @@ const MAX_SUGGESTION_COUNT = 3;
 function findRecentDestinations(entries: LogEntry[], driverId: string): Trip[] {
   const tripsByDestination = new Map<string, Trip>();
   for (const { trip } of entries) {
-    if (
-      trip.destination &&
-      trip.driverId === driverId &&
-      !tripsByDestination.has(trip.destination)
-    ) {
+    if (trip.isCancellation || trip.driverId !== driverId) continue;
+    if (trip.destination && !tripsByDestination.has(trip.destination)) {
       tripsByDestination.set(trip.destination, trip);
     }
   }

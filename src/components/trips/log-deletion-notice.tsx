@@ -3,8 +3,8 @@ import { Notice } from '@/components/ui/notice';
 import { getMonthRange } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTripLog } from '@/lib/trips/queries';
 import { useShareTripLog } from '@/lib/trips/use-share-trip-log';
+import { useTripLog } from '@/lib/trips/use-trips';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 /** Offers the PDF before the log is deleted with its vehicle. */

@@ -5,68 +5,42 @@ import { useState } from 'react';
 
 import { LateRecordNotice } from '@/components/fleet/late-record-notice';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/column';
-import { FactList } from '@/components/ui/fact-list';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
-import { formatModelAndPlate } from '@/lib/fleet/fleet-vehicles';
-import { describeTrip, getDistanceKm } from '@/lib/trips/describe-trip';
-import { formatGap, formatRevisionKind } from '@/lib/trips/format-revision';
+import { formatGap } from '@/lib/trips/format-revision';
 import { buildHistory } from '@/lib/trips/history';
-import { useTripLog } from '@/lib/trips/queries';
 import { getUnassignedAt } from '@/lib/trips/trip-log';
-import { useHistoryContext } from '@/lib/trips/use-share-trip-log';
+import { useHistoryContext, useTripLog } from '@/lib/trips/use-trips';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { CancelTripDialog } from './cancel-trip-dialog';
 import { RevisionNote } from './revision-note';
+import { TripCard } from './trip-card';
+import { TripFacts } from './trip-facts';
 
 export function TripDetailScreen({ vehicle, tripId }: { vehicle: Vehicle; tripId: string }) {
   const context = useHistoryContext();
   const { locale, getName } = context;
-  const { t, formatMileage, formatDate } = locale;
+  const { t, formatDate } = locale;
   const [isCancelling, setIsCancelling] = useState(false);
   const entry = useTripLog(vehicle).find(({ id }) => id === tripId);
   if (!entry) return <MissingFleetScreen />;
 
   const { trip, gapKm } = entry;
-  const facts = [
-    { label: t('trips.fields.driver'), value: getName(trip.driverId) },
-    ...describeTrip(trip, locale).fields,
-    {
-      label: t('trips.fields.receivedAt'),
-      value: trip.receivedAt
-        ? formatDate(trip.receivedAt, 'dateTime')
-        : t('diary.syncStates.local'),
-    },
-  ];
+  const receipt = trip.receivedAt
+    ? t('trips.history.received', { time: formatDate(trip.receivedAt, 'dateTime') })
+    : t('trips.history.notReceived');
   const summary = (
     <>
-      <Column>
-        <Text variant="small" tone="muted">
-          {formatModelAndPlate(vehicle)}
-        </Text>
-        <Row justify="space-between" wrap>
-          <Text variant="figureLarge">{formatMileage(getDistanceKm(trip))}</Text>
-          {trip.originalId !== null && (
-            <Badge
-              size="large"
-              status={trip.isCancellation ? 'danger' : 'info'}
-              label={formatRevisionKind(trip, locale)}
-            />
-          )}
-        </Row>
-      </Column>
+      <TripCard trip={trip} vehicle={vehicle} />
       {gapKm !== 0 && <Notice status="warning" message={formatGap(gapKm, locale).message} />}
       <LateRecordNotice unassignedAt={getUnassignedAt(entry)} />
-      <FactList facts={facts} bordered />
+      <TripFacts trip={trip} driverName={getName(trip.driverId)} />
     </>
   );
   const history = (
@@ -76,7 +50,7 @@ export function TripDetailScreen({ vehicle, tripId }: { vehicle: Vehicle; tripId
           <RevisionNote key={item.id} item={item} />
         ))}
       </Section>
-      <Notice message={t('trips.disclaimer')} />
+      <Text variant="caption" tone="muted">{`${receipt} ${t('trips.disclaimer')}`}</Text>
     </>
   );
 

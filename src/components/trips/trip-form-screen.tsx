@@ -12,10 +12,10 @@ import { showToast } from '@/lib/feedback/toast-store';
 import { MAX_SHORT_TEXT_LENGTH } from '@/lib/forms/field-schemas';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTripLog } from '@/lib/trips/queries';
 import { TRIP_PURPOSES } from '@/lib/trips/totals';
 import { logTrip, reviseTrip } from '@/lib/trips/trip-actions';
 import { buildTripInput, createTripSchema } from '@/lib/trips/trip-form';
+import { useTripLog } from '@/lib/trips/use-trips';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { BusinessFields } from './business-fields';
@@ -32,12 +32,15 @@ export function TripFormScreen({ vehicle, tripId }: TripFormScreenProps) {
   const { t } = locale;
   const accountId = useAccount().id;
   const write = useLocalWrite();
-  const entry = useTripLog(vehicle).find(({ id }) => id === tripId);
+  const storedEntry = useTripLog(vehicle).find(({ id }) => id === tripId);
+  // Unassigning the vehicle removes its trips, and must not turn a correction into a new trip.
+  const [initialEntry] = useState(storedEntry);
+  const entry = storedEntry ?? initialEntry;
   // Saving raises the vehicle's mileage while the form is still on screen.
   const [lastMileageKm] = useState(vehicle.highestMileageKm);
   const form = useSchemaForm(
     createTripSchema(locale),
-    buildTripInput(entry?.trip ?? { startKm: lastMileageKm ?? undefined }),
+    buildTripInput(entry?.trip ?? { startKm: lastMileageKm ?? undefined }, locale),
   );
   const { control } = form;
   const { isDirty } = useFormState({ control });

@@ -3,9 +3,9 @@ import { Separator } from '@/components/ui/separator';
 import { type ListFrameProps, VirtualizedList } from '@/components/ui/virtualized-list';
 import { getMonth, type MonthRange } from '@/lib/dates/calendar-month';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTripLog } from '@/lib/trips/queries';
-import { sumDistances, type TripTotal } from '@/lib/trips/totals';
+import { sumDistances, type MonthTotal } from '@/lib/trips/totals';
 import { filterByMonths, type LogEntry } from '@/lib/trips/trip-log';
+import { useTripLog } from '@/lib/trips/use-trips';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { TripRow } from './trip-row';
@@ -13,7 +13,7 @@ import { TripRow } from './trip-row';
 interface TripListProps extends ListFrameProps {
   vehicle: Vehicle;
   range: MonthRange;
-  totals: TripTotal[];
+  totals: MonthTotal[];
 }
 
 export function TripList({ vehicle, range, totals, ...frameProps }: TripListProps) {

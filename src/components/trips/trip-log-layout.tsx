@@ -7,44 +7,29 @@ import { Section } from '@/components/ui/section';
 import { TabStrip } from '@/components/ui/tab-strip';
 import { useContentStyle } from '@/components/ui/use-content-style';
 import type { ListFrameProps } from '@/components/ui/virtualized-list';
-import { usePersonNames } from '@/lib/fleet/people';
-import { useOrganization } from '@/lib/fleet/use-fleet';
-import { useLocale } from '@/lib/i18n/use-locale';
-import { groupByDriver, groupByMonth, type TripTotal } from '@/lib/trips/totals';
 import { spacing } from '@/theme/spacing';
 import { useIsTablet } from '@/theme/use-theme';
 
-import { TotalGroups } from './total-groups';
-
 type Grouping = 'list' | 'months' | 'drivers';
+
+export interface Breakdown {
+  value: Grouping;
+  label: string;
+  content: ReactNode;
+}
 
 interface TripLogLayoutProps {
   summary: ReactNode;
-  totals: TripTotal[];
+  breakdowns: Breakdown[];
   listLabel: string;
   renderList(props: ListFrameProps): ReactNode;
 }
 
 /** A phone switches between the list and the totals; a tablet shows them side by side. */
-export function TripLogLayout({ summary, totals, listLabel, renderList }: TripLogLayoutProps) {
-  const locale = useLocale();
-  const { t } = locale;
-  const getName = usePersonNames();
-  const isAdmin = useOrganization()?.role === 'admin';
+export function TripLogLayout({ summary, breakdowns, listLabel, renderList }: TripLogLayoutProps) {
   const isTablet = useIsTablet();
   const contentStyle = useContentStyle('wide');
   const [grouping, setGrouping] = useState<Grouping>('list');
-  const months = {
-    value: 'months',
-    label: t('trips.totals.months'),
-    groups: groupByMonth(totals, locale),
-  } as const;
-  const drivers = {
-    value: 'drivers',
-    label: t('trips.totals.drivers'),
-    groups: groupByDriver(totals, getName),
-  } as const;
-  const breakdowns = isAdmin ? [months, drivers] : [months];
 
   if (isTablet) {
     return (
@@ -52,9 +37,9 @@ export function TripLogLayout({ summary, totals, listLabel, renderList }: TripLo
         <Column grow>
           <ScrollView contentContainerStyle={styles.totals}>
             {summary}
-            {breakdowns.map(({ label, groups }) => (
+            {breakdowns.map(({ label, content }) => (
               <Section key={label} title={label}>
-                <TotalGroups groups={groups} />
+                {content}
               </Section>
             ))}
           </ScrollView>
@@ -79,7 +64,7 @@ export function TripLogLayout({ summary, totals, listLabel, renderList }: TripLo
   return (
     <ScrollView contentContainerStyle={[styles.totals, contentStyle]}>
       {header}
-      <TotalGroups groups={breakdown.groups} />
+      {breakdown.content}
     </ScrollView>
   );
 }

@@ -8,32 +8,36 @@ import { PeriodPicker } from '@/components/ui/period-picker';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { type ListFrameProps, VirtualizedList } from '@/components/ui/virtualized-list';
+import type { ListFrameProps } from '@/components/ui/virtualized-list';
 import { getMonth } from '@/lib/dates/calendar-month';
 import { getDefaultPeriod, getMonthRange, listPeriods, type Period } from '@/lib/dates/period';
 import { useToday } from '@/lib/dates/use-today';
-import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
+import { useOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTripMonths, useTripTotals } from '@/lib/trips/queries';
+import { groupByMonth } from '@/lib/trips/totals';
+import { useMonthTotals, useTripMonths } from '@/lib/trips/use-trips';
 import { getVehicleName } from '@/lib/vehicles/names';
-import { useVehicles, type Vehicle } from '@/lib/vehicles/use-vehicles';
+import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
+import { DriverTotals } from './driver-totals';
 import { PurposeSummary } from './purpose-summary';
 import { ShareLogButton } from './share-log-button';
+import { TotalGroups } from './total-groups';
 import { TripList } from './trip-list';
-import { TripLogLayout } from './trip-log-layout';
-import { VehicleLogRow } from './vehicle-log-row';
+import { type Breakdown, TripLogLayout } from './trip-log-layout';
+import { VehicleLogList } from './vehicle-log-list';
 
 /** The log of one vehicle; without one, the totals of all vehicles with a link to each log. */
 export function TripLogScreen({ vehicle }: { vehicle: Vehicle | null }) {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const today = useToday();
-  const vehicles = useVehicles().filter(isFleetVehicle);
+  const isAdmin = useOrganization()?.role === 'admin';
   const [selectedPeriod, setSelectedPeriod] = useState<Period>();
   const months = useTripMonths(vehicle?.id);
   const period = selectedPeriod ?? getDefaultPeriod(months[0] ?? getMonth(today), today);
   const range = getMonthRange(period, today);
-  const totals = useTripTotals(range, vehicle?.id);
+  const totals = useMonthTotals(range, { vehicleId: vehicle?.id });
   const footer = (
     <VehicleChoiceButton
       label={t('trips.log')}
@@ -65,15 +69,21 @@ export function TripLogScreen({ vehicle }: { vehicle: Vehicle | null }) {
       <PurposeSummary totals={totals} />
     </Column>
   );
+  const byMonth: Breakdown = {
+    value: 'months',
+    label: t('trips.totals.months'),
+    content: <TotalGroups groups={groupByMonth(totals, locale)} />,
+  };
+  const byDriver: Breakdown = {
+    value: 'drivers',
+    label: t('trips.totals.drivers'),
+    content: <DriverTotals range={range} vehicleId={vehicle?.id} />,
+  };
   const renderList = (props: ListFrameProps) =>
     vehicle ? (
       <TripList vehicle={vehicle} range={range} totals={totals} {...props} />
     ) : (
-      <VirtualizedList
-        items={vehicles}
-        renderRow={(item) => <VehicleLogRow vehicle={item} range={range} />}
-        {...props}
-      />
+      <VehicleLogList range={range} {...props} />
     );
 
   return (
@@ -85,7 +95,7 @@ export function TripLogScreen({ vehicle }: { vehicle: Vehicle | null }) {
     >
       <TripLogLayout
         summary={summary}
-        totals={totals}
+        breakdowns={isAdmin ? [byMonth, byDriver] : [byMonth]}
         listLabel={t(vehicle ? 'trips.totals.trips' : 'fleet.vehicles')}
         renderList={renderList}
       />

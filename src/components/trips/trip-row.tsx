@@ -13,7 +13,7 @@ import { getDistanceKm, getTripTitle } from '@/lib/trips/describe-trip';
 import { formatGap } from '@/lib/trips/format-revision';
 import { buildHistory } from '@/lib/trips/history';
 import { getUnassignedAt, isFlagged, type LogEntry } from '@/lib/trips/trip-log';
-import { useHistoryContext } from '@/lib/trips/use-share-trip-log';
+import { useHistoryContext } from '@/lib/trips/use-trips';
 import { spacing } from '@/theme/spacing';
 
 import { PURPOSE_ICONS } from './purpose-appearance';

@@ -7,16 +7,13 @@ import { Text } from '@/components/ui/text';
 import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
 import type { MonthRange } from '@/lib/dates/calendar-month';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useTripLog, useTripTotals } from '@/lib/trips/queries';
-import { sumDistances } from '@/lib/trips/totals';
-import { filterByMonths, isFlagged } from '@/lib/trips/trip-log';
+import { useLogSummary } from '@/lib/trips/use-trips';
 import { getVehicleName } from '@/lib/vehicles/names';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 export function VehicleLogRow({ vehicle, range }: { vehicle: Vehicle; range: MonthRange }) {
   const { t, formatMileage } = useLocale();
-  const totals = useTripTotals(range, vehicle.id);
-  const flaggedCount = filterByMonths(useTripLog(vehicle), range).filter(isFlagged).length;
+  const { distanceKm, flaggedCount } = useLogSummary(range, vehicle);
   return (
     <ListRow
       leading={<VehicleThumbnail vehicle={vehicle} />}
@@ -24,7 +21,7 @@ export function VehicleLogRow({ vehicle, range }: { vehicle: Vehicle; range: Mon
       subtitle={vehicle.plate}
       trailing={
         <Column align="flex-end">
-          <Text variant="bodyStrong">{formatMileage(sumDistances(totals))}</Text>
+          <Text variant="bodyStrong">{formatMileage(distanceKm)}</Text>
           {flaggedCount > 0 && (
             <Badge status="warning" label={t('trips.flags.count', { count: flaggedCount })} />
           )}

@@ -6,6 +6,7 @@ import {
   type AuditResult,
   auditResults,
 } from '@/lib/database/schema/fleet';
+import { countRows } from '@/lib/database/statements';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 import { useWithVehicles } from '@/lib/fleet/fleet-vehicles';
 import { matchVehicle } from '@/lib/fleet/match-vehicle';
@@ -53,6 +54,14 @@ export function useAuditResults(vehicleId?: string): VehicleAuditResult[] {
         .all(),
   });
   return useWithVehicles(results);
+}
+
+export function useAuditResultCount(vehicleId?: string): number {
+  return useLocalQuery({
+    key: ['auditResultCount', vehicleId],
+    tables: [auditResults],
+    read: (database) => countRows(database, auditResults, matchVehicle(auditResults, vehicleId)),
+  });
 }
 
 export function useCanEditAudits(): boolean {

@@ -12,7 +12,8 @@ import {
   sumDistances,
   type TotalGroup,
   TRIP_PURPOSES,
-  type TripTotal,
+  type DriverTotal,
+  type MonthTotal,
 } from './totals';
 import { getUnassignedAt, type LogEntry } from './trip-log';
 
@@ -20,7 +21,8 @@ interface TripLogContent {
   vehicle: Vehicle;
   /** Newest first. */
   entries: LogEntry[];
-  totals: TripTotal[];
+  monthTotals: MonthTotal[];
+  driverTotals: DriverTotal[];
 }
 
 function buildTotalsTable(
@@ -86,14 +88,14 @@ function buildTripTable(entries: LogEntry[], context: HistoryContext): TableBloc
 }
 
 export function buildLogDocument(
-  { vehicle, entries, totals }: TripLogContent,
+  { vehicle, entries, monthTotals, driverTotals }: TripLogContent,
   context: HistoryContext,
 ): ShareableDocument {
   const { locale, getName } = context;
   const { t, formatMileage } = locale;
   const figures = TRIP_PURPOSES.map((purpose) => ({
     label: t(`trips.purposes.${purpose}`),
-    value: formatMileage(sumDistances(totals, purpose)),
+    value: formatMileage(sumDistances(monthTotals, purpose)),
   }));
   const dates = [entries.at(-1), entries[0]].flatMap((entry) =>
     entry ? locale.formatDate(entry.trip.date) : [],
@@ -107,14 +109,18 @@ export function buildLogDocument(
       {
         type: 'figures',
         items: [
-          { label: t('diary.history.total'), value: formatMileage(sumDistances(totals)) },
+          { label: t('diary.history.total'), value: formatMileage(sumDistances(monthTotals)) },
           ...figures,
         ],
       },
       buildTripTable([...entries].reverse(), context),
       { type: 'heading', text: t('trips.totals.title') },
-      buildTotalsTable(t('trips.totals.month'), groupByMonth(totals, locale).reverse(), locale),
-      buildTotalsTable(t('trips.fields.driver'), groupByDriver(totals, getName), locale),
+      buildTotalsTable(
+        t('trips.totals.month'),
+        groupByMonth(monthTotals, locale).reverse(),
+        locale,
+      ),
+      buildTotalsTable(t('trips.fields.driver'), groupByDriver(driverTotals, getName), locale),
       { type: 'notice', text: t('trips.disclaimer') },
     ],
   };

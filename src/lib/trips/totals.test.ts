@@ -5,10 +5,11 @@ import {
   groupByMonth,
   sumDistances,
   type TotalGroup,
-  type TripTotal,
+  type DriverTotal,
+  type MonthTotal,
 } from './totals';
 
-const TOTALS: TripTotal[] = [
+const TOTALS: (DriverTotal & MonthTotal)[] = [
   { driverId: 'elif', month: '2026-04', purpose: 'business', distanceKm: 10 },
   { driverId: 'jonas', month: '2026-04', purpose: 'private', distanceKm: 20 },
   { driverId: 'jonas', month: '2026-03', purpose: 'business', distanceKm: 40 },

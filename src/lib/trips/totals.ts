@@ -6,13 +6,13 @@ import { sumBy } from '@/lib/sum-by';
 
 export const TRIP_PURPOSES = ['business', 'commute', 'private'] as const;
 
-/** The distance that one driver drove for one purpose in one month. */
 export interface TripTotal {
-  driverId: string | null;
-  month: CalendarMonth;
   purpose: TripPurpose;
   distanceKm: number;
 }
+
+export type MonthTotal = TripTotal & { month: CalendarMonth };
+export type DriverTotal = TripTotal & { driverId: string | null };
 
 export interface TotalGroup {
   label: string;
@@ -23,9 +23,9 @@ export function sumDistances(totals: TripTotal[], purpose?: TripPurpose): number
   return sumBy(totals, (total) => (!purpose || total.purpose === purpose ? total.distanceKm : 0));
 }
 
-function groupTotals<Key>(
-  totals: TripTotal[],
-  getKey: (total: TripTotal) => Key,
+function groupTotals<Total extends TripTotal, Key>(
+  totals: Total[],
+  getKey: (total: Total) => Key,
   getLabel: (key: Key) => string,
 ): TotalGroup[] {
   const groups = new Map<Key, TotalGroup>();
@@ -39,13 +39,13 @@ function groupTotals<Key>(
 }
 
 /** Longest distance first. */
-export function groupByDriver(totals: TripTotal[], getName: GetPersonName): TotalGroup[] {
+export function groupByDriver(totals: DriverTotal[], getName: GetPersonName): TotalGroup[] {
   return groupTotals(totals, ({ driverId }) => driverId, getName).sort(
     (first, second) => sumDistances(second.totals) - sumDistances(first.totals),
   );
 }
 
-export function groupByMonth(totals: TripTotal[], { formatDate }: Locale): TotalGroup[] {
+export function groupByMonth(totals: MonthTotal[], { formatDate }: Locale): TotalGroup[] {
   return groupTotals(
     totals,
     ({ month }) => month,

@@ -3,13 +3,14 @@ import { locales } from '@/lib/i18n/locale';
 import { buildTripInput, createTripSchema } from './trip-form';
 
 const schema = createTripSchema(locales.de);
-const INPUT = buildTripInput({
+const TRIP = {
   date: '2026-03-02',
   startKm: 1000,
   endKm: 1040,
   destination: 'Erding',
   reason: 'Service',
-});
+};
+const INPUT = buildTripInput(TRIP, locales.de);
 
 it.each([
   [{ endKm: '999' }, 'endKm'],

@@ -51,12 +51,12 @@ type TripInput = z.input<ReturnType<typeof createTripSchema>>;
 export type TripFormValues = z.output<ReturnType<typeof createTripSchema>>;
 export type TripForm = UseFormReturn<TripInput, unknown, TripFormValues>;
 
-export function buildTripInput(trip: Partial<Trip>): TripInput {
+export function buildTripInput(trip: Partial<Trip>, { formatNumber }: Locale): TripInput {
   return {
     purpose: trip.purpose ?? 'business',
     date: trip.date ?? getToday(),
-    startKm: String(trip.startKm ?? ''),
-    endKm: String(trip.endKm ?? ''),
+    startKm: trip.startKm === undefined ? '' : formatNumber(trip.startKm),
+    endKm: trip.endKm === undefined ? '' : formatNumber(trip.endKm),
     destination: trip.destination ?? '',
     reason: trip.reason ?? '',
     partner: trip.partner ?? '',

@@ -13,6 +13,13 @@ export const audits: typeof english = {
     title: 'Prüfpläne gibt es mit Business Pro',
     description: 'Wiederkehrende Checklisten je Fahrzeug, mit Terminen und allen Ergebnissen.',
   },
+  headline: {
+    overdue: '{{count}} überfällig',
+    soon: '{{count}} bald fällig',
+    nothingDue: 'Nichts ist fällig',
+    plans_one: '1 Prüfplan',
+    plans_other: '{{count}} Prüfpläne',
+  },
   due: {
     tileOverdue: 'Prüfung überfällig',
     tileDate: 'Prüfung {{date}}',
@@ -28,7 +35,6 @@ export const audits: typeof english = {
     custom: 'Eigene Checkliste',
     customHint: 'Ohne Vorlage starten',
     title: 'Titel',
-    vehicles: 'Fahrzeuge',
     vehiclesRequired: 'Wähle mindestens ein Fahrzeug.',
     interval: 'Intervall',
     intervalUnit: 'Tage',

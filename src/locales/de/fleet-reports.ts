@@ -45,7 +45,5 @@ export const fleetReports: typeof english = {
       photos: 'Als ZIP-Datei, nach Fahrzeug benannt',
     },
     format: 'Passend für deutsches Excel: Semikolon und Dezimalkomma.',
-    failed:
-      'Die Datei konnte nicht erstellt werden. Prüfe deine Verbindung und versuche es erneut.',
   },
 };

@@ -19,7 +19,7 @@ export const fleet: typeof english = {
   offline:
     'Du bist offline. Fahrten, Kosten und Schäden gehen wie gewohnt; zum Verwalten brauchst du eine Verbindung.',
   offer: {
-    title: 'Alle Firmenwagen an einem Ort',
+    title: 'Alle Firmenwagen an\u00a0einem\u00a0Ort',
     description: 'Der Fuhrpark gehört zu den Business-Tarifen. Deine Fahrer sind kostenlos dabei.',
     drivers: 'Mitarbeitende einladen, Fahrzeuge zuweisen',
     trips: 'Mit Korrekturen, Summen und PDF',
@@ -94,6 +94,10 @@ export const fleet: typeof english = {
     resend: 'Erneut senden',
     rename: 'Namen ändern',
     noVehicle: 'Kein Fahrzeug zugewiesen',
+    noVehicleHints: {
+      admin: 'Admins können jedes Fahrzeug auch ohne Zuweisung nutzen.',
+      driver: 'Erst mit einem Fahrzeug lassen sich Fahrten, Kosten und Schäden eintragen.',
+    },
     allVehicles: 'Zugriff auf alle Fahrzeuge',
     noDriver: 'Niemand zugewiesen',
     assignVehicles: 'Fahrzeuge zuweisen',
@@ -139,6 +143,7 @@ export const fleet: typeof english = {
       description:
         'Alle Fahrzeuge, Fahrtenbücher, Kosten, Schäden und Prüfungen werden für alle endgültig gelöscht. Exportiere vorher, was du aufbewahren musst.',
       confirm: 'Endgültig löschen',
+      export: 'Daten exportieren',
     },
     move: {
       action: 'In den Fuhrpark verschieben',

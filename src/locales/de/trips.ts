@@ -19,7 +19,6 @@ export const trips: typeof english = {
     reason: 'Anlass',
     partner: 'Geschäftspartner',
     note: 'Notiz',
-    receivedAt: 'Eingegangen',
     revisionReason: 'Grund der Änderung',
   },
   form: {
@@ -53,7 +52,12 @@ export const trips: typeof english = {
     gapDetail: 'Vor dieser Fahrt fehlen {{distance}} im Fahrtenbuch.',
     overlapDetail: '{{distance}} dieser Fahrt gehören auch zu einer früheren.',
   },
-  history: { title: 'Verlauf', logged: 'Eingetragen' },
+  history: {
+    title: 'Verlauf',
+    logged: 'Eingetragen',
+    received: 'Diese Version ist am {{time}} auf dem Server eingegangen.',
+    notReceived: 'Diese Version ist noch nicht synchronisiert.',
+  },
   correct: 'Fahrt korrigieren',
   cancel: {
     action: 'Fahrt stornieren',

@@ -13,6 +13,13 @@ export const audits = {
     description:
       'Recurring checklists for each vehicle, with due dates and a record of each result.',
   },
+  headline: {
+    overdue: '{{count}} overdue',
+    soon: '{{count}} due soon',
+    nothingDue: 'Nothing is due',
+    plans_one: '1 plan',
+    plans_other: '{{count}} plans',
+  },
   due: {
     tileOverdue: 'Audit overdue',
     tileDate: 'Audit {{date}}',
@@ -28,7 +35,6 @@ export const audits = {
     custom: 'Custom checklist',
     customHint: 'Start from scratch',
     title: 'Title',
-    vehicles: 'Vehicles',
     vehiclesRequired: 'Choose at least one vehicle.',
     interval: 'Interval',
     intervalUnit: 'days',

@@ -43,6 +43,5 @@ export const fleetReports = {
       photos: 'One ZIP file, named by vehicle',
     },
     format: 'Made for German Excel: semicolons and decimal commas.',
-    failed: 'The file couldn’t be created. Check your connection and try again.',
   },
 };

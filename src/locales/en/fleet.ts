@@ -91,6 +91,10 @@ export const fleet = {
     resend: 'Resend invitation',
     rename: 'Edit name',
     noVehicle: 'No vehicle assigned',
+    noVehicleHints: {
+      admin: 'An admin can use every vehicle without an assignment.',
+      driver: 'Assign one so that they can log trips, costs and damages.',
+    },
     allVehicles: 'Access to all vehicles',
     noDriver: 'Nobody assigned',
     assignVehicles: 'Assign vehicles',
@@ -136,6 +140,7 @@ export const fleet = {
       description:
         'All its vehicles, mileage logs, costs, damages and audits are deleted for everyone, for good. Export what you have to keep first.',
       confirm: 'Delete for good',
+      export: 'Export fleet data',
     },
     move: {
       action: 'Move to fleet',

@@ -17,7 +17,6 @@ export const trips = {
     reason: 'Reason',
     partner: 'Business partner',
     note: 'Note',
-    receivedAt: 'Received',
     revisionReason: 'Reason for the change',
   },
   form: {
@@ -45,7 +44,12 @@ export const trips = {
     gapDetail: '{{distance}} before this trip are missing from the log.',
     overlapDetail: '{{distance}} of this trip are also part of an earlier one.',
   },
-  history: { title: 'History', logged: 'Logged' },
+  history: {
+    title: 'History',
+    logged: 'Logged',
+    received: 'The server received this version on {{time}}.',
+    notReceived: 'This version hasn’t synced yet.',
+  },
   correct: 'Correct trip',
   cancel: {
     action: 'Cancel trip',

@@ -1,36 +1,68 @@
 from datetime import timedelta
+from typing import Any
 from uuid import uuid4
 
 from dev.demo.fleet.records import get_past_time
 from radstand.audits.models import AuditPlan, AuditResult, AuditTemplate
 from radstand.vehicles.models import Vehicle
 
-CHECKLIST = ["Brakes", "Steering", "Tyres", "Lights", "Seats and belts", "Load securing"]
-INTERVAL_DAYS = 365
+SAFETY_CHECK = {
+    "title": "Vehicle safety check (UVV)",
+    "template": AuditTemplate.SAFETY_CHECK,
+    "checklist": ["Brakes", "Steering", "Tyres", "Lights", "Seats and belts", "Load securing"],
+    "interval_days": 365,
+}
+LICENCE_CHECK = {
+    "title": "Licence check",
+    "template": AuditTemplate.LICENCE_CHECK,
+    "checklist": ["Original licence seen", "Classes and restrictions", "Expiry date"],
+    "interval_days": 182,
+}
+TYRE_CHANGE = {
+    "title": "Tyre change",
+    "template": AuditTemplate.TYRE_CHANGE,
+    "checklist": ["Alpine symbol", "Tread depth", "Pressure", "Wheel bolts retightened"],
+    "interval_days": 182,
+}
+FAILED_ITEM = "Tread depth"
+# The vehicle's index, the plan's values and the days until it is due.
+PLANS: list[tuple[int, dict[str, Any], int]] = [
+    (0, SAFETY_CHECK, -4),
+    (1, LICENCE_CHECK, 9),
+    (2, SAFETY_CHECK, 48),
+    (2, TYRE_CHANGE, 96),
+    (3, LICENCE_CHECK, 125),
+    (4, SAFETY_CHECK, 204),
+    (5, SAFETY_CHECK, 321),
+]
+
+
+def build_last_result(plan: AuditPlan) -> AuditResult:
+    is_passed = FAILED_ITEM not in plan.checklist
+    is_internal = plan.template is AuditTemplate.LICENCE_CHECK
+    return AuditResult(
+        vehicle_id=plan.vehicle_id,
+        created_by=plan.created_by,
+        plan_id=plan.id,
+        title=plan.title,
+        date=plan.next_due - timedelta(days=plan.interval_days),
+        inspector="Katrin Brandl" if is_internal else "Autohaus Gruber",
+        items=[{"label": label, "is_passed": label != FAILED_ITEM} for label in plan.checklist],
+        is_passed=is_passed,
+        note="" if is_passed else "Front tyres at 3 mm. New ones are ordered.",
+    )
 
 
 def build_audits(vehicle: Vehicle, vehicle_index: int) -> list[AuditPlan | AuditResult]:
-    """The first vehicle's plan is overdue, and the second one's is due soon."""
-    completed_date = get_past_time(INTERVAL_DAYS + 4 - vehicle_index**2 * 13).date()
-    plan = AuditPlan(
-        id=uuid4(),
-        vehicle_id=vehicle.id,
-        created_by=vehicle.created_by,
-        title="Vehicle safety check (UVV)",
-        template=AuditTemplate.SAFETY_CHECK,
-        checklist=CHECKLIST,
-        interval_days=INTERVAL_DAYS,
-        next_due=completed_date + timedelta(days=INTERVAL_DAYS),
-    )
-    result = AuditResult(
-        vehicle_id=vehicle.id,
-        created_by=vehicle.created_by,
-        plan_id=plan.id,
-        title=plan.title,
-        date=completed_date,
-        inspector="Autohaus Gruber",
-        items=[{"label": label, "is_passed": True} for label in CHECKLIST],
-        is_passed=True,
-        note="",
-    )
-    return [plan, result]
+    plans = [
+        AuditPlan(
+            id=uuid4(),
+            vehicle_id=vehicle.id,
+            created_by=vehicle.created_by,
+            next_due=get_past_time(-remaining_days).date(),
+            **values,
+        )
+        for index, values, remaining_days in PLANS
+        if index == vehicle_index
+    ]
+    return [*plans, *map(build_last_result, plans)]

@@ -26,11 +26,15 @@ COSTS = [
     (DiaryCategory.TYRES, 8_900, "Seasonal tyre change"),
     (DiaryCategory.TAX, 26_200, ""),
 ]
-DAMAGES = {
-    0: (DamageArea.REAR, "Reversed into a bollard. Bumper dented, left light cracked.", None),
-    2: (DamageArea.RIGHT, "Sliding door scratched in a narrow driveway.", 74_000),
-    3: (DamageArea.GLASS, "Stone chip in the windscreen on the A9.", 12_900),
-}
+# The vehicle's index, the age in days, the area, the description and the cost in cents.
+DAMAGES = [
+    (0, 2, DamageArea.REAR, "Reversed into a bollard. Bumper dented, left light cracked.", None),
+    (0, 140, DamageArea.LEFT, "Mirror knocked off while parked.", 31_800),
+    (1, 85, DamageArea.WHEELS, "Front right rim scraped on a kerb.", 18_500),
+    (2, 30, DamageArea.RIGHT, "Sliding door scratched in a narrow driveway.", 74_000),
+    (3, 44, DamageArea.GLASS, "Stone chip in the windscreen on the A9.", 12_900),
+]
+MAX_OPEN_DAMAGE_DAYS = 30
 
 
 def get_past_time(day_count: int) -> datetime:
@@ -81,8 +85,8 @@ def build_trips(vehicle: Vehicle, driver_id: UUID, vehicle_index: int) -> list[T
 
 def build_costs(trips: list[Trip], admin_id: UUID, vehicle_index: int) -> list[DiaryEntry]:
     entries = []
-    previous_km = trips[0].start_km
-    for trip in trips[TRIPS_PER_FILL_UP::TRIPS_PER_FILL_UP]:
+    previous_km = trips[vehicle_index].end_km
+    for trip in trips[vehicle_index + TRIPS_PER_FILL_UP :: TRIPS_PER_FILL_UP]:
         litres = round((trip.end_km - previous_km) * 0.074, 1)
         previous_km = trip.end_km
         entries.append(
@@ -112,18 +116,17 @@ def build_costs(trips: list[Trip], admin_id: UUID, vehicle_index: int) -> list[D
 
 
 def build_damages(vehicle: Vehicle, driver_id: UUID, vehicle_index: int) -> list[Damage]:
-    if vehicle_index not in DAMAGES:
-        return []
-    area, description, cost_cents = DAMAGES[vehicle_index]
-    created_at = get_past_time(2 + vehicle_index * 14)
-    damage = Damage(
-        vehicle_id=vehicle.id,
-        created_by=driver_id,
-        created_at=created_at,
-        date=created_at.date(),
-        area=area,
-        description=description,
-        cost_cents=cost_cents,
-        is_repaired=area is DamageArea.GLASS,
-    )
-    return [damage]
+    return [
+        Damage(
+            vehicle_id=vehicle.id,
+            created_by=driver_id,
+            created_at=get_past_time(age_days),
+            date=get_past_time(age_days).date(),
+            area=area,
+            description=description,
+            cost_cents=cost_cents,
+            is_repaired=age_days > MAX_OPEN_DAMAGE_DAYS,
+        )
+        for index, age_days, area, description, cost_cents in DAMAGES
+        if index == vehicle_index
+    ]

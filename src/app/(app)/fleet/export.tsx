@@ -10,10 +10,10 @@ import { ActivityIndicator } from 'react-native';
 
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { ExportPeriodFields } from '@/components/fleet-reports/export-period-fields';
+import { ErrorNotice } from '@/components/ui/error-notice';
 import { Icon } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -48,7 +48,7 @@ export default function FleetExportScreen() {
   return (
     <Screen
       title={t('fleetReports.export.title')}
-      footer={share.isError && <Notice status="danger" message={t('fleetReports.export.failed')} />}
+      footer={share.isError && <ErrorNotice error={share.error} />}
     >
       <ExportPeriodFields control={control} />
       <Section title={t('fleetReports.export.files')}>

@@ -124,8 +124,9 @@ CREATE TABLE `trips` (
 );
 --> statement-breakpoint
 CREATE INDEX `trips_mileage` ON `trips` (`vehicleId`,`endKm`);--> statement-breakpoint
-CREATE INDEX `trips_date` ON `trips` (`date`);--> statement-breakpoint
-CREATE INDEX `trips_original` ON `trips` (`originalId`);--> statement-breakpoint
+CREATE INDEX `trips_original` ON `trips` (`originalId`) WHERE "trips"."originalId" is not null;--> statement-breakpoint
+CREATE INDEX `trips_date` ON `trips` (`date`,`purpose`,`startKm`,`endKm`);--> statement-breakpoint
+CREATE INDEX `trips_driver` ON `trips` (`driverId`,`purpose`,`date`,`startKm`,`endKm`);--> statement-breakpoint
 CREATE TABLE `maintenance_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,

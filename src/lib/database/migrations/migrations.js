@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: 2fb6d1fe5b66a3e4b087c5c140d3555ea7a4e024a6085312422dc723a77b38cf
+  // SQL checksum: 34fb4169bf26f3cd6d2d6568c5c5c3303a70678dc827bcc093da5e7cad24dec3

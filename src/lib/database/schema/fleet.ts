@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type {
@@ -44,8 +45,10 @@ export const trips = sqliteTable(
   },
   (table) => [
     index('trips_mileage').on(table.vehicleId, table.endKm),
-    index('trips_date').on(table.date),
-    index('trips_original').on(table.originalId),
+    index('trips_original').on(table.originalId).where(isNotNull(table.originalId)),
+    // These two cover the totals of the whole fleet.
+    index('trips_date').on(table.date, table.purpose, table.startKm, table.endKm),
+    index('trips_driver').on(table.driverId, table.purpose, table.date, table.startKm, table.endKm),
   ],
 );
 

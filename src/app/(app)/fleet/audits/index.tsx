@@ -4,7 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { AuditPlanRow } from '@/components/audits/audit-plan-row';
-import { AuditResultRow } from '@/components/audits/audit-result-row';
+import { AuditResultList } from '@/components/audits/audit-result-list';
+import { AuditsHeadline } from '@/components/audits/audits-headline';
 import { AuditsLockedNotice } from '@/components/audits/audits-locked-notice';
 import { TemplateList } from '@/components/audits/template-list';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
@@ -13,7 +14,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { VirtualizedList } from '@/components/ui/virtualized-list';
-import { useAuditPlans, useAuditResults, useCanEditAudits } from '@/lib/audits/use-audits';
+import { useAuditPlans, useAuditResultCount, useCanEditAudits } from '@/lib/audits/use-audits';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
@@ -25,7 +26,8 @@ export default function AuditsScreen() {
   const fleet = useAdminFleet();
   const canEdit = useCanEditAudits();
   const plans = useAuditPlans(vehicleId);
-  const results = useAuditResults(vehicleId);
+  const hasPlans = plans.length > 0;
+  const hasResults = useAuditResultCount(vehicleId) > 0;
   const isLoading = useFirstSyncStatus() === 'pending';
   if (isLoading || !fleet) return <MissingFleetScreen />;
 
@@ -36,7 +38,7 @@ export default function AuditsScreen() {
       onPress={() => router.push({ pathname: '/fleet/audits/new', params: { vehicleId } })}
     />
   );
-  if (plans.length + results.length === 0) {
+  if (!hasPlans && !hasResults) {
     return (
       <Screen title={t('audits.title')} footer={footer}>
         <AuditsLockedNotice />
@@ -56,7 +58,8 @@ export default function AuditsScreen() {
   const header = (
     <>
       <AuditsLockedNotice />
-      {results.length > 0 && (
+      {hasPlans && <AuditsHeadline plans={plans} />}
+      {hasPlans && hasResults && (
         <SegmentedControl<boolean>
           label={t('audits.title')}
           options={[
@@ -71,12 +74,8 @@ export default function AuditsScreen() {
   );
   return (
     <Screen title={t('audits.title')} scrollable={false} footer={footer}>
-      {showsResults ? (
-        <VirtualizedList
-          items={results}
-          renderRow={(result) => <AuditResultRow result={result} showsPlan />}
-          header={header}
-        />
+      {showsResults || !hasPlans ? (
+        <AuditResultList vehicleId={vehicleId} header={header} />
       ) : (
         <VirtualizedList
           items={plans}

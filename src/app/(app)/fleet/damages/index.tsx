@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
+import { DamageDiagram } from '@/components/damages/damage-diagram';
 import { DamageRow } from '@/components/damages/damage-row';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { VehicleChoiceButton } from '@/components/fleet/vehicle-choice-button';
@@ -54,8 +54,7 @@ export default function DamagesScreen() {
     >
       {damages.length === 0 ? (
         <EmptyState
-          icon={ShieldCheck}
-          status="success"
+          drawing={<DamageDiagram area={null} width={200} />}
           title={t('damages.empty.title')}
           description={t('damages.empty.description')}
         />
