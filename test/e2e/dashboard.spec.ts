@@ -1,6 +1,12 @@
 import { openAsBlob } from 'node:fs';
 
-import { createAuditPlans, revokeSession, uploadPhotoFile } from '@/lib/api/generated';
+import {
+  addFleetVehicle,
+  createAuditPlans,
+  revokeSession,
+  uploadPhotoFile,
+} from '@/lib/api/generated';
+import { getToday } from '@/lib/dates/calendar-date';
 
 import { API_URL } from '../support/addresses';
 import { DESKTOP_OPTIONS, getTableRows, openDashboard, openTableRow } from '../support/dashboard';
@@ -115,6 +121,19 @@ test('the search finds a driver by number plate', async ({ page }) => {
   await page.getByRole('searchbox').fill('m-bh101');
 
   await expect(getTableRows(page)).toHaveText([/Jonas Weber/]);
+});
+
+test('a vehicle’s link to its trips omits those of a longer number plate', async ({ page }) => {
+  const { admin, vehicleId } = await seedFleet();
+  await seedRecords(admin, 'trip', [buildTrip(vehicleId, { date: getToday() })]);
+  const body = { make: 'VW', model: 'Polo', year: 2021, plate: 'M BH 10' };
+  await addFleetVehicle({ ...buildRequestOptions(admin), body });
+  await openDashboard(page, 'vehicles', admin);
+  await openTableRow(page, 'VW Polo');
+
+  await page.getByRole('dialog').getByRole('link', { name: 'Trips' }).click();
+
+  await expect(page.getByText('Nothing found')).toBeVisible();
 });
 
 test('a dialog returns the keyboard focus to its row', async ({ page }) => {

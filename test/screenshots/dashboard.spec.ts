@@ -52,7 +52,9 @@ test('dashboard dialogs', async ({ page, t }) => {
   await openDemoFleet(page);
   await openDashboardPage(page, t('dashboard.vehicles.title'));
   await openTableRow(page, 'Superb');
-  await saveDialog('vehicle');
+  await saveLoadedScreen(page, 'vehicle');
+  await pressButton(page, t('fleet.members.assignDrivers'));
+  await saveDialog('assign-drivers');
   await openDashboardPage(page, t('dashboard.drivers.title'));
   await pressButton(page, t('fleet.members.invite'));
   await saveDialog('invite');
@@ -67,6 +69,10 @@ test('dashboard dialogs', async ({ page, t }) => {
   await openDashboardPage(page, t('dashboard.audits.title'));
   await pressButton(page, t('audits.add'));
   await saveDialog('new-audit-plan');
+  await openTableRow(page, 'M BH 101');
+  await pressButton(page, t('common.delete'));
+  await saveDialog('delete-audit-plan');
+  await saveDialog('edit-audit-plan');
   await page
     .getByRole('button', { name: t('audits.complete.action') })
     .first()

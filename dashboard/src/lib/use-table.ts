@@ -30,9 +30,14 @@ export function useTable<Row, Sort, Filter extends object>(
   initialOrder: SortOrder<Sort>,
   filter: Filter,
 ): Table<Row, Sort> {
-  const [search, setSearch] = useState(useRoute().parameters.get('search') ?? '');
+  const { parameters } = useRoute();
+  const [search, setSearch] = useState(parameters.get('search') ?? '');
   const [order, setOrder] = useState(initialOrder);
-  const query = { ...order, ...filter, search: useDebouncedValue(search) };
+  const debouncedSearch = useDebouncedValue(search);
+  // A vehicle's link searches for its plate, which can be part of another one.
+  const vehicleId =
+    debouncedSearch === parameters.get('search') ? parameters.get('vehicleId') : null;
+  const query = { ...order, ...filter, search: debouncedSearch, vehicleId };
   const pagedRows = usePagedRows(name, listRows, query, PAGE_SIZE);
   return { ...pagedRows, search, isSearching: query.search !== '', order, setSearch, setOrder };
 }

@@ -68,6 +68,7 @@
   margin: auto;
   padding: var(--space-xxxl) var(--space-xl);
   text-align: center;
+  text-wrap: balance;
 
   .icon-plate {
     font-size: 1.625rem;

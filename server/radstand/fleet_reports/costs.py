@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from radstand.diary.models import DiaryEntry
+from radstand.diary.models import DiaryCategory, DiaryEntry
 from radstand.fleet_reports.columns import VEHICLE_LABEL, sum_vehicle_costs, sum_vehicle_distance
 from radstand.fleet_reports.paging import fetch_page
 from radstand.fleet_reports.parameters import DateRange, VehicleCostQuery
@@ -36,10 +36,12 @@ async def list_vehicle_costs(
 ) -> TablePage[VehicleCostRow]:
     conditions = [DiaryEntry.category == parameters.category] if parameters.category else []
     cost_cents = sum_vehicle_costs(parameters, *conditions)
+    is_running_cost = DiaryEntry.category != DiaryCategory.PURCHASE
     query = select(
         Vehicle.id,
         VEHICLE_LABEL,
         cost_cents.label("cost_cents"),
+        sum_vehicle_costs(parameters, *conditions, is_running_cost).label("running_cost_cents"),
         sum_vehicle_distance(parameters).label("distance_km"),
     ).where(Vehicle.organization_id == organization_id, cost_cents != 0)
     return await fetch_page(session, VehicleCostRow, query, [cost_cents, Vehicle.id], parameters)

@@ -2,14 +2,16 @@
 
 from datetime import date
 from typing import Literal, Self
+from uuid import UUID
 
 from pydantic import Field, field_validator, model_validator
-from sqlalchemy import ColumnElement, SQLColumnExpression, between
+from sqlalchemy import ColumnElement, SQLColumnExpression, between, true
 
 from radstand.diary.models import DiaryCategory
 from radstand.pagination import DEFAULT_PAGE_SIZE, MAX_OFFSET, MAX_PAGE_SIZE
 from radstand.schemas import NO_NUL_PATTERN, ApiModel
 from radstand.trips.models import TripPurpose
+from radstand.vehicles.models import Vehicle
 
 
 class DateRange(ApiModel):
@@ -43,6 +45,13 @@ class TableQuery(PageQuery):
         return " ".join(search.split())
 
 
+class RecordQuery(TableQuery):
+    vehicle_id: UUID | None = None
+
+    def includes_vehicle(self) -> ColumnElement[bool]:
+        return true() if self.vehicle_id is None else Vehicle.id == self.vehicle_id
+
+
 class DueDateQuery(PageQuery):
     due_by: date
 
@@ -61,18 +70,18 @@ class DriverQuery(TableQuery, DateRange):
     sort: Literal["name", "role", "status", "distance"] = "name"
 
 
-class TripQuery(TableQuery, DateRange):
+class TripQuery(RecordQuery, DateRange):
     sort: Literal["date", "vehicle", "driver", "purpose", "distance"] = "date"
     purpose: TripPurpose | None = None
 
 
-class DamageQuery(TableQuery):
+class DamageQuery(RecordQuery):
     sort: Literal["date", "vehicle", "reporter", "cost", "status"] = "date"
 
 
-class AuditPlanQuery(TableQuery):
+class AuditPlanQuery(RecordQuery):
     sort: Literal["title", "vehicle", "interval", "due"] = "due"
 
 
-class AuditResultQuery(TableQuery):
+class AuditResultQuery(RecordQuery):
     sort: Literal["date", "title", "vehicle", "inspector", "result"] = "date"

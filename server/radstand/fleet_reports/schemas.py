@@ -103,10 +103,13 @@ class OpenRecall(ApiModel):
 
 class VehicleCostRow(VehicleScopedTableRow):
     cost_cents: int
+    running_cost_cents: int = Field(description="Without the purchase of the vehicle.")
     distance_km: int
 
 
-class VehicleRow(VehicleCostRow):
+class VehicleRow(VehicleScopedTableRow):
+    cost_cents: int
+    distance_km: int
     mileage_km: int | None
     inspection_due: datetime.date | None
     drivers: list[NamedReference]

@@ -111,7 +111,7 @@ async def list_damages(
     query = (
         select(Damage.__table__, columns.VEHICLE_LABEL, columns.AUTHOR_NAME.label("reporter_name"))
         .join_from(Damage, Vehicle)
-        .where(Vehicle.organization_id == organization_id, is_match)
+        .where(Vehicle.organization_id == organization_id, parameters.includes_vehicle(), is_match)
     )
     query = columns.join_author(query, organization_id, Damage.created_by)
     sort_options: dict[str, SortColumns] = {
@@ -137,7 +137,7 @@ async def list_audit_plans(
     query = (
         select(AuditPlan.__table__, columns.VEHICLE_LABEL, last_result.label("is_last_passed"))
         .join_from(AuditPlan, Vehicle)
-        .where(Vehicle.organization_id == organization_id)
+        .where(Vehicle.organization_id == organization_id, parameters.includes_vehicle())
         .where(match_vehicle(parameters.search) | match_text(parameters.search, AuditPlan.title))
     )
     sort_options: dict[str, SortColumns] = {
@@ -157,7 +157,7 @@ async def list_audit_results(
     query = (
         select(AuditResult.__table__, columns.VEHICLE_LABEL)
         .join_from(AuditResult, Vehicle)
-        .where(Vehicle.organization_id == organization_id)
+        .where(Vehicle.organization_id == organization_id, parameters.includes_vehicle())
         .where(match_vehicle(search) | match_text(search, AuditResult.title, AuditResult.inspector))
     )
     sort_options: dict[str, SortColumns] = {

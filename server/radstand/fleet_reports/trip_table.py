@@ -67,7 +67,7 @@ def select_last_revisions(organization_id: UUID, parameters: TripQuery) -> RowQu
         )
         .join_from(Trip, Vehicle)
         .where(Vehicle.organization_id == organization_id, parameters.includes_date(Trip.date))
-        .where(build_last_revision_condition())
+        .where(parameters.includes_vehicle(), build_last_revision_condition())
     )
     if search := parameters.search:
         query = query.where(

@@ -55,6 +55,15 @@ async def test_vehicle_costs_are_ranked_within_category(fleet):
     assert [row["costCents"] for row in page["rows"]] == [700, 100]
 
 
+async def test_running_cost_excludes_purchase(fleet):
+    await add_cost(fleet, amountCents=4000)
+    await add_cost(fleet, amountCents=2_000_000, category="purchase")
+
+    (row,) = (await get_report(fleet.admin, "costs/vehicles"))["rows"]
+
+    assert (row["costCents"], row["runningCostCents"]) == (2_004_000, 4000)
+
+
 async def test_distance_counts_only_current_revisions(fleet):
     await add_trip(fleet, originalId=await add_trip(fleet, endKm=1400), endKm=1040)
     await add_trip(fleet, originalId=await add_trip(fleet), isCancellation=True)

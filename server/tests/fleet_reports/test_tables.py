@@ -57,6 +57,17 @@ async def test_tables_hide_other_organizations(populated_fleet, create_signed_in
     assert {await count_rows(other_admin, table, search="golf") for table in TABLES} == {0}
 
 
+async def test_record_tables_filter_by_vehicle(populated_fleet):
+    other_vehicle_id = await add_vehicle(populated_fleet)
+
+    row_counts = {
+        await count_rows(populated_fleet.admin, table, vehicleId=other_vehicle_id)
+        for table in ["trips", "damages", "audit-plans", "audit-results"]
+    }
+
+    assert row_counts == {0}
+
+
 async def test_dashboard_requires_business_pro(fleet, resources):
     await set_plan(resources, fleet.admin, Plan.BUSINESS)
 

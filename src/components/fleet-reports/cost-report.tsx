@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { CategorySplit } from '@/components/diary/category-split';
-import { CostChart } from '@/components/diary/cost-chart';
 import { CostChartDrawing } from '@/components/diary/cost-chart-drawing';
+import { RunningCostChart } from '@/components/diary/running-cost-chart';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import type { DiaryCategory } from '@/lib/api/generated';
 import type { MonthRange } from '@/lib/dates/calendar-month';
 import { buildChartBars } from '@/lib/diary/chart-bars';
-import { sumAmounts, sumByCategory, sumByGroup } from '@/lib/diary/cost-summary';
+import { omitPurchases, sumAmounts, sumByCategory } from '@/lib/diary/cost-summary';
 import { toDateRange } from '@/lib/fleet-reports/periods';
 import { useMonthlyCosts } from '@/lib/fleet-reports/use-fleet-costs';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -42,7 +42,7 @@ export function CostReport({ months }: { months: MonthRange }) {
       primary={
         <>
           <Text variant="figureLarge">{formatMoney(sumAmounts(costs))}</Text>
-          <CostChart bars={buildChartBars(costs, months)} groupCosts={sumByGroup(costs)} />
+          <RunningCostChart bars={buildChartBars(omitPurchases(costs), months)} costs={costs} />
           <Section title={t('fleetReports.costs.byCategory')} gap="xs">
             <CategorySplit
               categoryCosts={sumByCategory(costs)}

@@ -1,11 +1,13 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { UpcomingAudits } from '@/components/audits/upcoming-audits';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SplitLayout } from '@/components/ui/split-layout';
 import type { FleetOrganization } from '@/lib/api/generated';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useIsTablet } from '@/theme/use-theme';
 
 import { AdminMenu } from './admin-menu';
 import { DriverOverview } from './driver-overview';
@@ -23,6 +25,7 @@ interface FleetHomeScreenProps {
 export function FleetHomeScreen({ organization, onRefresh }: FleetHomeScreenProps) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
+  const isTablet = useIsTablet();
   const isAdmin = organization.role === 'admin';
   return (
     <Screen
@@ -41,7 +44,12 @@ export function FleetHomeScreen({ organization, onRefresh }: FleetHomeScreenProp
             <FleetTiles />
           </>
         }
-        secondary={isAdmin ? <AdminMenu /> : <DriverOverview admins={organization.admins} />}
+        secondary={
+          <>
+            {isAdmin ? <AdminMenu /> : <DriverOverview admins={organization.admins} />}
+            {isAdmin && isTablet && <UpcomingAudits />}
+          </>
+        }
       />
     </Screen>
   );

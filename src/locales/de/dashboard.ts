@@ -98,6 +98,7 @@ export const dashboard: typeof english = {
     title: 'Kosten',
     description: 'Alle Kosten deiner Fahrzeuge.',
     overTime: 'Kostenverlauf',
+    withoutPurchases: 'Ohne Fahrzeugkäufe',
     rate: 'Kilometerkosten',
     allCategories: 'Alle Kategorien',
   },

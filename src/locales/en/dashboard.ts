@@ -94,6 +94,7 @@ export const dashboard = {
     title: 'Costs',
     description: 'Everything in the diaries of your vehicles.',
     overTime: 'Costs over time',
+    withoutPurchases: 'Without car purchases',
     rate: 'Running cost',
     allCategories: 'All categories',
   },

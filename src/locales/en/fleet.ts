@@ -42,7 +42,7 @@ export const fleet = {
     yourVehicles: 'Your vehicles',
     admins: 'Your fleet admins',
     privacy: 'Admins never see your personal vehicles, research or parking spot.',
-    adminLink: 'Drivers, mileage log, costs',
+    adminLink: 'Drivers, trips, costs',
     driverLink: 'Your trips and damages',
   },
   noVehicles: {

@@ -13,6 +13,7 @@ import { TextPair } from '~/components/ui/text-pair';
 import { VehicleTag } from '~/components/vehicles/vehicle-tag';
 import { useLocale } from '~/lib/preferences';
 import { type SortKey, type SortOrder, useTable } from '~/lib/use-table';
+import { describeVehicle } from '~/lib/vehicle-labels';
 
 import { ResultBadge } from './result-badge';
 import { ResultDialog } from './result-dialog';
@@ -26,7 +27,9 @@ function buildColumns({ t, formatDate }: Locale): Column<AuditResultRow, Sort>[]
     {
       title: t('audits.form.title'),
       sort: 'title',
-      renderCell: (row) => <TextPair title={row.title} subtitle={row.note} />,
+      renderCell: (row) => (
+        <TextPair title={row.title} subtitle={row.note || describeVehicle(row.vehicle)} />
+      ),
     },
     {
       title: t('dashboard.table.vehicle'),

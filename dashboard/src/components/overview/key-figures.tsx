@@ -1,5 +1,5 @@
 import type { FleetOverview } from '@/lib/api/generated';
-import { sumAmounts } from '@/lib/diary/cost-summary';
+import { omitPurchases, sumAmounts } from '@/lib/diary/cost-summary';
 import { formatCostPerKm } from '@/lib/fleet-reports/cost-per-km';
 import { sumBy } from '@/lib/sum-by';
 import { FleetLineup } from '~/components/artwork/fleet-lineup';
@@ -16,7 +16,7 @@ export function KeyFigures({
 }) {
   const locale = useLocale();
   const { t, formatMileage, formatNumber, formatRoundedMoney } = locale;
-  const costCents = sumAmounts(costs);
+  const runningCostCents = sumAmounts(omitPurchases(costs));
   const distanceKm = sumBy(distances, (distance) => distance.distanceKm);
   const tripCount = sumBy(distances, (distance) => distance.tripCount);
 
@@ -31,8 +31,8 @@ export function KeyFigures({
         href={buildPageHref('costs')}
         icon="wallet"
         label={t('dashboard.costs.title')}
-        value={formatRoundedMoney(costCents)}
-        detail={formatCostPerKm({ costCents, distanceKm }, locale)}
+        value={formatRoundedMoney(sumAmounts(costs))}
+        detail={formatCostPerKm({ runningCostCents, distanceKm }, locale)}
       />
       <KeyFigure
         href={buildPageHref('trips')}

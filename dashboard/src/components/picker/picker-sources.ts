@@ -5,7 +5,7 @@ import { describeVehicle } from '~/lib/vehicle-labels';
 
 const PAGE_SIZE = 100;
 
-export interface PickerOption extends NamedReference {
+interface PickerOption extends NamedReference {
   detail: string;
 }
 

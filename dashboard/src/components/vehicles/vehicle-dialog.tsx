@@ -42,7 +42,11 @@ export function VehicleDialog({ row, onClose }: { row: VehicleRow; onClose(): vo
     <>
       <div className="row grow">
         {RELATED_PAGES.map((name) => (
-          <a key={name} className="button secondary" href={buildPageHref(name, { search })}>
+          <a
+            key={name}
+            className="button secondary"
+            href={buildPageHref(name, { search, vehicleId: vehicle.id })}
+          >
             <span className="button-label">{t(`dashboard.${name}.title`)}</span>
           </a>
         ))}
