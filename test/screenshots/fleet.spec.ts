@@ -87,7 +87,7 @@ test('audits', async ({ page, t }) => {
   await saveScreenshot(page, 'fleet-audits');
   await selectOption(page, t('audits.results.title'));
   await saveScreenshot(page, 'fleet-audit-results');
-  await saveAfterPress(page, t('audits.results.failed', { count: 1 }), 'audit-result');
+  await saveAfterPress(page, `.*${t('audits.results.failed', { count: 1 })}`, 'audit-result');
   await pressButton(page, t('common.close'));
   await selectOption(page, t('audits.upcoming'));
   await saveAfterPress(page, t('audits.add'), 'audit-templates');

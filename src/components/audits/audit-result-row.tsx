@@ -23,18 +23,17 @@ export function AuditResultRow({
   const { t, formatDate } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const defectCount = result.items.filter(({ isPassed }) => !isPassed).length;
-  const subjects = showsPlan ? [getVehicleName(result.vehicle), result.title] : [result.inspector];
+  const status = result.isPassed ? 'success' : 'warning';
+  const verdict = result.isPassed ? t('audits.results.passed') : t('audits.results.failed', { count: defectCount });
+  const details = [formatDate(result.date), showsPlan ? result.title : result.inspector];
   return (
     <>
       <ListRow
         icon={result.isPassed ? CircleCheck : TriangleAlert}
-        iconStatus={result.isPassed ? 'success' : 'warning'}
-        title={
-          result.isPassed
-            ? t('audits.results.passed')
-            : t('audits.results.failed', { count: defectCount })
-        }
-        subtitle={[formatDate(result.date), ...subjects].filter(Boolean).join(' · ')}
+        iconStatus={status}
+        title={showsPlan ? getVehicleName(result.vehicle) : verdict}
+        titleAccessory={showsPlan && <Badge status={status} label={verdict} />}
+        subtitle={details.filter(Boolean).join(' · ')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -66,7 +66,6 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
       ) : (
         <DriverDistance driverId={member.userId} />
       )}
-      <Notice icon={KeyRound} message={t(`fleet.roleHints.${member.role}`)} />
     </>
   );
   const assignments =
@@ -105,6 +104,7 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
       }
     >
       <SplitLayout primary={profile} secondary={assignments} />
+      <Notice icon={KeyRound} message={t(`fleet.roleHints.${member.role}`)} />
       {isAssigning && (
         <AssignmentDialog
           title={t('fleet.members.assignVehicles')}
