@@ -189,5 +189,5 @@ test('completing an audit from a template moves its due date', async ({ page }) 
   await pickDate(page, 'Checked on', '2026-03-02');
   await pressButton(page, 'Save');
 
-  await expect(page.getByText('2 Mar 2027', { exact: true })).toBeVisible();
+  await expect(page.getByLabel('Next due: 2 Mar 2027')).toBeVisible();
 });

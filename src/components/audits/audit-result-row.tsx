@@ -24,7 +24,9 @@ export function AuditResultRow({
   const [isOpen, setIsOpen] = useState(false);
   const defectCount = result.items.filter(({ isPassed }) => !isPassed).length;
   const status = result.isPassed ? 'success' : 'warning';
-  const verdict = result.isPassed ? t('audits.results.passed') : t('audits.results.failed', { count: defectCount });
+  const verdict = result.isPassed
+    ? t('audits.results.passed')
+    : t('audits.results.failed', { count: defectCount });
   const details = [formatDate(result.date), showsPlan ? result.title : result.inspector];
   return (
     <>
