@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from dev.demo.billing import create_demo_subscription
+from dev.demo.billing import create_demo_ledger, create_demo_subscription
 from dev.demo.checklists import create_demo_checklist
 from dev.demo.diary import create_demo_diaries
 from dev.demo.fleet.organization import create_demo_fleet
@@ -34,6 +34,7 @@ async def create_demo_accounts(resources: Resources) -> None:
         await create_demo_parking_spot(session, vehicles[0])
         await create_demo_checklist(session, vehicles[0])
         await create_demo_research(session, vehicles[0])
+        await create_demo_ledger(session, owner)
         fleet_admin = await get_or_create_user(session, FLEET_ADMIN_EMAIL)
         fleet_admin.plan = Plan.BUSINESS_PRO
         await create_demo_subscription(session, fleet_admin)
