@@ -41,6 +41,7 @@ async def test_change_sends_a_notice_to_the_old_address(client, mailer):
     await change_email(client, mailer)
 
     [notice] = mailer.get_messages(client.account.email)
+    assert notice["Subject"] == "Your Radstand e-mail address was changed"
     assert "now uses the address new@example.com" in notice.get_body(["plain"]).get_content()
 
 

@@ -4,13 +4,14 @@ import pytest
 import time_machine
 
 from radstand.database import get_current_time
+from tests.support import get_error
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer not-a-jwt"}])
 async def test_request_without_valid_token_returns_401(anonymous_client, headers):
     response = await anonymous_client.get("/credits", headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+    assert get_error(response) == (401, "invalid_token")
 
 
 async def test_token_expires_after_90_days(client):
