@@ -2,7 +2,9 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { getCredits } from '@/lib/api/generated';
 
-const LEDGER_PAGE_SIZE = 10;
+const FIRST_PAGE_SIZE = 10;
+// A refresh requests all loaded pages one after another, and a purchase waits for it.
+const NEXT_PAGE_SIZE = 50;
 
 /** Invalidate this key after anything that changes the balance. */
 export const CREDITS_QUERY_KEY = ['credits'];
@@ -19,8 +21,10 @@ export function useCreditBalance(): number | undefined {
 export function useCreditLedger() {
   return useInfiniteQuery({
     queryKey: [...CREDITS_QUERY_KEY, 'ledger'],
-    queryFn: async ({ pageParam }) =>
-      (await getCredits({ query: { offset: pageParam, limit: LEDGER_PAGE_SIZE } })).data,
+    queryFn: async ({ pageParam: offset }) => {
+      const limit = offset === 0 ? FIRST_PAGE_SIZE : NEXT_PAGE_SIZE;
+      return (await getCredits({ query: { offset, limit } })).data;
+    },
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => {
       const nextOffset = offset + page.entries.length;
