@@ -1,16 +1,25 @@
+import { VehicleGroupBanner } from '@/components/artwork/vehicle-group-banner';
 import { OperatorDetails } from '@/components/legal/operator-details';
 import { Screen } from '@/components/ui/screen';
+import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export default function ImprintScreen() {
   const { t } = useLocale();
-  return (
-    <Screen title={t('legal.imprint')}>
-      <OperatorDetails fields={['representative', 'registerEntry', 'vatId', 'phone', 'email']} />
-      <Text variant="caption" tone="muted">
+  const banner = (
+    <VehicleGroupBanner title={t('legal.imprintHeadline')}>
+      <Text variant="small" tone="onArtwork">
         {t('legal.imprintBasis')}
       </Text>
+    </VehicleGroupBanner>
+  );
+  const operator = (
+    <OperatorDetails fields={['representative', 'registerEntry', 'vatId', 'phone', 'email']} />
+  );
+  return (
+    <Screen title={t('legal.imprint')} width="wide">
+      <SplitLayout primary={banner} secondary={operator} />
     </Screen>
   );
 }

@@ -84,4 +84,5 @@ it('sells no plan to a subscriber of the other store', async () => {
 
   expect(await screen.findByText(/^Google bills your subscription/)).toBeOnTheScreen();
   expect(screen.queryByText('Upgrade to Business Pro')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/renews automatically/)).not.toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { seedVehicle } from '../support/seed-records';
 it.each([
   ['/settings', 'Device language'],
   ['/settings/email-code?email=new@example.com', 'Check your inbox'],
-  ['/settings/sources', 'Recalls in Germany'],
+  ['/settings/sources', 'Official recall data'],
 ])('renders %s', async (path, expectedText) => {
   await renderApp(path, await createAccount());
 

@@ -21,10 +21,38 @@ test('subscribing', async ({ page, t }) => {
   await saveScreenshot(page, 'credits-welcome');
 
   await pressButton(page, t('billing.dismiss'));
+  await page.getByText(t('credits.balance')).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'credits-subscribed');
 
   await pressButton(page, t('common.back'));
   await saveScreenshot(page, 'account-subscribed');
+});
+
+test('history', async ({ page, t }) => {
+  await openApp(page, '/credits', await createAccount({ email: 'owner@example.com' }));
+  await expect(page.getByText(t('credits.reasons.signup'))).toBeVisible();
+  await saveScreenshot(page, 'credits-history');
+});
+
+test('pack and restore', async ({ page, t }) => {
+  await openApp(page, '/credits', await createAccount());
+  await page.getByText(t('credits.count', { count: 15 })).click();
+  await pressButton(page, 'Succeed');
+  await expect(page.getByText(t('billing.outcomes.credited.message'))).toBeVisible();
+  await saveScreenshot(page, 'credits-credited');
+
+  await pressButton(page, t('billing.dismiss'));
+  await pressButton(page, t('billing.restore'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await saveScreenshot(page, 'credits-nothing-to-restore');
+});
+
+test('store without prices', async ({ page, t }) => {
+  const json = { products: [], subscription: null };
+  await page.route(OVERVIEW_URL, (route) => route.fulfill({ json }));
+  await openApp(page, '/credits', await createAccount());
+  await expect(page.getByText(t('billing.noPrices.title'))).toBeVisible();
+  await saveScreenshot(page, 'credits-no-prices');
 });
 
 test('purchase problems', async ({ page, t }) => {

@@ -5,6 +5,7 @@ import { Storefront } from '@/components/billing/storefront';
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
+import { SplitLayout } from '@/components/ui/split-layout';
 import type { Plan } from '@/lib/api/generated';
 import { refreshBillingQueries, useBillingOverview } from '@/lib/billing/use-billing';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -20,7 +21,12 @@ export default function CreditsScreen() {
       width="wide"
       onRefresh={() => refreshBillingQueries(queryClient)}
     >
-      {overview.isPending && <Skeleton heights={[160, 56, 56, 56, 220]} />}
+      {overview.isPending && (
+        <SplitLayout
+          primary={<Skeleton heights={[160, 56, 56, 56]} />}
+          secondary={<Skeleton heights={[220, 132]} />}
+        />
+      )}
       {overview.isLoadingError && <ErrorState error={overview.error} onRetry={overview.refetch} />}
       {overview.data && <Storefront {...overview.data} suggestedPlan={plan} />}
     </Screen>

@@ -1,18 +1,22 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmailForm } from '@/components/auth/email-form';
 import { SignInArtwork } from '@/components/auth/sign-in-artwork';
+import { useContentStyle } from '@/components/ui/use-content-style';
 import { sizes } from '@/theme/sizes';
 import { spacing } from '@/theme/spacing';
 import { useIsTablet } from '@/theme/use-theme';
 
 export default function SignInScreen() {
   const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useIsTablet() && width > height;
+  const contentStyle = useContentStyle('form');
+  const formStyle = isSideBySide ? styles.sideForm : [styles.form, contentStyle];
   const isFocused = useIsFocused();
   return (
     <KeyboardAwareScrollView
@@ -20,14 +24,14 @@ export default function SignInScreen() {
       bottomOffset={sizes.control + spacing.xxxl}
       bounces={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.grow, isTablet && styles.sideBySide]}
+      contentContainerStyle={[styles.grow, isSideBySide && styles.sideBySide]}
     >
-      {isFocused && !isTablet && <StatusBar style="light" />}
-      <View style={isTablet ? styles.half : styles.grow}>
+      {isFocused && !isSideBySide && <StatusBar style="light" />}
+      <View style={isSideBySide ? styles.half : styles.grow}>
         <SignInArtwork />
       </View>
-      <View style={isTablet && styles.half}>
-        <View style={[isTablet ? styles.tabletForm : styles.form, { marginBottom: insets.bottom }]}>
+      <View style={isSideBySide && styles.half}>
+        <View style={[formStyle, { marginBottom: insets.bottom }]}>
           <EmailForm />
         </View>
       </View>
@@ -39,6 +43,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1, justifyContent: 'center' },
-  form: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  tabletForm: { padding: spacing.xxxl },
+  form: { paddingVertical: spacing.xl },
+  sideForm: { padding: spacing.xxxl },
 });

@@ -45,7 +45,10 @@ export function CodeForm({ email, onVerify, onResend }: CodeFormProps) {
         <Text role="heading" variant="title">
           {t('auth.code.title')}
         </Text>
-        <Text tone="muted">{t('auth.code.description', { email })}</Text>
+        <Column>
+          <Text tone="muted">{t('auth.code.recipient')}</Text>
+          <Text variant="bodyStrong">{email}</Text>
+        </Column>
       </Column>
       <CodeInput value={code} hasError={isCodeRejected} onChange={handleCodeChange} />
       <ErrorNotice error={verification.error} />

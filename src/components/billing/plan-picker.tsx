@@ -67,9 +67,11 @@ export function PlanPicker({ offers, subscription, checkout, initialPlan }: Plan
             </Text>
           </Column>
         )}
-        <Text variant="caption" tone="muted">
-          {t('billing.renewalTerms', values)}
-        </Text>
+        {action !== 'otherStore' && (
+          <Text variant="caption" tone="muted">
+            {t('billing.renewalTerms', values)}
+          </Text>
+        )}
       </Column>
     </Section>
   );

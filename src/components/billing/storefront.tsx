@@ -6,7 +6,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { SplitLayout } from '@/components/ui/split-layout';
 import type { BillingOverview, Plan } from '@/lib/api/generated';
 import { useCheckout, useOffers } from '@/lib/billing/use-billing';
-import { useCreditBalance } from '@/lib/credits/use-credits';
+import { useCreditBalance, useCreditLedger } from '@/lib/credits/use-credits';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsTablet } from '@/theme/use-theme';
 
@@ -24,7 +24,9 @@ interface StorefrontProps extends BillingOverview {
 export function Storefront({ products, subscription, suggestedPlan }: StorefrontProps) {
   const { t } = useLocale();
   const isTablet = useIsTablet();
-  const balance = useCreditBalance();
+  const ledger = useCreditLedger();
+  // Only the ledger has a retry button, so it also supplies a balance that failed to load.
+  const balance = useCreditBalance() ?? ledger.data?.pages[0]?.balance;
   const offers = useOffers(products);
   const checkout = useCheckout();
 

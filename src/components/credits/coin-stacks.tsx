@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 
 import { artworkColors } from '@/theme/colors';
@@ -27,7 +27,12 @@ const LAYOUTS = {
   ],
 };
 
-export function CoinStacks({ size, width }: { size: keyof typeof LAYOUTS; width: number }) {
+interface CoinStacksProps {
+  size: keyof typeof LAYOUTS;
+  width: DimensionValue;
+}
+
+export function CoinStacks({ size, width }: CoinStacksProps) {
   const transforms = LAYOUTS[size].flatMap(({ x, y, coinCount }) =>
     Array.from(
       { length: coinCount },
@@ -35,12 +40,8 @@ export function CoinStacks({ size, width }: { size: keyof typeof LAYOUTS; width:
     ),
   );
   return (
-    <View aria-hidden>
-      <Svg
-        width={width}
-        height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
-        viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
-      >
+    <View aria-hidden style={{ width, aspectRatio: VIEW_WIDTH / VIEW_HEIGHT }}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
         {transforms.map((transform) => (
           <G key={transform} transform={transform} stroke={OUTLINE_COLOR} strokeWidth={0.5}>
             <Path d={RIM_PATH} fill={artworkColors.gold} />

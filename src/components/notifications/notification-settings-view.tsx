@@ -15,7 +15,14 @@ export function NotificationSettingsView() {
   const { t } = useLocale();
   const { data: settings, error, refetch } = useNotificationSettings();
   if (!settings && error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!settings) return <Skeleton heights={[208, 216]} />;
+  if (!settings) {
+    return (
+      <SplitLayout
+        primary={<Skeleton heights={[208]} />}
+        secondary={<Skeleton heights={[208]} />}
+      />
+    );
+  }
 
   return (
     <SplitLayout

@@ -1,29 +1,34 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import Hash from 'lucide-react-native/icons/hash';
 import MapIcon from 'lucide-react-native/icons/map';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Tag from 'lucide-react-native/icons/tag';
 import Type from 'lucide-react-native/icons/type';
 
 const GERMAN_DATA_LICENCE = {
-  label: 'Datenlizenz by-2-0',
+  label: 'dl-de/by-2-0',
   url: 'https://www.govdata.de/dl-de/by-2-0',
 };
 
-/** Link labels are proper names, which are not translated. */
-export const DATA_SOURCES = [
+// Names and link labels are proper names, which are not translated.
+export const RECALL_AUTHORITIES = [
   {
     id: 'kbaRecalls',
-    icon: ShieldAlert,
+    name: 'KBA',
+    appearance: { bodyType: 'hatchback', paintColor: 'blue' },
     links: [{ label: 'KBA', url: 'https://www.kba-online.de/rrdb/buerger/' }, GERMAN_DATA_LICENCE],
   },
   {
     id: 'nhtsaRecalls',
-    icon: ShieldAlert,
+    name: 'NHTSA',
+    appearance: { bodyType: 'suv', paintColor: 'red' },
     links: [{ label: 'NHTSA', url: 'https://www.nhtsa.gov/recalls' }],
   },
+] as const;
+
+export const OTHER_SOURCES = [
   {
     id: 'typeCodes',
+    name: 'Kraftfahrt-Bundesamt',
     icon: Hash,
     links: [
       {
@@ -35,6 +40,7 @@ export const DATA_SOURCES = [
   },
   {
     id: 'offers',
+    name: 'AutoScout24, Kleinanzeigen',
     icon: Tag,
     links: [
       { label: 'AutoScout24', url: 'https://www.autoscout24.de' },
@@ -43,6 +49,7 @@ export const DATA_SOURCES = [
   },
   {
     id: 'map',
+    name: 'Mapbox, OpenStreetMap',
     icon: MapIcon,
     links: [
       { label: 'Mapbox', url: 'https://www.mapbox.com/about/maps' },
@@ -51,6 +58,7 @@ export const DATA_SOURCES = [
   },
   {
     id: 'tools',
+    name: 'Gesetze im Internet, OSM',
     icon: Gauge,
     links: [
       { label: 'Gesetze im Internet', url: 'https://www.gesetze-im-internet.de' },
@@ -59,6 +67,7 @@ export const DATA_SOURCES = [
   },
   {
     id: 'design',
+    name: 'Inter, Barlow, Lucide',
     icon: Type,
     links: [
       { label: 'Open Font License', url: 'https://openfontlicense.org' },
@@ -67,4 +76,5 @@ export const DATA_SOURCES = [
   },
 ] as const;
 
-export type DataSource = (typeof DATA_SOURCES)[number];
+export type RecallAuthority = (typeof RECALL_AUTHORITIES)[number];
+export type DataSource = RecallAuthority | (typeof OTHER_SOURCES)[number];

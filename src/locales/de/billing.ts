@@ -78,7 +78,7 @@ export const billing: typeof english = {
         'Wir schalten deinen Kauf frei, sobald die Zahlung bestätigt ist. Öffne Radstand dann erneut.',
     },
     unconfirmed: {
-      title: 'Dein Kauf geht nicht verloren',
+      title: 'Dein Kauf ist sicher',
       message:
         'Wir konnten ihn noch nicht bestätigen und versuchen es beim nächsten Öffnen erneut. Du musst nicht noch einmal kaufen.',
     },

@@ -2,7 +2,8 @@ import type { legal as english } from '../en/legal';
 
 export const legal: typeof english = {
   imprint: 'Impressum',
-  imprintBasis: 'Anbieter von Radstand gemäß § 5 Digitale-Dienste-Gesetz (DDG).',
+  imprintHeadline: 'Wer Radstand betreibt',
+  imprintBasis: 'Angaben gemäß § 5 Digitale-Dienste-Gesetz (DDG).',
   notConfigured: 'Der Betreiber dieses Servers hat seine Angaben noch nicht hinterlegt.',
   writeEmail: 'Schreib uns',
   fields: {
@@ -18,14 +19,16 @@ export const legal: typeof english = {
     aiProvider: 'KI-Dienst',
   },
   sourcesTitle: 'Datenquellen',
+  recallSources: 'Amtliche Rückrufdaten',
+  otherSources: 'Weitere Quellen',
   sources: {
     kbaRecalls: {
-      title: 'Rückrufe in Deutschland',
+      title: 'Deutschland',
       credit:
         'Kraftfahrt-Bundesamt, Rückrufdatenbank, Abruf bei jedem Check; Datenlizenz by-2-0; eigene Darstellung.',
     },
     nhtsaRecalls: {
-      title: 'Rückrufe in den USA',
+      title: 'USA',
       credit:
         'National Highway Traffic Safety Administration, US-Verkehrsministerium, Abruf bei jedem Check.',
     },

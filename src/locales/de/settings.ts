@@ -9,20 +9,24 @@ export const settings: typeof english = {
   email: {
     title: 'E-Mail ändern',
     newAddress: 'Neue E-Mail-Adresse',
-    explanation:
-      'Wir schicken einen Code an die neue Adresse. Sobald du ihn bestätigst, informieren wir deine alte Adresse und melden deine anderen Geräte ab.',
+    steps: {
+      code: { title: 'Neue Adresse', detail: 'Bekommt einen Bestätigungscode' },
+      notice: { title: 'Alte Adresse', detail: 'Wird über die Änderung informiert' },
+      signOut: { title: 'Andere Geräte', detail: 'Werden abgemeldet' },
+    },
     done: 'Deine E-Mail-Adresse wurde geändert.',
   },
   export: {
     title: 'Daten exportieren',
-    headline: 'Alles in einer Datei',
-    size: 'ZIP-Datei · etwa {{megabytes}} MB',
+    headline: 'Alles in einer ZIP-Datei',
+    size: 'ca. {{megabytes}} MB',
     vehicleCount: 'Fahrzeuge',
     diaryEntryCount: 'Einträge',
     researchCount: 'Analysen',
     photoCount: 'Fotos',
-    description:
-      'Dazu Wartung, Parkplätze, Credits und alles Weitere, was wir über dich speichern. Die Daten bekommst du als JSON, Fotos als JPEG.',
+    description: 'Die Daten bekommst du als JSON, Fotos als JPEG.',
+    otherData: 'Alle weiteren Daten',
+    otherDataDetail: 'Wartung, Credits, Parkplätze und mehr',
     unsynced_one: '1 Änderung liegt bisher nur auf diesem Gerät und fehlt in der Datei.',
     unsynced_other:
       '{{count}} Änderungen liegen bisher nur auf diesem Gerät und fehlen in der Datei.',

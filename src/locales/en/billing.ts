@@ -44,7 +44,7 @@ export const billing = {
   packsDescription: 'Pay once. Credits never expire.',
   buyPack: 'Buy {{credits}} credits for {{price}}',
   perCredit: '{{price}} per analysis',
-  saving: 'Save {{percent}}%',
+  saving: '−{{percent}}%',
   noPrices: {
     title: 'Prices didn’t load',
     message: 'Check your connection and that you are signed in to the store.',

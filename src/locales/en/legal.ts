@@ -1,6 +1,7 @@
 export const legal = {
   imprint: 'Imprint',
-  imprintBasis: 'Provider of Radstand under § 5 of the German Digital Services Act (DDG).',
+  imprintHeadline: 'Who runs Radstand',
+  imprintBasis: 'The provider under § 5 of the German Digital Services Act (DDG).',
   notConfigured: 'The operator of this server hasn’t published their details yet.',
   writeEmail: 'Write to us',
   fields: {
@@ -16,14 +17,16 @@ export const legal = {
     aiProvider: 'AI service',
   },
   sourcesTitle: 'Data sources',
+  recallSources: 'Official recall data',
+  otherSources: 'More sources',
   sources: {
     kbaRecalls: {
-      title: 'Recalls in Germany',
+      title: 'Germany',
       credit:
         'Kraftfahrt-Bundesamt, Rückrufdatenbank, retrieved with every check; data licence by-2-0; own presentation.',
     },
     nhtsaRecalls: {
-      title: 'Recalls in the USA',
+      title: 'USA',
       credit:
         'National Highway Traffic Safety Administration, U.S. Department of Transportation, retrieved with every check.',
     },

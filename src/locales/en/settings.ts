@@ -7,20 +7,24 @@ export const settings = {
   email: {
     title: 'Change e-mail',
     newAddress: 'New e-mail address',
-    explanation:
-      'We send a code to the new address. Once you confirm it, we notify your old address and sign out your other devices.',
+    steps: {
+      code: { title: 'New address', detail: 'Gets a code to confirm' },
+      notice: { title: 'Old address', detail: 'Is told about the change' },
+      signOut: { title: 'Other devices', detail: 'Are signed out' },
+    },
     done: 'Your e-mail address has been changed.',
   },
   export: {
     title: 'Export all data',
-    headline: 'All in one file',
-    size: 'ZIP file · about {{megabytes}} MB',
+    headline: 'All in one ZIP file',
+    size: '~{{megabytes}} MB',
     vehicleCount: 'Vehicles',
     diaryEntryCount: 'Diary entries',
     researchCount: 'Analyses',
     photoCount: 'Photos',
-    description:
-      'Plus maintenance, parking spots, credits and everything else that we store about you. Records come as JSON files, photos as JPEG.',
+    description: 'Records come as JSON files, photos as JPEG.',
+    otherData: 'All your other data',
+    otherDataDetail: 'Maintenance, credits, parking spots and more',
     unsynced_one: '1 change is only on this device so far, and will be missing from the file.',
     unsynced_other:
       '{{count}} changes are only on this device so far, and will be missing from the file.',

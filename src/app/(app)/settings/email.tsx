@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { AccountIdentity } from '@/components/account/account-identity';
 import { FormEmailField } from '@/components/forms/form-email-field';
+import { EmailChangeSteps } from '@/components/settings/email-change-steps';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { requestEmailChangeCode } from '@/lib/api/generated';
 import { useAccount } from '@/lib/auth/use-account';
@@ -44,7 +44,7 @@ export default function ChangeEmailScreen() {
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={codeRequest.error} />
-      <Notice message={t('settings.email.explanation')} />
+      <EmailChangeSteps />
     </Screen>
   );
 }

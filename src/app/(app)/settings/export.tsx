@@ -1,7 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 
+import { ExportContents } from '@/components/settings/export-contents';
 import { ExportNotices } from '@/components/settings/export-notices';
-import { ExportSummaryPanel } from '@/components/settings/export-summary-panel';
+import { ExportSizeCard } from '@/components/settings/export-size-card';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { ErrorState } from '@/components/ui/error-state';
@@ -20,11 +21,7 @@ export default function DataExportScreen() {
   if (!summary) {
     return (
       <Screen title={title}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <Skeleton heights={[56, 190, 88]} />
-        )}
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[160, 340]} />}
       </Screen>
     );
   }
@@ -47,9 +44,9 @@ export default function DataExportScreen() {
   );
   return (
     <Screen title={title} footer={footer}>
-      <ExportSummaryPanel summary={summary} />
-      <Text tone="muted">{t('settings.export.description')}</Text>
+      <ExportSizeCard photoByteCount={summary.photoByteCount} />
       <ExportNotices />
+      <ExportContents summary={summary} />
     </Screen>
   );
 }

@@ -1,18 +1,44 @@
-import { DataSourcePanel } from '@/components/legal/data-source-panel';
+import { AuthorityTile } from '@/components/legal/authority-tile';
+import { DisclosureRow } from '@/components/legal/disclosure-row';
+import { SourceCredit } from '@/components/legal/source-credit';
+import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { SplitLayout } from '@/components/ui/split-layout';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { DATA_SOURCES } from '@/lib/legal/data-sources';
+import { OTHER_SOURCES, RECALL_AUTHORITIES } from '@/lib/legal/data-sources';
 
 export default function DataSourcesScreen() {
   const { t } = useLocale();
-  return (
-    <Screen title={t('legal.sourcesTitle')} width="wide">
-      <TileGrid phoneColumnCount={1} tabletColumnCount={2}>
-        {DATA_SOURCES.map((source) => (
-          <DataSourcePanel key={source.id} source={source} />
+  const authorities = (
+    <Section title={t('legal.recallSources')}>
+      <TileGrid tabletColumnCount={2}>
+        {RECALL_AUTHORITIES.map((authority) => (
+          <AuthorityTile key={authority.id} authority={authority} />
         ))}
       </TileGrid>
+    </Section>
+  );
+  const otherSources = (
+    <Section title={t('legal.otherSources')}>
+      <List bordered>
+        {OTHER_SOURCES.map((source) => (
+          <DisclosureRow
+            key={source.id}
+            icon={source.icon}
+            title={t(`legal.sources.${source.id}.title`)}
+            subtitle={source.name}
+          >
+            <SourceCredit source={source} />
+          </DisclosureRow>
+        ))}
+      </List>
+    </Section>
+  );
+  return (
+    <Screen title={t('legal.sourcesTitle')} width="wide">
+      <SplitLayout primary={authorities} secondary={otherSources} />
     </Screen>
   );
 }
