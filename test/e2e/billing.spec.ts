@@ -103,3 +103,11 @@ test('"Show more" loads older ledger entries', async ({ page }) => {
 
   await expect(page.getByText('Signup', { exact: true })).toBeVisible();
 });
+
+test('the balance is shown although its own request failed', async ({ page }) => {
+  await page.route(/\/credits\?limit=1$/, (route) => route.abort());
+
+  await openApp(page, '/credits', await createAccount());
+
+  await expectBalance(page, 10);
+});

@@ -21,7 +21,7 @@ test('subscribing', async ({ page, t }) => {
   await saveScreenshot(page, 'credits-welcome');
 
   await pressButton(page, t('billing.dismiss'));
-  await page.getByText(t('credits.balance')).scrollIntoViewIfNeeded();
+  await page.getByText(t('credits.balance')).last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'credits-subscribed');
 
   await pressButton(page, t('common.back'));
@@ -93,7 +93,7 @@ test('cancelled subscription in the other store', async ({ page, t }) => {
 test('loading and offline', async ({ page, t }) => {
   await page.route(OVERVIEW_URL, () => {});
   await openApp(page, '/credits', await createAccount());
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
   await saveScreenshot(page, 'credits-loading');
 
   await page.route(OVERVIEW_URL, (route) => route.abort());

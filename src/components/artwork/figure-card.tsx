@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { paddingBottom: spacing.xxl },
-  drawing: { width: '35%', maxWidth: 124 },
+  drawing: { width: '32%', maxWidth: 116 },
 });

@@ -12,7 +12,7 @@ export const auth: typeof english = {
     screenTitle: 'Anmelden',
     title: 'Schau in dein Postfach',
     description: 'Wir haben einen Code an {{email}} geschickt. Er gilt 10 Minuten.',
-    recipient: 'Dein Code gilt 10 Minuten und ging an',
+    recipient: 'Dein Code gilt 10 Minuten und\u00a0ging\u00a0an',
     label: '6-stelliger Code',
     confirm: 'Bestätigen',
     resend: 'Neuen Code senden',

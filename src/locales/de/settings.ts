@@ -18,8 +18,8 @@ export const settings: typeof english = {
   },
   export: {
     title: 'Daten exportieren',
-    headline: 'Alles in einer ZIP-Datei',
-    size: 'ca. {{megabytes}} MB',
+    headline: 'Eine ZIP-Datei mit etwa',
+    size: '{{megabytes}} MB',
     vehicleCount: 'Fahrzeuge',
     diaryEntryCount: 'Einträge',
     researchCount: 'Analysen',
@@ -32,7 +32,7 @@ export const settings: typeof english = {
       '{{count}} Änderungen liegen bisher nur auf diesem Gerät und fehlen in der Datei.',
     openSync: 'Status ansehen',
     fleet:
-      'Von {{name}} enthält die Datei deine eigenen Einträge. Die aller Mitglieder exportieren Admins im Fuhrpark.',
+      'Von {{name}} enthält die Datei deine eigenen Einträge. Alles Weitere können Admins im Fuhrpark exportieren.',
     action: 'ZIP-Datei exportieren',
     pending: 'Lass Radstand geöffnet, bis die Datei fertig ist.',
   },

@@ -16,8 +16,8 @@ export const settings = {
   },
   export: {
     title: 'Export all data',
-    headline: 'All in one ZIP file',
-    size: '~{{megabytes}} MB',
+    headline: 'One ZIP file of about',
+    size: '{{megabytes}} MB',
     vehicleCount: 'Vehicles',
     diaryEntryCount: 'Diary entries',
     researchCount: 'Analyses',
