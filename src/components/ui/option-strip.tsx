@@ -11,7 +11,7 @@ import type { OptionValue, SelectionProps } from './option';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const MIN_TILE_WIDTH = 76;
+const MIN_TILE_WIDTH = 72;
 
 interface OptionStripProps<Value extends OptionValue> extends SelectionProps<Value> {
   /** The accessible name. */
@@ -74,7 +74,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
     minWidth: MIN_TILE_WIDTH,
-    padding: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
     borderRadius: radius.base,
     backgroundColor: colors.fill,
   },
