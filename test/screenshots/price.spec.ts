@@ -93,6 +93,17 @@ test('suspiciously low price', async ({ page, t }) => {
   await saveScreenshot(page, 'price-suspicious');
 });
 
+test('low confidence', async ({ page, t }) => {
+  await checkLink(page, t, SAMPLE_LINKS.expensive);
+  await pressButton(page, t('price.correction.open'));
+  // The stored offers are then four years older than the car.
+  await configureStandIn('portals', { failureStatusCode: 503 });
+  await fillField(page, t('price.correction.year'), '2021');
+  await pressButton(page, t('price.correction.submit'));
+  await expect(page.getByText(t('price.warnings.lowConfidence.message'))).toBeVisible();
+  await saveScreenshot(page, 'price-low-confidence');
+});
+
 test('AI estimate', async ({ page, t }) => {
   await checkLink(page, t, SAMPLE_LINKS.swiss);
   await expect(page.getByText(t('price.reasoning'))).toBeVisible();

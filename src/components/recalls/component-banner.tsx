@@ -45,6 +45,6 @@ export function ComponentBanner({ categories, children }: ComponentBannerProps) 
 
 const styles = StyleSheet.create({
   banner: { paddingBottom: spacing.xs, borderRadius: radius.base, overflow: 'hidden' },
-  content: { padding: spacing.lg, paddingBottom: 0 },
+  content: { padding: spacing.lg, paddingBottom: spacing.sm },
   drawing: { alignSelf: 'center', width: '72%', minWidth: 236, maxWidth: 320 },
 });

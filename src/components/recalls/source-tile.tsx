@@ -10,7 +10,7 @@ import { useLocale } from '@/lib/i18n/use-locale';
 import { spacing } from '@/theme/spacing';
 import type { Tone } from '@/theme/use-theme';
 
-const MIN_TILE_WIDTH = 168;
+const MIN_TILE_WIDTH = 174;
 
 interface SourceTileProps {
   source: RecallSource;

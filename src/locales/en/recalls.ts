@@ -18,7 +18,7 @@ export const recalls = {
   },
   loading: 'Checking recalls…',
   checking: 'checking…',
-  checkedJustNow: 'checked just now',
+  checkedJustNow: 'checked\u00a0just\u00a0now',
   checkedAt: 'checked {{time}}',
   sources: { de: 'Germany · KBA', us: 'USA · NHTSA' },
   status: {
