@@ -85,7 +85,7 @@ export const price: typeof english = {
     offerCount: '{{offerCount}} Angebote',
     thisCar: 'Dieses Auto',
     offers: 'Angebote',
-    fairRange: 'Fair',
+    fairRange: 'Fair für dieses Auto',
     chartLabel: 'Preis nach Kilometerstand: {{offerCount}} Angebote von {{min}} bis {{max}}',
     hint: 'Angebotspreise vom {{date}}. Tippe auf einen Punkt, um das Angebot zu sehen.',
     listTitle: 'Ähnliche Angebote',

@@ -79,7 +79,7 @@ export const price = {
     offerCount: '{{offerCount}} offers',
     thisCar: 'This car',
     offers: 'Offers',
-    fairRange: 'Fair range',
+    fairRange: 'Fair for this car',
     chartLabel: 'Price over mileage: {{offerCount}} offers from {{min}} to {{max}}',
     hint: 'Asking prices on {{date}}. Tap a dot to see its offer.',
     listTitle: 'Similar offers',
