@@ -15,6 +15,8 @@ from sqlalchemy import (
     Integer,
     Numeric,
     Text,
+    Uuid,
+    bindparam,
     case,
     cast,
     desc,
@@ -33,7 +35,6 @@ BATCH_SIZE = 5000
 DELIMITER = ";"
 LINE_END = "\r\n"
 FORMULA_PATTERN = r"^\s*[-=+@]"
-SPECIAL_CHARACTER_PATTERN = r'[;"\r\n]'
 
 
 @dataclass(frozen=True)
@@ -45,15 +46,14 @@ class CsvTable:
 
 
 def escape_text(column: ColumnElement[str]) -> ColumnElement[str]:
-    """Prefix a formula with an apostrophe, and quote according to RFC 4180."""
-    text = case((column.regexp_match(FORMULA_PATTERN), func.concat("'", column)), else_=column)
-    quoted_text = func.concat('"', func.replace(text, '"', '""'), '"')
-    return case((column.regexp_match(SPECIAL_CHARACTER_PATTERN), quoted_text), else_=text)
+    """Prefix a formula with an apostrophe. Quoting all text is faster than scanning it."""
+    prefix = case((column.regexp_match(FORMULA_PATTERN), "\"'"), else_='"')
+    return prefix + func.replace(column, '"', '""') + '"'
 
 
 def format_column(column: ColumnElement[Any]) -> ColumnElement[str]:
     match column.type:
-        case Integer():
+        case Integer() | Uuid():
             return cast(column, Text)
         case Numeric():
             return func.replace(cast(column, Text), ".", ",")
@@ -65,14 +65,12 @@ def format_column(column: ColumnElement[Any]) -> ColumnElement[str]:
             return escape_text(cast(column, Text))
 
 
-def select_batch(table: CsvTable, previous_key: Sequence[Any]) -> RowQuery:
-    """Select one row: the text of the lines after previous_key, and the key of the last one."""
+def select_batch(table: CsvTable, *conditions: ColumnElement[bool]) -> RowQuery:
+    """Select one row: the text of the first BATCH_SIZE lines, and the key of the last one."""
     cells = [func.coalesce(format_column(column), "") for column in table.query.selected_columns]
-    query = table.query.with_only_columns(
+    query = table.query.where(*conditions).with_only_columns(
         func.concat_ws(DELIMITER, *cells), *(column.label(None) for column in table.sort_columns)
     )
-    if previous_key:
-        query = query.where(tuple_(*table.sort_columns) > tuple(previous_key))
     batch = query.order_by(*table.sort_columns).limit(BATCH_SIZE).cte()
     line, *key_columns = batch.c
     text = select(func.string_agg(line, aggregate_order_by(literal(LINE_END), *key_columns)))
@@ -83,11 +81,19 @@ def select_batch(table: CsvTable, previous_key: Sequence[Any]) -> RowQuery:
 async def stream_csv(resources: Resources, table: CsvTable) -> AsyncIterator[bytes]:
     """Each batch has its own session, so a slow download holds no database connection."""
     yield codecs.BOM_UTF8 + f"{DELIMITER.join(table.titles)}{LINE_END}".encode()
-    key: list[Any] = []
+    sort_key = tuple_(*table.sort_columns)
+    parameters = [
+        bindparam(f"key_{index}", type_=column.type)
+        for index, column in enumerate(sort_key.clauses)
+    ]
+    first_query = select_batch(table)
+    next_query = select_batch(table, sort_key > tuple_(*parameters))
+    key: dict[str, Any] = {}
     while True:
         async with resources.session_factory() as session:
-            batch = (await session.execute(select_batch(table, key))).first()
+            batch = (await session.execute(next_query if key else first_query, key)).first()
         if batch is None:
             return
-        text, *key = batch
+        text, *key_values = batch
+        key = {f"key_{index}": value for index, value in enumerate(key_values)}
         yield f"{text}{LINE_END}".encode()

@@ -27,7 +27,6 @@ async def format_value(resources, value):
 @pytest.mark.parametrize(
     ("value", "expected_text"),
     [
-        ("Müller-Lüdenscheid", "Müller-Lüdenscheid"),
         (84200, "84200"),
         (Decimal("41.2"), "41,2"),
         (Decimal("1234.50"), "1234,50"),
@@ -42,14 +41,20 @@ async def test_value_has_german_notation(resources, value, expected_text):
 
 @pytest.mark.parametrize("text", ["=1+1", "+49 89 123", "-Rabatt", "@home", "\t=1", " =1"])
 async def test_formula_prefix_is_escaped(resources, text):
-    assert await format_value(resources, text) == f"'{text}"
+    assert await format_value(resources, text) == f'"\'{text}"'
 
 
 @pytest.mark.parametrize(
     ("text", "expected_text"),
-    [("a;b", '"a;b"'), ('17" rim', '"17"" rim"'), ("c\nd", '"c\nd"'), ("\r=1", '"\'\r=1"')],
+    [
+        ("Müller-Lüdenscheid", '"Müller-Lüdenscheid"'),
+        ("a;b", '"a;b"'),
+        ('17" rim', '"17"" rim"'),
+        ("c\nd", '"c\nd"'),
+        ("\r=1", '"\'\r=1"'),
+    ],
 )
-async def test_special_character_is_quoted(resources, text, expected_text):
+async def test_text_is_quoted(resources, text, expected_text):
     assert await format_value(resources, text) == expected_text
 
 
@@ -57,7 +62,7 @@ async def test_special_character_is_quoted(resources, text, expected_text):
 async def test_null_is_an_empty_cell(resources):
     table = CsvTable(["A", "B"], select(literal(None, Text), User.plan), [User.id])
 
-    assert await read_csv(resources, table) == b"\xef\xbb\xbfA;B\r\n;free\r\n"
+    assert await read_csv(resources, table) == b'\xef\xbb\xbfA;B\r\n;"free"\r\n'
 
 
 async def test_empty_export_has_bom_and_header(resources):
@@ -71,4 +76,4 @@ async def test_export_continues_across_batches(resources, monkeypatch):
 
     content = await read_csv(resources, EMAIL_TABLE)
 
-    assert content.decode("utf-8-sig").split() == ["E-Mail", "a", "b", "c", "d", "e"]
+    assert content.decode("utf-8-sig").split() == ["E-Mail", '"a"', '"b"', '"c"', '"d"', '"e"']

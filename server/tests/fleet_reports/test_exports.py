@@ -29,7 +29,7 @@ async def test_cost_export_in_german(fleet):
 
     header, row = response.content.decode().splitlines()
     assert header.startswith("\ufeffDatum;Kennzeichen;Fahrzeug;Kategorie;Kosten (EUR);")
-    assert row.startswith("02.03.2026;;Volkswagen Golf;Tanken;1234,50;;41,2;l;Süd;")
+    assert row.startswith('02.03.2026;;"Volkswagen Golf";"Tanken";1234,50;;41,2;"l";"Süd";')
 
 
 async def test_vehicle_export_sums_the_period(fleet):
@@ -44,7 +44,8 @@ async def test_vehicle_export_sums_the_period(fleet):
     assert rows == [["Jonas Weber", "40", "40,00"]]
 
 
-async def test_driver_export_includes_removed_members(fleet):
+async def test_driver_export_includes_removed_members(fleet, monkeypatch):
+    monkeypatch.setattr(csv_export, "BATCH_SIZE", 1)
     await fleet.admin.delete(f"/fleet/members/{fleet.member_id}")
 
     rows = await export_columns(fleet.admin, "drivers", "Name", "Role", "Status")
