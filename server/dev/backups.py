@@ -1,10 +1,10 @@
 """Routes through which a test backs up and restores the synced rows that its account owns."""
 
 from collections.abc import Sequence
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import ColumnElement, RowMapping, delete, insert, or_, select, update
+from sqlalchemy import ColumnElement, RowMapping, delete, insert, or_, select, text, update
 
 from radstand.auth.dependencies import CurrentUser
 from radstand.data_export.queries import build_ownership_conditions
@@ -38,6 +38,6 @@ def create_backup_router() -> APIRouter:
         for model in MODELS:
             for row in saved_rows[user.id, model]:
                 await session.execute(insert(model).values(dict(row)))
-        await session.execute(update(User).where(User.id == user.id).values(sync_epoch=uuid4()))
+        await session.execute(update(User).where(User.id == user.id).values(sync_epoch=text("DEFAULT")))
 
     return router

@@ -1,10 +1,13 @@
 import { buildAuthHeaders } from '@/lib/api/client';
 import type { Credentials } from '@/lib/api/generated';
+import { addPhoto } from '@/lib/photos/local-photos';
+import { uploadPendingPhotos } from '@/lib/photos/upload-queue';
 import { createRecord, deleteRecords } from '@/lib/sync/records';
 
 import { createDevice, createSyncedDevices } from './test-device';
 import { devApi } from '../support/dev-api';
 import { buildTrip, seedFleet } from '../support/fleet';
+import { createMemoryPhotoFiles } from '../support/memory-photo-files';
 import { GOLF_VALUES, pullRecords, seedRecords } from '../support/seed-records';
 
 /** Returns the function that restores the account's current records on the server. */
@@ -28,6 +31,21 @@ it('pushes the records of a vehicle again that was added after the backup', asyn
   await phone.runSync();
 
   expect(await pullRecords(credentials, 'customField')).toMatchObject([{ value: '5W-30' }]);
+});
+
+it('uploads a photo again that was added after the backup', async () => {
+  const { vehicleId, phone, restoreBackup } = await createDevicesWithBackup();
+  const files = createMemoryPhotoFiles();
+  const uploadFile = jest.fn();
+  await addPhoto(phone.database, files, { vehicleId, kind: 'vehicle', sourceUri: 'file:///a.jpg' });
+  await phone.runSync();
+  await uploadPendingPhotos(phone.database, files, uploadFile);
+  await restoreBackup();
+
+  await phone.runSync();
+  await uploadPendingPhotos(phone.database, files, uploadFile);
+
+  expect(uploadFile).toHaveBeenCalledTimes(2);
 });
 
 it('reports no conflict for a record that the backup contains', async () => {
