@@ -38,6 +38,8 @@ def create_backup_router() -> APIRouter:
         for model in MODELS:
             for row in saved_rows[user.id, model]:
                 await session.execute(insert(model).values(dict(row)))
-        await session.execute(update(User).where(User.id == user.id).values(sync_epoch=text("DEFAULT")))
+        await session.execute(
+            update(User).where(User.id == user.id).values(sync_epoch=text("DEFAULT"))
+        )
 
     return router
