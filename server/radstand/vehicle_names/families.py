@@ -19,9 +19,12 @@ IGNORED_TEXT_PATTERN = re.compile(
     | (?<=\s)(?<!\bT\s)[0-8][.,]\d+     # A later one; "T 6.1" is a generation of the VW van.
     | \b\d\.\s?Hand\b                   # The number of owners.
     | (?<=Aygo)\sx-\w+                  # The trims of the Aygo, which is not the Aygo X.
+    | \be:?\s?P?HEV\b                   # Honda's hybrid drive, which is not the Honda e.
     """,
     re.IGNORECASE | re.VERBOSE,
 )
+# After other names, a plus sign marks a trim.
+GOLF_PLUS_PATTERN = re.compile(r"Golf\+(?!\S)", re.IGNORECASE)
 # Typed without a space before or after the model: CROSSPOLO, ECORSA; GOLFVII, ASTRAJ, FIESTAST.
 UNSPACED_PREFIX_PATTERN = re.compile(r"^(CROSS|GRAND|NEW|E)(?=[A-Z]{4})")
 UNSPACED_SUFFIX_PATTERN = re.compile(
@@ -53,7 +56,8 @@ def format_model_name(make: Make | None, model: str) -> str:
 
 def split_model_words(make: Make | None, model: str) -> list[str]:
     """Return the words of model without a leading make and without IGNORED_TEXT_PATTERN."""
-    words = split_words(IGNORED_TEXT_PATTERN.sub(" ", model.strip()))
+    text = GOLF_PLUS_PATTERN.sub("Golf Plus ", model.strip())
+    words = split_words(IGNORED_TEXT_PATTERN.sub(" ", text))
     for word_count in range(MAX_MAKE_WORD_COUNT, 0, -1):
         key = "".join(words[:word_count])
         # "Range Rover" is both an alias of the make and a model.

@@ -88,7 +88,7 @@ MODEL_ALIASES = {
         "3008": ["e3008"],
         "5008": ["e5008"],
     },
-    "Porsche": {"911": ["Carrera", "Targa", "GT2", "GT3"]},
+    "Porsche": {"911": ["Carrera", "Targa", "GT2", "GT3", "Carrera GT2", "Carrera GT3"]},
     "Renault": {"4": ["R4"], "5": ["R5"], "Scénic": ["Mégane Scénic"]},
     "Smart": {
         "Fortwo": ["City-Coupé", "For2", "Fourtwo"],
