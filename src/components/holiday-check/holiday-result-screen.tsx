@@ -34,6 +34,7 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
   const dueTasks = useDueTasks(vehicle);
   const recalls = result.recallCheck?.recalls ?? [];
   const openRecalls = useOpenRecalls(recalls, vehicle?.id);
+  const repairedCount = recalls.length - openRecalls.length;
   const { sections, checklist } = useTripChecklist(research.vehicleId);
   const openRecallCheck = result.recallCheck && { ...result.recallCheck, recalls: openRecalls };
   const { checkedCount, itemCount } = countProgress(sections, checklist.entries);
@@ -44,7 +45,10 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
 
   function buildDocument() {
     const checklistBlocks = buildChecklistBlocks(sections, checklist.entries, locale);
-    return buildHolidayDocument({ result, openRecallCheck, dueTasks, checklistBlocks }, locale);
+    return buildHolidayDocument(
+      { result, openRecallCheck, repairedCount, dueTasks, checklistBlocks },
+      locale,
+    );
   }
 
   const header = (
@@ -69,7 +73,7 @@ export function HolidayResultScreen({ research, result }: HolidayResultScreenPro
       {vehicle && <DueTaskSection vehicle={vehicle} />}
       <OpenRecallSection
         openRecallCheck={openRecallCheck}
-        repairedCount={recalls.length - openRecalls.length}
+        repairedCount={repairedCount}
         vehicleId={vehicle?.id}
       />
     </>

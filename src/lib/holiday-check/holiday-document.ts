@@ -12,6 +12,7 @@ import { getHolidayVerdict } from './verdict';
 interface HolidayReport {
   result: HolidayCheckResult;
   openRecallCheck: RecallCheck | null;
+  repairedCount: number;
   dueTasks: DueTask[];
   checklistBlocks: DocumentBlock[];
 }
@@ -27,7 +28,7 @@ function buildIssueSection({ commonIssues }: HolidayCheckResult, locale: Locale)
 }
 
 export function buildHolidayDocument(
-  { result, openRecallCheck, dueTasks, checklistBlocks }: HolidayReport,
+  { result, openRecallCheck, repairedCount, dueTasks, checklistBlocks }: HolidayReport,
   locale: Locale,
 ): ShareableDocument {
   const { t } = locale;
@@ -36,6 +37,12 @@ export function buildHolidayDocument(
   const recallBlocks: DocumentBlock[] = openRecallCheck
     ? buildRecallDocument(result.vehicle, openRecallCheck, locale).blocks
     : [{ type: 'notice', text: t('holidayCheck.recallsNotChecked') }];
+  if (repairedCount > 0) {
+    recallBlocks.unshift({
+      type: 'notice',
+      text: t('holidayCheck.repairedRecalls', { count: repairedCount }),
+    });
+  }
   return {
     title: t('research.kinds.holiday'),
     subtitle: formatModelFacts(result.vehicle),
