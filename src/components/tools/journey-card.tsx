@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { CountryCode } from '@/lib/tools/travel/countries';
 import { artworkColors } from '@/theme/colors';
+import { mixColors } from '@/theme/mix-colors';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
@@ -72,7 +73,7 @@ export function JourneyCard({ country, caption, items }: JourneyCardProps) {
           viewBox={`0 0 600 ${LANDSCAPE_HEIGHT}`}
           preserveAspectRatio="xMidYMax slice"
         >
-          <Path d={landscape.farPath} fill={white} opacity={0.42} />
+          <Path d={landscape.farPath} fill={mixColors(landscape.color, white, 0.55)} />
           {landscape.snowPath !== null && (
             <Path d={landscape.snowPath} fill={white} opacity={0.9} />
           )}
