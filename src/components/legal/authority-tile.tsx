@@ -1,6 +1,6 @@
 import { ArtworkCard } from '@/components/artwork/artwork-card';
 import { Column } from '@/components/ui/column';
-import { KeyFigure } from '@/components/ui/key-figure';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { RecallAuthority } from '@/lib/legal/data-sources';
 import { getVehicleArtwork } from '@/lib/vehicles/appearance';
@@ -12,12 +12,12 @@ export function AuthorityTile({ authority }: { authority: RecallAuthority }) {
   return (
     <Column gap="sm">
       <ArtworkCard artwork={getVehicleArtwork(authority.appearance)}>
-        <KeyFigure
-          label={t(`legal.sources.${authority.id}.title`)}
-          value={authority.name}
-          size="large"
-          tone="onArtwork"
-        />
+        <Text variant="label" tone="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
+          {t(`legal.sources.${authority.id}.title`)}
+        </Text>
+        <Text variant="figureLarge" tone="onArtwork" maxFontSizeMultiplier={1}>
+          {authority.name}
+        </Text>
       </ArtworkCard>
       <SourceCredit source={authority} />
     </Column>
