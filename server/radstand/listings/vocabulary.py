@@ -34,7 +34,7 @@ CURRENCY_PATTERNS = {
 MILD_HYBRID_PATTERN = re.compile(r"mild[ -]?hybrid", re.IGNORECASE)
 DAMAGE_PATTERN = re.compile(
     r"sch[aä]den\b|(?<!un)(?<!nicht )beschädigt|defekt|kaputt|verunfallt|\bdamaged\b"
-    r"|\bunfall(wagen|fahrzeug|auto|er)?\b(?![ -]?frei|- (und|&))"
+    r"|\bunfall(wagen|fahrzeug|auto|er)?\b(?![ -]?frei|- (und|u\.|&))"
     r"|bastler|schlacht|ersatzteil|teile(träger|spender)"
     r"|nicht fahr(bereit|tauglich)|springt nicht an|(läuft|startet) nicht"
     r"|kolbenfresser|gerissen|notlauf\b|probleme?\b",
@@ -42,6 +42,12 @@ DAMAGE_PATTERN = re.compile(
 )
 # The optional word is an adjective: "keine bekannten Schäden".
 NEGATED_WORD_PATTERN = re.compile(r"\b(kein\w*|ohne|not?)\s+(\w+[tr]en?\s+)?\w+", re.IGNORECASE)
+# "R-Line" and "AMG Paket" are trim lines of the base version.
+SPORTS_VERSION_PATTERN = re.compile(
+    r"\b(gt[id]|r|r32|rs|sti?|opc|gsi|amg|cupra|abarth|jcw|n|gr|nismo)\b"
+    r"(?!\.|[ -]?(line|paket|optik|sport)\b)",
+    re.IGNORECASE,
+)
 LEASE_TRANSFER_PATTERN = re.compile(r"leasing\w*[ -]?(zur )?(ü|ue)bernahme", re.IGNORECASE)
 BUY_REQUEST_PATTERN = re.compile(
     r"^\W*((ich|wir) )?(suchen?|kaufen?|(auto)?ankauf)\b|\bgesucht?\b", re.IGNORECASE
@@ -69,6 +75,10 @@ def parse_currency(text: str) -> str | None:
 
 def mentions_damage(text: str) -> bool:
     return bool(DAMAGE_PATTERN.search(NEGATED_WORD_PATTERN.sub("", text)))
+
+
+def mentions_sports_version(title: str) -> bool:
+    return bool(SPORTS_VERSION_PATTERN.search(title))
 
 
 def is_buy_request(title: str) -> bool:

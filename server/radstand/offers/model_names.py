@@ -9,7 +9,7 @@ from radstand.listings.schemas import Listing
 from radstand.vehicle_names.families import find_model_family, split_model_words
 from radstand.vehicle_names.makes import Make
 from radstand.vehicle_names.resolution import resolve_names
-from radstand.vehicle_names.words import find_leading_key, normalize_name, split_words
+from radstand.vehicle_names.words import find_leading_key, format_name, normalize_name, split_words
 
 # Numbers of a title that are not an engine: 184 PS, 150 000 km, a 360° camera.
 OTHER_NUMBER_PATTERN = re.compile(r"\b(?:\d+(?: \d{3} ?KM| ?(?:PS|KW|CV|HP|T?KM))\b|360)")
@@ -20,6 +20,8 @@ DESIGNATION_PATTERNS = {
     "Mini": r"\b(COOPER) (S|D|SD|SE)\b",
     "VW": r"\b(T[3-7])(?: [12])? (MULTIVAN|CALIFORNIA|CARAVELLE|TRANSPORTER|KOMBI)\b",
 }
+# Portals and sellers spell Audi's RS 3 as RS3.
+SPACED_RS_PATTERN = re.compile(r"^RS (?=\d)")
 
 
 def find_designation(make: Make, model: str) -> str | None:
@@ -31,15 +33,34 @@ def find_designation(make: Make, model: str) -> str | None:
         designation = " ".join(match.groups())
         # The chassis code "R 170" also names the SLK, but has another initial.
         if designation[0] == family[0] and find_model_family(make, designation) == family:
-            return designation
+            return format_name(designation)
     return None
 
 
-def select_specific_name(make: Make, model: str, title: str) -> str:
-    """Prefer a title that refines the model: "C 63" for C-Klasse, or "Golf Plus" for Golf."""
-    family = find_model_family(make, model)
-    is_refined = family is not None and (find_model_family(make, title) or "").startswith(family)
-    return title if is_refined and not find_designation(make, model) else model
+def find_portal_model(make: Make, model: str) -> str | None:
+    name = find_designation(make, model) or find_model_family(make, model)
+    return name and SPACED_RS_PATTERN.sub("RS", name)
+
+
+def is_refined_by_title(make: Make, model: str, listing: Listing) -> bool:
+    family, title_family = find_model_family(make, model), find_model_family(make, listing.title)
+    if family is None or title_family is None or find_designation(make, model):
+        return False
+    # AutoScout24 lists longer names itself, so "Aygo X" in the title of an Aygo is a trim.
+    if title_family.startswith(family) and listing.portal_name != AUTOSCOUT24:
+        return True
+    return find_model_family(make, f"{family} {title_family}") == title_family
+
+
+def refine_model(listing: Listing) -> Listing:
+    """Prefer a title that refines the model: "C 63" for C-Klasse, or "RS3" for A3."""
+    make, model = resolve_names(listing.make, listing.model)
+    if make is None or not is_refined_by_title(make, model, listing):
+        return listing
+    title_model = find_portal_model(make, listing.title)
+    if title_model == find_portal_model(make, model):
+        return listing
+    return listing.model_copy(update={"make": make.full_name, "model": title_model})
 
 
 def get_search_names(listing: Listing) -> tuple[str, str]:
@@ -50,8 +71,7 @@ def get_search_names(listing: Listing) -> tuple[str, str]:
     make, model = resolve_names(listing.make, listing.model)
     if make is None:
         return listing.make, listing.model
-    model = select_specific_name(make, model, listing.title)
-    return make.full_name, find_designation(make, model) or find_model_family(make, model) or model
+    return make.full_name, find_portal_model(make, model) or model
 
 
 def build_slug(name: str) -> str:

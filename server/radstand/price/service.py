@@ -7,6 +7,7 @@ from radstand.language import Language
 from radstand.listings.draft import MIN_PRICE
 from radstand.listings.schemas import Listing
 from radstand.listings.service import read_listing
+from radstand.offers.model_names import refine_model
 from radstand.offers.schemas import Offer
 from radstand.offers.service import filter_offers, find_offers
 from radstand.offers.sources import PortalSearch
@@ -80,7 +81,7 @@ async def analyze_price(
     resources: Resources, language: Language, text: str, photos: list[bytes]
 ) -> PriceCheckResult:
     advice_deadline = compute_advice_deadline()
-    listing = await read_listing(resources, language, text, photos)
+    listing = refine_model(await read_listing(resources, language, text, photos))
     valuation, advice = await asyncio.gather(
         value_by_offers(resources, listing),
         request_advice(resources, language, listing, advice_deadline),

@@ -4,7 +4,8 @@ import math
 import statistics
 from dataclasses import dataclass
 
-from radstand.listings.schemas import CarFacts, Gearbox
+from radstand.listings.schemas import CarFacts, Gearbox, Listing
+from radstand.listings.vocabulary import mentions_sports_version
 from radstand.offers.queries import get_comparison_year
 from radstand.offers.schemas import Offer
 from radstand.price.schemas import ComparableOffer
@@ -15,6 +16,7 @@ NEAREST_OFFER_COUNT = 11
 OUTLIER_FACTOR = 4
 MAX_CONFIDENT_SPREAD = 0.25
 MAX_CONFIDENT_ADJUSTMENT = 0.25
+MAX_CONFIDENT_POWER_RATIO = 1.4
 
 # The change of ln(price) per unit; docs/price-check.md says how they were fitted.
 PRICE_EFFECT_PER_YEAR = 0.075
@@ -135,17 +137,24 @@ def has_large_adjustments(offers: list[ComparableOffer]) -> bool:
     return statistics.median(adjustments) > MAX_CONFIDENT_ADJUSTMENT
 
 
-def has_other_engines(car: CarFacts, offers: list[ComparableOffer]) -> bool:
-    """Tell whether most offers have another or an unknown fuel, for which nothing is adjusted."""
-    other_count = sum(offer.fuel_type != car.fuel_type for offer in offers)
-    return car.fuel_type is not None and other_count > len(offers) / 2
+def is_other_engine(car: Listing, offer: Offer) -> bool:
+    if car.fuel_type not in (None, offer.fuel_type):
+        return True
+    if car.power_kw is None:
+        return mentions_sports_version(car.title) and not mentions_sports_version(offer.title)
+    return abs(compute_differences(car, offer).log_power) > math.log(MAX_CONFIDENT_POWER_RATIO)
+
+
+def has_other_engines(car: Listing, offers: list[ComparableOffer]) -> bool:
+    """Tell whether most offers have an engine whose price the adjustment does not reflect."""
+    return sum(is_other_engine(car, offer) for offer in offers) > len(offers) / 2
 
 
 def has_missing_facts(car: CarFacts) -> bool:
     return get_comparison_year(car) is None or car.mileage_km is None
 
 
-def has_low_confidence(car: CarFacts, valuation: Valuation) -> bool:
+def has_low_confidence(car: Listing, valuation: Valuation) -> bool:
     return (
         not valuation.offers
         or has_missing_facts(car)

@@ -20,6 +20,9 @@ IGNORED_TEXT_PATTERN = re.compile(
     | \b\d\.\s?Hand\b                   # The number of owners.
     | (?<=Aygo)\sx-\w+                  # The trims of the Aygo, which is not the Aygo X.
     | \be:?\s?P?HEV\b                   # Honda's hybrid drive, which is not the Honda e.
+    | \b(?:kein|gegen)\s\w+             # A model that the car is not, or is to be swapped for.
+    | \b(?:RS\s?|S|M)Q?\d[\s-]          # The parts of a sports model on a base model.
+      (?:Optik|Look|Umbau|Paket|Felgen|Alus?|Sitze|Lenkrad|Grill|Bremsen?)\b
     """,
     re.IGNORECASE | re.VERBOSE,
 )

@@ -1,13 +1,20 @@
 """Other names of the catalog's models, by the make's name."""
 
+AUDI_BODY_STYLE = r"(?:(?:SPORTBACK|AVANT|LIMOUSINE|COUPE|CABRIO\w*) )?"
+
 # Each pattern is searched in the space-separated words; its template gives a catalog model.
 DESIGNATION_PATTERNS = {
     "Audi": [
+        (rf"^A([13-8]) {AUDI_BODY_STYLE}S\1\b", r"S\1"),
+        (rf"^A([3-7]) {AUDI_BODY_STYLE}RS ?\1\b", r"RS \1"),
+        (rf"^Q([2578]) {AUDI_BODY_STYLE}SQ\1\b", r"SQ\1"),
+        (rf"^Q([38]) {AUDI_BODY_STYLE}RS ?Q\1\b", r"RS Q\1"),
         (r"^RS ?E ?TRON", "e-tron GT"),
         (r"^(?:E ?TRON )?S?Q([46])\b", r"Q\1 e-tron"),
         (r"^S?Q8 .*\bE ?TRON", "Q8 e-tron"),
     ],
     "BMW": [
+        (r"^([2-68])ER (?:[EFG]\d\d )?M\1\b", r"M\1"),
         (r"^(?:M ?)?([1-8])\d\d(?!\d)", r"\1er"),
         (r"^(?:SERI[EA] |ACTIVE ?HYBRID ?)?([1-8])M?\b", r"\1er"),
         (r"^X ?([1-7]) ?M ?(?:\d\d[DEI]?\b|SPORT|PAKET)", r"X\1"),

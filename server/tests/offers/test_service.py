@@ -2,6 +2,7 @@ from unittest.mock import AsyncMock
 
 import pytest
 
+from radstand.offers.model_names import refine_model
 from radstand.offers.service import filter_offers, find_offers
 from tests.offers.support import LISTING_URL, build_golf_listing, build_golf_offer
 
@@ -32,8 +33,9 @@ def test_filter_keeps_one_of_two_adverts_for_the_same_car():
 
 def test_filter_uses_the_model_that_the_title_refines():
     offers = [build_golf_offer(9000), build_golf_offer(model="Golf Sportsvan")]
+    listing = refine_model(build_golf_listing(title="VW Golf Sportsvan"))
 
-    assert filter_offers(build_golf_listing(title="VW Golf Sportsvan"), offers) == offers[1:]
+    assert filter_offers(listing, offers) == offers[1:]
 
 
 async def test_search_stops_after_a_page_with_enough_offers():

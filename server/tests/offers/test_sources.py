@@ -89,6 +89,7 @@ def test_kleinanzeigen_skips_an_unusable_card(old_text, new_text):
         ("ohne Probleme", False),
         ("unfallfrei", False),
         ("unfall- und schadenfrei", False),
+        ("unfall- u. schadenfrei", False),
         ("keine bekannten Schäden", False),
         ("kein Unfall", False),
     ],

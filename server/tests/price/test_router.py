@@ -114,6 +114,15 @@ async def test_ai_does_not_see_an_asking_price_in_the_title(client, stand_ins):
     assert b"13579" not in ai_request.content
 
 
+async def test_compares_an_rs3_that_is_filed_under_a3_with_rs3_offers(client, stand_ins):
+    html = render_autoscout24_listing(SampleCar(make="Audi", model="A3", version="RS3 Sportback"))
+    stand_ins["portals"].html_by_url_prefix[LISTING_URL] = html
+
+    result = await fetch_result(client)
+
+    assert {offer["title"].split()[1] for offer in result["offers"]} == {"RS3"}
+
+
 async def test_uses_the_ai_estimate_without_offers(client, settings):
     settings.offer_sources = []
 

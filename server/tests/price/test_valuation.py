@@ -4,6 +4,7 @@ from radstand.price.valuation import adjust_offer, has_low_confidence, value_car
 from tests.offers.support import build_golf_listing, build_golf_offer
 
 CAR = build_golf_listing()
+GTI_WITHOUT_POWER = build_golf_listing(title="VW Golf GTI", power_kw=None)
 
 
 def build_offers(prices_euros, **overrides):
@@ -53,6 +54,20 @@ def test_only_the_nearest_offers_count():
         pytest.param(CAR, build_offers([6000, 8000, 10_000, 12_000, 14_000]), True, id="wide"),
         pytest.param(CAR, build_offers([10_000] * 5, year=2012), True, id="distant offers"),
         pytest.param(CAR, build_offers([10_000] * 5, fuel_type=None), True, id="unknown engines"),
+        pytest.param(CAR, build_offers([10_000] * 5, power_kw=65), True, id="other power"),
+        pytest.param(GTI_WITHOUT_POWER, build_offers([10_000] * 5), True, id="base versions"),
+        pytest.param(
+            GTI_WITHOUT_POWER,
+            build_offers([10_000] * 5, title="Golf GTI"),
+            False,
+            id="same version",
+        ),
+        pytest.param(
+            build_golf_listing(title="VW Golf R-Line", power_kw=None),
+            build_offers([10_000] * 5),
+            False,
+            id="trim line",
+        ),
         pytest.param(build_golf_listing(year=None), build_offers([10_000] * 5), True, id="no year"),
     ],
 )
