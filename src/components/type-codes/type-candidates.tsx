@@ -15,13 +15,21 @@ function applyCandidate(setValue: VehicleFormApi['setValue'], { make, model }: T
   setValue('model', model ?? '', { shouldDirty: true, shouldValidate: model !== null });
 }
 
+function isFilledFrom(candidate: TypeCandidate, { make, model }: TypeCandidate): boolean {
+  return make === candidate.make && (model === '' || model === candidate.model);
+}
+
 interface TypeCandidatesProps {
   form: VehicleFormApi;
   candidates: TypeCandidate[];
 }
 
-/** Fills in make and model. Among several candidates, the model stays empty until one is chosen. */
-export function TypeCandidates({ form: { control, setValue }, candidates }: TypeCandidatesProps) {
+/**
+ * Fills in make and model, and clears them when the codes change unless the user has edited them.
+ * Among several candidates, the model stays empty until one is chosen.
+ */
+export function TypeCandidates({ form, candidates }: TypeCandidatesProps) {
+  const { control, getValues, setValue } = form;
   const { t } = useLocale();
   const [make, model] = useWatch({ control, name: ['make', 'model'] });
   const names = candidates.map((candidate) =>
@@ -32,7 +40,12 @@ export function TypeCandidates({ form: { control, setValue }, candidates }: Type
     const [firstCandidate, secondCandidate] = candidates;
     if (!firstCandidate) return;
     applyCandidate(setValue, secondCandidate ? { ...firstCandidate, model: null } : firstCandidate);
-  }, [candidates, setValue]);
+    return () => {
+      if (!candidates.some((candidate) => isFilledFrom(candidate, getValues()))) return;
+      setValue('make', '', { shouldDirty: true });
+      setValue('model', '', { shouldDirty: true });
+    };
+  }, [candidates, getValues, setValue]);
 
   if (candidates.length === 1) {
     return <Notice status="success" title={names[0]} message={t('typeCodes.source')} />;
