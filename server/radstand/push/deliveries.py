@@ -28,7 +28,8 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class Notification:
-    vehicle_id: UUID
+    # The text names the first vehicle, and a tap opens it.
+    vehicle_ids: tuple[UUID, ...]
     kind: NotificationKind
     event_key: str
     user_id: UUID
@@ -41,7 +42,7 @@ def build_message(notification: Notification) -> expo.PushMessage:
         to=notification.push_token,
         title=notification.text.title,
         body=notification.text.body,
-        data={"vehicleId": str(notification.vehicle_id)},
+        data={"vehicleId": str(notification.vehicle_ids[0])},
         channel_id=notification.kind,
     )
 
@@ -92,7 +93,7 @@ async def record_tickets(
     """A notification whose ticket is an error gets no row, so the next run sends it again."""
     records = [
         {
-            "vehicle_id": str(notification.vehicle_id),
+            "vehicle_id": str(vehicle_id),
             "kind": notification.kind,
             "event_key": notification.event_key,
             "push_token": notification.push_token,
@@ -102,6 +103,7 @@ async def record_tickets(
         }
         for notification, ticket in tickets.items()
         if ticket.status == "ok"
+        for vehicle_id in notification.vehicle_ids
     ]
     connection = await session.connection()
     await connection.execute(build_delivery_insert(), {"records": records})

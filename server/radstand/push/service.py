@@ -4,6 +4,7 @@ from collections.abc import Callable
 from typing import Any
 
 from sqlalchemy import Executable, Row, Subquery, exists, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
 
 from radstand.access.service import select_vehicle_users
 from radstand.auth.models import UserSession
@@ -17,7 +18,7 @@ from radstand.push.texts import PushText, format_vehicle_name
 from radstand.resources import Resources
 from radstand.vehicles.models import Vehicle
 
-# The columns of an event, and the language of the receiving device.
+# The columns of an event, its vehicle_ids, and the language of the receiving device.
 EventRow = Row[Any]
 
 
@@ -34,22 +35,32 @@ def select_unsent_notifications(kind: NotificationKind, events: Subquery) -> Exe
         PushDelivery.event_key == events.c.event_key,
         PushDelivery.push_token == Device.push_token,
     )
-    return (
-        select(events, users.c.user_id, Device.push_token, Device.language)
-        .add_columns(Vehicle.nickname, Vehicle.make, Vehicle.model)
+    event_columns = [column for column in events.c if column is not events.c.vehicle_id]
+    group_columns = [*event_columns, users.c.user_id, Device.push_token, Device.language]
+    vehicle_ids = array_agg(aggregate_order_by(Vehicle.id, Vehicle.created_at))
+    groups = (
+        select(*group_columns, vehicle_ids.label("vehicle_ids"))
         .join_from(events, Vehicle, Vehicle.id == events.c.vehicle_id)
         .join(users, users.c.vehicle_id == Vehicle.id)
         .join(UserSession, UserSession.user_id == users.c.user_id)
         .join(Device, Device.session_id == UserSession.id)
         .where(~Vehicle.is_sold, ~is_disabled, ~is_sent)
-        .order_by(events.c.event_key)
+        .group_by(*group_columns)
+        .subquery()
+    )
+    return (
+        select(groups, Vehicle.nickname, Vehicle.make, Vehicle.model)
+        .join_from(groups, Vehicle, Vehicle.id == groups.c.vehicle_ids[1])
+        .order_by(groups.c.event_key)
     )
 
 
 def build_notification(kind: NotificationKind, row: EventRow, text: PushText) -> Notification:
     vehicle_name = format_vehicle_name(row.nickname, row.make, row.model)
+    if len(row.vehicle_ids) > 1:
+        vehicle_name += f" +{len(row.vehicle_ids) - 1}"
     return Notification(
-        vehicle_id=row.vehicle_id,
+        vehicle_ids=tuple(row.vehicle_ids),
         kind=kind,
         event_key=row.event_key,
         user_id=row.user_id,
@@ -67,7 +78,7 @@ async def send_notifications(
     """Send each event once to each device of its vehicle's users, in the daytime only.
 
     events has the columns vehicle_id and event_key, which identify an event of this kind, and any
-    columns that build_text reads.
+    columns that build_text reads. Events that differ only in vehicle_id share one notification.
     """
     if not is_daytime(get_current_time()):
         return

@@ -14,12 +14,15 @@ ALERT_LIFETIME = timedelta(days=14)
 
 
 def build_text(row: EventRow) -> PushText:
-    return build_alert_text(row.campaign_id, row.source, row.do_not_drive, row.language)
+    return build_alert_text(
+        row.event_key, row.source, row.do_not_drive, len(row.vehicle_ids), row.language
+    )
 
 
 async def send_recall_alerts(resources: Resources) -> None:
     new_campaigns = (
-        select(VehicleCampaign, VehicleCampaign.campaign_id.label("event_key"))
+        select(VehicleCampaign.vehicle_id, VehicleCampaign.campaign_id.label("event_key"))
+        .add_columns(VehicleCampaign.source, VehicleCampaign.do_not_drive)
         .where(VehicleCampaign.is_new, IS_OPEN_CAMPAIGN)
         .where(VehicleCampaign.found_at > get_current_time() - ALERT_LIFETIME)
         .subquery()

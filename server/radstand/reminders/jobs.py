@@ -26,7 +26,8 @@ def select_due_reminders(kind: NotificationKind, today: date) -> Subquery:
     return (
         select(
             Vehicle.id.label("vehicle_id"),
-            func.concat(due_date, ":", stage).label("event_key"),
+            # With the id in the key, each vehicle gets its own notification.
+            func.concat_ws(":", due_date, stage, Vehicle.id).label("event_key"),
             due_date.label("due_date"),
         )
         .where(due_date.between(today, today + FIRST_LEAD_TIME))

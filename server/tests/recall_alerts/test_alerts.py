@@ -8,7 +8,14 @@ from dev.stand_ins.nhtsa import build_nhtsa_row
 from radstand.recall_alerts.alerts import send_recall_alerts
 from radstand.recall_alerts.daily_check import check_vehicle_recalls
 from radstand.recall_alerts.models import IS_OPEN_CAMPAIGN, RecallMonitor, VehicleCampaign
-from tests.push.support import list_sent_values, register_device, run_job, set_clock, update_vehicle
+from tests.push.support import (
+    TABLET_TOKEN,
+    list_sent_values,
+    register_device,
+    run_job,
+    set_clock,
+    update_vehicle,
+)
 from tests.sync.support import seed_record, seed_vehicle
 
 ALERT_FOR_B = (
@@ -63,6 +70,44 @@ async def test_new_campaign_alerts_once_beside_a_repaired_one(
 
     assert list_sent_values(stand_ins, "body") == [ALERT_FOR_B]
     assert await list_open_campaign_ids(resources) == ["23V123000", "B"]
+
+
+async def test_campaign_for_two_vehicles_sends_one_alert(client, resources, kba, stand_ins):
+    await seed_vehicle(client)
+    await run_daily_jobs(resources, day=1)
+    kba.rows.append(build_kba_row(reference="B"))
+
+    await run_daily_jobs(resources, day=2)
+    await run_daily_jobs(resources, day=3)
+
+    assert list_sent_values(stand_ins, "body") == [
+        "Germany's KBA has published recall B, which may affect 2 of your vehicles. "
+        "See the recall check for details."
+    ]
+
+
+async def test_shared_alert_refers_to_the_oldest_vehicle(
+    client, vehicle_id, resources, kba, stand_ins
+):
+    await seed_vehicle(client, nickname="Newer")
+    await run_daily_jobs(resources, day=1)
+    kba.rows.append(build_kba_row(reference="B"))
+
+    await run_daily_jobs(resources, day=2)
+
+    assert list_sent_values(stand_ins, "title") == ["Volkswagen Golf +1: New recall"]
+    assert list_sent_values(stand_ins, "data") == [{"vehicleId": vehicle_id}]
+
+
+async def test_each_owner_gets_a_separate_alert(other_client, resources, kba, stand_ins):
+    await register_device(other_client, TABLET_TOKEN)
+    await seed_vehicle(other_client)
+    await run_daily_jobs(resources, day=1)
+    kba.rows.append(build_kba_row(reference="B"))
+
+    await run_daily_jobs(resources, day=2)
+
+    assert list_sent_values(stand_ins, "body") == [ALERT_FOR_B, ALERT_FOR_B]
 
 
 async def test_campaign_published_before_the_first_check_alerts(resources, kba, stand_ins):
