@@ -82,5 +82,5 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.raised },
   destructive: { backgroundColor: colors.danger.fill },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: spacing.sm },
 }));
