@@ -1,14 +1,12 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 
 import { LocationNotice } from '@/components/parking/location-notice';
+import { OtherSpotList } from '@/components/parking/other-spot-list';
 import { OverviewPanel } from '@/components/parking/overview-panel';
 import { ParkingScreen } from '@/components/parking/parking-screen';
 import { SaveSpotButtons } from '@/components/parking/save-spot-buttons';
 import { SpotCard } from '@/components/parking/spot-card';
-import { SpotRow } from '@/components/parking/spot-row';
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { List } from '@/components/ui/list';
 import { VehiclePicker } from '@/components/vehicles/vehicle-picker';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openFindScreen } from '@/lib/parking/navigation';
@@ -47,20 +45,7 @@ export default function ParkingOverviewScreen() {
         onChange={(vehicle) => selectVehicle(vehicle?.id ?? null)}
       />
       {spot && <SpotCard spot={spot} />}
-      {otherSpots.length > 0 && (
-        <Field label={t('parking.otherSpots')}>
-          <List bordered>
-            {otherSpots.map((otherSpot) => (
-              <SpotRow
-                key={otherSpot.id}
-                spot={otherSpot}
-                title={otherSpot.note || t('parking.spot')}
-                onPress={() => openFindScreen(otherSpot.vehicleId)}
-              />
-            ))}
-          </List>
-        </Field>
-      )}
+      {otherSpots.length > 0 && <OtherSpotList spots={otherSpots} />}
     </ParkingScreen>
   );
 }
