@@ -7,7 +7,8 @@ it('returns all 20 tools for an empty query', () => {
 });
 
 it.each([
-  ['Oesterreich', ['austria-tolls']],
+  ['Oesterreich', ['austria-tolls', 'travel-check']],
+  ['Frankreich', ['travel-check']],
   ['osterreich maut', ['austria-tolls']],
   ['bussgeld', ['speeding', 'offences']],
   ['Pendlerpauschale', ['commuting']],

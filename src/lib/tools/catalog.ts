@@ -22,6 +22,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { Locale } from '@/lib/i18n/locale';
 import { removeDiacritics } from '@/lib/remove-diacritics';
 
+import { COUNTRY_CODES } from './travel/countries';
+
 export const TOOL_GROUPS = ['costs', 'fines', 'travel', 'checklists', 'technical'] as const;
 
 export const TOOLS = [
@@ -59,6 +61,7 @@ function normalizeSearchText(text: string): string {
 /** Returns the tools whose texts contain every word of query. */
 export function searchTools(query: string, { t }: Locale) {
   const words = normalizeSearchText(query).split(/[\s,.-]+/);
+  const countryNames = COUNTRY_CODES.map((country) => t(`tools.countries.${country}.name`));
   return TOOLS.filter(({ id, group }) => {
     const text = normalizeSearchText(
       [
@@ -66,6 +69,7 @@ export function searchTools(query: string, { t }: Locale) {
         t(`tools.catalog.${id}.description`),
         t(`tools.catalog.${id}.keywords`),
         t(`tools.groups.${group}`),
+        ...(id === 'travel-check' ? countryNames : []),
       ].join(' '),
     );
     return words.every((word) => text.includes(word));
