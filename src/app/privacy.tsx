@@ -44,7 +44,7 @@ export default function PrivacyScreen() {
         <Text variant="small" tone="muted">
           {t('privacy.revision', { date: formatDate(NOTICE_REVISION_DATE, 'longDate') })}
         </Text>
-        <TextLink label={t('legal.imprint')} onPress={() => router.push('/imprint')} />
+        <TextLink label={t('legal.imprint')} onPress={() => router.navigate('/imprint')} />
       </Row>
     </Screen>
   );

@@ -24,7 +24,7 @@ export function EmailForm() {
   const form = useSchemaForm(z.object({ email: createEmailSchema(locale) }), { email: '' });
   const codeRequest = useMutation({
     mutationFn: (email: string) => requestCode({ body: { email } }),
-    onSuccess: (_, email) => router.push({ pathname: '/sign-in/code', params: { email } }),
+    onSuccess: (_, email) => router.navigate({ pathname: '/sign-in/code', params: { email } }),
   });
   const submitForm = form.handleSubmit(({ email }) => codeRequest.mutate(email));
 
@@ -58,7 +58,7 @@ export function EmailForm() {
         <TextLink
           label={t('privacy.link')}
           variant="caption"
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </Row>
     </Column>

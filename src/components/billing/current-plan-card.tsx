@@ -14,7 +14,7 @@ export function CurrentPlanCard() {
   const subscription = useBillingOverview().data?.subscription;
   const summary = locale.t(plan === 'free' ? 'billing.freeSummary' : 'billing.features.vehicles');
   return (
-    <Touchable onPress={() => router.push('/credits')}>
+    <Touchable onPress={() => router.navigate('/credits')}>
       <PlanCard
         plan={plan}
         description={subscription ? describeRenewal(subscription, locale) : summary}

@@ -35,7 +35,7 @@ export function StoreActions({ checkout }: { checkout: Checkout }) {
           label={t('privacy.title')}
           variant="plain"
           compact
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </Row>
     </Column>

@@ -13,7 +13,7 @@ export function CreditBadge() {
       icon={Coins}
       label={balance === undefined ? t('credits.title') : t('credits.count', { count: balance })}
       text={balance?.toString()}
-      onPress={() => router.push('/credits')}
+      onPress={() => router.navigate('/credits')}
     />
   );
 }

@@ -16,18 +16,18 @@ export function DataSection() {
         <ListRow
           icon={ShieldCheck}
           title={t('privacy.title')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
         <ListRow
           icon={Download}
           title={t('settings.export.title')}
-          onPress={() => router.push('/settings/export')}
+          onPress={() => router.navigate('/settings/export')}
         />
         <ListRow
           icon={UserX}
           iconStatus="danger"
           title={t('settings.deletion.title')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </List>
     </Section>

@@ -19,7 +19,7 @@ export function ExportNotices() {
             label={t('settings.export.openSync')}
             variant="secondary"
             compact
-            onPress={() => router.push('/sync')}
+            onPress={() => router.navigate('/sync')}
           />
         </Notice>
       )}

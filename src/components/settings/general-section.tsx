@@ -20,13 +20,13 @@ export function GeneralSection() {
           icon={AtSign}
           title={t('settings.email.title')}
           subtitle={email}
-          onPress={() => router.push('/settings/email')}
+          onPress={() => router.navigate('/settings/email')}
         />
         <ListRow
           icon={Bell}
           title={t('notifications.title')}
           subtitle={t('notifications.summary')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
         <LanguageRow />
       </List>

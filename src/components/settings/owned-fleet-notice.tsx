@@ -44,7 +44,7 @@ export function OwnedFleetNotice({ name }: { name: string }) {
         label={t('settings.deletion.owner.export')}
         variant="secondary"
         compact
-        onPress={() => router.push('/fleet/export')}
+        onPress={() => router.navigate('/fleet/export')}
       />
     </Notice>
   );

@@ -20,7 +20,7 @@ export function ToolGrid({ tools }: { tools: (typeof TOOLS)[number][] }) {
               icon={icon}
               title={t(`tools.catalog.${id}.title`)}
               description={t(`tools.catalog.${id}.description`)}
-              onPress={() => router.push(`/tools/${id}`)}
+              onPress={() => router.navigate(`/tools/${id}`)}
             />
           ))}
         </TileGrid>

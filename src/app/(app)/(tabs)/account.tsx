@@ -26,7 +26,7 @@ export default function AccountScreen() {
     <>
       <CurrentPlanCard />
       {isTablet && balance !== undefined && (
-        <Touchable onPress={() => router.push('/credits')}>
+        <Touchable onPress={() => router.navigate('/credits')}>
           <BalanceCard balance={balance} />
         </Touchable>
       )}
@@ -39,7 +39,7 @@ export default function AccountScreen() {
           icon={Coins}
           title={t('credits.title')}
           subtitle={balance === undefined ? null : t('credits.available', { count: balance })}
-          onPress={() => router.push('/credits')}
+          onPress={() => router.navigate('/credits')}
         />
         <FleetAccountRow />
         <SyncStatusRow />
@@ -47,7 +47,7 @@ export default function AccountScreen() {
           icon={Settings}
           title={t('settings.title')}
           subtitle={t('settings.summary')}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       </List>
       <SignOutButton />

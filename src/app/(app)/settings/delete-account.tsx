@@ -26,7 +26,7 @@ export default function DeleteAccountScreen() {
         label={t('settings.deletion.exportFirst')}
         icon={Download}
         variant="secondary"
-        onPress={() => router.push('/settings/export')}
+        onPress={() => router.navigate('/settings/export')}
       />
     </Screen>
   );

@@ -37,7 +37,7 @@ export function CountryRuleList({ country }: { country: CountryCode }) {
         icon={Ticket}
         title={t('tools.travelCheck.toll')}
         subtitle={t(`tools.countries.${country}.toll`)}
-        onPress={tollCalculator ? () => router.push(tollCalculator) : undefined}
+        onPress={tollCalculator ? () => router.navigate(tollCalculator) : undefined}
       />
       <ListRow icon={Wine} title={t('tools.travelCheck.alcohol')} subtitle={alcoholLimits} />
       <ListRow
