@@ -3,8 +3,8 @@
 from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import Executable, Row, Subquery, exists, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy import Executable, Row, Subquery, exists, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from radstand.access.service import select_vehicle_users
 from radstand.auth.models import UserSession
@@ -37,7 +37,7 @@ def select_unsent_notifications(kind: NotificationKind, events: Subquery) -> Exe
     )
     event_columns = [column for column in events.c if column is not events.c.vehicle_id]
     group_columns = [*event_columns, users.c.user_id, Device.push_token, Device.language]
-    vehicle_ids = array_agg(aggregate_order_by(Vehicle.id, Vehicle.created_at))
+    vehicle_ids = func.array_agg(aggregate_order_by(Vehicle.id, Vehicle.created_at))
     groups = (
         select(*group_columns, vehicle_ids.label("vehicle_ids"))
         .join_from(events, Vehicle, Vehicle.id == events.c.vehicle_id)
