@@ -33,6 +33,7 @@ export function SpotRow({ spot, ...rowProps }: SpotRowProps) {
     <ListRow
       leading={vehicle ? <VehicleThumbnail vehicle={vehicle} /> : <ParkingSign />}
       subtitle={facts.filter(Boolean).join(' · ')}
+      fullTitle
       {...rowProps}
     />
   );

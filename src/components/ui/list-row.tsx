@@ -18,6 +18,8 @@ interface ListRowProps {
   title: string;
   /** A badge at the end of the title's line, or below a long title. */
   titleAccessory?: ReactNode;
+  /** Shows all of a title that needs more than two lines. */
+  fullTitle?: boolean;
   subtitle?: string | null;
   icon?: LucideIcon;
   iconStatus?: Status;
@@ -31,6 +33,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleAccessory,
+  fullTitle,
   subtitle,
   icon,
   iconStatus,
@@ -44,7 +47,7 @@ export function ListRow({
       {icon && <IconPlate icon={icon} status={iconStatus} />}
       <Column grow>
         <Row gap="none" justify="space-between" wrap style={styles.titleRow}>
-          <Text variant="bodyMedium" numberOfLines={2}>
+          <Text variant="bodyMedium" numberOfLines={fullTitle ? undefined : 2}>
             {title}
           </Text>
           {titleAccessory}
