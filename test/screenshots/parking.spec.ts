@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { Translate } from '@/lib/i18n/locale';
+
 import { createAccount } from '../support/dev-api';
 import { buildSpotValues, SPOT_POSITION, USER_POSITION } from '../support/parking';
 import { expect, fillField, openApp, pressButton, selectOption, test } from '../support/playwright';
@@ -20,10 +22,15 @@ async function openParking(page: Page) {
   await expect(page.getByText('Level 2, row F')).toBeVisible();
 }
 
+async function waitForFindScreen(page: Page, t: Translate) {
+  await expect(page.getByRole('button', { name: t('parking.found') })).toBeEnabled();
+}
+
 test('find', async ({ page, context, t }) => {
   await openParking(page);
   await saveScreenshot(page, 'parking');
   await pressButton(page, t('parking.find'));
+  await waitForFindScreen(page, t);
   await saveScreenshot(page, 'parking-find');
 
   await context.setGeolocation({ ...USER_POSITION, accuracy: 85 });
@@ -52,6 +59,7 @@ test('no signal', async ({ page, context, t }) => {
   await selectOption(page, 'Family');
   await saveScreenshot(page, 'parking-searching');
   await page.getByText('Level 2, row F').click();
+  await waitForFindScreen(page, t);
   await expect(page.getByText(t('parking.unknownDistance'))).toBeVisible();
   await saveScreenshot(page, 'parking-no-signal');
 });
@@ -60,6 +68,7 @@ test('stale fix', async ({ page, context, t }) => {
   await page.clock.install();
   await openParking(page);
   await pressButton(page, t('parking.find'));
+  await waitForFindScreen(page, t);
   await expect(page.getByText('240 m')).toBeVisible();
   await context.setGeolocation(null);
   await expect(async () => {
@@ -81,9 +90,14 @@ test('location denied', async ({ page, context, t }) => {
   await pressButton(page, t('parking.save'));
   await pressButton(page, t('common.save'));
   await saveScreenshot(page, 'parking-note-required');
-  await fillField(page, t('parking.note.label'), 'P3, 214');
+  await fillField(
+    page,
+    t('parking.note.label'),
+    'Airport P3, level 4, row F, space 214, behind the blue lift',
+  );
   await pressButton(page, t('common.save'));
   await pressButton(page, t('parking.find'));
+  await waitForFindScreen(page, t);
   await saveScreenshot(page, 'parking-note-only');
 });
 

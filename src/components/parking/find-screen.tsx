@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,12 +19,21 @@ import { ParkingScreen } from './parking-screen';
 import { SaveSpotButtons } from './save-spot-buttons';
 import { SpotCard } from './spot-card';
 
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 export function FindScreen({ spot }: { spot: ParkingSpot }) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
   const { fix } = useCurrentLocation();
   const replacement = useSpotReplacement(spot.vehicleId);
   const coordinates = getSpotCoordinates(spot);
+
+  // "Found it" appears at the position of "Find", so a double tap would delete the spot.
+  const [canDelete, setCanDelete] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanDelete(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function renderPanel() {
     if (coordinates && isOnline) return <MapPanel fix={fix} spot={coordinates} />;
@@ -44,7 +54,12 @@ export function FindScreen({ spot }: { spot: ParkingSpot }) {
       buttons={
         <>
           <SaveSpotButtons vehicleId={spot.vehicleId} hasSpot />
-          <Button label={t('parking.found')} grow onPress={() => replacement.mutate(null)} />
+          <Button
+            label={t('parking.found')}
+            grow
+            disabled={!canDelete}
+            onPress={() => replacement.mutate(null)}
+          />
         </>
       }
     >
