@@ -12,7 +12,11 @@ export function AboutSection() {
   return (
     <Section title={t('settings.sections.about')}>
       <List bordered>
-        <ListRow icon={Scale} title={t('legal.imprint')} onPress={() => router.navigate('/imprint')} />
+        <ListRow
+          icon={Scale}
+          title={t('legal.imprint')}
+          onPress={() => router.navigate('/imprint')}
+        />
         <ListRow
           icon={Database}
           title={t('legal.sourcesTitle')}

@@ -13,7 +13,7 @@ it.each([
 it.each([
   ['2026-05-04T07:55:00Z', 'parked just now'],
   ['2026-05-04T08:59:59Z', 'parked 59\u00a0min ago'],
-  ['2026-05-04T09:12:00Z', 'parked 1\u00a0h 12\u00a0min ago'],
+  ['2026-05-04T09:12:00Z', 'parked 1\u00a0h\u00a012\u00a0min ago'],
   ['2026-05-07T08:00:00Z', 'parked 3\u00a0days ago'],
 ])('formats the time parked at currentTime=%s as %s', (currentTime, expected) => {
   const savedAt = '2026-05-04T08:00:00.000Z';

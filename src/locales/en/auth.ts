@@ -10,7 +10,7 @@ export const auth = {
     screenTitle: 'Sign in',
     title: 'Check your inbox',
     description: 'We sent a code to {{email}}. It is valid for 10 minutes.',
-    recipient: 'Your code is valid for 10 minutes and\u00a0went\u00a0to',
+    recipient: 'We sent a code, valid for 10\u00a0minutes,\u00a0to',
     label: '6-digit code',
     confirm: 'Confirm',
     resend: 'Send a new code',

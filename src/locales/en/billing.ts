@@ -61,12 +61,12 @@ export const billing = {
       message: 'You get {{credits}} credits now and at every renewal.',
     },
     scheduled: {
-      title: 'Change booked',
+      title: 'Change scheduled',
       message: '{{plan}} starts at your next renewal. All your data is kept.',
     },
     pending: {
       title: 'Waiting for payment',
-      message: 'Your purchase arrives once the payment is approved. Open Radstand again then.',
+      message: 'Once the payment is approved, open Radstand to get your purchase.',
     },
     unconfirmed: {
       title: 'Your purchase is safe',
@@ -79,12 +79,12 @@ export const billing = {
     },
     otherStore: {
       title: 'You already have a plan',
-      message: 'It runs in another store, and can only be changed there.',
+      message: 'It was bought in another store and can only be changed there.',
     },
     restored: { title: 'Purchases restored', message: 'Your plan and credits are up to date.' },
     nothingToRestore: {
       title: 'Nothing to restore',
-      message: 'This store account has no running subscription and no open purchase.',
+      message: 'This store account has no active subscription or pending purchase.',
     },
   },
 };

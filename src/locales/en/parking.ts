@@ -18,7 +18,7 @@ export const parking = {
   parked: {
     now: 'parked just now',
     minutes: 'parked {{minutes}}\u00a0min ago',
-    hours: 'parked {{hours}}\u00a0h {{minutes}}\u00a0min ago',
+    hours: 'parked {{hours}}\u00a0h\u00a0{{minutes}}\u00a0min ago',
     days_one: 'parked 1\u00a0day ago',
     days_other: 'parked {{count}}\u00a0days ago',
   },

@@ -30,14 +30,14 @@ export const settings = {
       '{{count}} changes are only on this device so far, and will be missing from the file.',
     openSync: 'Show sync status',
     fleet:
-      'From {{name}}, the file holds your own records. Admins export those of all members in the fleet.',
+      'From {{name}}, the file holds your own records. Admins can export the rest under Fleet.',
     action: 'Export ZIP file',
     pending: 'Keep Radstand open until the file is ready.',
   },
   deletion: {
     title: 'Delete account',
     headline: 'This is final',
-    description: 'Your data is erased from our servers and from this device.',
+    description: 'Your data will be erased from our servers and from this device.',
     vehicles_one: '1 vehicle',
     vehicles_other: '{{count}} vehicles',
     vehiclesDetail: 'With diary, maintenance and photos',
@@ -48,14 +48,14 @@ export const settings = {
     creditsDetail: 'Credits can’t move to a new account',
     exportFirst: 'Export my data first',
     member: {
-      title: 'You leave {{name}}',
+      title: 'You’ll leave {{name}}',
       message:
         'The trips, costs and damages that you recorded stay with the fleet, without your name.',
     },
     owner: {
-      title: '{{name}} is deleted too',
+      title: '{{name}} will be deleted too',
       message:
-        'You own this fleet. Its vehicles, mileage logs, photos and audits are deleted for all members. Export what you have to keep.',
+        'You own this fleet. Its vehicles, mileage logs, photos and audits will be deleted for all members. Export what you have to keep.',
       vehicleCount: 'Vehicles',
       memberCount: 'Members',
       tripCount: 'Trips',
@@ -71,8 +71,9 @@ export const settings = {
     },
     dialog: {
       title: 'Delete your account?',
-      description: '{{email}} and all its data are deleted. You can’t undo this.',
-      ownerDescription: '{{email}} and the whole fleet {{name}} are deleted. You can’t undo this.',
+      description: '{{email}} and all its data will be deleted. You can’t undo this.',
+      ownerDescription:
+        '{{email}} and the whole fleet {{name}} will be deleted. You can’t undo this.',
       confirm: 'Delete for good',
     },
     done: 'Your account has been deleted.',

@@ -25,7 +25,8 @@ export default function ChangeEmailScreen() {
   const form = useSchemaForm(z.object({ email: emailSchema }), { email: '' });
   const codeRequest = useMutation({
     mutationFn: (email: string) => requestEmailChangeCode({ body: { email } }),
-    onSuccess: (_, email) => router.navigate({ pathname: '/settings/email-code', params: { email } }),
+    onSuccess: (_, email) =>
+      router.navigate({ pathname: '/settings/email-code', params: { email } }),
   });
   const submitForm = form.handleSubmit(({ email }) => codeRequest.mutate(email));
 

@@ -72,7 +72,7 @@ export const checklists = {
     damp: { label: 'Dry inside', hint: 'Lift the mats and the boot floor' },
     electrics: { label: 'Equipment works', hint: 'Air conditioning, windows, lights and radio' },
     insurance: {
-      label: 'Insurance for the drive is clear',
+      label: 'The test drive is insured',
       hint: 'Agree who pays for damage before you set off',
     },
     steering: { label: 'Steers straight', hint: 'No play, pulling or vibration' },

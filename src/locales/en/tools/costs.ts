@@ -1,9 +1,9 @@
 export const costs = {
   energy: {
     basis: 'CO₂ per litre: petrol 2.39\u00a0kg, diesel 2.68\u00a0kg (EBeV 2030, annex\u00a02)',
-    type: 'Drive',
+    type: 'Powertrain',
     fuel: { consumption: 'Fuel per 100 km', price: 'Fuel price' },
-    electricity: { consumption: 'Power per 100 km', price: 'Electricity price' },
+    electricity: { consumption: 'Energy per 100 km', price: 'Electricity price' },
     co2: 'CO₂ from the exhaust',
   },
   trip: {
@@ -35,7 +35,7 @@ export const costs = {
     resale: 'Resale value',
     resaleTooHigh: 'The resale value can’t be higher than the price.',
     depreciation: 'Depreciation',
-    energy: 'Fuel or power',
+    energy: 'Fuel or charging',
     upkeep: 'Upkeep',
     upkeepHint: 'Servicing, repairs, tyres, washing and parking',
     insurance: 'Insurance',

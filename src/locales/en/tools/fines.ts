@@ -6,13 +6,13 @@ export const fines = {
     warning: 'Warning fine',
     fineWithFees: 'Fine with fees',
     fine: 'Fine',
-    fees: 'Fee and delivery',
+    fees: 'Fee and postage',
     points: 'Points',
     ban: 'Driving ban',
     noBan: 'None',
     banMonths: '{{banMonths}} mo.',
     pointScale: 'Points in Flensburg',
-    banScale: 'Months of ban',
+    banScale: 'Ban in months',
     probationA:
       'On probation, a first offence like this means a remedial seminar and two more years.',
     probationB: 'On probation, two offences like this mean a remedial seminar and two more years.',
@@ -79,7 +79,7 @@ export const fines = {
     notes: {
       redLight: 'Intent doubles the fine.',
       distance:
-        'As a rule of thumb, half your speed in metres is enough. Fixed steps apply above 80\u00a0km/h, below half of that gap. Otherwise the police judge what is too close.',
+        'As a rule of thumb, half your speed in metres is enough. Above 80\u00a0km/h, fixed fines apply to less than half that gap. Otherwise the police judge what is too close.',
       phone: 'The same amounts apply to other electronic devices.',
       alcohol:
         'Fines start at 0.5\u00a0‰, and with any alcohol on probation or under 21. With signs of impairment, driving is a crime from 0.3\u00a0‰.',

@@ -32,9 +32,10 @@ export const shared = {
     nothing: 'This vehicle has no saved details that fit here.',
     unsupportedFuel:
       'This calculator covers petrol, diesel and electricity, so nothing was filled in.',
-    drive: 'The drive is filled in. The consumption needs two full fill-ups in the diary.',
+    drive: 'The fuel type is filled in. The consumption needs two full fill-ups in the diary.',
     consumption: 'The consumption comes from the latest fill-ups in your diary.',
-    registration: 'Check the drive, date and displacement against your papers, and add the rest.',
+    registration:
+      'Check the fuel type, date and displacement against your papers, and add the rest.',
     inspection: 'The due month comes from the vehicle’s profile.',
   },
   invalidInput: 'Check the marked field',
