@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSessionRenewal } from '@/lib/auth/use-account';
 import { useUnfinishedPurchaseDelivery } from '@/lib/billing/use-billing';
@@ -23,6 +23,10 @@ function RunningTasks() {
 
 /** Work that starts after the first screen has rendered, and runs until the account signs out. */
 export function BackgroundTasks() {
-  const isStarted = useDeferredValue(true, false);
+  const [isStarted, setIsStarted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsStarted(true));
+    return () => clearTimeout(timer);
+  }, []);
   return isStarted && <RunningTasks />;
 }
