@@ -27,6 +27,10 @@ export function useIsTablet(): boolean {
   return useWindowDimensions().width >= sizes.tabletBreakpoint;
 }
 
+export function useIsWideTablet(): boolean {
+  return useWindowDimensions().width >= sizes.wideTabletBreakpoint;
+}
+
 /** Builds one style sheet per theme, and returns a hook that selects the current one. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
