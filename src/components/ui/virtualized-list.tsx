@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/spacing';
@@ -7,6 +7,8 @@ import { spacing } from '@/theme/spacing';
 import { Column } from './column';
 import { Separator } from './separator';
 import { useContentStyle } from './use-content-style';
+
+const DRAW_DISTANCE = 250;
 
 export interface ListFrameProps {
   /** Scrolls with the rows. */
@@ -31,9 +33,12 @@ export function VirtualizedList<Item extends { id: string }>({
 }: VirtualizedListProps<Item>) {
   const contentStyle = useContentStyle('form');
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  // The first paint has only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
       data={items}
+      drawDistance={drawDistance}
       renderItem={({ item, index }) => renderRow(item, index)}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={<Column gap="lg">{header}</Column>}
