@@ -68,6 +68,19 @@ async def test_damage_export_keeps_formula_as_text(fleet):
     assert await export_columns(fleet.admin, "damages", "Description") == [["'=SUM(A1:A9)"]]
 
 
+@pytest.mark.parametrize(
+    ("kind", "column_name"),
+    [("vehicles", "Drivers"), ("drivers", "Name"), ("trips", "Driver"), ("trips", "Entered by")],
+)
+async def test_export_keeps_member_name_as_text(fleet, kind, column_name):
+    await fleet.admin.put(
+        f"/fleet/members/{fleet.member_id}", json={"name": '=1";=2', "role": "driver"}
+    )
+    await add_trip(fleet)
+
+    assert ["'=1\";=2"] in await export_columns(fleet.admin, kind, column_name)
+
+
 async def test_refund_is_exported_as_a_negative_number(fleet):
     await add_cost(fleet, amountCents=-500)
 
