@@ -4,25 +4,25 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Scale from 'lucide-react-native/icons/scale';
 
+import { ArtworkCard } from '@/components/artwork/artwork-card';
 import { FleetVehicleRow } from '@/components/fleet/fleet-vehicle-row';
 import { DueBadge } from '@/components/maintenance/due-badge';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/column';
+import { DetailScreen } from '@/components/ui/detail-screen';
 import { Icon } from '@/components/ui/icon';
 import { KeyFigure } from '@/components/ui/key-figure';
 import { List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { getAuditStatus } from '@/lib/audits/audit-status';
 import { formatAuditInterval } from '@/lib/audits/templates';
 import { useAuditResults, useCanEditAudits, type VehicleAuditPlan } from '@/lib/audits/use-audits';
 import { useToday } from '@/lib/dates/use-today';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { getVehicleArtwork } from '@/lib/vehicles/appearance';
 import { openVehicle } from '@/lib/vehicles/navigation';
 
 import { AuditPlanMenu } from './audit-plan-menu';
@@ -41,13 +41,18 @@ export function AuditPlanScreen({ plan }: { plan: VehicleAuditPlan }) {
   const summary = (
     <>
       <AuditsLockedNotice />
-      <Column gap="sm">
-        <KeyFigure label={t('audits.form.nextDue')} value={formatDate(plan.nextDue)} size="large" />
+      <ArtworkCard artwork={getVehicleArtwork(plan.vehicle)}>
+        <KeyFigure
+          label={t('audits.form.nextDue')}
+          value={formatDate(plan.nextDue)}
+          size="large"
+          tone="onArtwork"
+        />
         <Row wrap>
           <DueBadge status={status} />
           <Badge icon={Repeat} label={formatAuditInterval(plan.intervalDays, locale)} />
         </Row>
-      </Column>
+      </ArtworkCard>
       <List bordered>
         <FleetVehicleRow vehicle={plan.vehicle} onPress={() => openVehicle(plan.vehicleId)} />
       </List>
@@ -79,9 +84,10 @@ export function AuditPlanScreen({ plan }: { plan: VehicleAuditPlan }) {
   );
 
   return (
-    <Screen
+    <DetailScreen
       title={plan.title}
-      width="wide"
+      primary={summary}
+      secondary={checklist}
       actions={<AuditPlanMenu plan={plan} />}
       footer={
         canEdit && (
@@ -92,8 +98,6 @@ export function AuditPlanScreen({ plan }: { plan: VehicleAuditPlan }) {
           />
         )
       }
-    >
-      <SplitLayout primary={summary} secondary={checklist} />
-    </Screen>
+    />
   );
 }

@@ -5,11 +5,10 @@ import { LateRecordNotice } from '@/components/fleet/late-record-notice';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
+import { DetailScreen } from '@/components/ui/detail-screen';
 import { FactList } from '@/components/ui/fact-list';
 import { List } from '@/components/ui/list';
 import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/lib/auth/use-account';
 import { formatDamageStatus } from '@/lib/damages/describe-damage';
@@ -18,6 +17,7 @@ import { useShareDamageReport } from '@/lib/damages/use-share-damage-report';
 import { getAuthorId, usePersonNames } from '@/lib/fleet/people';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { openVehicle } from '@/lib/vehicles/navigation';
+import { useIsTablet } from '@/theme/use-theme';
 
 import { DamageDiagram } from './damage-diagram';
 import { DamageMenu } from './damage-menu';
@@ -26,6 +26,7 @@ import { DamagePhotos } from './damage-photos';
 export function DamageDetailScreen({ damage }: { damage: VehicleDamage }) {
   const locale = useLocale();
   const { t } = locale;
+  const isTablet = useIsTablet();
   const accountId = useAccount().id;
   const getName = usePersonNames();
   const reporterName = getName(getAuthorId(damage, accountId));
@@ -33,9 +34,9 @@ export function DamageDetailScreen({ damage }: { damage: VehicleDamage }) {
   const share = useShareDamageReport(damage, photos, reporterName);
   const { area, isRepaired } = damage;
   return (
-    <Screen
+    <DetailScreen
       title={t('damages.damage')}
-      width="wide"
+
       actions={canEditDamage(damage, accountId) && <DamageMenu damage={damage} photos={photos} />}
       footer={
         <Button
@@ -45,50 +46,47 @@ export function DamageDetailScreen({ damage }: { damage: VehicleDamage }) {
           onPress={() => share.mutate('pdf')}
         />
       }
-    >
-      <SplitLayout
-        primary={
-          <>
-            <Column align="center">
-              <DamageDiagram area={area} isRepaired={isRepaired} width={260} />
-            </Column>
-            <Row justify="space-between" wrap>
-              <Text role="heading" variant="title">
-                {t(`damages.areas.${area}`)}
-              </Text>
-              <Badge
-                size="large"
-                status={isRepaired ? 'success' : 'warning'}
-                label={formatDamageStatus(damage, locale)}
-              />
-            </Row>
-            <Text>{damage.description}</Text>
-            <LateRecordNotice unassignedAt={damage.unassignedAt} />
-          </>
-        }
-        secondary={
-          <>
-            <DamagePhotos photos={photos} />
-            <List bordered>
-              <FleetVehicleRow
-                vehicle={damage.vehicle}
-                onPress={() => openVehicle(damage.vehicleId)}
-              />
-            </List>
-            <FactList
-              bordered
-              facts={[
-                { label: t('damages.fields.date'), value: locale.formatDate(damage.date) },
-                { label: t('damages.fields.reporter'), value: reporterName },
-                {
-                  label: t('damages.fields.cost'),
-                  value: damage.costCents === null ? null : locale.formatMoney(damage.costCents),
-                },
-              ]}
+      primary={
+        <>
+          <Column align="center">
+            <DamageDiagram area={area} isRepaired={isRepaired} width={isTablet ? 460 : 260} />
+          </Column>
+          <Row justify="space-between" wrap>
+            <Text role="heading" variant="title">
+              {t(`damages.areas.${area}`)}
+            </Text>
+            <Badge
+              size="large"
+              status={isRepaired ? 'success' : 'warning'}
+              label={formatDamageStatus(damage, locale)}
             />
-          </>
-        }
-      />
-    </Screen>
+          </Row>
+          <Text>{damage.description}</Text>
+          <LateRecordNotice unassignedAt={damage.unassignedAt} />
+        </>
+      }
+      secondary={
+        <>
+          <DamagePhotos photos={photos} />
+          <List bordered>
+            <FleetVehicleRow
+              vehicle={damage.vehicle}
+              onPress={() => openVehicle(damage.vehicleId)}
+            />
+          </List>
+          <FactList
+            bordered
+            facts={[
+              { label: t('damages.fields.date'), value: locale.formatDate(damage.date) },
+              { label: t('damages.fields.reporter'), value: reporterName },
+              {
+                label: t('damages.fields.cost'),
+                value: damage.costCents === null ? null : locale.formatMoney(damage.costCents),
+              },
+            ]}
+          />
+        </>
+      }
+    />
   );
 }

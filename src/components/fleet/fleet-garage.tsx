@@ -13,6 +13,7 @@ import { searchVehicles } from '@/lib/fleet/fleet-vehicles';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { MIN_SEARCHABLE_COUNT } from '@/lib/search';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+import { useIsWideTablet } from '@/theme/use-theme';
 
 import { DriverVehicleCard } from './driver-vehicle-card';
 import { EmptyFleetGarage } from './empty-fleet-garage';
@@ -27,6 +28,7 @@ interface FleetGarageProps {
 /** An admin's vehicles are a grid that scrolls by itself; everything else needs a scrolling parent. */
 export function FleetGarage({ organization, vehicles }: FleetGarageProps) {
   const { t } = useLocale();
+  const isWideTablet = useIsWideTablet();
   const [query, setQuery] = useState('');
   const { name, role } = organization;
   const header = (
@@ -62,7 +64,7 @@ export function FleetGarage({ organization, vehicles }: FleetGarageProps) {
     <>
       {header}
       {unsoldVehicles.length === 0 && <EmptyFleetGarage role={role} />}
-      <TileGrid phoneColumnCount={1} tabletColumnCount={2} rowGap="xl">
+      <TileGrid phoneColumnCount={1} tabletColumnCount={isWideTablet ? 2 : 1} rowGap="xl">
         {unsoldVehicles.map((vehicle) => (
           <DriverVehicleCard key={vehicle.id} vehicle={vehicle} />
         ))}

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 
 import { VehicleGroupBanner } from '@/components/artwork/vehicle-group-banner';
 import { Button } from '@/components/ui/button';
+import { DetailScreen } from '@/components/ui/detail-screen';
 import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/lib/auth/use-account';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -16,34 +15,31 @@ export function FleetOfferScreen() {
   const { t } = useLocale();
   const { email } = useAccount();
   return (
-    <Screen
+    <DetailScreen
       title={t('fleet.title')}
-      width="wide"
+
       footer={
         <Button
           label={t('fleet.showPlans')}
           onPress={() => router.push('/credits?plan=business')}
         />
       }
-    >
-      <SplitLayout
-        primary={
-          <>
-            <InvitationCards />
-            <VehicleGroupBanner title={t('fleet.offer.title')}>
-              <Text variant="small" tone="onArtwork">
-                {t('fleet.offer.description')}
-              </Text>
-            </VehicleGroupBanner>
-          </>
-        }
-        secondary={
-          <>
-            <FleetFeatureList />
-            <Notice message={t('fleet.offer.driverHint', { email })} />
-          </>
-        }
-      />
-    </Screen>
+      primary={
+        <>
+          <InvitationCards />
+          <VehicleGroupBanner title={t('fleet.offer.title')}>
+            <Text variant="small" tone="onArtwork">
+              {t('fleet.offer.description')}
+            </Text>
+          </VehicleGroupBanner>
+        </>
+      }
+      secondary={
+        <>
+          <FleetFeatureList />
+          <Notice message={t('fleet.offer.driverHint', { email })} />
+        </>
+      }
+    />
   );
 }

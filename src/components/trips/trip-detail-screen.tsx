@@ -6,11 +6,10 @@ import { useState } from 'react';
 import { LateRecordNotice } from '@/components/fleet/late-record-notice';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { Button } from '@/components/ui/button';
+import { DetailScreen } from '@/components/ui/detail-screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { formatGap } from '@/lib/trips/format-revision';
 import { buildHistory } from '@/lib/trips/history';
@@ -55,9 +54,10 @@ export function TripDetailScreen({ vehicle, tripId }: { vehicle: Vehicle; tripId
   );
 
   return (
-    <Screen
+    <DetailScreen
       title={t('trips.trip')}
-      width="wide"
+      primary={summary}
+      secondary={history}
       actions={
         !trip.isCancellation && (
           <IconButton
@@ -77,8 +77,7 @@ export function TripDetailScreen({ vehicle, tripId }: { vehicle: Vehicle; tripId
         />
       }
     >
-      <SplitLayout primary={summary} secondary={history} />
       {isCancelling && <CancelTripDialog entry={entry} onClose={() => setIsCancelling(false)} />}
-    </Screen>
+    </DetailScreen>
   );
 }
