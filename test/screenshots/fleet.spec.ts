@@ -145,6 +145,25 @@ test('loading', async ({ page }) => {
   await saveScreenshot(page, 'fleet-loading');
 });
 
+test('incomplete sync', async ({ page, context, t }) => {
+  // The first page announces a second one, which never arrives.
+  await page.route(`${API_URL}/sync`, async (route) => {
+    if (route.request().postDataJSON()?.epoch !== null) return;
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), hasMore: true } });
+  });
+  const { admin, driver, vehicleId } = await seedFleet();
+  await seedRecords(driver, 'trip', [buildTrip(vehicleId)]);
+  await openApp(page, '/', admin);
+  await saveAfterPress(page, 'Brandl', 'syncing-home');
+  await saveAfterPress(page, t('damages.title'), 'syncing-damages');
+  await pressButton(page, t('common.back'));
+  await context.setOffline(true);
+  await saveAfterPress(page, t('trips.title'), 'syncing-log-offline');
+  const file = await captureSharedFile(page, () => pressButton(page, t('fleet.exportPdf')));
+  await savePdf(page, 'fleet-log-incomplete', String(file.content));
+});
+
 test('load error', async ({ page, t }) => {
   await page.route(`${API_URL}/fleet`, (route) => route.abort());
   await openApp(page, '/fleet', await createAccount());

@@ -1,9 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { UpcomingAudits } from '@/components/audits/upcoming-audits';
+import { DetailScreen } from '@/components/ui/detail-screen';
 import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { SplitLayout } from '@/components/ui/split-layout';
 import type { FleetOrganization } from '@/lib/api/generated';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -13,6 +12,7 @@ import { AdminMenu } from './admin-menu';
 import { DriverOverview } from './driver-overview';
 import { FleetSummary } from './fleet-summary';
 import { FleetTiles } from './fleet-tiles';
+import { IncompleteSyncNotice } from './incomplete-sync-notice';
 import { InviteButton } from './invite-button';
 import { LapsedNotice } from './lapsed-notice';
 import { OrganizationMenu } from './organization-menu';
@@ -28,29 +28,27 @@ export function FleetHomeScreen({ organization, onRefresh }: FleetHomeScreenProp
   const isTablet = useIsTablet();
   const isAdmin = organization.role === 'admin';
   return (
-    <Screen
+    <DetailScreen
       title={t('fleet.title')}
-      width="wide"
+
       actions={<OrganizationMenu organization={organization} />}
       footer={isAdmin && !organization.isLapsed && <InviteButton />}
       onRefresh={onRefresh}
-    >
-      <LapsedNotice />
-      {isAdmin && !isOnline && <Notice icon={WifiOff} message={t('fleet.offline')} />}
-      <SplitLayout
-        primary={
-          <>
-            <FleetSummary organization={organization} />
-            <FleetTiles />
-          </>
-        }
-        secondary={
-          <>
-            {isAdmin ? <AdminMenu /> : <DriverOverview admins={organization.admins} />}
-            {isAdmin && isTablet && <UpcomingAudits />}
-          </>
-        }
-      />
-    </Screen>
+      primary={
+        <>
+          <LapsedNotice />
+          {isAdmin && !isOnline && <Notice icon={WifiOff} message={t('fleet.offline')} />}
+          <IncompleteSyncNotice />
+          <FleetSummary organization={organization} />
+          <FleetTiles />
+        </>
+      }
+      secondary={
+        <>
+          {isAdmin ? <AdminMenu /> : <DriverOverview admins={organization.admins} />}
+          {isAdmin && isTablet && <UpcomingAudits />}
+        </>
+      }
+    />
   );
 }

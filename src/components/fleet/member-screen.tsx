@@ -6,13 +6,12 @@ import { DriverDistance } from '@/components/trips/driver-distance';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
+import { DetailScreen } from '@/components/ui/detail-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { ShowMoreButton } from '@/components/ui/show-more-button';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { TileGrid } from '@/components/ui/tile-grid';
 import type { FleetMember, FleetOrganization } from '@/lib/api/generated';
@@ -23,6 +22,7 @@ import { useVehicles, type Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { AssignedVehicleTile } from './assigned-vehicle-tile';
 import { AssignmentDialog } from './assignment-dialog';
+import { IncompleteSyncNotice } from './incomplete-sync-notice';
 import { MemberMenu } from './member-menu';
 import { PendingInvitationNotice } from './pending-invitation-notice';
 import { VanDrawing } from './van-drawing';
@@ -48,6 +48,7 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
 
   const profile = (
     <>
+      <IncompleteSyncNotice />
       <Row gap="md">
         <Avatar name={name} />
         <Column grow>
@@ -66,6 +67,7 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
       ) : (
         <DriverDistance driverId={member.userId} />
       )}
+      <Notice icon={KeyRound} message={t(`fleet.roleHints.${member.role}`)} />
     </>
   );
   const assignments =
@@ -89,9 +91,10 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
     );
 
   return (
-    <Screen
+    <DetailScreen
       title={t(`fleet.roles.${member.userId === organization.ownerId ? 'owner' : member.role}`)}
-      width="wide"
+      primary={profile}
+      secondary={assignments}
       actions={<MemberMenu member={member} organization={organization} />}
       footer={
         vehicles.length > 0 && (
@@ -103,8 +106,6 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
         )
       }
     >
-      <SplitLayout primary={profile} secondary={assignments} />
-      <Notice icon={KeyRound} message={t(`fleet.roleHints.${member.role}`)} />
       {isAssigning && (
         <AssignmentDialog
           title={t('fleet.members.assignVehicles')}
@@ -114,6 +115,6 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
           onClose={() => setIsAssigning(false)}
         />
       )}
-    </Screen>
+    </DetailScreen>
   );
 }

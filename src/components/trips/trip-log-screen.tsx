@@ -1,6 +1,8 @@
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 
+import { FirstSyncGuard } from '@/components/fleet/first-sync-guard';
+import { IncompleteSyncNotice } from '@/components/fleet/incomplete-sync-notice';
 import { VehicleChoiceButton } from '@/components/fleet/vehicle-choice-button';
 import { Column } from '@/components/ui/column';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -15,7 +17,7 @@ import { useToday } from '@/lib/dates/use-today';
 import { useOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { groupByMonth } from '@/lib/trips/totals';
-import { useMonthTotals, useTripMonths } from '@/lib/trips/use-trips';
+import { useLastMonthsByYear, useMonthTotals } from '@/lib/trips/use-trips';
 import { getVehicleName } from '@/lib/vehicles/names';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
@@ -34,7 +36,7 @@ export function TripLogScreen({ vehicle }: { vehicle: Vehicle | null }) {
   const today = useToday();
   const isAdmin = useOrganization()?.role === 'admin';
   const [selectedPeriod, setSelectedPeriod] = useState<Period>();
-  const months = useTripMonths(vehicle?.id);
+  const months = useLastMonthsByYear(vehicle?.id);
   const period = selectedPeriod ?? getDefaultPeriod(months[0] ?? getMonth(today), today);
   const range = getMonthRange(period, today);
   const totals = useMonthTotals(range, { vehicleId: vehicle?.id });
@@ -49,25 +51,30 @@ export function TripLogScreen({ vehicle }: { vehicle: Vehicle | null }) {
   if (months.length === 0) {
     return (
       <Screen title={t('trips.title')} footer={footer}>
-        <EmptyState
-          icon={Route}
-          title={t('trips.empty.title')}
-          description={t('trips.empty.description')}
-        />
+        <FirstSyncGuard>
+          <EmptyState
+            icon={Route}
+            title={t('trips.empty.title')}
+            description={t('trips.empty.description')}
+          />
+        </FirstSyncGuard>
       </Screen>
     );
   }
 
   const summary = (
-    <Column>
-      <Row>
-        <PeriodPicker periods={listPeriods(months)} value={period} onChange={setSelectedPeriod} />
-        <Text variant="label" align="right" numberOfLines={1} grow>
-          {vehicle && getVehicleName(vehicle)}
-        </Text>
-      </Row>
-      <PurposeSummary totals={totals} />
-    </Column>
+    <>
+      <IncompleteSyncNotice />
+      <Column>
+        <Row>
+          <PeriodPicker periods={listPeriods(months)} value={period} onChange={setSelectedPeriod} />
+          <Text variant="label" align="right" numberOfLines={1} grow>
+            {vehicle && getVehicleName(vehicle)}
+          </Text>
+        </Row>
+        <PurposeSummary totals={totals} />
+      </Column>
+    </>
   );
   const byMonth: Breakdown = {
     value: 'months',

@@ -13,6 +13,8 @@ interface LocalQuery<Result> {
   /** The query runs again when one of these tables changes. */
   tables: Table[];
   read(database: Database): Result;
+  /** While false, a change of tables runs the query only on the next render. */
+  subscribed?: boolean;
 }
 
 /** SQLite is read synchronously, so the result is there on the first render. */
@@ -20,6 +22,7 @@ export function useLocalQuery<Result extends NonNullable<unknown> | null>({
   key,
   tables,
   read,
+  subscribed,
 }: LocalQuery<Result>): Result {
   const database = useDatabase();
   const readResult = () => ({ result: read(database) });
@@ -29,6 +32,7 @@ export function useLocalQuery<Result extends NonNullable<unknown> | null>({
     initialData: readResult,
     staleTime: Infinity,
     throwOnError: true,
+    subscribed,
   });
   return data.result;
 }

@@ -23,6 +23,8 @@ interface TripLogContent {
   entries: LogEntry[];
   monthTotals: MonthTotal[];
   driverTotals: DriverTotal[];
+  /** False until the first sync has ended. */
+  isComplete: boolean;
 }
 
 function buildTotalsTable(
@@ -88,7 +90,7 @@ function buildTripTable(entries: LogEntry[], context: HistoryContext): TableBloc
 }
 
 export function buildLogDocument(
-  { vehicle, entries, monthTotals, driverTotals }: TripLogContent,
+  { vehicle, entries, monthTotals, driverTotals, isComplete }: TripLogContent,
   context: HistoryContext,
 ): ShareableDocument {
   const { locale, getName } = context;
@@ -106,6 +108,7 @@ export function buildLogDocument(
     title: `${t('trips.title')} ${vehicle.plate ?? getVehicleName(vehicle)}`,
     subtitle: [getModelName(vehicle), dates.join(' – '), driverName].filter(Boolean).join(' · '),
     blocks: [
+      ...(isComplete ? [] : [{ type: 'notice' as const, text: t('trips.incompleteLog') }]),
       {
         type: 'figures',
         items: [

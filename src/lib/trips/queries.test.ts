@@ -4,7 +4,7 @@ import { type Database, openAccountDatabase } from '@/lib/database/database';
 import type { RecordValues } from '@/lib/sync/record-types';
 import { createRecord } from '@/lib/sync/records';
 
-import { readDriverTotals, readLogSummary, readMonthTotals, readTripMonths } from './queries';
+import { readDriverTotals, readLastMonthsByYear, readLogSummary, readMonthTotals } from './queries';
 import { buildTrip } from '../../../test/support/fleet';
 import { createMemoryDatabaseFiles } from '../../../test/support/memory-database-files';
 
@@ -51,10 +51,10 @@ it('sums the trips of a driver within the range', () => {
   ]);
 });
 
-it('lists each month once, newest first', () => {
-  for (const date of ['2026-03-01', '2026-03-31', '2026-04-01']) addTrip({ date });
+it('lists the last month of each year, newest first', () => {
+  for (const date of ['2024-12-31', '2026-01-01', '2026-04-01']) addTrip({ date });
 
-  expect(readTripMonths(database)).toEqual(['2026-04', '2026-03']);
+  expect(readLastMonthsByYear(database)).toEqual(['2026-04', '2024-12']);
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, lt, max, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/lib/database/database';
 import { trips } from '@/lib/database/schema/fleet';
@@ -13,6 +13,7 @@ import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { hasCurrentRowId, isCurrentTrip } from './current-trips';
 import type { DriverTotal, MonthTotal } from './totals';
+import { buildTripLog, type LogEntry } from './trip-log';
 
 /** Selects one vehicle or one driver; an empty filter selects the whole fleet. */
 export interface TripFilter {
@@ -73,15 +74,28 @@ export function readDriverTotals(
     .all();
 }
 
-/** The months that have a trip, newest first. */
-export function readTripMonths(database: Database, vehicleId?: string): CalendarMonth[] {
-  const days = database
-    .selectDistinct({ date: trips.date })
-    .from(trips)
-    .where(matchVehicle(trips, vehicleId))
-    .orderBy(desc(trips.date))
-    .all();
-  return [...new Set(days.map(({ date }) => getMonth(date)))];
+/** The last month with a trip of each year, newest first. Takes one index lookup per year. */
+export function readLastMonthsByYear(database: Database, vehicleId?: string): CalendarMonth[] {
+  const readLastDate = (condition?: SQL) =>
+    database
+      .select({ date: max(trips.date) })
+      .from(trips)
+      .where(and(matchVehicle(trips, vehicleId), condition))
+      .get()?.date;
+  const months: CalendarMonth[] = [];
+  let date = readLastDate();
+  while (date) {
+    months.push(getMonth(date));
+    date = readLastDate(lt(trips.date, `${date.slice(0, 4)}-01-01`));
+  }
+  return months;
+}
+
+export function readTripLog(
+  database: Database,
+  { id, role }: Pick<Vehicle, 'id' | 'role'>,
+): LogEntry[] {
+  return buildTripLog(database.select().from(trips).where(eq(trips.vehicleId, id)).all(), role);
 }
 
 /** Finds the same gaps as buildTripLog, without loading the trips. */

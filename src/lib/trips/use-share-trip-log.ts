@@ -1,17 +1,22 @@
+import { useDatabase } from '@/lib/database/database';
 import type { MonthRange } from '@/lib/dates/calendar-month';
 import { useShareDocument } from '@/lib/documents/use-share-document';
+import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { buildLogDocument } from './log-document';
+import { readDriverTotals, readMonthTotals, readTripLog } from './queries';
 import { filterByMonths } from './trip-log';
-import { useDriverTotals, useHistoryContext, useMonthTotals, useTripLog } from './use-trips';
+import { useHistoryContext } from './use-trips';
 
 export function useShareTripLog(vehicle: Vehicle, range: MonthRange) {
+  const database = useDatabase();
   const context = useHistoryContext();
-  const entries = filterByMonths(useTripLog(vehicle), range);
-  const monthTotals = useMonthTotals(range, { vehicleId: vehicle.id });
-  const driverTotals = useDriverTotals(range, { vehicleId: vehicle.id });
-  return useShareDocument(() =>
-    buildLogDocument({ vehicle, entries, monthTotals, driverTotals }, context),
-  );
+  const isComplete = useFirstSyncStatus() === 'complete';
+  return useShareDocument(() => {
+    const entries = filterByMonths(readTripLog(database, vehicle), range);
+    const monthTotals = readMonthTotals(database, range, { vehicleId: vehicle.id });
+    const driverTotals = readDriverTotals(database, range, { vehicleId: vehicle.id });
+    return buildLogDocument({ vehicle, entries, monthTotals, driverTotals, isComplete }, context);
+  });
 }

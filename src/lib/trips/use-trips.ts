@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { useIsFocused } from 'expo-router';
 
 import { useAccount } from '@/lib/auth/use-account';
+import type { Database } from '@/lib/database/database';
 import { trips } from '@/lib/database/schema/fleet';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 import type { CalendarMonth, MonthRange } from '@/lib/dates/calendar-month';
@@ -12,52 +13,52 @@ import type { HistoryContext } from './history';
 import {
   type LogSummary,
   readDriverTotals,
+  readLastMonthsByYear,
   readLogSummary,
   readMonthTotals,
-  readTripMonths,
+  readTripLog,
   type TripFilter,
 } from './queries';
 import type { DriverTotal, MonthTotal } from './totals';
-import { buildTripLog, type LogEntry } from './trip-log';
+import type { LogEntry } from './trip-log';
+
+/** Pauses while the screen is covered, so that saving a trip does not sum the whole fleet again. */
+function useTripAggregate<Result extends object>(
+  key: unknown[],
+  read: (database: Database) => Result,
+): Result {
+  return useLocalQuery({ key, tables: [trips], read, subscribed: useIsFocused() });
+}
 
 export function useMonthTotals(range: MonthRange, filter: TripFilter): MonthTotal[] {
-  return useLocalQuery({
-    key: ['monthTotals', range, filter],
-    tables: [trips],
-    read: (database) => readMonthTotals(database, range, filter),
-  });
+  return useTripAggregate(['monthTotals', range, filter], (database) =>
+    readMonthTotals(database, range, filter),
+  );
 }
 
 export function useDriverTotals(range: MonthRange, filter: TripFilter): DriverTotal[] {
-  return useLocalQuery({
-    key: ['driverTotals', range, filter],
-    tables: [trips],
-    read: (database) => readDriverTotals(database, range, filter),
-  });
+  return useTripAggregate(['driverTotals', range, filter], (database) =>
+    readDriverTotals(database, range, filter),
+  );
 }
 
-export function useTripMonths(vehicleId?: string): CalendarMonth[] {
-  return useLocalQuery({
-    key: ['tripMonths', vehicleId],
-    tables: [trips],
-    read: (database) => readTripMonths(database, vehicleId),
-  });
+export function useLastMonthsByYear(vehicleId?: string): CalendarMonth[] {
+  return useTripAggregate(['lastMonthsByYear', vehicleId], (database) =>
+    readLastMonthsByYear(database, vehicleId),
+  );
 }
 
 export function useLogSummary(range: MonthRange, { id, role }: Vehicle): LogSummary {
-  return useLocalQuery({
-    key: ['logSummary', range, id, role],
-    tables: [trips],
-    read: (database) => readLogSummary(database, range, { id, role }),
-  });
+  return useTripAggregate(['logSummary', range, id, role], (database) =>
+    readLogSummary(database, range, { id, role }),
+  );
 }
 
 export function useTripLog({ id, role }: Vehicle): LogEntry[] {
   return useLocalQuery({
     key: ['tripLog', id, role],
     tables: [trips],
-    read: (database) =>
-      buildTripLog(database.select().from(trips).where(eq(trips.vehicleId, id)).all(), role),
+    read: (database) => readTripLog(database, { id, role }),
   });
 }
 

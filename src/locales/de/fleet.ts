@@ -17,7 +17,12 @@ export const fleet: typeof english = {
   addCost: 'Kosten eintragen',
   showPlans: 'Tarife ansehen',
   offline:
-    'Du bist offline. Fahrten, Kosten und Schäden gehen wie gewohnt; zum Verwalten brauchst du eine Verbindung.',
+    'Du bist offline. Fahrten, Kosten und Schäden trägst du wie gewohnt ein; zum Verwalten brauchst du eine Verbindung.',
+  incompleteSync: {
+    pending: 'Der Fuhrpark wird geladen. Listen und Summen sind noch unvollständig.',
+    failed:
+      'Der Fuhrpark ist nicht vollständig geladen. Der Rest folgt, sobald Radstand erreichbar ist.',
+  },
   offer: {
     title: 'Alle Firmenwagen an\u00a0einem\u00a0Ort',
     description: 'Der Fuhrpark gehört zu den Business-Tarifen. Deine Fahrer sind kostenlos dabei.',

@@ -67,6 +67,8 @@ export const trips: typeof english = {
   },
   deletedWithVehicle:
     'Auch das Fahrtenbuch wird gelöscht. Du musst es eventuell bis zu zehn Jahre aufbewahren.',
+  incompleteLog:
+    'Dieses Fahrtenbuch ist möglicherweise unvollständig: Beim Export waren noch nicht alle Fahrten geladen.',
   disclaimer:
     'Einträge lassen sich weder ändern noch löschen; jede Korrektur steht bei ihrer Fahrt. Ob ein Fahrtenbuch steuerlich gilt, entscheidet das Finanzamt.',
 };

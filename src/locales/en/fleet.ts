@@ -16,8 +16,12 @@ export const fleet = {
   showPlans: 'See plans',
   offline:
     'You’re offline. Trips, costs and damages work as usual; managing the fleet needs a connection.',
+  incompleteSync: {
+    pending: 'The fleet is still loading. Lists and totals aren’t complete yet.',
+    failed: 'The fleet hasn’t fully loaded. The rest follows as soon as Radstand can be reached.',
+  },
   offer: {
-    title: 'All company cars in one place',
+    title: 'All company cars in one\u00a0place',
     description: 'Fleet is part of the Business plans. Your drivers join for free.',
     drivers: 'Invite employees and assign vehicles',
     trips: 'With corrections, totals and PDF',

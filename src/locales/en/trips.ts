@@ -59,6 +59,7 @@ export const trips = {
   },
   deletedWithVehicle:
     'Its mileage log is deleted too. You may have to keep it for up to ten years.',
+  incompleteLog: 'This log may be incomplete: it was exported before all trips had been loaded.',
   disclaimer:
     'Entries can’t be edited or deleted; each correction is shown beside its trip. Whether a log is accepted for tax purposes is up to the tax office.',
 };

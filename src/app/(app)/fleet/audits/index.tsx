@@ -8,6 +8,8 @@ import { AuditResultList } from '@/components/audits/audit-result-list';
 import { AuditsHeadline } from '@/components/audits/audits-headline';
 import { AuditsLockedNotice } from '@/components/audits/audits-locked-notice';
 import { TemplateList } from '@/components/audits/template-list';
+import { FirstSyncGuard } from '@/components/fleet/first-sync-guard';
+import { IncompleteSyncNotice } from '@/components/fleet/incomplete-sync-notice';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -17,7 +19,6 @@ import { VirtualizedList } from '@/components/ui/virtualized-list';
 import { useAuditPlans, useAuditResultCount, useCanEditAudits } from '@/lib/audits/use-audits';
 import { useAdminFleet } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 export default function AuditsScreen() {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
@@ -28,8 +29,7 @@ export default function AuditsScreen() {
   const plans = useAuditPlans(vehicleId);
   const hasPlans = plans.length > 0;
   const hasResults = useAuditResultCount(vehicleId) > 0;
-  const isLoading = useFirstSyncStatus() === 'pending';
-  if (isLoading || !fleet) return <MissingFleetScreen />;
+  if (!fleet) return <MissingFleetScreen />;
 
   const footer = canEdit && (
     <Button
@@ -43,11 +43,13 @@ export default function AuditsScreen() {
       <Screen title={t('audits.title')} footer={footer}>
         <AuditsLockedNotice />
         {canEdit ? (
-          <EmptyState
-            icon={ClipboardCheck}
-            title={t('audits.empty.title')}
-            description={t('audits.empty.description')}
-          />
+          <FirstSyncGuard>
+            <EmptyState
+              icon={ClipboardCheck}
+              title={t('audits.empty.title')}
+              description={t('audits.empty.description')}
+            />
+          </FirstSyncGuard>
         ) : (
           <TemplateList />
         )}
@@ -58,6 +60,7 @@ export default function AuditsScreen() {
   const header = (
     <>
       <AuditsLockedNotice />
+      <IncompleteSyncNotice />
       {hasPlans && <AuditsHeadline plans={plans} />}
       {hasPlans && hasResults && (
         <SegmentedControl<boolean>

@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { DamageDiagram } from '@/components/damages/damage-diagram';
 import { DamageRow } from '@/components/damages/damage-row';
+import { FirstSyncGuard } from '@/components/fleet/first-sync-guard';
+import { IncompleteSyncNotice } from '@/components/fleet/incomplete-sync-notice';
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { VehicleChoiceButton } from '@/components/fleet/vehicle-choice-button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -14,31 +16,32 @@ import { useDamages } from '@/lib/damages/use-damages';
 import { useOrganization } from '@/lib/fleet/use-fleet';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { sumBy } from '@/lib/sum-by';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 export default function DamagesScreen() {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const { t, formatNumber, formatRoundedMoney } = useLocale();
   const organization = useOrganization();
   const damages = useDamages(vehicleId);
-  const isLoading = useFirstSyncStatus() === 'pending';
-  if (isLoading || !organization) return <MissingFleetScreen />;
+  if (!organization) return <MissingFleetScreen />;
 
   const repairedCount = damages.filter(({ isRepaired }) => isRepaired).length;
   const summary = (
-    <Panel>
-      <Row justify="space-between" wrap>
-        <KeyFigure
-          label={t('damages.statuses.open')}
-          value={formatNumber(damages.length - repairedCount)}
-        />
-        <KeyFigure label={t('damages.statuses.repaired')} value={formatNumber(repairedCount)} />
-        <KeyFigure
-          label={t('damages.totalCost')}
-          value={formatRoundedMoney(sumBy(damages, ({ costCents }) => costCents ?? 0))}
-        />
-      </Row>
-    </Panel>
+    <>
+      <IncompleteSyncNotice />
+      <Panel>
+        <Row justify="space-between" wrap>
+          <KeyFigure
+            label={t('damages.statuses.open')}
+            value={formatNumber(damages.length - repairedCount)}
+          />
+          <KeyFigure label={t('damages.statuses.repaired')} value={formatNumber(repairedCount)} />
+          <KeyFigure
+            label={t('damages.totalCost')}
+            value={formatRoundedMoney(sumBy(damages, ({ costCents }) => costCents ?? 0))}
+          />
+        </Row>
+      </Panel>
+    </>
   );
   return (
     <Screen
@@ -53,11 +56,13 @@ export default function DamagesScreen() {
       }
     >
       {damages.length === 0 ? (
-        <EmptyState
-          drawing={<DamageDiagram area={null} width={200} />}
-          title={t('damages.empty.title')}
-          description={t('damages.empty.description')}
-        />
+        <FirstSyncGuard>
+          <EmptyState
+            drawing={<DamageDiagram area={null} width={200} />}
+            title={t('damages.empty.title')}
+            description={t('damages.empty.description')}
+          />
+        </FirstSyncGuard>
       ) : (
         <VirtualizedList
           items={damages}

@@ -4,7 +4,6 @@ import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { TripLogScreen } from '@/components/trips/trip-log-screen';
 import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
 import { useOrganization } from '@/lib/fleet/use-fleet';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 import { useVehicle, useVehicles } from '@/lib/vehicles/use-vehicles';
 
 export default function TripsScreen() {
@@ -13,7 +12,6 @@ export default function TripsScreen() {
   const fleetVehicles = useVehicles().filter(isFleetVehicle);
   const onlyVehicleId = fleetVehicles.length === 1 ? fleetVehicles[0]?.id : undefined;
   const vehicle = useVehicle(vehicleId ?? onlyVehicleId);
-  const isLoading = useFirstSyncStatus() === 'pending';
-  if (isLoading || !organization || (vehicleId && !vehicle)) return <MissingFleetScreen />;
+  if (!organization || (vehicleId && !vehicle)) return <MissingFleetScreen />;
   return <TripLogScreen vehicle={vehicle} />;
 }
