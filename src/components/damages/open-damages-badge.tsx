@@ -1,9 +1,9 @@
 import { Badge } from '@/components/ui/badge';
-import { useDamages } from '@/lib/damages/use-damages';
+import { useOpenDamageCount } from '@/lib/damages/use-damages';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export function OpenDamagesBadge({ vehicleId }: { vehicleId?: string }) {
   const { t } = useLocale();
-  const count = useDamages(vehicleId).filter(({ isRepaired }) => !isRepaired).length;
+  const count = useOpenDamageCount(vehicleId);
   return count > 0 && <Badge status="warning" label={t('fleet.home.openCount', { count })} />;
 }

@@ -16,7 +16,7 @@ const MAX_SUGGESTION_COUNT = 3;
 
 function findRecentDestinations(entries: LogEntry[], driverId: string): Trip[] {
   const tripsByDestination = new Map<string, Trip>();
-  for (const { trip } of entries) {
+  for (const { trip } of [...entries].reverse()) {
     if (trip.isCancellation || trip.driverId !== driverId) continue;
     if (trip.destination && !tripsByDestination.has(trip.destination)) {
       tripsByDestination.set(trip.destination, trip);

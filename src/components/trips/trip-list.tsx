@@ -18,7 +18,7 @@ interface TripListProps extends ListFrameProps {
 
 export function TripList({ vehicle, range, totals, ...frameProps }: TripListProps) {
   const { formatMileage } = useLocale();
-  const entries = filterByMonths(useTripLog(vehicle), range);
+  const entries = filterByMonths(useTripLog(vehicle), range).reverse();
 
   function renderRow(entry: LogEntry, index: number) {
     const month = getMonth(entry.trip.date);

@@ -1,6 +1,8 @@
-import { desc } from 'drizzle-orm';
+import { and, desc, inArray, not } from 'drizzle-orm';
 
 import { type Damage, damages } from '@/lib/database/schema/fleet';
+import { vehicles } from '@/lib/database/schema/vehicles';
+import { countRows } from '@/lib/database/statements';
 import { useLocalQuery } from '@/lib/database/use-local-query';
 import { useWithVehicles } from '@/lib/fleet/fleet-vehicles';
 import { matchVehicle } from '@/lib/fleet/match-vehicle';
@@ -27,6 +29,22 @@ export function useDamages(vehicleId?: string): VehicleDamage[] {
           .all(),
     }),
   );
+}
+
+/** Like useDamages, omits a damage whose vehicle has left this device. */
+export function useOpenDamageCount(vehicleId?: string): number {
+  return useLocalQuery({
+    key: ['openDamageCount', vehicleId],
+    tables: [damages, vehicles],
+    read(database) {
+      const hasVehicle = inArray(
+        damages.vehicleId,
+        database.select({ id: vehicles.id }).from(vehicles),
+      );
+      const condition = and(matchVehicle(damages, vehicleId), not(damages.isRepaired), hasVehicle);
+      return countRows(database, damages, condition);
+    },
+  });
 }
 
 export function useDamage(damageId: string): VehicleDamage | undefined {

@@ -19,7 +19,7 @@ import { getUnassignedAt, type LogEntry } from './trip-log';
 
 interface TripLogContent {
   vehicle: Vehicle;
-  /** Newest first. */
+  /** Oldest first. */
   entries: LogEntry[];
   monthTotals: MonthTotal[];
   driverTotals: DriverTotal[];
@@ -99,7 +99,7 @@ export function buildLogDocument(
     label: t(`trips.purposes.${purpose}`),
     value: formatMileage(sumDistances(monthTotals, purpose)),
   }));
-  const dates = [entries.at(-1), entries[0]].flatMap((entry) =>
+  const dates = [entries[0], entries.at(-1)].flatMap((entry) =>
     entry ? locale.formatDate(entry.trip.date) : [],
   );
   // A driver's copy lacks the trips of colleagues, so it names the driver.
@@ -116,13 +116,14 @@ export function buildLogDocument(
           ...figures,
         ],
       },
-      buildTripTable([...entries].reverse(), context),
-      { type: 'heading', text: t('trips.totals.title') },
+      buildTripTable(entries, context),
+      { type: 'heading', text: t('trips.totals.byMonth') },
       buildTotalsTable(
         t('trips.totals.month'),
         groupByMonth(monthTotals, locale).reverse(),
         locale,
       ),
+      { type: 'heading', text: t('trips.totals.byDriver') },
       buildTotalsTable(t('trips.fields.driver'), groupByDriver(driverTotals, getName), locale),
       { type: 'notice', text: t('trips.disclaimer') },
     ],

@@ -22,13 +22,13 @@ it.each([
   ['an overlap', 1030, 1060, -10],
   ['a trip inside another', 1010, 1015, -5],
 ])('measures %s', (_name, startKm, endKm, expectedGapKm) => {
-  const [entry] = buildTripLog([FIRST_TRIP, buildTrip('second', startKm, endKm)], 'admin');
+  const entry = buildTripLog([FIRST_TRIP, buildTrip('second', startKm, endKm)], 'admin').at(-1);
 
   expect(entry?.gapKm).toBe(expectedGapKm);
 });
 
 it('shows a driver no gaps', () => {
-  const [entry] = buildTripLog([FIRST_TRIP, buildTrip('second', 1050, 1060)], 'driver');
+  const entry = buildTripLog([FIRST_TRIP, buildTrip('second', 1050, 1060)], 'driver').at(-1);
 
   expect(entry?.gapKm).toBe(0);
 });
@@ -52,7 +52,7 @@ it('leaves a gap where a trip was cancelled', () => {
     buildTrip('third', 1060, 1070),
   ];
 
-  const [entry] = buildTripLog(rows, 'admin');
+  const entry = buildTripLog(rows, 'admin').at(-1);
 
   expect(entry?.gapKm).toBe(20);
 });

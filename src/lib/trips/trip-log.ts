@@ -43,12 +43,12 @@ function setGaps(entries: LogEntry[]): void {
   }
 }
 
-/** Takes the rows of one vehicle, and returns its trips newest first. */
+/** Takes the rows of one vehicle, and returns its trips oldest first. */
 export function buildTripLog(rows: Trip[], role: AccessRole): LogEntry[] {
   const entries = groupRevisions(rows);
   // A driver does not receive the trips of colleagues, which would look like gaps.
   if (role !== 'driver') setGaps(entries);
-  return entries.sort(compareChronologically).reverse();
+  return entries.sort(compareChronologically);
 }
 
 export function getUnassignedAt({ revisions }: LogEntry): string | null {

@@ -54,6 +54,7 @@ export function useLogSummary(range: MonthRange, { id, role }: Vehicle): LogSumm
   );
 }
 
+/** Oldest first, so that a new trip keeps the identity of the cached entries. */
 export function useTripLog({ id, role }: Vehicle): LogEntry[] {
   return useLocalQuery({
     key: ['tripLog', id, role],

@@ -3,12 +3,12 @@ import type { fleetReports as english } from '../en/fleet-reports';
 export const fleetReports: typeof english = {
   costs: {
     title: 'Kosten',
-    summary: 'Nach Fahrzeug, Kategorie und Monat',
+    summary: 'Nach Fahrzeug, Art und Monat',
     byCategory: 'Kosten nach Kategorie',
     byVehicle: 'Kosten nach Fahrzeug',
     empty: {
       title: 'Keine Kosten in diesem Zeitraum',
-      description: 'Hier erscheinen Tankbelege und Rechnungen, die du oder deine Fahrer eintragen.',
+      description: 'Hier erscheinen Tankbelege und Rechnungen von dir und deinen Fahrern.',
     },
   },
   export: {
@@ -42,7 +42,7 @@ export const fleetReports: typeof english = {
       vehicles: 'Mit Terminen, Strecke und Kosten',
       drivers: 'Mit Fahrzeugen und Strecke',
       audits: 'Jedes Ergebnis mit seinen Mängeln',
-      photos: 'Als ZIP-Datei, nach Fahrzeug benannt',
+      photos: 'Alle in einer ZIP-Datei',
     },
     format: 'Passend für deutsches Excel: Semikolon und Dezimalkomma.',
   },

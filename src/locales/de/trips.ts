@@ -37,7 +37,8 @@ export const trips: typeof english = {
     description: 'Trag jede Fahrt gleich nach der Ankunft ein. Der Start ist schon ausgefüllt.',
   },
   totals: {
-    title: 'Summen',
+    byMonth: 'Summen nach Monat',
+    byDriver: 'Summen nach Fahrer',
     trips: 'Fahrten',
     drivers: 'Fahrer',
     months: 'Monate',

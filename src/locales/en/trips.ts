@@ -34,7 +34,14 @@ export const trips = {
     title: 'No trips yet',
     description: 'Log each trip right after you arrive. The start is filled in for you.',
   },
-  totals: { title: 'Totals', trips: 'Trips', drivers: 'Drivers', months: 'Months', month: 'Month' },
+  totals: {
+    byMonth: 'Totals by month',
+    byDriver: 'Totals by driver',
+    trips: 'Trips',
+    drivers: 'Drivers',
+    months: 'Months',
+    month: 'Month',
+  },
   flags: {
     count: '{{count}} to check',
     gap: '{{distance}} gap',
