@@ -1,5 +1,5 @@
 import { NumberPlate } from '@/components/artwork/number-plate';
-import { VehiclePicture } from '@/components/artwork/vehicle-picture';
+import { type PictureLayout, VehiclePicture } from '@/components/artwork/vehicle-picture';
 import { CoverPhoto } from '@/components/photos/cover-photo';
 import { Column } from '@/components/ui/column';
 import { Text } from '@/components/ui/text';
@@ -8,11 +8,16 @@ import { getModelName, getVehicleName } from '@/lib/vehicles/names';
 import { openVehicle } from '@/lib/vehicles/navigation';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
-export function AssignedVehicleTile({ vehicle }: { vehicle: Vehicle }) {
+interface AssignedVehicleTileProps {
+  vehicle: Vehicle;
+  layout: PictureLayout;
+}
+
+export function AssignedVehicleTile({ vehicle, layout }: AssignedVehicleTileProps) {
   return (
     <Touchable onPress={() => openVehicle(vehicle.id)}>
       <Column gap="sm">
-        <VehiclePicture vehicle={vehicle} layout="tile" photo={<CoverPhoto vehicle={vehicle} />}>
+        <VehiclePicture vehicle={vehicle} layout={layout} photo={<CoverPhoto vehicle={vehicle} />}>
           {vehicle.plate !== null && <NumberPlate plate={vehicle.plate} />}
         </VehiclePicture>
         <Column>

@@ -23,7 +23,7 @@ export function DriverVehicleCard({ vehicle }: { vehicle: Vehicle }) {
         </VehiclePicture>
         <ListRow
           title={getVehicleName(vehicle)}
-          subtitle={getModelName(vehicle)}
+          subtitle={vehicle.nickname && getModelName(vehicle)}
           trailing={
             highestMileageKm !== null && (
               <Text variant="figure">{formatMileage(highestMileageKm)}</Text>

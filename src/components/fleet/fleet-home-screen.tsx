@@ -5,9 +5,11 @@ import { DetailScreen } from '@/components/ui/detail-screen';
 import { Notice } from '@/components/ui/notice';
 import type { FleetOrganization } from '@/lib/api/generated';
 import { useIsOnline } from '@/lib/connectivity';
+import { useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsTablet } from '@/theme/use-theme';
 
+import { AddFleetVehicleButton } from './add-fleet-vehicle-button';
 import { AdminMenu } from './admin-menu';
 import { DriverOverview } from './driver-overview';
 import { FleetSummary } from './fleet-summary';
@@ -27,12 +29,13 @@ export function FleetHomeScreen({ organization, onRefresh }: FleetHomeScreenProp
   const isOnline = useIsOnline();
   const isTablet = useIsTablet();
   const isAdmin = organization.role === 'admin';
+  const mainButton = useFleetVehicles().length > 0 ? <InviteButton /> : <AddFleetVehicleButton />;
   return (
     <DetailScreen
       title={t('fleet.title')}
 
       actions={<OrganizationMenu organization={organization} />}
-      footer={isAdmin && !organization.isLapsed && <InviteButton />}
+      footer={isAdmin && !organization.isLapsed && mainButton}
       onRefresh={onRefresh}
       primary={
         <>

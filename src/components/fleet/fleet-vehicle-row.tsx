@@ -1,6 +1,6 @@
 import { ListRow } from '@/components/ui/list-row';
 import { VehicleThumbnail } from '@/components/vehicles/vehicle-thumbnail';
-import { formatModelAndPlate } from '@/lib/fleet/fleet-vehicles';
+import { formatVehicleSubtitle } from '@/lib/fleet/fleet-vehicles';
 import { getVehicleName } from '@/lib/vehicles/names';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
@@ -14,7 +14,7 @@ export function FleetVehicleRow({ vehicle, onPress }: FleetVehicleRowProps) {
     <ListRow
       leading={<VehicleThumbnail vehicle={vehicle} />}
       title={getVehicleName(vehicle)}
-      subtitle={formatModelAndPlate(vehicle)}
+      subtitle={formatVehicleSubtitle(vehicle)}
       onPress={onPress}
     />
   );

@@ -45,6 +45,7 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
     (vehicle) => isAssigned(vehicle) || (isFleetVehicle(vehicle) && !vehicle.isSold),
   );
   const assignedVehicles = vehicles.filter(isAssigned);
+  const columnCount = Math.min(assignedVehicles.length, 2);
 
   const profile = (
     <>
@@ -79,9 +80,13 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
       />
     ) : (
       <Section title={t('fleet.vehicles')}>
-        <TileGrid tabletColumnCount={2}>
+        <TileGrid phoneColumnCount={columnCount} tabletColumnCount={columnCount}>
           {assignedVehicles.slice(0, visibleCount).map((vehicle) => (
-            <AssignedVehicleTile key={vehicle.id} vehicle={vehicle} />
+            <AssignedVehicleTile
+              key={vehicle.id}
+              vehicle={vehicle}
+              layout={columnCount === 1 ? 'wide' : 'tile'}
+            />
           ))}
         </TileGrid>
         {assignedVehicles.length > visibleCount && (

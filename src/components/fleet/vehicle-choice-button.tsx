@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { OptionDialog } from '@/components/ui/option-dialog';
-import { buildVehicleOption, useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
+import { buildVehicleOption, getOnlyVehicleId, useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
 
 import { AddFleetVehicleButton } from './add-fleet-vehicle-button';
 
@@ -18,7 +18,7 @@ interface VehicleChoiceButtonProps {
 export function VehicleChoiceButton({ label, vehicleId, pathname }: VehicleChoiceButtonProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const vehicles = useFleetVehicles();
-  const onlyVehicleId = vehicleId ?? (vehicles.length === 1 ? vehicles[0]?.id : undefined);
+  const onlyVehicleId = vehicleId ?? getOnlyVehicleId(vehicles);
 
   function openForm(selectedId: string) {
     router.push({ pathname, params: { vehicleId: selectedId } });

@@ -46,7 +46,7 @@ export function TripRow({ entry }: { entry: LogEntry }) {
           </Text>
         </Row>
         <Text variant="caption" tone="muted">
-          {`${formatDate(trip.date, 'dayMonth')} · ${context.getName(trip.driverId)} · ${formatNumber(trip.startKm)}–${formatNumber(trip.endKm)}`}
+          {`${formatDate(trip.date, 'dayMonth')} · ${context.getName(trip.driverId)} · ${formatNumber(trip.startKm)}–\u2060${formatNumber(trip.endKm)}`}
         </Text>
         {isFlagged(entry) && (
           <Row gap="xs" wrap>

@@ -40,10 +40,21 @@ export function formatModelAndPlate(vehicle: Vehicle): string {
     .join(' · ');
 }
 
+/** The line below getVehicleName, which is the model if the vehicle has no nickname. */
+export function formatVehicleSubtitle(vehicle: Vehicle): string {
+  if (vehicle.nickname !== null) return formatModelAndPlate(vehicle);
+  return vehicle.plate ?? String(vehicle.year);
+}
+
 export function formatVehicleNames(vehicles: Vehicle[], t: Translate): string {
   return vehicles.length > MAX_LISTED_NAME_COUNT
     ? t('fleet.vehicleCount', { count: vehicles.length })
     : vehicles.map(getVehicleName).join(', ');
+}
+
+/** Undefined unless there is exactly one vehicle, so that the user has nothing to choose. */
+export function getOnlyVehicleId(vehicles: Vehicle[]): string | undefined {
+  return vehicles.length === 1 ? vehicles[0]?.id : undefined;
 }
 
 export function searchVehicles(vehicles: Vehicle[], query: string): Vehicle[] {
@@ -57,6 +68,6 @@ export function buildVehicleOption(vehicle: Vehicle) {
   return {
     value: vehicle.id,
     label: getVehicleName(vehicle),
-    description: formatModelAndPlate(vehicle),
+    description: formatVehicleSubtitle(vehicle),
   };
 }

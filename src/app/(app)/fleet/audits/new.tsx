@@ -9,10 +9,13 @@ import { Section } from '@/components/ui/section';
 import type { AuditTemplate } from '@/lib/api/generated';
 import { buildAuditTemplateInput } from '@/lib/audits/audit-forms';
 import { useCanEditAudits } from '@/lib/audits/use-audits';
+import { getOnlyVehicleId, useFleetVehicles } from '@/lib/fleet/fleet-vehicles';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export default function NewAuditPlanScreen() {
-  const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
+  const params = useLocalSearchParams<{ vehicleId?: string }>();
+  const vehicles = useFleetVehicles();
+  const vehicleId = params.vehicleId ?? getOnlyVehicleId(vehicles);
   const locale = useLocale();
   const { t } = locale;
   // Undefined until the user has chosen; null for their own checklist.

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { MissingFleetScreen } from '@/components/fleet/missing-fleet-screen';
 import { TripLogScreen } from '@/components/trips/trip-log-screen';
-import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
+import { getOnlyVehicleId, isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
 import { useOrganization } from '@/lib/fleet/use-fleet';
 import { useVehicle, useVehicles } from '@/lib/vehicles/use-vehicles';
 
@@ -10,8 +10,7 @@ export default function TripsScreen() {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const organization = useOrganization();
   const fleetVehicles = useVehicles().filter(isFleetVehicle);
-  const onlyVehicleId = fleetVehicles.length === 1 ? fleetVehicles[0]?.id : undefined;
-  const vehicle = useVehicle(vehicleId ?? onlyVehicleId);
+  const vehicle = useVehicle(vehicleId ?? getOnlyVehicleId(fleetVehicles));
   if (!organization || (vehicleId && !vehicle)) return <MissingFleetScreen />;
   return <TripLogScreen vehicle={vehicle} />;
 }
