@@ -68,32 +68,29 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
       ) : (
         <DriverDistance driverId={member.userId} />
       )}
+    </>
+  );
+  const assignments = (
+    <>
+      {assignedVehicles.length > 0 && (
+        <Section title={t('fleet.vehicles')}>
+          <TileGrid phoneColumnCount={columnCount} tabletColumnCount={columnCount}>
+            {assignedVehicles.slice(0, visibleCount).map((vehicle) => (
+              <AssignedVehicleTile
+                key={vehicle.id}
+                vehicle={vehicle}
+                layout={columnCount === 1 ? 'wide' : 'tile'}
+              />
+            ))}
+          </TileGrid>
+          {assignedVehicles.length > visibleCount && (
+            <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+          )}
+        </Section>
+      )}
       <Notice icon={KeyRound} message={t(`fleet.roleHints.${member.role}`)} />
     </>
   );
-  const assignments =
-    assignedVehicles.length === 0 ? (
-      <EmptyState
-        drawing={<VanDrawing />}
-        title={t('fleet.members.noVehicle')}
-        description={t(`fleet.members.noVehicleHints.${member.role}`)}
-      />
-    ) : (
-      <Section title={t('fleet.vehicles')}>
-        <TileGrid phoneColumnCount={columnCount} tabletColumnCount={columnCount}>
-          {assignedVehicles.slice(0, visibleCount).map((vehicle) => (
-            <AssignedVehicleTile
-              key={vehicle.id}
-              vehicle={vehicle}
-              layout={columnCount === 1 ? 'wide' : 'tile'}
-            />
-          ))}
-        </TileGrid>
-        {assignedVehicles.length > visibleCount && (
-          <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-        )}
-      </Section>
-    );
 
   return (
     <DetailScreen
@@ -111,6 +108,13 @@ export function MemberScreen({ member, organization }: MemberScreenProps) {
         )
       }
     >
+      {assignedVehicles.length === 0 && (
+        <EmptyState
+          drawing={<VanDrawing />}
+          title={t('fleet.members.noVehicle')}
+          description={t(`fleet.members.noVehicleHints.${member.role}`)}
+        />
+      )}
       {isAssigning && (
         <AssignmentDialog
           title={t('fleet.members.assignVehicles')}

@@ -8,7 +8,7 @@ import { SplitLayout } from './split-layout';
 interface DetailScreenProps extends Omit<ComponentProps<typeof Screen>, 'width' | 'children'> {
   primary: ReactNode;
   secondary: ReactNode;
-  /** The open dialogs. */
+  /** Follows both columns. */
   children?: ReactNode;
 }
 
