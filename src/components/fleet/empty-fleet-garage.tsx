@@ -4,18 +4,17 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { MemberRole } from '@/lib/api/generated';
+import { useFleetSyncStatus } from '@/lib/fleet/use-fleet-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 import { AddFleetVehicleButton } from './add-fleet-vehicle-button';
 import { VanDrawing } from './van-drawing';
 
 export function EmptyFleetGarage({ role }: { role: MemberRole }) {
   const { t } = useLocale();
-  const firstSyncStatus = useFirstSyncStatus();
-  if (firstSyncStatus === 'pending') return <Skeleton heights={[196, 56]} />;
-  if (firstSyncStatus === 'failed')
-    return <Notice icon={WifiOff} message={t('garage.notLoaded')} />;
+  const syncStatus = useFleetSyncStatus();
+  if (syncStatus === 'pending') return <Skeleton heights={[196, 56]} />;
+  if (syncStatus === 'failed') return <Notice icon={WifiOff} message={t('garage.notLoaded')} />;
   return (
     <EmptyState
       drawing={<VanDrawing />}

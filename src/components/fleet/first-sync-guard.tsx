@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Skeleton } from '@/components/ui/skeleton';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
+import { useFleetSyncStatus } from '@/lib/fleet/use-fleet-sync-status';
 
 import { IncompleteSyncNotice } from './incomplete-sync-notice';
 
 /** Hides an empty state while the records may not have reached this device yet. */
 export function FirstSyncGuard({ children }: { children: ReactNode }) {
-  const syncStatus = useFirstSyncStatus();
+  const syncStatus = useFleetSyncStatus();
   if (syncStatus === 'complete') return children;
   return (
     <>

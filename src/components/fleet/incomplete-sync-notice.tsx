@@ -1,12 +1,12 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 
 import { Notice } from '@/components/ui/notice';
+import { useFleetSyncStatus } from '@/lib/fleet/use-fleet-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 export function IncompleteSyncNotice() {
   const { t } = useLocale();
-  const syncStatus = useFirstSyncStatus();
+  const syncStatus = useFleetSyncStatus();
   if (syncStatus === 'complete') return null;
   return (
     <Notice

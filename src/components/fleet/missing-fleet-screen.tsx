@@ -4,16 +4,16 @@ import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useFleet } from '@/lib/fleet/use-fleet';
 import { useFleetQuery } from '@/lib/fleet/use-fleet-query';
+import { useFleetSyncStatus } from '@/lib/fleet/use-fleet-sync-status';
 import { useLocale } from '@/lib/i18n/use-locale';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 
 /** For a fleet route whose data is not on this device, or not yet. */
 export function MissingFleetScreen() {
   const { t } = useLocale();
   const fleet = useFleet();
   const { error, refetch } = useFleetQuery();
-  const firstSyncStatus = useFirstSyncStatus();
-  if (fleet && firstSyncStatus !== 'pending') return <NotFoundScreen />;
+  const syncStatus = useFleetSyncStatus();
+  if (fleet && syncStatus !== 'pending') return <NotFoundScreen />;
   return (
     <Screen title={t('fleet.title')}>
       {error ? (

@@ -23,7 +23,7 @@ interface TripLogContent {
   entries: LogEntry[];
   monthTotals: MonthTotal[];
   driverTotals: DriverTotal[];
-  /** False until the first sync has ended. */
+  /** False while this device may lack trips. */
   isComplete: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { useDatabase } from '@/lib/database/database';
 import type { MonthRange } from '@/lib/dates/calendar-month';
 import { useShareDocument } from '@/lib/documents/use-share-document';
-import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
+import { useFleetSyncStatus } from '@/lib/fleet/use-fleet-sync-status';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
 import { buildLogDocument } from './log-document';
@@ -12,7 +12,7 @@ import { useHistoryContext } from './use-trips';
 export function useShareTripLog(vehicle: Vehicle, range: MonthRange) {
   const database = useDatabase();
   const context = useHistoryContext();
-  const isComplete = useFirstSyncStatus() === 'complete';
+  const isComplete = useFleetSyncStatus() === 'complete';
   return useShareDocument(() => {
     const entries = filterByMonths(readTripLog(database, vehicle), range);
     const monthTotals = readMonthTotals(database, range, { vehicleId: vehicle.id });
