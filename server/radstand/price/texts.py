@@ -31,8 +31,8 @@ class PriceTexts:
 
 
 ENGLISH_TEXTS = PriceTexts(
-    above_market="The asking price is {percent}\u00a0% above {market}.",
-    below_market="The asking price is {percent}\u00a0% below {market}.",
+    above_market="The asking price is {percent}% above {market}.",
+    below_market="The asking price is {percent}% below {market}.",
     at_market="The asking price matches {market}.",
     just_over="just over {percent}",
     median="the median of {price}",

@@ -36,7 +36,7 @@ export function OpenRecallSection({
         <Notice
           status="warning"
           title={t('holidayCheck.recallsNotChecked')}
-          message={t('errors.recall_sources_unavailable')}
+          message={t('recalls.connection.sourcesDown')}
         />
       )}
     </Section>

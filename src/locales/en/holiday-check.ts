@@ -15,7 +15,7 @@ export const holidayCheck = {
   verdict: {
     open_one: '{{count}} thing to do',
     open_other: '{{count}} things to do',
-    ready: 'Nothing open',
+    ready: 'Nothing to do',
     incomplete: 'Check incomplete',
   },
   inspection: 'Inspection (HU)',

@@ -64,7 +64,7 @@ export const research = {
   pdf: 'PDF',
   recent: 'Recent',
   today: 'today',
-  noResults: 'Your results are saved here, and also open offline.',
+  noResults: 'Your results appear here. You can open them offline too.',
   deletion: {
     action: 'Delete result',
     title: 'Delete this result?',

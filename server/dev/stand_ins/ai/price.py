@@ -22,7 +22,7 @@ QUESTIONS = [
     ("When was the timing belt last changed?", "Wann wurde der Zahnriemen zuletzt gewechselt?"),
     ("Is the service history complete?", "Ist das Serviceheft lückenlos?"),
     ("Has the car ever lost coolant?", "Hat das Auto schon einmal Kühlwasser verloren?"),
-    ("Sample: is the clutch still the first one?", "Beispiel: Ist noch die erste Kupplung drin?"),
+    ("Sample: is it on its original clutch?", "Beispiel: Ist noch die erste Kupplung drin?"),
 ]
 
 
