@@ -34,7 +34,6 @@ export default function PriceCheckScreen() {
       submitLabel={t('price.input.submit')}
       canSubmit={input.canSubmit}
       onSubmit={() => analysis.start({ listingText }, photos)}
-      secondary={<OutlineSection kind="price" />}
       failureActions={
         canTryPhoto && (
           <Button
@@ -58,6 +57,7 @@ export default function PriceCheckScreen() {
       {input.source === 'link' && <LinkInput input={input} />}
       {input.source === 'photo' && <ListingPhotoInput input={input} />}
       {input.source === 'text' && <AdvertTextInput input={input} />}
+      <OutlineSection kind="price" />
     </AnalysisScreen>
   );
 }

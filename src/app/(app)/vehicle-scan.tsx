@@ -38,11 +38,11 @@ export default function VehicleScanScreen() {
       submitLabel={t('vehicleScan.submit')}
       canSubmit={photos.length > 0 && !(addsVehicle && isLimitReached)}
       onSubmit={() => analysis.start({ addsVehicle }, photos)}
-      secondary={<OutlineSection kind="scan" />}
     >
       {isLimitReached && <ScanLimitNotice />}
       <ScanPhotoInput photos={photos} onChange={setPhotos} />
       <PhotoPrivacyNote text={t('vehicleScan.privacy')} />
+      <OutlineSection kind="scan" />
     </AnalysisScreen>
   );
 }

@@ -28,7 +28,6 @@ export function ModelIssuesScreen({ initialValues }: { initialValues: ModelParam
       analysis={analysis}
       submitLabel={t('commonIssues.submit')}
       onSubmit={form.handleSubmit((values) => analysis.start(values))}
-      secondary={<OutlineSection kind="common_issues" />}
     >
       <ResultHeadline
         icon={KIND_ICONS.common_issues}
@@ -45,6 +44,7 @@ export function ModelIssuesScreen({ initialValues }: { initialValues: ModelParam
         autoCorrect={false}
         optional
       />
+      <OutlineSection kind="common_issues" />
     </AnalysisScreen>
   );
 }

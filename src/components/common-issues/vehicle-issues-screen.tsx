@@ -29,7 +29,6 @@ export function VehicleIssuesScreen({ vehicle }: { vehicle: Vehicle }) {
       analysis={analysis}
       submitLabel={t('commonIssues.submit')}
       onSubmit={() => analysis.start({ vehicleId, make, model, year, engine })}
-      secondary={<OutlineSection kind="common_issues" />}
     >
       <VehicleBanner
         vehicle={vehicle}
@@ -47,6 +46,7 @@ export function VehicleIssuesScreen({ vehicle }: { vehicle: Vehicle }) {
           />
         </List>
       )}
+      <OutlineSection kind="common_issues" />
     </AnalysisScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Row } from '@/components/ui/row';
+import { Separator } from '@/components/ui/separator';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { useIsTablet } from '@/theme/use-theme';
@@ -33,6 +34,7 @@ export function HolidayLayout({ header, views }: HolidayLayoutProps) {
         secondary={
           <>
             {views.issues.content}
+            <Separator />
             {views.checklist.content}
           </>
         }

@@ -24,13 +24,6 @@ export function HolidayStartScreen({ vehicle }: { vehicle: Vehicle }) {
       submitLabel={t('holidayCheck.submit')}
       canSubmit={isSynced}
       onSubmit={() => analysis.start({ vehicleId: vehicle.id, maySpendCredit: !analysis.isFree })}
-      secondary={
-        isServerUsable ? (
-          <HolidayParts hasRecentIssues={hasRecentIssues} />
-        ) : (
-          <TripChecklist vehicleId={vehicle.id} />
-        )
-      }
     >
       {!isSynced && <Notice message={t('holidayCheck.vehicleNotSynced')} />}
       <HolidayBanner
@@ -39,6 +32,11 @@ export function HolidayStartScreen({ vehicle }: { vehicle: Vehicle }) {
         subtitle={formatModelFacts(vehicle)}
       />
       {!isServerUsable && <DueTaskSection vehicle={vehicle} />}
+      {isServerUsable ? (
+        <HolidayParts hasRecentIssues={hasRecentIssues} />
+      ) : (
+        <TripChecklist vehicleId={vehicle.id} />
+      )}
     </AnalysisScreen>
   );
 }

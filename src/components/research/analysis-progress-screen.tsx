@@ -1,13 +1,13 @@
 import { PhotoGuide } from '@/components/photo-input/photo-guide';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
+import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import type { ResearchKind } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { navigateBack } from '@/lib/navigation';
 
 import { AnalysisDrawing } from './analysis-drawing';
-import { AnalysisLayout } from './analysis-layout';
 import { AnalysisProgressBar } from './analysis-progress-bar';
 import { OutlineSection } from './outline-section';
 import { ScanLine } from './scan-line';
@@ -15,10 +15,9 @@ import { ScanLine } from './scan-line';
 export function AnalysisProgressScreen({ kind }: { kind: ResearchKind }) {
   const { t } = useLocale();
   return (
-    <AnalysisLayout
-      kind={kind}
+    <Screen
+      title={t(`research.kinds.${kind}`)}
       footer={<Button label={t('research.leave')} variant="secondary" onPress={navigateBack} />}
-      secondary={<OutlineSection kind={kind} />}
     >
       <PhotoGuide
         title={t(`research.progress.${kind}`)}
@@ -33,6 +32,7 @@ export function AnalysisProgressScreen({ kind }: { kind: ResearchKind }) {
           {t('research.progressHint')}
         </Text>
       </Column>
-    </AnalysisLayout>
+      <OutlineSection kind={kind} />
+    </Screen>
   );
 }

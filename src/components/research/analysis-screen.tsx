@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
 import { useIsOnline } from '@/lib/connectivity';
 import { useLocale } from '@/lib/i18n/use-locale';
 import type { AnalysisState } from '@/lib/research/use-analysis';
 
 import { AnalysisFailureNotice } from './analysis-failure-notice';
-import { AnalysisLayout } from './analysis-layout';
 import { AnalysisProgressScreen } from './analysis-progress-screen';
 import { CreditConfirmation } from './credit-confirmation';
 
@@ -22,8 +22,6 @@ interface AnalysisScreenProps {
   failureActions?: ReactNode;
   /** The inputs. They unmount while the analysis runs, so the caller holds their state. */
   children: ReactNode;
-  /** Shown below or beside the inputs. */
-  secondary?: ReactNode;
 }
 
 /** The input screen of a paid analysis, with its confirmation, progress and failure. */
@@ -34,7 +32,6 @@ export function AnalysisScreen({
   onSubmit,
   failureActions,
   children,
-  secondary,
 }: AnalysisScreenProps) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
@@ -44,9 +41,8 @@ export function AnalysisScreen({
   }
 
   return (
-    <AnalysisLayout
-      kind={analysis.kind}
-      secondary={secondary}
+    <Screen
+      title={t(`research.kinds.${analysis.kind}`)}
       footer={
         <Button
           label={analysis.isFree ? submitLabel : t('research.paidAction', { action: submitLabel })}
@@ -62,6 +58,6 @@ export function AnalysisScreen({
       )}
       {children}
       <CreditConfirmation analysis={analysis} />
-    </AnalysisLayout>
+    </Screen>
   );
 }

@@ -39,19 +39,15 @@ export function PhotoAnalysisScreen({
       submitLabel={submitLabel}
       canSubmit={photos.length > 0}
       onSubmit={() => analysis.start({ vehicleId: getSyncedVehicleId(vehicle) }, photos)}
-      secondary={
-        <>
-          <VehiclePicker
-            vehicleId={vehicle?.id ?? null}
-            noneLabel={t('research.otherVehicle')}
-            onChange={(selectedVehicle) => setSelectedId(selectedVehicle?.id ?? null)}
-          />
-          <OutlineSection kind={analysis.kind} />
-        </>
-      }
     >
       <PhotoInput photos={photos} onChange={setPhotos} placeholder={guide} />
       <PhotoPrivacyNote />
+      <VehiclePicker
+        vehicleId={vehicle?.id ?? null}
+        noneLabel={t('research.otherVehicle')}
+        onChange={(selectedVehicle) => setSelectedId(selectedVehicle?.id ?? null)}
+      />
+      <OutlineSection kind={analysis.kind} />
     </AnalysisScreen>
   );
 }

@@ -53,6 +53,7 @@ export function SuggestionField<Values extends FieldValues, Output>({
           horizontal
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
+          style={styles.strip}
           contentContainerStyle={styles.suggestions}
         >
           {suggestions.map((suggestion) => (
@@ -71,7 +72,8 @@ export function SuggestionField<Values extends FieldValues, Output>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  suggestions: { gap: spacing.sm },
+  strip: { marginHorizontal: -spacing.lg },
+  suggestions: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   suggestion: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

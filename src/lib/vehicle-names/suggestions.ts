@@ -1,6 +1,6 @@
 import catalog from '../../../server/radstand/vehicle_names/catalog.json';
 
-const MAX_SUGGESTION_COUNT = 8;
+const MAX_SUGGESTION_COUNT = 7;
 
 type Make = (typeof catalog)[number];
 

@@ -43,7 +43,7 @@ export const errors: typeof english = {
     'Die Seite mit der Gesamtsumme fehlt. Füge ein Foto davon hinzu und versuche es erneut.',
   invoice_not_recognized:
     'Wir konnten keine Rechnung und keinen Beleg lesen. Fotografiere jede Seite flach und scharf.',
-  listing_unreadable: 'Das Inserat konnte nicht gelesen werden – versuche es mit einem Foto',
+  listing_unreadable: 'Das Inserat konnte nicht gelesen werden. Versuche es mit einem Foto.',
   mail_not_sent: 'Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuche es erneut.',
   market_price_unavailable:
     'Wir haben für dieses Auto weder Vergleichsangebote noch eine Schätzung. Versuche es später noch einmal.',
@@ -59,7 +59,7 @@ export const errors: typeof english = {
   purchase_pending: 'Die Zahlung ist noch nicht bestätigt.',
   purchase_refunded: 'Dieser Kauf wurde erstattet.',
   rate_limited: 'Zu viele Versuche. Bitte versuche es später erneut.',
-  recall_sources_unavailable: 'Rückrufdaten brauchen eine Verbindung.',
+  recall_sources_unavailable: 'Keine Verbindung zu den Rückrufdaten.',
   server_unavailable:
     'Unser Server hat gerade ein Problem. Bitte versuche es in ein paar Minuten erneut.',
   store_unavailable: 'Der Store ist gerade nicht erreichbar. Bitte versuche es später erneut.',

@@ -54,7 +54,7 @@ export const recalls: typeof english = {
   doNotDrive: {
     title: 'Nicht fahren',
     message:
-      'Ein Rückruf rät, betroffene Autos bis zur Reparatur stehen zu lassen. Lass deine FIN vor der nächsten Fahrt prüfen.',
+      'Betroffene Autos sollen laut Rückruf bis zur Reparatur stehen bleiben. Lass deine FIN vor der nächsten Fahrt prüfen.',
   },
   parkOutside: {
     title: 'Im Freien parken',
