@@ -13,6 +13,7 @@ import {
   formatScannedName,
   groupScanFacts,
 } from '@/lib/vehicle-scan/presentation';
+import { useIsWideTablet } from '@/theme/use-theme';
 
 import { DocumentFacts } from './document-facts';
 import { ScanFacts } from './scan-facts';
@@ -25,6 +26,7 @@ interface ScanResultScreenProps {
 export function ScanResultScreen({ research, result }: ScanResultScreenProps) {
   const locale = useLocale();
   const { t } = locale;
+  const isWideTablet = useIsWideTablet();
   const { vehicle, source, typeCodeStatus } = result;
   const { vehicleFacts, documentFacts } = groupScanFacts(result, locale);
   useDocumentPhotoCleanup(research.id);
@@ -61,7 +63,7 @@ export function ScanResultScreen({ research, result }: ScanResultScreenProps) {
         onPress: () => openScannedVehicleForm(research.id, result),
       }}
     >
-      <SplitLayout primary={overview} secondary={details} />
+      <SplitLayout stacked={!isWideTablet} primary={overview} secondary={details} />
       <AiNotice message={t('vehicleScan.disclaimer')} />
     </ResultScreen>
   );

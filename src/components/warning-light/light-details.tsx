@@ -11,14 +11,17 @@ import type { WarningLight } from '@/lib/api/generated';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { formatCostRange } from '@/lib/research/format-cost-range';
 import { spacing } from '@/theme/spacing';
+import { useIsWideTablet } from '@/theme/use-theme';
 
 import { UrgencyCard } from './urgency-card';
 
 export function LightDetails({ light }: { light: WarningLight }) {
   const locale = useLocale();
   const { t } = locale;
+  const isWideTablet = useIsWideTablet();
   return (
     <SplitLayout
+      stacked={!isWideTablet}
       primary={
         <>
           <UrgencyCard light={light} />

@@ -6,14 +6,20 @@ import { Column } from '@/components/ui/column';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useIsWideTablet } from '@/theme/use-theme';
 
 export default function ResearchHubScreen() {
   const { t } = useLocale();
+  const isWideTablet = useIsWideTablet();
   return (
     <TabScreen title={t('common.tabs.research')} actions={<CreditBadge />}>
       <Column gap="md">
         <PriceCheckCard />
-        <SplitLayout primary={<ResearchTiles />} secondary={<RecentResearch />} />
+        <SplitLayout
+          stacked={!isWideTablet}
+          primary={<ResearchTiles />}
+          secondary={<RecentResearch />}
+        />
       </Column>
     </TabScreen>
   );
