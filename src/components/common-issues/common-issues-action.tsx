@@ -13,7 +13,7 @@ export function CommonIssuesAction({ vehicle }: { vehicle: Vehicle }) {
     <VehicleActionButton
       icon={KIND_ICONS.common_issues}
       label={t('research.kinds.common_issues')}
-      onPress={() => runPaidAction(() => router.push(`/common-issues?vehicleId=${vehicle.id}`))}
+      onPress={() => runPaidAction(() => router.navigate(`/common-issues?vehicleId=${vehicle.id}`))}
     />
   );
 }

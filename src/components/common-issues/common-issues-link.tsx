@@ -16,7 +16,10 @@ export function CommonIssuesLink() {
   const { t } = useLocale();
   const runPaidAction = usePaidAction();
   return (
-    <Panel onPress={() => runPaidAction(() => router.push('/common-issues'))} style={styles.tile}>
+    <Panel
+      onPress={() => runPaidAction(() => router.navigate('/common-issues'))}
+      style={styles.tile}
+    >
       <Row gap="md">
         <Icon icon={KIND_ICONS.common_issues} size="large" />
         <Text variant="bodyStrong" grow>

@@ -11,7 +11,7 @@ export function HolidayCheckAction({ vehicle }: { vehicle: Vehicle }) {
     <VehicleActionButton
       icon={KIND_ICONS.holiday}
       label={t('research.kinds.holiday')}
-      onPress={() => router.push(`/holiday-check?vehicleId=${vehicle.id}`)}
+      onPress={() => router.navigate(`/holiday-check?vehicleId=${vehicle.id}`)}
     />
   );
 }

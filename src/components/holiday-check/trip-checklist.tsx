@@ -37,7 +37,7 @@ export function TripChecklist({ vehicleId }: { vehicleId: string | null }) {
           icon={Globe}
           variant="secondary"
           compact
-          onPress={() => router.push('/tools/travel-check')}
+          onPress={() => router.navigate('/tools/travel-check')}
         />
         {progress.checkedCount > 0 && (
           <Button

@@ -59,7 +59,9 @@ export function InvoiceResultScreen({ research, result }: InvoiceResultScreenPro
       buildDocument={() => buildInvoiceDocument(result, locale)}
       vehicles={vehicles}
       actionLabel={t('invoice.addToDiary')}
-      onAction={(vehicleId) => router.push(buildNewEntryHref(vehicleId, buildEntryDraft(result)))}
+      onAction={(vehicleId) =>
+        router.navigate(buildNewEntryHref(vehicleId, buildEntryDraft(result)))
+      }
     >
       <SplitLayout primary={prices} secondary={checks} />
       <AiNotice message={t('invoice.disclaimer')} />

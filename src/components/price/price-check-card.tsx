@@ -21,7 +21,7 @@ export function PriceCheckCard() {
   const isTablet = useIsTablet();
   const runPaidAction = usePaidAction();
   return (
-    <Touchable onPress={() => runPaidAction(() => router.push('/price'))} style={styles.card}>
+    <Touchable onPress={() => runPaidAction(() => router.navigate('/price'))} style={styles.card}>
       <Backdrop color={artworkColors.greenBackdrop} horizon={0.84} />
       <VehicleDrawing
         name="sedan"

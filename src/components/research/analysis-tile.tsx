@@ -17,7 +17,7 @@ export function AnalysisTile({ kind, vehicleId }: { kind: ResearchKind; vehicleI
       icon={KIND_ICONS[kind]}
       title={t(`research.kinds.${kind}`)}
       badge={<CreditCostBadge />}
-      onPress={() => runPaidAction(() => router.push(buildAnalysisHref(kind, vehicleId)))}
+      onPress={() => runPaidAction(() => router.navigate(buildAnalysisHref(kind, vehicleId)))}
     />
   );
 }

@@ -25,12 +25,12 @@ function buildFormParams({ make, model, year }: IdentifiedCar) {
 function checkRecalls(car: IdentifiedCar): void {
   const { make, model, year } = car;
   if (make && model && year) openRecallCheck({ make, model, year });
-  else router.push({ pathname: '/recalls', params: buildFormParams(car) });
+  else router.navigate({ pathname: '/recalls', params: buildFormParams(car) });
 }
 
 function openCommonIssuesForm(car: IdentifiedCar): void {
   const params = { ...buildFormParams(car), engine: car.engine ?? '' };
-  router.push({ pathname: '/common-issues', params });
+  router.navigate({ pathname: '/common-issues', params });
 }
 
 interface ModelChecksProps {

@@ -22,7 +22,7 @@ export function ResearchRow({ research }: { research: ResearchRecord }) {
   const { title, badge } = summarizeResearch(research, locale);
   const datePattern = isThisYear(createdAt) ? 'dayMonth' : 'date';
   return (
-    <Touchable onPress={() => router.push(`/research/${id}`)}>
+    <Touchable onPress={() => router.navigate(`/research/${id}`)}>
       <Row gap="md" style={styles.row}>
         <IconPlate icon={KIND_ICONS[kind]} />
         <Column gap="xs" grow>

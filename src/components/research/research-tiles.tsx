@@ -19,7 +19,7 @@ export function ResearchTiles() {
           icon={ShieldAlert}
           title={t('recalls.title')}
           badge={<CreditCostBadge isFree />}
-          onPress={() => router.push('/recalls')}
+          onPress={() => router.navigate('/recalls')}
         />
         <AnalysisTile kind="invoice" />
         <AnalysisTile kind="warning_light" />

@@ -17,7 +17,7 @@ export function ScanLimitNotice() {
         label={t('garage.limit.showPlans')}
         variant="secondary"
         compact
-        onPress={() => router.push('/credits?plan=personal_pro')}
+        onPress={() => router.navigate('/credits?plan=personal_pro')}
       />
     </Notice>
   );

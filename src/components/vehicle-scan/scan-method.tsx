@@ -21,7 +21,7 @@ export function ScanMethod() {
       title={t('vehicleScan.method.title')}
       description={t('vehicleScan.method.description')}
       badge={<CreditCostBadge />}
-      onPress={() => runPaidAction(() => router.push('/vehicle-scan?purpose=add-vehicle'))}
+      onPress={() => runPaidAction(() => router.navigate('/vehicle-scan?purpose=add-vehicle'))}
     >
       <View style={styles.picture}>
         <Backdrop color={artworkColors.blueBackdrop} horizon={0.8} />

@@ -103,7 +103,7 @@ export function useAnalysis<Fields extends object>({
       if (error instanceof FailedResearchError) researchIdByInput.delete(JSON.stringify(input));
       if (isScreenOpen.current) {
         releasePhotos(input.photos);
-        if (code === 'insufficient_credits') router.push('/credits');
+        if (code === 'insufficient_credits') router.navigate('/credits');
       } else {
         for (const photo of input.photos) camera.discardPhoto(photo.uri);
         showToast(t(`errors.${code}`), 'danger');

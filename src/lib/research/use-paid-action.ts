@@ -11,5 +11,5 @@ export function useIsOutOfCredits(): boolean {
 /** Returns a function that runs action, or opens Credits if the balance is used up. */
 export function usePaidAction(): (action: () => void) => void {
   const isOutOfCredits = useIsOutOfCredits();
-  return (action) => (isOutOfCredits ? router.push('/credits') : action());
+  return (action) => (isOutOfCredits ? router.navigate('/credits') : action());
 }

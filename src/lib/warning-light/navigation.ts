@@ -11,5 +11,8 @@ const DAYS_UNTIL_DUE: Record<WarningUrgency, number> = {
 
 export function openMaintenanceForm(vehicleId: string, light: WarningLight): void {
   const dueDate = addCalendarDays(getToday(), DAYS_UNTIL_DUE[light.urgency]);
-  router.push({ pathname: '/maintenance/new', params: { vehicleId, title: light.name, dueDate } });
+  router.navigate({
+    pathname: '/maintenance/new',
+    params: { vehicleId, title: light.name, dueDate },
+  });
 }
