@@ -1,25 +1,19 @@
 import { VehicleGroupBanner } from '@/components/artwork/vehicle-group-banner';
 import { OperatorDetails } from '@/components/legal/operator-details';
 import { Screen } from '@/components/ui/screen';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 
 export default function ImprintScreen() {
   const { t } = useLocale();
-  const banner = (
-    <VehicleGroupBanner title={t('legal.imprintHeadline')}>
-      <Text variant="small" tone="onArtwork">
-        {t('legal.imprintBasis')}
-      </Text>
-    </VehicleGroupBanner>
-  );
-  const operator = (
-    <OperatorDetails fields={['representative', 'registerEntry', 'vatId', 'phone', 'email']} />
-  );
   return (
-    <Screen title={t('legal.imprint')} width="wide">
-      <SplitLayout primary={banner} secondary={operator} />
+    <Screen title={t('legal.imprint')}>
+      <VehicleGroupBanner title={t('legal.imprintHeadline')}>
+        <Text variant="small" tone="onArtwork">
+          {t('legal.imprintBasis')}
+        </Text>
+      </VehicleGroupBanner>
+      <OperatorDetails fields={['representative', 'registerEntry', 'vatId', 'phone', 'email']} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { ErrorState } from '@/components/ui/error-state';
 import { List } from '@/components/ui/list';
 import { Skeleton } from '@/components/ui/skeleton';
-import { SplitLayout } from '@/components/ui/split-layout';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { NOTIFICATION_KINDS } from '@/lib/notifications/kinds';
@@ -15,35 +14,20 @@ export function NotificationSettingsView() {
   const { t } = useLocale();
   const { data: settings, error, refetch } = useNotificationSettings();
   if (!settings && error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!settings) {
-    return (
-      <SplitLayout
-        primary={<Skeleton heights={[208]} />}
-        secondary={<Skeleton heights={[208]} />}
-      />
-    );
-  }
+  if (!settings) return <Skeleton heights={[208, 208]} />;
 
   return (
-    <SplitLayout
-      primary={
-        <>
-          <PermissionNotice />
-          <NextReminderCard settings={settings} />
-        </>
-      }
-      secondary={
-        <>
-          <List bordered>
-            {NOTIFICATION_KINDS.map((kind) => (
-              <KindSwitch key={kind} kind={kind} isEnabled={settings[kind]} />
-            ))}
-          </List>
-          <Text variant="small" tone="muted">
-            {t('notifications.footnote')}
-          </Text>
-        </>
-      }
-    />
+    <>
+      <PermissionNotice />
+      <NextReminderCard settings={settings} />
+      <List bordered>
+        {NOTIFICATION_KINDS.map((kind) => (
+          <KindSwitch key={kind} kind={kind} isEnabled={settings[kind]} />
+        ))}
+      </List>
+      <Text variant="small" tone="muted">
+        {t('notifications.footnote')}
+      </Text>
+    </>
   );
 }

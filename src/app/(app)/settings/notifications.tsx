@@ -5,7 +5,7 @@ import { useLocale } from '@/lib/i18n/use-locale';
 export default function NotificationSettingsScreen() {
   const { t } = useLocale();
   return (
-    <Screen title={t('notifications.title')} width="wide">
+    <Screen title={t('notifications.title')}>
       <NotificationSettingsView />
     </Screen>
   );
