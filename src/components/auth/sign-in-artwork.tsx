@@ -5,6 +5,7 @@ import { Backdrop } from '@/components/artwork/backdrop';
 import { VehicleDrawing } from '@/components/artwork/vehicle-drawing';
 import { Column } from '@/components/ui/column';
 import { Text } from '@/components/ui/text';
+import { useToastStore } from '@/lib/feedback/toast-store';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { artworkColors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
@@ -14,13 +15,16 @@ const COMPACT_WINDOW_HEIGHT = 700;
 export function SignInArtwork() {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  // In portrait, a toast would cover half of the text.
+  const isTextHidden = useToastStore((state) => state.toast !== null) && width < height;
   return (
     <View
       style={[styles.artwork, { paddingTop: insets.top + (isCompact ? spacing.md : spacing.xxxl) }]}
     >
       <Backdrop color={artworkColors.blueBackdrop} horizon={0.86} />
-      <Column gap="xs" style={styles.text}>
+      <Column gap="xs" style={[styles.text, isTextHidden && styles.hidden]}>
         <Text variant="figureLarge" tone="onArtwork" maxFontSizeMultiplier={1} style={styles.logo}>
           RADSTAND
         </Text>
@@ -34,6 +38,7 @@ export function SignInArtwork() {
 const styles = StyleSheet.create({
   artwork: { flexGrow: 1, justifyContent: 'space-between', overflow: 'hidden' },
   text: { paddingHorizontal: spacing.xl },
+  hidden: { opacity: 0 },
   logo: { letterSpacing: 7 },
   vehicle: { width: '112%', marginLeft: '-16%', marginBottom: '4%' },
 });
