@@ -66,7 +66,7 @@ export const billing: typeof english = {
     },
     subscribed: {
       title: 'Willkommen bei {{plan}}',
-      message: 'Du bekommst jetzt und bei jeder Verlängerung {{credits}} Credits.',
+      message: 'Du bekommst jetzt und bei jeder Verlängerung {{credits}}\u00a0Credits.',
     },
     scheduled: {
       title: 'Wechsel vorgemerkt',

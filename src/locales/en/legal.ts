@@ -1,7 +1,7 @@
 export const legal = {
   imprint: 'Imprint',
   imprintHeadline: 'Who runs Radstand',
-  imprintBasis: 'Information required by § 5 of the German Digital Services Act (DDG).',
+  imprintBasis: 'As required by § 5 of the German Digital Services Act (DDG).',
   notConfigured: 'The operator of this server hasn’t published their details yet.',
   writeEmail: 'Write to us',
   fields: {

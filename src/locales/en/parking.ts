@@ -41,7 +41,7 @@ export const parking = {
     placeholder: 'Level, row or street',
     required: 'Enter a note so that you can find the spot without a location.',
     noFixHint: 'Your location isn’t available, so only the note is saved.',
-    staleHint: 'Your last known position is saved. It may be out of date.',
+    staleHint: 'Your last known position will be saved. It may be out of date.',
   },
   offline: {
     badge: 'Offline, no map',

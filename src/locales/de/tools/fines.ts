@@ -79,7 +79,7 @@ export const fines: typeof english = {
     notes: {
       redLight: 'Bei Vorsatz verdoppelt sich das Bußgeld.',
       distance:
-        'Als Faustregel genügt der halbe Tachowert in Metern. Ist es bei mehr als 80\u00a0km/h weniger als ein Viertel des Tachowerts, gelten feste Sätze. Sonst beurteilt die Polizei, was zu dicht ist.',
+        'Als Faustregel genügt der halbe Tachowert in Metern. Beträgt der Abstand bei mehr als 80\u00a0km/h weniger als ein Viertel des Tachowerts, gelten feste Sätze. Sonst beurteilt die Polizei, was zu dicht ist.',
       phone: 'Für andere elektronische Geräte gelten dieselben Sätze.',
       alcohol:
         'Ein Bußgeld gibt es ab 0,5\u00a0‰, in der Probezeit und unter 21 bei jedem Alkohol. Mit Ausfallerscheinungen ist die Fahrt ab 0,3\u00a0‰ eine Straftat.',

@@ -100,6 +100,6 @@ export const travel: typeof english = {
     equipment: 'Mitnehmen',
     equipmentAdvice: 'Warndreieck, Verbandkasten und eine Warnweste pro Person',
     caveat:
-      'Prüfe vor der Abfahrt die aktuellen Regeln. Diese gelten für deutsche Pkw ohne Anhänger, und die Angaben zu Alkohol, Zonen und Reifen stammen aus älteren Ratgebern.',
+      'Prüfe vor der Abfahrt die aktuellen Regeln. Die Übersicht gilt für deutsche Pkw ohne Anhänger. Die Angaben zu Alkohol, Zonen und Reifen stammen aus älteren Ratgebern.',
   },
 };

@@ -94,6 +94,6 @@ export const travel = {
     equipmentAdvice:
       'A warning triangle, a first-aid kit and a high-visibility vest for each person',
     caveat:
-      'Check the current rules before you leave. These are for a German car without a trailer, and the details on alcohol, zones and tyres come from older guides.',
+      'Check the current rules before you leave. This summary is for a German car without a trailer. The details on alcohol, zones and tyres come from older guides.',
   },
 };
