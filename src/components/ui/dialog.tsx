@@ -98,7 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.raised,
   },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,
