@@ -55,7 +55,8 @@ export function ParkingIllustration({ vehicleId, title, description }: ParkingIl
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.base },
-  sky: { zIndex: 1, flexGrow: 2, justifyContent: 'flex-end' },
+  // The overlap hides the seam at a fractional height.
+  sky: { zIndex: 1, flexGrow: 2, justifyContent: 'flex-end', marginBottom: -1 },
   scene: { margin: spacing.lg, marginBottom: -spacing.xxl },
   drawing: { flex: 1, maxWidth: 420 },
   post: { width: 3, height: 72, marginBottom: spacing.sm, backgroundColor: artworkColors.ink },
