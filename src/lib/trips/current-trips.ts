@@ -13,11 +13,8 @@ export const isCurrentTrip = sql`(not ${trips.isCancellation} and not exists (
 
 const isRevision = isNotNull(trips.originalId);
 
-/**
- * Equals isCurrentTrip, for a query of all trips. It lists the few outdated rows once, and reads no
- * column of the others, so an index can cover the query.
- */
-export const hasCurrentRowId = sql`rowid not in (
+/** Negates isCurrentTrip, for a query of all trips. It reads only the few revised ones. */
+export const hasOutdatedRowId = sql`rowid in (
   select rowid from ${trips}
   where ${trips.id} in (select ${trips.originalId} from ${trips} where ${isRevision})
   union all

@@ -36,6 +36,20 @@ describe.each([{}, { vehicleId: 'van' }, { driverId: 'jonas' }])('with the filte
     ]);
   });
 
+  it('moves the distance to the corrected purpose', () => {
+    addTrip({ originalId: addTrip(), revision: 1, purpose: 'commute' });
+
+    expect(readDriverTotals(database, MARCH, filter)).toEqual([
+      { driverId: 'jonas', purpose: 'commute', distanceKm: 40 },
+    ]);
+  });
+
+  it('omits a trip whose corrected date is outside the range', () => {
+    addTrip({ originalId: addTrip(), revision: 1, date: '2026-04-01' });
+
+    expect(readMonthTotals(database, MARCH, filter)).toEqual([]);
+  });
+
   it('omits a cancelled trip', () => {
     addTrip({ originalId: addTrip(), revision: 1, isCancellation: true });
 

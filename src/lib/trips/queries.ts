@@ -1,4 +1,5 @@
-import { and, between, desc, eq, lt, max, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gt, lt, max, not, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/lib/database/database';
 import { trips } from '@/lib/database/schema/fleet';
@@ -11,7 +12,7 @@ import {
 import { matchVehicle } from '@/lib/fleet/match-vehicle';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
 
-import { hasCurrentRowId, isCurrentTrip } from './current-trips';
+import { hasOutdatedRowId, isCurrentTrip } from './current-trips';
 import type { DriverTotal, MonthTotal } from './totals';
 import { buildTripLog, type LogEntry } from './trip-log';
 
@@ -27,12 +28,35 @@ export interface LogSummary {
   flaggedCount: number;
 }
 
-const distanceKm = sql<number>`sum(${trips.endKm} - ${trips.startKm})`;
+function matchFilter({ vehicleId, driverId }: TripFilter): SQL | undefined {
+  return driverId ? eq(trips.driverId, driverId) : matchVehicle(trips, vehicleId);
+}
 
-function matchCurrentTrips({ vehicleId, driverId }: TripFilter) {
-  if (vehicleId) return and(eq(trips.vehicleId, vehicleId), isCurrentTrip);
-  if (driverId) return and(eq(trips.driverId, driverId), isCurrentTrip);
-  return hasCurrentRowId;
+/**
+ * The distances of all revisions by keyColumn and purpose, followed by negative rows for the outdated
+ * ones. This is twice as fast as testing each trip, because an index covers the first sum.
+ */
+function selectDistances(
+  database: Database,
+  keyColumn: SQLiteColumn,
+  isInRange: SQL,
+  filter: TripFilter,
+) {
+  const isMatch = matchFilter(filter);
+  const selectSums = (distanceKm: SQL, condition?: SQL) =>
+    database
+      .select({
+        key: sql<string | null>`${keyColumn}`.as('key'),
+        purpose: trips.purpose,
+        distanceKm: sql<number>`sum(${distanceKm})`.as('distance_km'),
+      })
+      .from(trips)
+      .where(and(isInRange, isMatch, condition))
+      .groupBy(keyColumn, trips.purpose);
+  const isOutdated = isMatch ? not(isCurrentTrip) : hasOutdatedRowId;
+  return selectSums(sql`${trips.endKm} - ${trips.startKm}`)
+    .unionAll(selectSums(sql`${trips.startKm} - ${trips.endKm}`, isOutdated))
+    .as('distances');
 }
 
 /** Newest month first. */
@@ -42,18 +66,16 @@ export function readMonthTotals(
   filter: TripFilter,
 ): MonthTotal[] {
   const { firstDate, lastDate } = getDateBounds(range);
+  const isInRange = between(trips.date, firstDate, lastDate);
   // Grouping by date follows the index, so SQLite does not sort the trips.
-  const days = database
-    .select({ date: trips.date, purpose: trips.purpose, distanceKm: distanceKm.as('distance_km') })
-    .from(trips)
-    .where(and(between(trips.date, firstDate, lastDate), matchCurrentTrips(filter)))
-    .groupBy(trips.date, trips.purpose)
-    .as('days');
-  const month = sql<CalendarMonth>`substr(${days.date}, 1, 7)`;
+  const days = selectDistances(database, trips.date, isInRange, filter);
+  const month = sql<CalendarMonth>`substr(${days.key}, 1, 7)`;
+  const distanceKm = sql<number>`sum(${days.distanceKm})`;
   return database
-    .select({ month, purpose: days.purpose, distanceKm: sql<number>`sum(${days.distanceKm})` })
+    .select({ month, purpose: days.purpose, distanceKm })
     .from(days)
     .groupBy(month, days.purpose)
+    .having(gt(distanceKm, 0))
     .orderBy(desc(month))
     .all();
 }
@@ -66,11 +88,13 @@ export function readDriverTotals(
   const { firstDate, lastDate } = getDateBounds(range);
   // The unary plus makes SQLite choose the index by driver instead of the one by date.
   const isInRange = between(sql`+${trips.date}`, firstDate, lastDate);
+  const drivers = selectDistances(database, trips.driverId, isInRange, filter);
+  const distanceKm = sql<number>`sum(${drivers.distanceKm})`;
   return database
-    .select({ driverId: trips.driverId, purpose: trips.purpose, distanceKm })
-    .from(trips)
-    .where(and(isInRange, matchCurrentTrips(filter)))
-    .groupBy(trips.driverId, trips.purpose)
+    .select({ driverId: drivers.key, purpose: drivers.purpose, distanceKm })
+    .from(drivers)
+    .groupBy(({ driverId, purpose }) => [driverId, purpose])
+    .having(gt(distanceKm, 0))
     .all();
 }
 
