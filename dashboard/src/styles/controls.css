@@ -40,8 +40,12 @@
     color: var(--color-danger-text);
   }
 
-  &:where(.primary, .danger):hover {
+  &.primary:hover {
     opacity: 0.85;
+  }
+
+  &.danger:hover {
+    box-shadow: inset 0 0 0 1px var(--color-danger-solid);
   }
 
   &:disabled {

@@ -46,7 +46,7 @@ export const dashboard = {
   },
   overview: {
     title: 'Overview',
-    description: 'What your fleet costs, and what needs you next.',
+    description: 'What your fleet costs and what’s due next.',
     memberCount_one: '1 member',
     memberCount_other: '{{count}} members',
     openDamages: 'Open damages',
@@ -77,7 +77,7 @@ export const dashboard = {
   },
   drivers: {
     title: 'Drivers',
-    description: 'Everyone in your fleet, and who you’ve invited.',
+    description: 'Everyone in your fleet and your open invitations.',
     search: 'Search name, e-mail or vehicle',
     active: 'Active',
     edit: 'Edit member',
