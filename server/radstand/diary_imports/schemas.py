@@ -55,6 +55,7 @@ class RowErrorCode(StrEnum):
     TOTAL_ROW = auto()
     TEMPLATE_ROW = auto()
     UNSUPPORTED_SECTION = auto()
+    MOVED_COLUMNS = auto()
 
 
 class ImportOptions(ApiModel):

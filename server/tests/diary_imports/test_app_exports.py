@@ -116,6 +116,30 @@ def test_drivvo_unknown_section_is_reported():
     assert list_error_codes(preview_lines(*lines)) == ["unsupported_section"]
 
 
+@pytest.mark.parametrize(
+    "column_names",
+    [
+        "Odometer (km),Date,Fuel,Price / L,Volume,Total cost",
+        "Odometer (km),Date,Notes,Fuel,Price / L,Total cost,Volume",
+        "Date,Odometer (km),Fuel,Price / L,Total cost,Volume",
+    ],
+)
+def test_drivvo_row_below_moved_columns_is_reported(column_names):
+    header = f"{column_names},Filled tank completely"
+
+    preview = preview_lines("##Refuelling", header, "900,2026-02-01,,0,0,0")
+
+    assert list_error_codes(preview) == ["moved_columns"]
+
+
+def test_drivvo_second_fuel_is_read_after_an_inserted_column():
+    header = f"Odometer (km),Date,Fuel,{DRIVVO_FUEL},Notes,Second fuel,{DRIVVO_FUEL}"
+
+    preview = preview_lines("##Refuelling", header, "900,2026-02-01,,1.5,60,40,Yes,,LPG,1,20,20,No")
+
+    assert list_values(preview, "amountCents") == [6000, 2000]
+
+
 def test_drivvo_title_above_header_is_skipped():
     marker, header = DRIVVO_REFUELLING
 

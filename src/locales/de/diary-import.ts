@@ -67,6 +67,7 @@ export const diaryImport: typeof english = {
       total_row: 'Das ist eine Summe, die doppelt zählen würde.',
       template_row: 'Das ist eine Vorlage, keine Ausgabe.',
       unsupported_section: 'Das steht nicht unter Tanken, Ausgaben oder Service.',
+      moved_columns: 'Die Spalten wurden verschoben. Nimm den unveränderten Export.',
     },
   },
   settings: {

@@ -65,6 +65,7 @@ export const diaryImport = {
       total_row: 'This is a total, which would count twice.',
       template_row: 'This is a template, not an expense.',
       unsupported_section: 'This isn’t listed under fill-ups, expenses or services.',
+      moved_columns: 'The columns were moved. Use the unchanged export.',
     },
   },
   settings: {

@@ -6,7 +6,7 @@ from dataclasses import replace
 
 from radstand.diary.models import DiaryCategory
 from radstand.diary_imports.formats.sections import split_sections
-from radstand.diary_imports.headers import build_column
+from radstand.diary_imports.headers import build_column, find_columns, has_column_names, match_header_rule
 from radstand.diary_imports.schemas import RowErrorCode
 from radstand.diary_imports.tables import Field, Row, Table
 from radstand.diary_imports.units import QUANTITY_UNITS, Unit, find_unit
@@ -16,22 +16,29 @@ FUEL_SECTION = re.compile(r"refuel|(re)?abastec|(be|auf)?tank|riforn|ravitaill|r
 EXPENSE_SECTION = re.compile(r"expense|ausgabe|kosten|aufwand|gasto|despesa|spes[ae]|dépense")
 SERVICE_SECTION = re.compile(r"servi[cçz]|wartung|dienst|entretien|manuten")
 ODOMETER_NAME = re.compile(r".*\((km|mi)\)|odometer", re.IGNORECASE)
+HEADER_NAME_SETS = [{"total cost", "filled tank completely"}]
 NOTE_NAMES = ("notas", "observação", "observações", "observación", "observaciones", "remarques")
 ESCAPES_PATTERN = re.compile(r"(?:%u(?!0000)[0-9A-Fa-f]{4})+")
 
 COST_FIELDS = [Field.MILEAGE, Field.DATE, Field.AMOUNT, Field.CATEGORY]
 FUEL_FIELDS = [Field.FUEL_TYPE, Field.UNIT_PRICE, Field.AMOUNT, Field.QUANTITY, Field.IS_FULL]
-# The offsets of the first, second and third fuel from the odometer column.
-FUEL_OFFSETS = (2, 7, 12)
+FUEL_AMOUNT_OFFSET = FUEL_FIELDS.index(Field.AMOUNT)
+MAX_FUEL_COUNT = 3
+CHECKED_FIELDS = {Field.MILEAGE, Field.DATE, Field.AMOUNT, Field.QUANTITY}
 
 
 def is_export(first_rows: list[Row]) -> bool:
-    patterns = (VEHICLE_SECTION, FUEL_SECTION, EXPENSE_SECTION, SERVICE_SECTION)
     return any(
-        FUEL_SECTION.match(name) or any(map(ODOMETER_NAME.match, table.header.cells[:2]))
+        has_column_names(table.header, HEADER_NAME_SETS) or is_translated_section(name, table)
         for name, table in split_sections(first_rows)
-        if any(pattern.match(name) for pattern in patterns) and has_date_after_odometer(table)
     )
+
+
+def is_translated_section(name: str, table: Table) -> bool:
+    patterns = (VEHICLE_SECTION, FUEL_SECTION, EXPENSE_SECTION, SERVICE_SECTION)
+    if not any(pattern.match(name) for pattern in patterns) or not has_date_after_odometer(table):
+        return False
+    return bool(FUEL_SECTION.match(name)) or any(map(ODOMETER_NAME.match, table.header.cells[:2]))
 
 
 def find_odometer_index(table: Table) -> int:
@@ -76,15 +83,18 @@ def adapt_fuel(table: Table, first_index: int) -> Table:
     return replace(table, is_fuel_log=True)
 
 
-def split_fuels(table: Table, odometer_index: int) -> list[Table]:
-    """Return a table for each of the up to three fuels of a row."""
-    first_index, *other_indexes = (odometer_index + offset for offset in FUEL_OFFSETS)
+def split_fuels(table: Table, first_index: int) -> list[Table]:
+    """Return a table for each fuel of a row. A further fuel repeats the amount column's name."""
     tables = [adapt_fuel(table, first_index)]
-    for index in other_indexes:
-        # Old exports have only one fuel; a further one repeats the name of the amount column.
-        if table.header.get_text(index + 2) == table.header.get_text(first_index + 2):
-            rows = [row for row in table.rows if row.get_text(index + 2).strip("0.,")]
-            tables.append(adapt_fuel(replace(table, rows=rows), index))
+    amount_column = tables[0].columns[Field.AMOUNT]
+    other_amount_indexes = [
+        index
+        for index, name in enumerate(table.header.cells)
+        if name == amount_column.name and index > amount_column.index
+    ]
+    for index in other_amount_indexes[: MAX_FUEL_COUNT - 1]:
+        rows = [row for row in table.rows if row.get_text(index).strip("0.,")]
+        tables.append(adapt_fuel(replace(table, rows=rows), index - FUEL_AMOUNT_OFFSET))
     return tables
 
 
@@ -94,7 +104,7 @@ def adapt_section(name: str, table: Table) -> list[Table]:
     table.assign_column(Field.NOTE, *NOTE_NAMES)
     table.has_ungrouped_amounts = True
     if FUEL_SECTION.match(name):
-        return split_fuels(table, odometer_index)
+        return split_fuels(table, table.columns[Field.DATE].index + 1)
     if SERVICE_SECTION.match(name):
         table.default_category = DiaryCategory.SERVICE
     elif not EXPENSE_SECTION.match(name):
@@ -102,9 +112,25 @@ def adapt_section(name: str, table: Table) -> list[Table]:
     return [table]
 
 
+def has_moved_columns(table: Table) -> bool:
+    """Detect a column whose name contradicts its index. Needs a German or English header."""
+    if not {Field.MILEAGE, Field.AMOUNT} <= find_columns(table.header.cells).keys():
+        return False
+    return any(
+        match_header_rule(table.columns[field].name)[1] is not field
+        for field in CHECKED_FIELDS & table.columns.keys()
+    )
+
+
+def reject_moved_columns(table: Table) -> Table:
+    if table.rejection_code is None and has_moved_columns(table):
+        return replace(table, rejection_code=RowErrorCode.MOVED_COLUMNS)
+    return table
+
+
 def read_tables(rows: Iterable[Row]) -> list[Table]:
     return [
-        table
+        reject_moved_columns(table)
         for name, section in split_sections(map(decode_escapes, rows))
         if not VEHICLE_SECTION.match(name)
         for table in adapt_section(name, section)
