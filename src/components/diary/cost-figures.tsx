@@ -4,7 +4,7 @@ import { Column } from '@/components/ui/column';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { FUEL_UNITS } from '@/lib/diary/consumption';
-import { omitPurchases, sumAmounts } from '@/lib/diary/cost-summary';
+import { calculateCentsPerKm, sumAmounts } from '@/lib/diary/cost-summary';
 import { formatFuelQuantity } from '@/lib/diary/format-entry';
 import type { CostHistory } from '@/lib/diary/use-cost-history';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -25,8 +25,8 @@ export function CostFigures({
     const value = formatFuelQuantity(consumption.average, unit, locale);
     return [{ value, label: t('diary.history.per100Km') }];
   });
-  if (distanceKm > 0) {
-    const centsPerKm = sumAmounts(omitPurchases(costs)) / distanceKm;
+  const centsPerKm = calculateCentsPerKm(costs, distanceKm);
+  if (centsPerKm !== null) {
     rates.unshift({ value: formatMoney(centsPerKm), label: t('diary.history.perKm') });
   }
 

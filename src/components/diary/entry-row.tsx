@@ -26,7 +26,8 @@ export function EntryRow({ entry, consumption }: EntryRowProps) {
   const { id, fuelUnit, mileageKm, syncState } = entry;
   const category = formatCategory(entry, locale);
   const [firstLine] = formatEntryText(entry, locale).split('\n');
-  const isCategoryShown = useWindowDimensions().width >= MIN_WIDTH_FOR_CATEGORY;
+  const { width, fontScale } = useWindowDimensions();
+  const isCategoryShown = width >= MIN_WIDTH_FOR_CATEGORY * fontScale;
   const details = [
     isCategoryShown && firstLine && category,
     formatDate(entry.date, 'dayMonth'),

@@ -1,4 +1,4 @@
-import { calculateDistanceKm, type MonthlyCost, sumByCategory, sumByGroup } from './cost-summary';
+import { calculateCentsPerKm, calculateDistanceKm, type MonthlyCost, sumByCategory, sumByGroup } from './cost-summary';
 
 const TODAY = '2027-01-09';
 const LAST_12_MONTHS = { firstMonth: '2026-02', lastMonth: '2027-01' };
@@ -37,6 +37,15 @@ it('charts insurance and tax apart from workshop costs', () => {
     { group: 'workshop', amountCents: 30_000 },
     { group: 'other', amountCents: 60_000 },
   ]);
+});
+
+it.each([
+  [6000, 500, 12],
+  [6000, 0, null],
+  [2430, 760_800, null],
+  [-6000, 500, null],
+])('rates %i cents over %i km at %s cents per km', (amountCents, distanceKm, expected) => {
+  expect(calculateCentsPerKm([{ category: 'fuel', amountCents }], distanceKm)).toBe(expected);
 });
 
 describe('calculateDistanceKm', () => {

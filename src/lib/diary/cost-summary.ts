@@ -37,6 +37,12 @@ export function omitPurchases<Cost extends CategoryCost>(costs: Cost[]): Cost[] 
   return costs.filter((cost) => cost.category !== 'purchase');
 }
 
+/** Returns null below 1 cent, which only an incomplete diary or a mistyped mileage gives. */
+export function calculateCentsPerKm(costs: CategoryCost[], distanceKm: number): number | null {
+  const centsPerKm = sumAmounts(omitPurchases(costs)) / distanceKm;
+  return distanceKm > 0 && centsPerKm >= 1 ? centsPerKm : null;
+}
+
 /** Returns the categories that occur in costs, the most expensive first. */
 export function sumByCategory(costs: CategoryCost[]): CategoryCost[] {
   return [...new Set(costs.map((cost) => cost.category))]
