@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.sync.support import Installation, build_change, pull_records, seed_record, seed_vehicle
+from tests.sync.support import Installation, build_change, get_mileage_km, pull_records, seed_record, seed_vehicle
 
 OIL_CHANGE = {"title": "Oil change", "template": "oil", "dueKm": 60_000, "intervalKm": 15_000}
 BOOKED_VISIT = {"status": "booked", "plannedDate": "2027-03-01", "workshopName": "Auto Huber"}
@@ -36,3 +36,12 @@ async def test_invalid_item_is_rejected(client, overrides):
     outcome = await Installation(client).push_change(build_change("maintenanceItem", item))
 
     assert outcome == "invalid_values"
+
+
+async def test_completed_item_raises_the_vehicle_mileage(client):
+    vehicle_id = await seed_vehicle(client, mileageKm=56_000)
+    item = {"vehicleId": vehicle_id, **OIL_CHANGE, "status": "done", "completedKm": 57_000}
+
+    await seed_record(client, "maintenanceItem", item)
+
+    assert await get_mileage_km(client, vehicle_id) == 57_000

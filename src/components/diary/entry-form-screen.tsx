@@ -6,7 +6,7 @@ import { ReceiptScan } from '@/components/invoice/receipt-scan';
 import { useDatabase } from '@/lib/database/database';
 import type { DiaryEntry } from '@/lib/database/schema/diary';
 import { useLocalWrite } from '@/lib/database/use-local-write';
-import { checkEntryMileage, saveEntry } from '@/lib/diary/entry-actions';
+import { checkMileage, saveEntry } from '@/lib/diary/entry-actions';
 import type { EntryDraft } from '@/lib/diary/entry-draft';
 import {
   buildEmptyInput,
@@ -48,7 +48,7 @@ export function EntryFormScreen({ vehicle, original, draft = {} }: EntryFormScre
   }
 
   function saveValuesIfPlausible(values: EntryValues) {
-    const warning = checkEntryMileage(database, { vehicle, original, values });
+    const warning = checkMileage(database, vehicle, values, original);
     if (warning) setMileageWarning(warning);
     else saveValues(values);
   }

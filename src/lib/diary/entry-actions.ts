@@ -16,11 +16,13 @@ interface EntryEdit {
   values: EntryValues;
 }
 
-export function checkEntryMileage(
+/** original is the diary entry that the reading replaces. */
+export function checkMileage(
   database: Database,
-  { vehicle, original, values }: EntryEdit,
+  vehicle: Vehicle,
+  { date, mileageKm }: Pick<DiaryEntry, 'date' | 'mileageKm'>,
+  original?: DiaryEntry,
 ): MileageWarning | null {
-  const { date, mileageKm } = values;
   const isConfirmedAlready = mileageKm === original?.mileageKm && date === original.date;
   if (mileageKm === null || isConfirmedAlready) return null;
 

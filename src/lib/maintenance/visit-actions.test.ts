@@ -1,5 +1,6 @@
 import { type Database, openAccountDatabase } from '@/lib/database/database';
-import { createRecords, deleteRecords } from '@/lib/sync/records';
+import { createRecord, createRecords, deleteRecords } from '@/lib/sync/records';
+import { readVehicles } from '@/lib/vehicles/use-vehicles';
 
 import { buildMaintenancePlan } from './plan';
 import { readItems, readVisits } from './queries';
@@ -67,6 +68,16 @@ it('schedules only the recurring item of a finished visit again', async () => {
     unfinishedItems: [{ title: 'Oil change', status: 'open', dueKm: 72_000, completedKm: null }],
     doneItems: [{ completedKm: 57_000 }, { completedKm: 57_000 }],
   });
+});
+
+it("raises the vehicle's mileage to that of a finished visit", async () => {
+  const { database, booked } = await createBookedVisit();
+  const golf = { id: 'golf', make: 'VW', model: 'Golf', year: 2019, isSold: false };
+  createRecord(database, 'vehicle', { ...golf, mileageKm: 56_000 });
+
+  finishVisit(database, { ...CURRENT, items: booked.items }, booked);
+
+  expect(readVehicles(database)).toMatchObject([{ highestMileageKm: 57_000 }]);
 });
 
 it('reopens an item that was not done during the visit', async () => {

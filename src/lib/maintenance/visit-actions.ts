@@ -17,7 +17,7 @@ interface Booking extends Pick<WorkshopVisit, 'vehicleId' | 'plannedDate' | 'wor
   items: MaintenanceItem[];
 }
 
-interface Completion {
+export interface Completion {
   date: CalendarDate;
   mileageKm: number | null;
   items: MaintenanceItem[];

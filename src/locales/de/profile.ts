@@ -22,7 +22,7 @@ export const profile: typeof english = {
     lower: 'Das ist weniger als der letzte Stand von {{mileage}}.',
     muchHigher: 'Das ist viel mehr als der letzte Stand von {{mileage}}. Vertippt?',
     belowEntry:
-      'Ein Eintrag oder eine Fahrt hat schon {{mileage}}. Korrigiere den Stand zuerst dort.',
+      'Im Tagebuch, bei einer Wartung oder einer Fahrt stehen schon {{mileage}}. Korrigiere den Stand zuerst dort.',
     saveAnyway: 'Trotzdem speichern',
   },
   sold: {
