@@ -12,7 +12,7 @@ export function AddEntryButton({ vehicle }: { vehicle: Vehicle }) {
     <Button
       label={t('diary.addEntry')}
       icon={Plus}
-      onPress={() => router.push(buildNewEntryHref(vehicle.id))}
+      onPress={() => router.navigate(buildNewEntryHref(vehicle.id))}
     />
   );
 }

@@ -42,7 +42,7 @@ export function EntryRow({ entry, consumption }: EntryRowProps) {
         entry.unassignedAt !== null && <Badge status="warning" label={t('fleet.late.badge')} />
       }
       subtitle={details.filter(Boolean).join(' · ')}
-      onPress={() => router.push({ pathname: '/diary/[entryId]', params: { entryId: id } })}
+      onPress={() => router.navigate({ pathname: '/diary/[entryId]', params: { entryId: id } })}
       trailing={
         <Column align="flex-end">
           <Text variant="bodyStrong">{formatMoney(entry.amountCents)}</Text>

@@ -48,7 +48,7 @@ export function ItemRow({ item, current, isEditable }: ItemRowProps) {
 
   const params = { itemId: item.id };
   return (
-    <Touchable onPress={() => router.push({ pathname: '/maintenance/[itemId]', params })}>
+    <Touchable onPress={() => router.navigate({ pathname: '/maintenance/[itemId]', params })}>
       {content}
     </Touchable>
   );

@@ -16,7 +16,7 @@ export function MaintenanceTab({ vehicle, tabStrip }: VehicleTabProps) {
       label={t('maintenance.addItem')}
       icon={Plus}
       onPress={() =>
-        router.push({ pathname: '/maintenance/new', params: { vehicleId: vehicle.id } })
+        router.navigate({ pathname: '/maintenance/new', params: { vehicleId: vehicle.id } })
       }
     />
   );

@@ -65,14 +65,14 @@ export function VisitSection({ visit, artwork, items, current, isEditable }: Vis
             variant="secondary"
             compact
             grow
-            onPress={() => router.push({ pathname: '/maintenance/booking', params })}
+            onPress={() => router.navigate({ pathname: '/maintenance/booking', params })}
           />
           <Button
             label={t(`maintenance.${step}.finish`)}
             variant="secondary"
             compact
             grow
-            onPress={() => router.push({ pathname: '/maintenance/completion', params })}
+            onPress={() => router.navigate({ pathname: '/maintenance/completion', params })}
           />
         </Row>
       )}

@@ -1,5 +1,9 @@
 import { router } from 'expo-router';
 
+import { requestSync } from '@/lib/sync/sync-store';
+
 export function openDiaryImport(vehicleId: string): void {
-  router.push({ pathname: '/vehicles/[vehicleId]/import', params: { vehicleId } });
+  // The duplicate check needs the entries that another device has imported.
+  requestSync();
+  router.navigate({ pathname: '/vehicles/[vehicleId]/import', params: { vehicleId } });
 }

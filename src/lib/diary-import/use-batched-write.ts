@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { BatchOptions, BatchProgress } from '@/lib/database/batched-transaction';
 import { type Database, useDatabase } from '@/lib/database/database';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showErrorToast } from '@/lib/feedback/toast-store';
+import { useGuardedMutation } from '@/lib/use-guarded-mutation';
 
 /** progress stays null for a write that fits into one batch. */
 export function useBatchedWrite<Result>(
@@ -13,7 +13,7 @@ export function useBatchedWrite<Result>(
 ) {
   const database = useDatabase();
   const [progress, setProgress] = useState<BatchProgress | null>(null);
-  const mutation = useMutation({
+  const mutation = useGuardedMutation({
     mutationFn: ({ signal }: AbortController) =>
       write(database, { signal, onProgress: setProgress }),
     onSuccess: (result) => {
