@@ -24,7 +24,8 @@ export function InspectionSticker({ dueDate, size }: InspectionStickerProps) {
   const { ink } = artworkColors;
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-50 -50 100 100">
+      <Svg width={size} height={size} viewBox="-53 -53 106 106">
+        <Circle r={53} fill={color} />
         <Circle r={49} fill={color} stroke={ink} strokeWidth={2} />
         <Circle r={20} fill="none" stroke={ink} strokeWidth={2} />
         <SvgText

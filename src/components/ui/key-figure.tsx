@@ -8,11 +8,12 @@ interface KeyFigureProps {
   value: string;
   size?: 'medium' | 'large';
   tone?: Tone;
+  align?: 'flex-end';
 }
 
-export function KeyFigure({ label, value, size = 'medium', tone }: KeyFigureProps) {
+export function KeyFigure({ label, value, size = 'medium', tone, align }: KeyFigureProps) {
   return (
-    <Column accessible role="group" aria-label={`${label}: ${value}`}>
+    <Column align={align} accessible role="group" aria-label={`${label}: ${value}`}>
       <Text
         variant={size === 'large' ? 'label' : 'caption'}
         tone={tone === 'onArtwork' ? tone : 'muted'}
