@@ -8,12 +8,11 @@ import { useLocale } from '@/lib/i18n/use-locale';
 import { useServices } from '@/services/services';
 
 interface CameraDeniedNoticeProps {
-  onOpenGallery(): void;
-  /** A further compact button that needs no camera. */
+  /** A compact button that needs no camera. */
   alternative?: ReactNode;
 }
 
-export function CameraDeniedNotice({ onOpenGallery, alternative }: CameraDeniedNoticeProps) {
+export function CameraDeniedNotice({ alternative }: CameraDeniedNoticeProps) {
   const { t } = useLocale();
   const { openSystemSettings } = useServices();
   return (
@@ -24,12 +23,6 @@ export function CameraDeniedNotice({ onOpenGallery, alternative }: CameraDeniedN
       message={t('photoInput.denied.message')}
     >
       <Column gap="sm">
-        <Button
-          label={t('photoInput.denied.openGallery')}
-          variant="secondary"
-          compact
-          onPress={onOpenGallery}
-        />
         {alternative}
         <Button
           label={t('photoInput.denied.openSettings')}

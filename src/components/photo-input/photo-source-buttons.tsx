@@ -45,12 +45,7 @@ export function PhotoSourceButtons({
           />
         ))}
       </Row>
-      {picker.isCameraDenied && (
-        <CameraDeniedNotice
-          alternative={cameraAlternative}
-          onOpenGallery={() => picker.pick('gallery')}
-        />
-      )}
+      {picker.isCameraDenied && <CameraDeniedNotice alternative={cameraAlternative} />}
     </Column>
   );
 }

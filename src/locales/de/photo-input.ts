@@ -16,7 +16,6 @@ export const photoInput: typeof english = {
     title: 'Kein Zugriff auf die Kamera',
     message:
       'Wähle ein vorhandenes Foto oder erlaube die Kamera in den Einstellungen deines Handys.',
-    openGallery: 'Aus Galerie wählen',
     openSettings: 'Einstellungen öffnen',
   },
 };

@@ -13,7 +13,6 @@ export const photoInput = {
   denied: {
     title: 'No access to the camera',
     message: 'Choose a photo you already have, or allow the camera in your phone’s settings.',
-    openGallery: 'Choose from gallery',
     openSettings: 'Open settings',
   },
 };
