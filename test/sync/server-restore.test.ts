@@ -6,6 +6,7 @@ import { createRecord, deleteRecords } from '@/lib/sync/records';
 
 import { createDevice, createSyncedDevices } from './test-device';
 import { devApi } from '../support/dev-api';
+import { buildDiaryEntry } from '../support/diary-records';
 import { buildTrip, seedFleet } from '../support/fleet';
 import { createMemoryPhotoFiles } from '../support/memory-photo-files';
 import { GOLF_VALUES, pullRecords, seedRecords } from '../support/seed-records';
@@ -26,6 +27,21 @@ it('pushes the records of a vehicle again that was added after the backup', asyn
   const { credentials, phone, restoreBackup } = await createDevicesWithBackup();
   phone.addCustomField(createRecord(phone.database, 'vehicle', GOLF_VALUES), '5W-30');
   await phone.runSync();
+  await restoreBackup();
+
+  await phone.runSync();
+
+  expect(await pullRecords(credentials, 'customField')).toMatchObject([{ value: '5W-30' }]);
+});
+
+it('pushes a record again that was accepted but not pulled yet', async () => {
+  const { credentials, vehicleId, phone, restoreBackup } = await createDevicesWithBackup();
+  // These fill the page that the push pulls.
+  await seedRecords(credentials, 'diaryEntry', Array(500).fill(buildDiaryEntry(vehicleId, {})));
+  phone.addCustomField(vehicleId, '5W-30');
+  const sendRequest = jest.fn().mockImplementationOnce(phone.sendRequest);
+  sendRequest.mockRejectedValue(new Error('The server is down'));
+  await expect(phone.runSync({ sendRequest })).rejects.toThrow('The server is down');
   await restoreBackup();
 
   await phone.runSync();

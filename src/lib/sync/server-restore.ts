@@ -13,10 +13,12 @@ import { PULL_ONLY_TYPES, RECORD_TABLES } from './registry';
 /** Leaves out the records of other accounts, because a push would make this one their author. */
 function requeueRecords(database: Database, type: RecordType, accountId: string): void {
   const table = RECORD_TABLES[type];
+  // An accepted record keeps version 0 and lacks createdBy until the pull has reached it.
+  const isOwnRecord = or(eq(table.createdBy, accountId), eq(table.version, 0));
   const records = database
     .select()
     .from(table)
-    .where(or(eq(table.createdBy, accountId), hasRowIn(pendingChanges, type)))
+    .where(or(isOwnRecord, hasRowIn(pendingChanges, type)))
     // The server numbers the revisions of a trip in order of arrival.
     .orderBy(eq(table.version, 0), table.version, table.createdAt)
     .all();
