@@ -44,11 +44,11 @@ export function PreviewDetails(props: ImportSettingsProps) {
         <>
           <PreviewFigures summary={summary} />
           <PreviewNotice preview={preview} />
-          <RowErrorList errors={preview.errors} />
         </>
       }
       secondary={
         <>
+          <RowErrorList errors={preview.errors} />
           <NewestEntries entries={summary.newestEntries} />
           <ImportSettings {...props} />
         </>

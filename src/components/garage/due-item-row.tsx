@@ -3,7 +3,6 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import Wrench from 'lucide-react-native/icons/wrench';
 
 import { InspectionSticker } from '@/components/artwork/inspection-sticker';
-import { Badge } from '@/components/ui/badge';
 import { IconPlate } from '@/components/ui/icon-plate';
 import { ListRow } from '@/components/ui/list-row';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -14,23 +13,18 @@ const ICONS = { insurance: Umbrella, maintenance: Wrench, audit: ClipboardCheck 
 
 export function DueItemRow({ vehicleId, item }: { vehicleId: string; item: DueItem }) {
   const { t } = useLocale();
-  const { kind, urgency } = item;
+  const { kind, urgency, dueText } = item;
   return (
     <ListRow
       leading={
         kind === 'inspection' ? (
           <InspectionSticker dueDate={item.dueDate} size={40} />
         ) : (
-          <IconPlate icon={ICONS[kind]} />
+          <IconPlate icon={ICONS[kind]} status={URGENCY_STATUSES[urgency]} />
         )
       }
       title={item.title}
-      titleAccessory={
-        urgency !== 'later' && (
-          <Badge label={t(`garage.upcoming.${urgency}`)} status={URGENCY_STATUSES[urgency]} />
-        )
-      }
-      subtitle={item.dueText}
+      subtitle={urgency === 'overdue' ? t('garage.upcoming.overdue', { dueText }) : dueText}
       onPress={() => openVehicle(vehicleId, kind === 'maintenance' ? 'maintenance' : 'profile')}
     />
   );

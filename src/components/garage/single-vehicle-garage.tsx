@@ -12,7 +12,7 @@ export function SingleVehicleGarage({ vehicle }: { vehicle: Vehicle }) {
   const { t, formatMoney } = useLocale();
   const costCents = useRecentCostCents(vehicle.id);
   const costFigure = costCents !== null && (
-    <KeyFigure label={t('garage.recentCosts')} value={formatMoney(costCents)} />
+    <KeyFigure label={t('garage.recentCosts')} value={formatMoney(costCents)} align="flex-end" />
   );
   return (
     <SplitLayout

@@ -19,8 +19,7 @@ export const garage: typeof english = {
     title: 'Das steht an',
     inspection: 'HU',
     insurance: 'Versicherung',
-    soon: 'Bald fällig',
-    overdue: 'Überfällig',
+    overdue: 'Überfällig · {{dueText}}',
   },
   empty: {
     title: 'Leg dein erstes Fahrzeug\u00a0an',

@@ -16,8 +16,7 @@ export const garage = {
     title: 'Coming up',
     inspection: 'Inspection',
     insurance: 'Insurance',
-    soon: 'Due soon',
-    overdue: 'Overdue',
+    overdue: 'Overdue · {{dueText}}',
   },
   empty: {
     title: 'Add your first vehicle',

@@ -19,7 +19,8 @@ export const profile = {
     current: 'Last reading: {{mileage}}',
     lower: 'That is less than the last reading of {{mileage}}.',
     muchHigher: 'That is far more than the last reading of {{mileage}}. A typo?',
-    belowEntry: 'A diary entry, maintenance item or trip already has {{mileage}}. Correct that one first.',
+    belowEntry:
+      'A diary entry, maintenance item or trip already has {{mileage}}. Correct that one first.',
     saveAnyway: 'Save anyway',
   },
   sold: {
