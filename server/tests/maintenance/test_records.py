@@ -2,7 +2,14 @@ from uuid import uuid4
 
 import pytest
 
-from tests.sync.support import Installation, build_change, get_mileage_km, pull_records, seed_record, seed_vehicle
+from tests.sync.support import (
+    Installation,
+    build_change,
+    get_mileage_km,
+    pull_records,
+    seed_record,
+    seed_vehicle,
+)
 
 OIL_CHANGE = {"title": "Oil change", "template": "oil", "dueKm": 60_000, "intervalKm": 15_000}
 BOOKED_VISIT = {"status": "booked", "plannedDate": "2027-03-01", "workshopName": "Auto Huber"}

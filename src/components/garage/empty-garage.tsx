@@ -54,7 +54,7 @@ export function EmptyGarage() {
         <Button
           label={t('garage.addVehicle')}
           icon={Plus}
-          onPress={() => router.push('/vehicles/add')}
+          onPress={() => router.navigate('/vehicles/add')}
         />
         <Column gap="md">
           {BENEFITS.map(({ name, icon }) => (

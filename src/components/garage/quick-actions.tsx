@@ -21,7 +21,7 @@ export function QuickActions({ vehicle }: { vehicle: Vehicle }) {
           icon={Fuel}
           label={t('garage.actions.logCosts')}
           primary
-          onPress={() => router.push(buildNewEntryHref(vehicle.id))}
+          onPress={() => router.navigate(buildNewEntryHref(vehicle.id))}
         />
         <VehicleActionButton
           icon={Gauge}

@@ -19,7 +19,7 @@ export function PhotoTile({ photo, isCover }: { photo: Photo; isCover?: boolean 
   const params = { vehicleId: photo.vehicleId, photoId: photo.id };
   return (
     <Touchable
-      onPress={() => router.push({ pathname: '/vehicles/[vehicleId]/photo', params })}
+      onPress={() => router.navigate({ pathname: '/vehicles/[vehicleId]/photo', params })}
       style={styles.tile}
     >
       <PhotoImage photo={photo} contentFit="cover" />

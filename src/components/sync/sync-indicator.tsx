@@ -21,7 +21,7 @@ export function SyncIndicator() {
   return (
     <Touchable
       aria-label={`${t('sync.title')}: ${t(`sync.status.${syncStatus}`)}`}
-      onPress={() => router.push('/sync')}
+      onPress={() => router.navigate('/sync')}
       style={[styles.button, syncStatus === 'attention' && styles.attention]}
     >
       <Icon icon={icon} tone={status} />

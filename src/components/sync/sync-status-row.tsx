@@ -15,7 +15,7 @@ export function SyncStatusRow() {
       iconStatus={syncStatus === 'attention' ? 'warning' : 'neutral'}
       title={t('sync.title')}
       subtitle={t(`sync.status.${syncStatus}`)}
-      onPress={() => router.push('/sync')}
+      onPress={() => router.navigate('/sync')}
     />
   );
 }

@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
+import { useGuardedMutation } from '@/lib/use-guarded-mutation';
 
 import { type Database, useDatabase } from './database';
 import { runTransaction } from './statements';
@@ -8,7 +7,7 @@ import { runTransaction } from './statements';
 /** Returns a mutation that takes a write function and runs it in one transaction. */
 export function useLocalWrite<Result = unknown>() {
   const database = useDatabase();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: async (write: (database: Database) => Result) =>
       runTransaction(database, () => write(database)),
     onSuccess: playSuccessHaptic,

@@ -1,4 +1,10 @@
-import { calculateCentsPerKm, calculateDistanceKm, type MonthlyCost, sumByCategory, sumByGroup } from './cost-summary';
+import {
+  calculateCentsPerKm,
+  calculateDistanceKm,
+  type MonthlyCost,
+  sumByCategory,
+  sumByGroup,
+} from './cost-summary';
 
 const TODAY = '2027-01-09';
 const LAST_12_MONTHS = { firstMonth: '2026-02', lastMonth: '2027-01' };

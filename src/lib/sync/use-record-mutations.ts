@@ -4,6 +4,7 @@ import { useDatabase } from '@/lib/database/database';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showErrorToast } from '@/lib/feedback/toast-store';
 import { navigateBack } from '@/lib/navigation';
+import { useGuardedMutation } from '@/lib/use-guarded-mutation';
 
 import type { RecordRow, RecordType, RecordValues } from './record-types';
 import { deleteRecords, updateRecord } from './records';
@@ -22,7 +23,7 @@ export function useRecordUpdate<Type extends RecordType>(type: Type, original: R
 /** The mutation takes the record's id, and navigates back on success. */
 export function useRecordDeletion(type: RecordType) {
   const database = useDatabase();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: async (recordId: string) => deleteRecords(database, type, [recordId]),
     onSuccess: navigateBack,
     onError: showErrorToast,

@@ -2,18 +2,21 @@ import { router } from 'expo-router';
 
 /** tab is a name from the vehicle screen's tab list; the default is the profile. */
 export function openVehicle(vehicleId: string, tab?: string): void {
-  router.push({ pathname: '/vehicles/[vehicleId]', params: { vehicleId, tab } });
+  router.navigate({ pathname: '/vehicles/[vehicleId]', params: { vehicleId, tab } });
 }
 
 export function openVehicleEditor(vehicleId: string): void {
-  router.push({ pathname: '/vehicles/[vehicleId]/edit', params: { vehicleId } });
+  router.navigate({ pathname: '/vehicles/[vehicleId]/edit', params: { vehicleId } });
 }
 
 export function openCustomFieldForm(vehicleId: string, fieldId?: string): void {
-  router.push({ pathname: '/vehicles/[vehicleId]/custom-field', params: { vehicleId, fieldId } });
+  router.navigate({
+    pathname: '/vehicles/[vehicleId]/custom-field',
+    params: { vehicleId, fieldId },
+  });
 }
 
 /** Preselects the cheapest plan without a vehicle limit. */
 export function openUnlimitedPlan(): void {
-  router.push('/credits?plan=personal_pro');
+  router.navigate('/credits?plan=personal_pro');
 }

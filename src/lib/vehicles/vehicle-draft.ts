@@ -20,7 +20,7 @@ const draftStore = createStore<{ draft: VehicleDraft }>(() => ({ draft: EMPTY_DR
 
 export function openVehicleForm(draft: VehicleDraft): void {
   draftStore.setState({ draft });
-  router.push('/vehicles/new');
+  router.navigate('/vehicles/new');
 }
 
 /** Returns the draft that the form was opened with. The next form starts empty again. */

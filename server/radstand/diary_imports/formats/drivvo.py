@@ -6,7 +6,12 @@ from dataclasses import replace
 
 from radstand.diary.models import DiaryCategory
 from radstand.diary_imports.formats.sections import split_sections
-from radstand.diary_imports.headers import build_column, find_columns, has_column_names, match_header_rule
+from radstand.diary_imports.headers import (
+    build_column,
+    find_columns,
+    has_column_names,
+    match_header_rule,
+)
 from radstand.diary_imports.schemas import RowErrorCode
 from radstand.diary_imports.tables import Field, Row, Table
 from radstand.diary_imports.units import QUANTITY_UNITS, Unit, find_unit

@@ -42,7 +42,7 @@ export default function GarageScreen() {
               icon={Plus}
               label={t('garage.addVehicle')}
               variant="primary"
-              onPress={() => router.push('/vehicles/add')}
+              onPress={() => router.navigate('/vehicles/add')}
             />
           )}
         </>

@@ -28,7 +28,7 @@ export default function AddVehicleScreen() {
             icon={Hash}
             title={t('garage.methods.typeCode')}
             description={t('garage.methods.typeCodeDescription')}
-            onPress={() => router.push('/vehicles/new?method=type-code')}
+            onPress={() => router.navigate('/vehicles/new?method=type-code')}
           >
             <RegistrationExcerpt />
           </AddMethod>
@@ -37,7 +37,7 @@ export default function AddVehicleScreen() {
           icon={PencilLine}
           title={t('garage.methods.manual')}
           description={t('garage.methods.manualDescription')}
-          onPress={() => router.push('/vehicles/new')}
+          onPress={() => router.navigate('/vehicles/new')}
         />
       </Column>
     </Screen>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
@@ -14,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useGuardedMutation } from '@/lib/use-guarded-mutation';
 import type { VehicleDraft } from '@/lib/vehicles/vehicle-draft';
 import {
   buildVehicleInput,
@@ -53,7 +53,7 @@ export function VehicleForm({
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
-  const saveMutation = useMutation({ mutationFn: onSave, onSuccess: playSuccessHaptic });
+  const saveMutation = useGuardedMutation({ mutationFn: onSave, onSuccess: playSuccessHaptic });
   const isSaving = isSubmitting || (isSubmitSuccessful && !saveMutation.isError);
   const warnings = Object.fromEntries(
     (draft.doubtfulFields ?? []).map((name) => [name, t('vehicleForm.doubtful')]),
