@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/column';
 import { Icon } from '@/components/ui/icon';
@@ -22,7 +21,7 @@ interface AddMethodProps {
 
 export function AddMethod({ icon, title, description, badge, onPress, children }: AddMethodProps) {
   return (
-    <Panel gap="lg" onPress={onPress} style={styles.panel}>
+    <Panel gap="lg" onPress={onPress}>
       <Row gap="md">
         <IconPlate icon={icon} />
         <Column grow>
@@ -40,5 +39,3 @@ export function AddMethod({ icon, title, description, badge, onPress, children }
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ panel: { flexGrow: 1 } });

@@ -15,7 +15,6 @@ import { spacing } from '@/theme/spacing';
 import { DueItemSection } from './due-item-section';
 import { VehicleTile } from './vehicle-tile';
 
-const FOUR_COLUMN_WIDTH = 1000;
 const DRAW_DISTANCE = 250;
 const CELL_PADDING = spacing.md / 2;
 
@@ -26,7 +25,7 @@ function getGridLayout(windowWidth: number, vehicleCount: number) {
   if (vehicleCount <= wideColumnCount) {
     return { columnCount: wideColumnCount, layout: 'wideTile' } as const;
   }
-  const tabletColumnCount = windowWidth >= FOUR_COLUMN_WIDTH ? 4 : 3;
+  const tabletColumnCount = windowWidth >= sizes.wideTabletBreakpoint ? 4 : 3;
   return { columnCount: isTablet ? tabletColumnCount : 2, layout: 'tile' } as const;
 }
 

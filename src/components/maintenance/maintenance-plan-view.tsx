@@ -10,6 +10,7 @@ import { useFirstSyncStatus } from '@/lib/sync/use-first-sync-status';
 import { getVehicleArtwork } from '@/lib/vehicles/appearance';
 import { canEditVehicle } from '@/lib/vehicles/permissions';
 import type { Vehicle } from '@/lib/vehicles/use-vehicles';
+import { useIsWideTablet } from '@/theme/use-theme';
 
 import { ItemList } from './item-list';
 import { VisitDrawing } from './visit-drawing';
@@ -20,6 +21,7 @@ export function MaintenancePlanView({ vehicle }: { vehicle: Vehicle }) {
   const { current, bookedVisits, proposedItems, laterItems, doneItems } =
     useMaintenancePlan(vehicle);
   const firstSyncStatus = useFirstSyncStatus();
+  const isWide = useIsWideTablet();
   const artwork = getVehicleArtwork(vehicle);
   const listProps = { current, isEditable: canEditVehicle(vehicle) };
   const proposedVisits = proposedItems.length > 0 ? [{ items: proposedItems }] : [];
@@ -37,6 +39,7 @@ export function MaintenancePlanView({ vehicle }: { vehicle: Vehicle }) {
   }
   return (
     <SplitLayout
+      stacked={!isWide}
       primary={
         nextVisit ? (
           <VisitSection {...nextVisit} artwork={artwork} {...listProps} />

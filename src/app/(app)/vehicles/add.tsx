@@ -7,7 +7,6 @@ import { GarageFullScreen } from '@/components/garage/garage-full-screen';
 import { RegistrationExcerpt } from '@/components/type-codes/registration-excerpt';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
-import { TileGrid } from '@/components/ui/tile-grid';
 import { ScanMethod } from '@/components/vehicle-scan/scan-method';
 import { useAddsToFleet } from '@/lib/fleet/garage-scope';
 import { useLocale } from '@/lib/i18n/use-locale';
@@ -20,19 +19,17 @@ export default function AddVehicleScreen() {
   if (isLimitReached) return <GarageFullScreen />;
 
   return (
-    <Screen title={t('garage.addVehicle')} width="wide">
+    <Screen title={t('garage.addVehicle')}>
       <Column gap="md">
-        <TileGrid phoneColumnCount={1} tabletColumnCount={2}>
-          <ScanMethod />
-          <AddMethod
-            icon={Hash}
-            title={t('garage.methods.typeCode')}
-            description={t('garage.methods.typeCodeDescription')}
-            onPress={() => router.navigate('/vehicles/new?method=type-code')}
-          >
-            <RegistrationExcerpt />
-          </AddMethod>
-        </TileGrid>
+        <ScanMethod />
+        <AddMethod
+          icon={Hash}
+          title={t('garage.methods.typeCode')}
+          description={t('garage.methods.typeCodeDescription')}
+          onPress={() => router.navigate('/vehicles/new?method=type-code')}
+        >
+          <RegistrationExcerpt />
+        </AddMethod>
         <AddMethod
           icon={PencilLine}
           title={t('garage.methods.manual')}

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { SplitLayout } from '@/components/ui/split-layout';
 import { isFleetVehicle } from '@/lib/fleet/fleet-vehicles';
 import { useLocale } from '@/lib/i18n/use-locale';
+import { useIsWideTablet } from '@/theme/use-theme';
 
 import { InspectionPanel } from './inspection-panel';
 import { ProfileDetails } from './profile-details';
@@ -16,9 +17,11 @@ import { VehicleScreen, type VehicleTabProps } from '../vehicle-screen';
 
 export function ProfileTab({ vehicle, tabStrip }: VehicleTabProps) {
   const { t } = useLocale();
+  const isWide = useIsWideTablet();
   return (
     <VehicleScreen vehicle={vehicle}>
       <SplitLayout
+        stacked={!isWide}
         primary={
           <>
             <ProfileHeader vehicle={vehicle} />
