@@ -26,7 +26,7 @@ export function SourceTile({ source, icon, tone, statusText }: SourceTileProps) 
     <Panel style={styles.tile}>
       <Column accessible gap="xs">
         <Text variant="label">{t(`recalls.sources.${source}`)}</Text>
-        <Row gap="xs">
+        <Row gap="xs" align="flex-start">
           <Icon icon={icon} tone={tone} size="small" />
           <Text variant="caption" tone="muted" grow>
             {statusText}

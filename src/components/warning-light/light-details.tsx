@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AdviceList } from '@/components/research/advice-list';
 import { AiBadge } from '@/components/research/ai-badge';
+import { Column } from '@/components/ui/column';
 import { List } from '@/components/ui/list';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -43,12 +44,12 @@ export function LightDetails({ light }: { light: WarningLight }) {
             >
               <List>
                 {light.causes.map(({ description, repairCost }, index) => (
-                  <Row key={index} wrap style={styles.cause}>
-                    <Text>{description}</Text>
+                  <Row key={index} gap="md" style={styles.cause}>
+                    <Text grow>{description}</Text>
                     {repairCost && (
-                      <Text variant="figure" style={styles.cost}>
-                        {formatCostRange(repairCost, locale)}
-                      </Text>
+                      <Column>
+                        <Text variant="figure">{formatCostRange(repairCost, locale)}</Text>
+                      </Column>
                     )}
                   </Row>
                 ))}
@@ -61,7 +62,4 @@ export function LightDetails({ light }: { light: WarningLight }) {
   );
 }
 
-const styles = StyleSheet.create({
-  cause: { paddingVertical: spacing.md },
-  cost: { marginLeft: 'auto' },
-});
+const styles = StyleSheet.create({ cause: { paddingVertical: spacing.md } });
