@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useDatabase } from '@/lib/database/database';
 import type { Damage } from '@/lib/database/schema/fleet';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { addPhoto } from '@/lib/photos/local-photos';
 import { usePhotoFiles } from '@/lib/photos/use-photos';
 import { createRecord, updateRecord } from '@/lib/sync/records';
+import { useGuardedMutation } from '@/lib/use-guarded-mutation';
 import { useServices } from '@/services/services';
 import type { LocalFile } from '@/services/upload-part';
 
@@ -22,7 +21,7 @@ export function useSaveDamage(vehicleId: string, original: Damage | undefined) {
   const database = useDatabase();
   const files = usePhotoFiles();
   const { camera } = useServices();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: async ({ values, keptPhotoIds, newFiles }: DamageDraft) => {
       const photoIds = [...keptPhotoIds];
       for (const { uri } of newFiles) {
