@@ -15,6 +15,7 @@ import {
   fillEntryInput,
 } from '@/lib/diary/entry-form';
 import type { MileageWarning } from '@/lib/diary/mileage-plausibility';
+import { showToast } from '@/lib/feedback/toast-store';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { deleteRecords } from '@/lib/sync/records';
@@ -44,7 +45,10 @@ export function EntryFormScreen({ vehicle, original, draft = {} }: EntryFormScre
 
   function saveValues(values: EntryValues) {
     setMileageWarning(null);
-    write.mutate(() => saveEntry(database, { vehicle, original, values }));
+    write.mutate(() => saveEntry(database, { vehicle, original, values }), {
+      // A draft comes from a screen that does not show the new entry.
+      onSuccess: () => draft.category && showToast(t('invoice.addedToDiary')),
+    });
   }
 
   function saveValuesIfPlausible(values: EntryValues) {

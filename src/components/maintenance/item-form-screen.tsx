@@ -9,6 +9,7 @@ import { RecordFormScreen } from '@/components/forms/record-form-screen';
 import { Button } from '@/components/ui/button';
 import type { MaintenanceItem } from '@/lib/database/schema/maintenance';
 import { useLocalWrite } from '@/lib/database/use-local-write';
+import { showToast } from '@/lib/feedback/toast-store';
 import { useSchemaForm } from '@/lib/forms/use-schema-form';
 import { useLocale } from '@/lib/i18n/use-locale';
 import { buildItemInput, createItemSchema, type ItemValues } from '@/lib/maintenance/item-form';
@@ -36,14 +37,17 @@ export function ItemFormScreen({ vehicle, original, draft = {} }: ItemFormScreen
   const { isDirty } = useFormState({ control });
 
   function saveValues(values: ItemValues) {
-    write.mutate((database) =>
-      original
-        ? updateRecord(database, 'maintenanceItem', original, values)
-        : createRecord(database, 'maintenanceItem', {
-            ...values,
-            vehicleId: vehicle.id,
-            status: 'open',
-          }),
+    write.mutate(
+      (database) =>
+        original
+          ? updateRecord(database, 'maintenanceItem', original, values)
+          : createRecord(database, 'maintenanceItem', {
+              ...values,
+              vehicleId: vehicle.id,
+              status: 'open',
+            }),
+      // A draft comes from a screen that does not show the new item.
+      { onSuccess: () => draft.title && showToast(t('warningLight.maintenanceAdded')) },
     );
   }
 

@@ -60,6 +60,7 @@ export const invoice: typeof english = {
   },
   questions: 'Fragen an die Werkstatt',
   addToDiary: 'Ins Tagebuch',
+  addedToDiary: 'Im Tagebuch gespeichert',
   disclaimer:
     'Eine KI hat die Rechnung gelesen, vergleiche die Beträge also mit dem Original. Übliche Preise sind KI-Schätzungen. Positionen zeigen wir inklusive Mehrwertsteuer.',
   receipt: {

@@ -21,4 +21,5 @@ export const warningLight: typeof english = {
   disclaimer:
     'Von einer KI erkannt und formuliert, Fehler sind möglich. Verbindlich ist deine Betriebsanleitung. Halte bei Rot im Zweifel an.',
   addMaintenance: 'Wartung planen',
+  maintenanceAdded: 'Wartung eingeplant',
 };

@@ -58,6 +58,7 @@ export const invoice = {
   },
   questions: 'Questions for the workshop',
   addToDiary: 'Add to diary',
+  addedToDiary: 'Added to the diary',
   disclaimer:
     'The invoice was read by AI, so compare the amounts with the original. Market ranges are AI estimates. Lines are shown including VAT.',
   receipt: {

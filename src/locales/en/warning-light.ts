@@ -19,4 +19,5 @@ export const warningLight = {
   disclaimer:
     'Identified and written by AI, which can be wrong. Your owner’s manual is binding. If in doubt about a red light, stop.',
   addMaintenance: 'Add to maintenance',
+  maintenanceAdded: 'Added to maintenance',
 };
