@@ -28,7 +28,7 @@ export function AuditPlanMenu({ plan }: { plan: AuditPlan }) {
   const editAction = {
     label: t('audits.edit'),
     icon: Pencil,
-    onPress: () => router.push(`/fleet/audits/${plan.id}/edit`),
+    onPress: () => router.navigate(`/fleet/audits/${plan.id}/edit`),
   };
   const deleteAction = {
     label: t('common.delete'),

@@ -19,7 +19,7 @@ export function AuditPlanRow({ plan }: { plan: VehicleAuditPlan }) {
       title={getVehicleName(plan.vehicle)}
       titleAccessory={<DueBadge status={status} />}
       subtitle={plan.title}
-      onPress={() => router.push(`/fleet/audits/${plan.id}`)}
+      onPress={() => router.navigate(`/fleet/audits/${plan.id}`)}
     />
   );
 }

@@ -94,7 +94,7 @@ export function AuditPlanScreen({ plan }: { plan: VehicleAuditPlan }) {
           <Button
             label={t('audits.complete.action')}
             icon={ClipboardCheck}
-            onPress={() => router.push(`/fleet/audits/${plan.id}/complete`)}
+            onPress={() => router.navigate(`/fleet/audits/${plan.id}/complete`)}
           />
         )
       }

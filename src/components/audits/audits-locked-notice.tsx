@@ -18,7 +18,7 @@ export function AuditsLockedNotice() {
       <Button
         label={t('fleet.showPlans')}
         compact
-        onPress={() => router.push('/credits?plan=business_pro')}
+        onPress={() => router.navigate('/credits?plan=business_pro')}
       />
     </Notice>
   );

@@ -46,7 +46,7 @@ export function DamageMenu({ damage, photos }: { damage: VehicleDamage; photos: 
           {
             label: t('damages.edit'),
             icon: Pencil,
-            onPress: () => router.push(`/fleet/damages/${damage.id}/edit`),
+            onPress: () => router.navigate(`/fleet/damages/${damage.id}/edit`),
           },
           {
             label: t(damage.isRepaired ? 'damages.markOpen' : 'damages.markRepaired'),

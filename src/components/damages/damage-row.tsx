@@ -32,7 +32,7 @@ export function DamageRow({ damage }: { damage: VehicleDamage }) {
           />
         </Column>
       }
-      onPress={() => router.push(`/fleet/damages/${damage.id}`)}
+      onPress={() => router.navigate(`/fleet/damages/${damage.id}`)}
     />
   );
 }

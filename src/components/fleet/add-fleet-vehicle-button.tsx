@@ -13,7 +13,7 @@ export function AddFleetVehicleButton() {
 
   function addVehicle() {
     setScope('fleet');
-    router.push('/vehicles/add');
+    router.navigate('/vehicles/add');
   }
 
   return <Button label={t('garage.addVehicle')} icon={Plus} onPress={addVehicle} />;

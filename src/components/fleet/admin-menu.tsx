@@ -31,13 +31,13 @@ export function AdminMenu() {
         icon={Wallet}
         title={t('fleetReports.costs.title')}
         subtitle={t('fleetReports.costs.summary')}
-        onPress={() => router.push('/fleet/costs')}
+        onPress={() => router.navigate('/fleet/costs')}
       />
       <ListRow
         icon={FileSpreadsheet}
         title={t('fleetReports.export.title')}
         subtitle={t('fleetReports.export.summary')}
-        onPress={() => router.push('/fleet/export')}
+        onPress={() => router.navigate('/fleet/export')}
       />
     </List>
   );

@@ -17,7 +17,7 @@ export function FleetAccountRow() {
           ? `${organization.name} · ${t(`fleet.roles.${organization.role}`)}`
           : t('fleet.teaser')
       }
-      onPress={() => router.push('/fleet')}
+      onPress={() => router.navigate('/fleet')}
     />
   );
 }

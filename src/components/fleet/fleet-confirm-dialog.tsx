@@ -49,7 +49,7 @@ export function FleetConfirmDialog({
           label={t('fleet.confirmations.delete.export')}
           variant="secondary"
           compact
-          onPress={() => router.push('/fleet/export')}
+          onPress={() => router.navigate('/fleet/export')}
         />
       )}
       <ErrorNotice error={mutation.error} />

@@ -39,7 +39,7 @@ export function FleetGarage({ organization, vehicles }: FleetGarageProps) {
           icon={Building2}
           title={name}
           subtitle={t(`fleet.home.${role}Link`)}
-          onPress={() => router.push('/fleet')}
+          onPress={() => router.navigate('/fleet')}
         />
       </List>
       <LapsedNotice />

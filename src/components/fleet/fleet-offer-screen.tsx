@@ -21,7 +21,7 @@ export function FleetOfferScreen() {
       footer={
         <Button
           label={t('fleet.showPlans')}
-          onPress={() => router.push('/credits?plan=business')}
+          onPress={() => router.navigate('/credits?plan=business')}
         />
       }
       primary={

@@ -21,13 +21,13 @@ export function FleetTiles() {
       <ActionTile
         icon={Route}
         title={t('trips.title')}
-        onPress={() => router.push('/fleet/trips')}
+        onPress={() => router.navigate('/fleet/trips')}
       />
       <ActionTile
         icon={TriangleAlert}
         title={t('damages.title')}
         badge={<OpenDamagesBadge />}
-        onPress={() => router.push('/fleet/damages')}
+        onPress={() => router.navigate('/fleet/damages')}
       />
       {adminFleet && (
         <ActionTile
@@ -38,7 +38,7 @@ export function FleetTiles() {
               <Badge status="info" label={t('fleet.home.invitedCount', { count: invitedCount })} />
             )
           }
-          onPress={() => router.push('/fleet/members')}
+          onPress={() => router.navigate('/fleet/members')}
         />
       )}
       {adminFleet && (
@@ -46,7 +46,7 @@ export function FleetTiles() {
           icon={ClipboardCheck}
           title={t('audits.title')}
           badge={<DueAuditsBadge />}
-          onPress={() => router.push('/fleet/audits')}
+          onPress={() => router.navigate('/fleet/audits')}
         />
       )}
     </TileGrid>

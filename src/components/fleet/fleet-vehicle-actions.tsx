@@ -18,17 +18,17 @@ export function FleetVehicleActions({ vehicle }: { vehicle: Vehicle }) {
         icon={Route}
         label={t('trips.log')}
         primary
-        onPress={() => router.push({ pathname: '/fleet/trips/new', params })}
+        onPress={() => router.navigate({ pathname: '/fleet/trips/new', params })}
       />
       <VehicleActionButton
         icon={ReceiptEuro}
         label={t('fleet.addCost')}
-        onPress={() => router.push(buildNewEntryHref(vehicle.id))}
+        onPress={() => router.navigate(buildNewEntryHref(vehicle.id))}
       />
       <VehicleActionButton
         icon={TriangleAlert}
         label={t('damages.report')}
-        onPress={() => router.push({ pathname: '/fleet/damages/new', params })}
+        onPress={() => router.navigate({ pathname: '/fleet/damages/new', params })}
       />
     </Row>
   );

@@ -25,20 +25,20 @@ export function FleetVehicleLinks({ vehicleId }: { vehicleId: string }) {
         <ListRow
           icon={Route}
           title={t('trips.title')}
-          onPress={() => router.push({ pathname: '/fleet/trips', params })}
+          onPress={() => router.navigate({ pathname: '/fleet/trips', params })}
         />
         <ListRow
           icon={TriangleAlert}
           title={t('damages.title')}
           titleAccessory={<OpenDamagesBadge vehicleId={vehicleId} />}
-          onPress={() => router.push({ pathname: '/fleet/damages', params })}
+          onPress={() => router.navigate({ pathname: '/fleet/damages', params })}
         />
         {adminFleet && (
           <ListRow
             icon={ClipboardCheck}
             title={t('audits.title')}
             titleAccessory={<DueAuditsBadge vehicleId={vehicleId} />}
-            onPress={() => router.push({ pathname: '/fleet/audits', params })}
+            onPress={() => router.navigate({ pathname: '/fleet/audits', params })}
           />
         )}
       </List>

@@ -10,7 +10,7 @@ export function InviteButton() {
     <Button
       label={t('fleet.members.invite')}
       icon={UserPlus}
-      onPress={() => router.push('/fleet/members/invite')}
+      onPress={() => router.navigate('/fleet/members/invite')}
     />
   );
 }

@@ -22,7 +22,7 @@ export function LapsedNotice() {
           label={t('fleet.lapsed.renew')}
           variant="secondary"
           compact
-          onPress={() => router.push('/credits?plan=business')}
+          onPress={() => router.navigate('/credits?plan=business')}
         />
       )}
     </Notice>

@@ -25,7 +25,7 @@ export function MemberRow({ member }: { member: FleetMember }) {
       titleAccessory={<MemberBadge member={member} />}
       subtitle={vehicleText || emptyText}
       trailing={vehicles[0] && <VehicleThumbnail vehicle={vehicles[0]} />}
-      onPress={() => router.push(`/fleet/members/${member.id}`)}
+      onPress={() => router.navigate(`/fleet/members/${member.id}`)}
     />
   );
 }

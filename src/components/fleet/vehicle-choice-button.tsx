@@ -21,7 +21,7 @@ export function VehicleChoiceButton({ label, vehicleId, pathname }: VehicleChoic
   const onlyVehicleId = vehicleId ?? getOnlyVehicleId(vehicles);
 
   function openForm(selectedId: string) {
-    router.push({ pathname, params: { vehicleId: selectedId } });
+    router.navigate({ pathname, params: { vehicleId: selectedId } });
   }
 
   if (vehicles.length === 0) return <AddFleetVehicleButton />;

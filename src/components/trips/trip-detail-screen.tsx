@@ -72,7 +72,10 @@ export function TripDetailScreen({ vehicle, tripId }: { vehicle: Vehicle; tripId
           label={t('trips.correct')}
           icon={Pencil}
           onPress={() =>
-            router.push({ pathname: '/fleet/trips/new', params: { vehicleId: vehicle.id, tripId } })
+            router.navigate({
+              pathname: '/fleet/trips/new',
+              params: { vehicleId: vehicle.id, tripId },
+            })
           }
         />
       }

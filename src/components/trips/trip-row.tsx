@@ -27,7 +27,7 @@ export function TripRow({ entry }: { entry: LogEntry }) {
   const params = { vehicleId: trip.vehicleId, tripId: entry.id };
   return (
     <Touchable
-      onPress={() => router.push({ pathname: '/fleet/trips/[tripId]', params })}
+      onPress={() => router.navigate({ pathname: '/fleet/trips/[tripId]', params })}
       style={styles.row}
     >
       <IconPlate icon={PURPOSE_ICONS[trip.purpose]} />

@@ -35,7 +35,7 @@ export default function AuditsScreen() {
     <Button
       label={t('audits.add')}
       icon={Plus}
-      onPress={() => router.push({ pathname: '/fleet/audits/new', params: { vehicleId } })}
+      onPress={() => router.navigate({ pathname: '/fleet/audits/new', params: { vehicleId } })}
     />
   );
   if (!hasPlans && !hasResults) {
