@@ -36,6 +36,8 @@ def generate_candidates(make_text: str, model_text: str) -> Iterator[tuple[Make 
         # Citroën sold the DS3 before DS became a make.
         if (parts := split_make(model_text)) and parts[0].name != "DS":
             yield parts[0], model_text  # "BMW", "Mini One"
+        if make.name == "Fiat" and "ABARTH" in split_words(model_text):
+            yield find_make("Abarth"), model_text  # "Fiat", "500 Abarth"
         yield make, model_text
         model_make = find_make_by_model(" ".join(split_model_words(make, model_text)))
         if model_make and find_related_make(model_make) == make:

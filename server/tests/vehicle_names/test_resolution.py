@@ -15,6 +15,7 @@ from radstand.vehicle_names.resolution import resolve_names
         ("Octavia", "Combi", ("Škoda", "Octavia")),
         ("Golf", "VW", ("VW", "Golf")),
         ("BMW", "Mini", ("Mini", "Cooper")),
+        ("Fiat", "500 Abarth", ("Abarth", "500")),
         ("BMW", "Cooper S", ("Mini", "Cooper")),
         ("Volvo", "Polestar 2", ("Polestar", "2")),
         ("Citroën", "DS3", ("Citroën", "DS3")),
