@@ -1,8 +1,9 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/app-providers';
 import type { Credentials } from '@/lib/api/generated';
+import { sleep } from '@/lib/sleep';
 import type { Services } from '@/services/services';
 
 import { serializeSession, SESSION_STORAGE_KEY } from './stored-session';
@@ -23,6 +24,8 @@ export async function renderApp(
   // renderRouter enables fake timers, under which findBy* expires before a response arrives.
   act(() => jest.runOnlyPendingTimers());
   jest.useRealTimers();
-  await act(async () => {});
+  await screen.findAllByText(/./);
+  // BackgroundTasks starts from a timer after the first screen.
+  await act(() => sleep(0));
   return services;
 }
