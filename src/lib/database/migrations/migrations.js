@@ -1,7 +1,7 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
 
 import journal from './meta/_journal.json';
-import m0000 from './0000_initial_schema.sql';
+import m0000 from './0000_create_tables.sql';
 
   export default {
     journal,
@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // SQL checksum: 34fb4169bf26f3cd6d2d6568c5c5c3303a70678dc827bcc093da5e7cad24dec3
+  
