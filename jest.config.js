@@ -18,6 +18,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // On two cores, the default would be one worker.
+  maxWorkers: 2,
   testTimeout: 60000,
   projects: [
     { ...sharedConfig, displayName: 'unit', roots: ['<rootDir>/src'] },

@@ -1,12 +1,16 @@
 import pytest
 
+from dev.stand_ins.transport import StandInTransport
+from radstand.app import create_app
+
 
 @pytest.fixture
-def settings(settings, tmp_path):
+def app(settings, mailer, tmp_path):
     (tmp_path / "assets").mkdir()
     (tmp_path / "assets" / "index-1a2b.js").write_text("export {}")
     (tmp_path / "index.html").write_text("<title>Radstand</title>")
-    return settings.model_copy(update={"dashboard_directory": tmp_path})
+    settings.dashboard_directory = tmp_path
+    return create_app(settings, StandInTransport([]), mailer)
 
 
 async def test_dashboard_path_serves_index(anonymous_client):

@@ -2,6 +2,8 @@ import httpx
 import pytest
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+from dev.stand_ins.transport import StandInTransport
+from radstand.app import create_app
 from tests.support import get_error
 
 
@@ -35,7 +37,9 @@ async def test_unparsable_body_returns_invalid_request(client, path, content_typ
     ("error", "expected_error"),
     [(RuntimeError(), (500, "unexpected")), (PoolTimeoutError(), (503, "database_unavailable"))],
 )
-async def test_exception_from_a_library_returns_error_code(app, error, expected_error):
+async def test_exception_from_a_library_returns_error_code(settings, mailer, error, expected_error):
+    app = create_app(settings, StandInTransport([]), mailer)
+
     @app.get("/failure")
     async def raise_error():
         raise error
