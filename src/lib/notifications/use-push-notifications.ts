@@ -13,7 +13,10 @@ import { useServices } from '@/services/services';
 import { NOTIFICATION_KINDS } from './kinds';
 import { usePushPermission, usePushPermissionRequest } from './use-push-permission';
 
-const notificationDataSchema = z.object({ vehicleId: z.guid() });
+function parseNotificationData(data: unknown) {
+  // A schema at module level would load zod before the first screen.
+  return z.object({ vehicleId: z.guid() }).safeParse(data);
+}
 
 function useNotificationChannels(): void {
   const { push } = useServices();
@@ -56,7 +59,7 @@ function useDeviceRegistration(): void {
 }
 
 function openNotifiedVehicle(data: unknown): void {
-  const result = notificationDataSchema.safeParse(data);
+  const result = parseNotificationData(data);
   if (result.success) openVehicle(result.data.vehicleId);
 }
 
